@@ -1,0 +1,67 @@
+import type { ApiVersion } from './domain/apiVersion';
+import type { NamedByteSource } from './domain/byteSource';
+import type { Clock, Unsubscribe } from './domain/clock';
+import type { DeviceRole } from './domain/hardware';
+import type { FcLink } from './link/fcLink';
+import type { SqlConnection } from './storage/database';
+import type { FileStore } from './storage/fileStore';
+
+export interface SimulationState {
+  readonly isArmSwitchOn: boolean;
+  /** 0-based position of the transmitter's bank switch. */
+  readonly bankSwitchPosition: number;
+  readonly bankSwitchPositionCount: number;
+  readonly isTransmitterOn: boolean;
+  readonly isInRange: boolean;
+  readonly apiVersion: ApiVersion;
+  /** True for a controller with factory defaults. */
+  readonly isControllerEmpty: boolean;
+}
+
+/** What the "Demo controls" sheet can do to simulated hardware. */
+export interface SimulationControls {
+  /** Returns the same object until the state changes. */
+  getState(): SimulationState;
+  updateState(changes: Partial<Omit<SimulationState, 'bankSwitchPositionCount'>>): void;
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+/** The hardware that a session talks to: real on a phone, simulated in a demo. */
+export interface Hardware {
+  readonly link: FcLink;
+  /** Used only for the firmware upload over the board's WiFi. */
+  readonly fetch: typeof fetch;
+  /** Null for real hardware. */
+  getSimulationControls(deviceId: string): SimulationControls | null;
+}
+
+export interface Demo extends Hardware {
+  readonly deviceId: string;
+}
+
+export interface SharedFile {
+  readonly name: string;
+  readonly mimeType: string;
+  readonly bytes: Uint8Array;
+}
+
+/** Everything outside JavaScript. Each entry point builds its own and hands it to `App`. */
+export interface Services {
+  readonly clock: Clock;
+  readonly hardware: Hardware;
+  readonly files: FileStore;
+  readonly phoneModelName: string | null;
+  readonly appVersion: string;
+  createDemo(role: DeviceRole): Demo;
+  createId(): string;
+  openDatabase(location: 'disk' | 'memory'): Promise<SqlConnection>;
+  /** Null when the user cancels. */
+  pickFile(): Promise<NamedByteSource | null>;
+  shareFile(file: SharedFile): Promise<void>;
+  triggerHaptic(kind: 'tap' | 'success'): void;
+  openSystemSettings(): void;
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenAwake(): Unsubscribe;
+  /** Reports each move between foreground and background. */
+  observeForeground(listener: (isInForeground: boolean) => void): Unsubscribe;
+}
