@@ -1,0 +1,7 @@
+declare module 'sql.js/dist/sql-wasm-inline.js' {
+  export { default } from 'sql.js';
+}
+
+declare module 'sql.js/dist/sql-asm-memory-growth.js' {
+  export { default } from 'sql.js';
+}

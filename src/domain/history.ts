@@ -1,0 +1,25 @@
+import type { ApiVersion } from './apiVersion';
+import type { SettingChange } from './settings/settingValues';
+
+/** `external` is a change that was made outside the app. */
+export type ChangeSource =
+  | 'save'
+  | 'copyBank'
+  | 'filterSuggestion'
+  | 'tuning'
+  | 'calibration'
+  | 'wizard'
+  | 'restore'
+  | 'undo'
+  | 'external';
+
+/** The changes of one write, with the old values that an undo needs. */
+export interface HistoryEntry {
+  readonly id: string;
+  readonly modelId: string;
+  readonly source: ChangeSource;
+  /** The version that gives the wire values their meaning. */
+  readonly apiVersion: ApiVersion;
+  readonly changes: readonly SettingChange[];
+  readonly createdAtMs: number;
+}

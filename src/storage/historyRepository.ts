@@ -1,0 +1,51 @@
+import type { HistoryEntry } from '../domain/history';
+import type { SettingChange } from '../domain/settings/settingValues';
+import type { SqlExecutor } from './database';
+
+type HistoryRow = Omit<HistoryEntry, 'changes'> & { changesJson: string };
+
+const SELECT_ENTRIES = `
+  SELECT id, model_id AS modelId, source, api_version AS apiVersion,
+    changes_json AS changesJson, created_at_ms AS createdAtMs
+  FROM history_entries`;
+
+function parseHistoryRow({ changesJson, ...columns }: HistoryRow): HistoryEntry {
+  return { ...columns, changes: JSON.parse(changesJson) as SettingChange[] };
+}
+
+/** Saving an existing id again replaces its changes. */
+export function saveHistoryEntry(database: SqlExecutor, entry: HistoryEntry): Promise<void> {
+  return database.executeStatement(
+    `INSERT INTO history_entries VALUES (?, ?, ?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET changes_json = excluded.changes_json`,
+    [
+      entry.id,
+      entry.modelId,
+      entry.source,
+      entry.apiVersion,
+      JSON.stringify(entry.changes),
+      entry.createdAtMs,
+    ],
+  );
+}
+
+/** The newest entry comes first. */
+export async function listHistoryEntries(
+  database: SqlExecutor,
+  modelId: string,
+  page: { readonly offset: number; readonly limit: number },
+): Promise<HistoryEntry[]> {
+  const rows = await database.queryRows<HistoryRow>(
+    `${SELECT_ENTRIES} WHERE model_id = ? ORDER BY created_at_ms DESC, rowid DESC LIMIT ? OFFSET ?`,
+    [modelId, page.limit, page.offset],
+  );
+  return rows.map(parseHistoryRow);
+}
+
+export async function findHistoryEntry(
+  database: SqlExecutor,
+  entryId: string,
+): Promise<HistoryEntry | undefined> {
+  const [row] = await database.queryRows<HistoryRow>(`${SELECT_ENTRIES} WHERE id = ?`, [entryId]);
+  return row && parseHistoryRow(row);
+}

@@ -1,0 +1,29 @@
+import { CodedError } from '../domain/codedError';
+import type { Database } from './database';
+import { MODEL_SCHEMA } from './schema/modelSchema';
+
+const INITIAL_SCHEMA = [MODEL_SCHEMA].join('');
+
+/** Entry n upgrades `user_version` n to n + 1. Released entries never change; append new ones. */
+const MIGRATIONS = [INITIAL_SCHEMA];
+
+export async function migrateDatabase(
+  database: Database,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<void> {
+  const [row] = await database.queryRows<{ user_version: number }>('PRAGMA user_version');
+  const storedVersion = row?.user_version ?? 0;
+  if (storedVersion > migrations.length) {
+    throw new CodedError(
+      'databaseTooNew',
+      `Database user_version=${storedVersion} exceeds supported version=${migrations.length}`,
+    );
+  }
+
+  for (const [index, migration] of migrations.entries()) {
+    if (index < storedVersion) continue;
+    await database.runTransaction((transaction) =>
+      transaction.executeScript(`${migration}; PRAGMA user_version = ${index + 1};`),
+    );
+  }
+}
