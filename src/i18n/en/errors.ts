@@ -1,5 +1,9 @@
+import { applyErrors, linkErrors } from './linkErrors';
+
 /** One entry per `CodedError` code: what happened, and what to do next. */
 export const errors = {
   unexpected: 'Something went wrong. Try again.',
   databaseTooNew: 'Your data was saved by a newer Swashlink. Update the app to open it.',
+  ...linkErrors,
+  ...applyErrors,
 } as const;
