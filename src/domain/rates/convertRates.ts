@@ -1,0 +1,107 @@
+import { range } from 'es-toolkit';
+import { computeAxisOutput, computeRate } from './rateCurve';
+import { mapAxes } from './rateProfile';
+import type { AxisRates, RateAxis, RateParameter, RateProfile, RatesType } from './rateProfile';
+
+interface IntegerRange {
+  readonly min: number;
+  readonly max: number;
+}
+
+export type RateLimits = Readonly<Record<RateParameter, IntegerRange>>;
+
+interface CurvePoint {
+  readonly stick: number;
+  readonly rate: number;
+}
+
+const FIT_STICKS = range(1, 11).map((index) => index / 10);
+const DIFFERENCE_STICKS = range(1, 101).map((index) => index / 100);
+
+/** Binary search for the first integer that satisfies a monotonic predicate; `max` if none does. */
+function findFirstInteger({ min, max }: IntegerRange, predicate: (value: number) => boolean) {
+  let low = min;
+  let high = max;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (predicate(middle)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+function computeSquaredError(type: RatesType, rates: AxisRates, points: readonly CurvePoint[]) {
+  let squaredError = 0;
+  for (const { stick, rate } of points) {
+    squaredError += (computeRate(type, rates, stick) - rate) ** 2;
+  }
+  return squaredError;
+}
+
+/**
+ * In every type, one parameter scales the full-stick rate, one shapes the curve, and expo leaves the
+ * full-stick rate unchanged. Returns, for each shape, the scale that is nearest to `fullStickRate`.
+ */
+function listFullStickMatches(type: RatesType, limits: RateLimits, fullStickRate: number) {
+  const isScaledBySuperRate = type === 'ACTUAL' || type === 'QUICK';
+  const shapeRange = isScaledBySuperRate ? limits.rcRate : limits.superRate;
+  const scaleRange = isScaledBySuperRate ? limits.superRate : limits.rcRate;
+
+  return range(shapeRange.min, shapeRange.max + 1).map((shape) => {
+    const createRates = (scale: number): AxisRates =>
+      isScaledBySuperRate
+        ? { rcRate: shape, superRate: scale, expo: 0 }
+        : { rcRate: scale, superRate: shape, expo: 0 };
+    const computeFullStickRate = (scale: number) => computeRate(type, createRates(scale), 1);
+    const nearestScale = findFirstInteger(
+      scaleRange,
+      (scale) => computeFullStickRate(scale) + computeFullStickRate(scale + 1) > 2 * fullStickRate,
+    );
+    return createRates(nearestScale);
+  });
+}
+
+function fitExpo(type: RatesType, rates: AxisRates, limits: RateLimits, points: CurvePoint[]) {
+  const computeError = (expo: number) =>
+    computeSquaredError(type, { rcRate: rates.rcRate, superRate: rates.superRate, expo }, points);
+  const expo = findFirstInteger(
+    limits.expo,
+    (value) => computeError(value + 1) >= computeError(value),
+  );
+  return { rates: { ...rates, expo }, squaredError: computeError(expo) };
+}
+
+function fitAxis(source: RateProfile, axis: RateAxis, type: RatesType, limits: RateLimits) {
+  if (type === 'NONE') return { rcRate: 0, superRate: 0, expo: 0 };
+
+  const computeSourceRate = (stick: number) => computeRate(source.type, source.axes[axis], stick);
+  const points = FIT_STICKS.map((stick) => ({ stick, rate: computeSourceRate(stick) }));
+  const fullStickRate = computeSourceRate(1);
+
+  let best = { rates: source.axes[axis], squaredError: Infinity };
+  for (const rates of listFullStickMatches(type, limits, fullStickRate)) {
+    // The error at full stick is a lower bound of the total, so most candidates need no expo fit.
+    if ((computeRate(type, rates, 1) - fullStickRate) ** 2 >= best.squaredError) continue;
+    const candidate = fitExpo(type, rates, limits, points);
+    if (candidate.squaredError < best.squaredError) best = candidate;
+  }
+  return best.rates;
+}
+
+/** Returns the curves of `targetType` that keep the full-stick rates and are nearest elsewhere. */
+export function convertRates(
+  source: RateProfile,
+  targetType: RatesType,
+  limits: RateLimits,
+): RateProfile {
+  if (targetType === source.type) return source;
+  return { type: targetType, axes: mapAxes((axis) => fitAxis(source, axis, targetType, limits)) };
+}
+
+/** Returns the largest difference at any stick position: °/s, or degrees for collective. */
+export function computeMaxDifference(first: RateProfile, second: RateProfile, axis: RateAxis) {
+  const differences = DIFFERENCE_STICKS.map((stick) =>
+    Math.abs(computeAxisOutput(first, axis, stick) - computeAxisOutput(second, axis, stick)),
+  );
+  return Math.max(...differences);
+}
