@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PageId } from '../domain/settings/settingDef';
+import type { SettingKey } from '../domain/settings/settingValues';
+import type { ConnectTarget } from '../state/workspace';
+
+export interface SettingsPageParameters {
+  readonly pageId: PageId;
+  /** The row to open, scroll to and highlight. */
+  readonly settingKey?: SettingKey;
+  readonly bank?: number;
+}
+
+// React Navigation needs type aliases here: an interface has no index signature.
+export type ModelTabRoutes = {
+  Home: undefined;
+  History: undefined;
+  Help: undefined;
+  Settings: undefined;
+};
+
+export type RootRoutes = {
+  Front: undefined;
+  DemoPicker: undefined;
+  Connect: { readonly target: ConnectTarget; readonly deviceName: string };
+  Search: undefined;
+  AppSettings: undefined;
+  /** Model home and its tabs. Leaving this route closes the workspace. */
+  Model: NavigatorScreenParams<ModelTabRoutes> | undefined;
+  SettingsPage: SettingsPageParameters;
+};
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}

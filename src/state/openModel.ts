@@ -1,0 +1,90 @@
+import { mapValues } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand';
+import type { Model } from '../domain/model';
+import type { SafetyWarning } from '../domain/safetyRecord';
+import type { SettingValues } from '../domain/settings/settingValues';
+import { LinkError } from '../link/linkError';
+import type { InterruptedSave } from '../operations/applyChanges/applyResult';
+import type {
+  ModelContext,
+  OperationContext,
+  StorageContext,
+} from '../operations/operationContext';
+import {
+  loadSettingValues,
+  saveSettingValues,
+  type StoredValues,
+} from '../storage/settingValueRepository';
+import { createEditsStore, type EditsStore } from './editsStore';
+import type { Session } from './session';
+
+export interface OpenModelState {
+  /** The current name; `model.name` is the name at the time of opening. */
+  readonly name: string;
+  readonly safetyWarnings: readonly SafetyWarning[];
+  /** The outcome of a save that a drop interrupted, until the pilot dismisses it. */
+  readonly interruptedSave: InterruptedSave | null;
+}
+
+/** The model on screen, with the storage that it lives in. */
+export interface OpenModel extends ModelContext {
+  /** Null in Review. */
+  readonly session: Session | null;
+  readonly store: StoreApi<OpenModelState>;
+  /** The values as last read from the controller, without edits. */
+  readonly valuesStore: StoreApi<StoredValues>;
+  readonly editsStore: EditsStore;
+}
+
+export async function createOpenModel(
+  storage: StorageContext,
+  model: Model,
+  session: Session | null,
+): Promise<OpenModel> {
+  const context = { ...storage, model };
+  const storedValues = await loadSettingValues(storage.database, model.id);
+  return {
+    ...context,
+    session,
+    store: createStore<OpenModelState>(() => ({
+      name: model.name,
+      safetyWarnings: [],
+      interruptedSave: null,
+    })),
+    valuesStore: createStore(() => storedValues),
+    editsStore: await createEditsStore(context),
+  };
+}
+
+async function recordValues(openModel: OpenModel, values: SettingValues): Promise<void> {
+  const readAtMs = Math.round(openModel.clock.getTimeMs());
+  openModel.valuesStore.setState((state) => ({
+    values: { ...state.values, ...values },
+    readTimesMs: { ...state.readTimesMs, ...mapValues(values, () => readAtMs) },
+  }));
+  await saveSettingValues(openModel.database, openModel.model.id, values, readAtMs);
+}
+
+/** Throws in Review, which has no link. */
+export function getOperationContext(openModel: OpenModel): OperationContext {
+  if (!openModel.session) {
+    throw new LinkError('disconnected', `Model id=${openModel.model.id} is open without a session`);
+  }
+  return {
+    ...openModel,
+    link: openModel.session.link,
+    recordValues: (values) => recordValues(openModel, values),
+  };
+}
+
+/** Returns a getter that creates a feature's state once per open model. */
+export function defineModelState<State>(
+  createState: (openModel: OpenModel) => State,
+): (openModel: OpenModel) => State {
+  const states = new WeakMap<OpenModel, State>();
+  return (openModel) => {
+    const state = states.get(openModel) ?? createState(openModel);
+    states.set(openModel, state);
+    return state;
+  };
+}

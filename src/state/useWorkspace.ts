@@ -1,0 +1,39 @@
+import { createContext, use, useSyncExternalStore } from 'react';
+import type { BankKind } from '../domain/settings/settingValues';
+import { EMPTY_WORKSPACE, type Workspace } from './appState';
+import type { OpenModel } from './openModel';
+import { getWriteLock, type SessionState, type WriteLock } from './sessionState';
+
+export const WorkspaceContext = createContext<Workspace>(EMPTY_WORKSPACE);
+
+const subscribeToNothing = () => () => undefined;
+
+export function useWorkspace(): Workspace {
+  return use(WorkspaceContext);
+}
+
+/** For the screens of a model; the navigator renders them only while one is open. */
+export function useOpenModel(): OpenModel {
+  const { openModel } = useWorkspace();
+  if (!openModel) throw new Error('useOpenModel requires an open model');
+  return openModel;
+}
+
+/** The selector receives null when there is no session. Its result must be a stable value. */
+export function useSessionState<Selection>(
+  select: (state: SessionState | null) => Selection,
+): Selection {
+  const store = useWorkspace().session?.store;
+  return useSyncExternalStore(store?.subscribe ?? subscribeToNothing, () =>
+    select(store?.getState() ?? null),
+  );
+}
+
+export function useWriteLock(): WriteLock | null {
+  return useSessionState(getWriteLock);
+}
+
+/** The bank that the model flies on. Null in Review. */
+export function useActiveBank(bankKind: BankKind): number | null {
+  return useSessionState((state) => state?.activeBanks?.[bankKind] ?? null);
+}
