@@ -1,4 +1,5 @@
 import { applyErrors, linkErrors } from './linkErrors';
+import { mspErrors } from './mspErrors';
 
 /** One entry per `CodedError` code: what happened, and what to do next. */
 export const errors = {
@@ -6,4 +7,5 @@ export const errors = {
   databaseTooNew: 'Your data was saved by a newer Swashlink. Update the app to open it.',
   ...linkErrors,
   ...applyErrors,
+  ...mspErrors,
 } as const;

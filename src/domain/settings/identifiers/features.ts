@@ -1,0 +1,22 @@
+/** The bit of each `feature.NAME` setting in the feature mask. */
+export const FEATURE_BITS = {
+  RX_PPM: 0,
+  RX_SERIAL: 3,
+  SOFTSERIAL: 6,
+  GPS: 7,
+  RANGEFINDER: 9,
+  TELEMETRY: 10,
+  RX_PARALLEL_PWM: 13,
+  RX_MSP: 14,
+  RSSI_ADC: 15,
+  LED_STRIP: 16,
+  DASHBOARD: 17,
+  OSD: 18,
+  CMS: 19,
+  RX_SPI: 25,
+  GOVERNOR: 26,
+  ESC_SENSOR: 27,
+  FREQ_SENSOR: 28,
+  DYN_NOTCH: 29,
+  RPM_FILTER: 30,
+} as const;

@@ -1,0 +1,74 @@
+import { MSP } from './commandIds';
+import { ReplyReader } from './replyReader';
+
+export const ROTORFLIGHT_VARIANT = 'RTFL';
+
+export interface FirmwareVersion {
+  readonly major: number;
+  readonly minor: number;
+  readonly patch: number;
+}
+
+export interface BoardInfo {
+  readonly targetName: string;
+  readonly boardName: string;
+  readonly manufacturerId: string;
+  readonly gyroRateHz: number;
+  readonly isAccelerometerUncalibrated: boolean;
+  readonly isMotorProtocolDisabled: boolean;
+}
+
+export function decodeApiVersion(reply: Uint8Array): { major: number; minor: number } {
+  const reader = new ReplyReader(MSP.API_VERSION, reply);
+  reader.skipBytes(1); // Protocol version
+  return { major: reader.readInteger('uint8'), minor: reader.readInteger('uint8') };
+}
+
+export function decodeVariant(reply: Uint8Array): string {
+  return new ReplyReader(MSP.FC_VARIANT, reply).readText(4);
+}
+
+export function decodeFirmwareVersion(reply: Uint8Array): FirmwareVersion {
+  const reader = new ReplyReader(MSP.FC_VERSION, reply);
+  return {
+    major: reader.readInteger('uint8'),
+    minor: reader.readInteger('uint8'),
+    patch: reader.readInteger('uint8'),
+  };
+}
+
+/** Firmware 4.3 is Rotorflight 2.0, 4.5 is 2.2, and 4.6 is 2.3. */
+export function formatRelease({ major, minor }: FirmwareVersion): string {
+  return major === 4 && minor >= 3 ? `2.${minor - 3}` : `${major}.${minor}`;
+}
+
+export function decodeBoardInfo(reply: Uint8Array): BoardInfo {
+  const reader = new ReplyReader(MSP.BOARD_INFO, reply);
+  reader.skipBytes(8); // Board identifier, revision, type and capabilities
+  const targetName = reader.readSizedText();
+  const boardName = reader.readSizedText();
+  reader.readSizedText(); // Board design
+  const manufacturerId = reader.readSizedText();
+  reader.skipBytes(34); // Signature, MCU type and configuration state
+  const gyroRateHz = reader.readInteger('uint16');
+  const problemFlags = reader.readInteger('uint32');
+  return {
+    targetName,
+    boardName,
+    manufacturerId,
+    gyroRateHz,
+    isAccelerometerUncalibrated: (problemFlags & 1) !== 0,
+    isMotorProtocolDisabled: (problemFlags & 2) !== 0,
+  };
+}
+
+export function decodeName(reply: Uint8Array): string {
+  return new ReplyReader(MSP.NAME, reply).readText(reply.length);
+}
+
+/** Returns 24 hexadecimal digits, as the CLI prints `mcu_id`. */
+export function decodeUid(reply: Uint8Array): string {
+  const reader = new ReplyReader(MSP.UID, reply);
+  const readWord = () => reader.readInteger('uint32').toString(16).padStart(8, '0');
+  return readWord() + readWord() + readWord();
+}
