@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { radii, spacing } from '../theme/tokens';
+import { Dot } from './Dot';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface TileProps {
+  readonly title: string;
+  readonly summary: string;
+  readonly icon: IconName;
+  readonly hasUnsavedEdits?: boolean;
+  readonly isDisabled?: boolean;
+  readonly onPress: () => void;
+}
+
+export function Tile({ title, summary, icon, hasUnsavedEdits, isDisabled, onPress }: TileProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const description = hasUnsavedEdits ? t('controls.unsavedChanges') : summary;
+
+  return (
+    <Touchable
+      aria-label={title}
+      aria-valuetext={description}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={[styles.tile, isDisabled && styles.disabled]}
+    >
+      <Icon name={icon} color={isDisabled ? 'outline' : 'accent'} />
+      <View style={styles.texts}>
+        <Text variant="label" color={isDisabled ? 'textSecondary' : 'text'}>
+          {title}
+        </Text>
+        <Text variant="caption" color={hasUnsavedEdits ? 'accent' : 'textSecondary'}>
+          {description}
+        </Text>
+      </View>
+      {hasUnsavedEdits && (
+        <View style={styles.mark}>
+          <Dot />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.card,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  disabled: { borderColor: colors.divider, backgroundColor: colors.page },
+  texts: { flex: 1 },
+  mark: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+}));
