@@ -1,14 +1,10 @@
 import { once } from 'es-toolkit';
 import type { Database as SqlJsDatabase } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+import { runAsync } from '../../src/domain/runAsync';
 import type { SqlConnection, SqlValue } from '../../src/storage/database';
 
 const loadSqlJs = once(() => initSqlJs());
-
-/** Turns a synchronous exception into a rejection, as expo-sqlite does. */
-function runAsync<Result>(task: () => Result): Promise<Result> {
-  return new Promise((resolve) => resolve(task()));
-}
 
 export function createSqlJsConnection(database: SqlJsDatabase): SqlConnection {
   function readRows(sql: string, parameters: readonly SqlValue[]): unknown[] {

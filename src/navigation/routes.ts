@@ -1,5 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { PageId } from '../domain/settings/settingDef';
 import type { SettingKey } from '../domain/settings/settingValues';
 import type { ConnectTarget } from '../state/workspace';
@@ -32,8 +35,10 @@ export type RootRoutes = {
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList extends RootRoutes {}
-  }
+export const RootStack = createNativeStackNavigator<RootRoutes>();
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  interface RootNavigator extends RootStackType {}
 }

@@ -1,0 +1,64 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { OverlayHost } from './components/OverlayHost';
+import './i18n/i18n';
+import { RootNavigator } from './navigation/RootNavigator';
+import { FailureScreen } from './screens/failure/FailureScreen';
+import type { Services } from './services';
+import type { AppState } from './state/appState';
+import { AppStateContext } from './state/useAppState';
+import { useAppStartup } from './state/useAppStartup';
+import { WorkspaceContext } from './state/useWorkspace';
+import { ThemeProvider } from './theme/ThemeProvider';
+import { useAppFonts } from './theme/useAppFonts';
+import { useNavigationTheme } from './theme/useNavigationTheme';
+
+export function App({ services }: { readonly services: Services }) {
+  const areFontsLoaded = useAppFonts();
+  const startup = useAppStartup(services);
+  if (!areFontsLoaded || startup.status === 'starting') return null;
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        {startup.status === 'ready' ? (
+          <StateProviders app={startup.app} />
+        ) : (
+          <ThemeProvider mode="system" accent="orange">
+            <FailureScreen error={startup.error} onRetry={startup.retry} />
+          </ThemeProvider>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function StateProviders({ app }: { readonly app: AppState }) {
+  const workspace = useStore(app.workspaceStore);
+  const { themeMode, accentName } = useStore(app.preferencesStore);
+
+  return (
+    <AppStateContext value={app}>
+      <WorkspaceContext value={workspace}>
+        <ThemeProvider mode={themeMode} accent={accentName}>
+          <OverlayHost>
+            <Navigation />
+          </OverlayHost>
+        </ThemeProvider>
+      </WorkspaceContext>
+    </AppStateContext>
+  );
+}
+
+function Navigation() {
+  return (
+    <NavigationContainer theme={useNavigationTheme()}>
+      <RootNavigator />
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { PillTabBar } from '../components/PillTabBar';
+import { useWorkspace } from '../state/useWorkspace';
+import type { ModelTabRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<ModelTabRoutes>();
+
+const TAB_ICONS = {
+  Home: 'home',
+  History: 'history',
+  Help: 'help-circle-outline',
+  Settings: 'cog-outline',
+} as const;
+
+export function ModelTabs() {
+  const { session, openModel } = useWorkspace();
+  if (!session && !openModel) return null;
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <PillTabBar {...props} icons={TAB_ICONS} />}
+    >
+      {null}
+    </Tabs.Navigator>
+  );
+}

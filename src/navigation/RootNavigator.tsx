@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Fragment } from 'react';
+import { useAppState } from '../state/useAppState';
+import { useWorkspace } from '../state/useWorkspace';
+import { closeWorkspace } from '../state/workspace';
+import { ModelTabs } from './ModelTabs';
+import { RootStack } from './routes';
+
+/** Renders a screen only while a model is open, and anew when its firmware version changes. */
+function OpenModelGuard({ children }: { readonly children: ReactNode }) {
+  const model = useWorkspace().openModel?.model;
+  if (!model) return null;
+  return <Fragment key={`${model.id} ${model.apiVersion}`}>{children}</Fragment>;
+}
+
+export function RootNavigator() {
+  const app = useAppState();
+
+  return (
+    <RootStack.Navigator screenOptions={{ headerShown: false }}>
+      <RootStack.Screen
+        name="Model"
+        component={ModelTabs}
+        options={{ gestureEnabled: false }}
+        listeners={{ beforeRemove: () => void closeWorkspace(app) }}
+      />
+      <RootStack.Group screenLayout={({ children }) => <OpenModelGuard>{children}</OpenModelGuard>}>
+        {null}
+      </RootStack.Group>
+    </RootStack.Navigator>
+  );
+}

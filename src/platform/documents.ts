@@ -1,0 +1,25 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { NamedByteSource } from '../domain/byteSource';
+import { runAsync } from '../domain/runAsync';
+import type { SharedFile } from '../services';
+import { readFileRange } from './fileAccess';
+
+export async function pickFile(): Promise<NamedByteSource | null> {
+  const [asset] = (await getDocumentAsync()).assets ?? [];
+  if (!asset) return null;
+  const file = new File(asset.uri);
+  return {
+    name: asset.name,
+    sizeBytes: file.size,
+    readRange: (offset, length) => runAsync(() => readFileRange(file, offset, length)),
+  };
+}
+
+export async function shareFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
+  const file = new File(Paths.cache, 'shared', name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(bytes);
+  await shareAsync(file.uri, { mimeType });
+}
