@@ -29,12 +29,7 @@ import {
   sensorAlignmentMessage,
   sensorConfigMessage,
 } from './messages/sensors';
-import {
-  busServoSourcesMessage,
-  sbusOutputsMessage,
-  servoTableMessage,
-  singleServoMessage,
-} from './messages/servos';
+import { busServoSourcesMessage, sbusOutputsMessage, servosMessage } from './messages/servos';
 import {
   advancedConfigMessage,
   armingConfigMessage,
@@ -84,8 +79,7 @@ export const MESSAGES_IN_WRITE_ORDER: readonly Message[] = [
   mixerConfigMessage,
   mixerInputsMessage,
   mixerRulesMessage,
-  servoTableMessage,
-  singleServoMessage,
+  servosMessage,
   sbusOutputsMessage,
   busServoSourcesMessage,
   blackboxConfigMessage,

@@ -1,0 +1,82 @@
+import { defineSettings } from './settingSpec';
+
+/** The scales and limits of `rc_rate`, `srate` and `expo` follow `rates_type`: see `resolveSettingDef`. */
+export const RATE_SETTINGS = defineSettings({ bankKind: 'rate' }, [
+  {
+    key: 'rates_type',
+    options: ['NONE', 'BETAFLIGHT', 'RACEFLIGHT', 'KISS', 'ACTUAL', 'QUICK'],
+    defaultValue: 'ACTUAL',
+    revisions: {
+      '12.9': {
+        options: ['NONE', 'BETAFLIGHT', 'RACEFLIGHT', 'KISS', 'ACTUAL', 'QUICK', 'ROTORFLIGHT'],
+        defaultValue: 'ROTORFLIGHT',
+      },
+    },
+  },
+  {
+    key: 'roll_rc_rate',
+    min: 1,
+    max: 255,
+    defaultValue: 18,
+    revisions: { '12.9': { defaultValue: 50 } },
+  },
+  { key: 'roll_expo', max: 100, revisions: { '12.9': { defaultValue: 40 } } },
+  { key: 'roll_srate', max: 255, defaultValue: 24, revisions: { '12.9': { defaultValue: 12 } } },
+  { key: 'roll_response', max: 250, unit: 'ms' },
+  { key: 'roll_accel_limit', max: 50000 },
+  {
+    key: 'pitch_rc_rate',
+    min: 1,
+    max: 255,
+    defaultValue: 18,
+    revisions: { '12.9': { defaultValue: 50 } },
+  },
+  { key: 'pitch_expo', max: 100, revisions: { '12.9': { defaultValue: 40 } } },
+  { key: 'pitch_srate', max: 255, defaultValue: 24, revisions: { '12.9': { defaultValue: 12 } } },
+  { key: 'pitch_response', max: 250, unit: 'ms' },
+  { key: 'pitch_accel_limit', max: 50000 },
+  {
+    key: 'yaw_rc_rate',
+    min: 1,
+    max: 255,
+    defaultValue: 18,
+    revisions: { '12.9': { defaultValue: 80 } },
+  },
+  { key: 'yaw_expo', max: 100, revisions: { '12.9': { defaultValue: 50 } } },
+  { key: 'yaw_srate', max: 255, defaultValue: 40, revisions: { '12.9': { defaultValue: 12 } } },
+  { key: 'yaw_response', max: 250, unit: 'ms' },
+  { key: 'yaw_accel_limit', max: 50000 },
+  {
+    key: 'collective_rc_rate',
+    min: 1,
+    max: 255,
+    defaultValue: 50,
+    revisions: { '12.9': { defaultValue: 100 } },
+  },
+  { key: 'collective_expo', max: 100 },
+  {
+    key: 'collective_srate',
+    max: 255,
+    defaultValue: 50,
+    revisions: { '12.9': { defaultValue: 12 } },
+  },
+  { key: 'collective_response', max: 250, unit: 'ms' },
+  { key: 'collective_accel_limit', max: 50000 },
+  { key: 'setpoint_boost_gain', length: 4, max: 255 },
+  { key: 'setpoint_boost_cutoff', length: 4, max: 255, unit: 'Hz', defaultValue: [15, 15, 90, 15] },
+  {
+    key: 'yaw_dynamic_ceiling_gain',
+    max: 250,
+    defaultValue: 30,
+    revisions: { '12.9': { defaultValue: 0 } },
+  },
+  {
+    key: 'yaw_dynamic_deadband_gain',
+    max: 250,
+    defaultValue: 30,
+    revisions: { '12.9': { defaultValue: 10 } },
+  },
+  { key: 'yaw_dynamic_deadband_filter', max: 250, scale: 0.1, unit: 'Hz', defaultValue: 60 },
+  { key: 'cyclic_ring', max: 250, unit: '%', defaultValue: 150, since: '12.9' },
+  { key: 'cyclic_polar', type: 'bool', since: '12.9' },
+]);
