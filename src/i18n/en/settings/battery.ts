@@ -1,0 +1,183 @@
+import type { SettingTexts } from './settingTexts';
+
+export const battery = {
+  bat_profile: {
+    label: 'Pack in use',
+    term: 'battery profile',
+    help: 'Chooses which of the six saved packs the charge reading and warnings use. It is separate from the flight banks.',
+  },
+  bat_capacity: {
+    label: 'Pack size',
+    term: 'battery capacity',
+    help: 'The capacity on the pack’s label. With a current sensor it gives the charge left; at 0 the charge is estimated from the voltage. Enter less for an ageing pack.',
+    lowEnd: 'Smaller',
+    highEnd: 'Larger',
+  },
+  battery_cell_count: {
+    label: 'Cells in the pack',
+    term: 'cell count',
+    help: '0 counts the cells from the voltage when you plug in. Enter the number for large packs, where a part-charged one can be mistaken for fewer cells.',
+  },
+  bat_capacity_row: {
+    label: 'Pack {{row}} size',
+    term: 'battery capacity',
+    help: 'The capacity on this pack’s label. With a current sensor it gives the charge left; at 0 the charge is estimated from the voltage.',
+    lowEnd: 'Smaller',
+    highEnd: 'Larger',
+  },
+  battery_cell_count_row: {
+    label: 'Pack {{row}} cells',
+    term: 'cell count',
+    help: 'The number of cells in series in this pack; 0 counts them from the voltage when you plug in, which can go wrong with a part-charged pack.',
+  },
+  cbat_alert_percent: {
+    label: 'Warn at charge left',
+    term: 'consumption warning',
+    help: 'The battery warning starts when this much of the capacity remains. Raise it if you land with less than about 3.7 V a cell at rest.',
+    lowEnd: 'Later',
+    highEnd: 'Earlier',
+  },
+  vbat_warning_cell_voltage: {
+    label: 'Time-to-land voltage',
+    term: 'warning cell voltage',
+    help: 'The battery warning starts below this voltage per cell. Lower it a little if hard climbs set it off with plenty of charge left.',
+    lowEnd: 'Later',
+    highEnd: 'Earlier',
+  },
+  vbat_min_cell_voltage: {
+    label: 'Empty cell voltage',
+    term: 'minimum cell voltage',
+    help: 'Below this voltage per cell the battery counts as critical. It only warns and does not cut the motor. Keep it under the time-to-land voltage.',
+    lowEnd: 'Lower',
+    highEnd: 'Higher',
+  },
+  vbat_full_cell_voltage: {
+    label: 'Charged cell voltage',
+    term: 'full cell voltage',
+    help: 'A pack above this voltage per cell counts as fully charged when you plug it in. Raise it for high-voltage packs.',
+    lowEnd: 'Lower',
+    highEnd: 'Higher',
+  },
+  vbat_max_cell_voltage: {
+    label: 'Highest cell voltage',
+    term: 'maximum cell voltage',
+    help: 'Used to count the cells, so keep it a little above a charged cell. Raise it if a full high-voltage pack shows one cell too many.',
+    lowEnd: 'Lower',
+    highEnd: 'Higher',
+  },
+  vbat_warning_cell_voltage_row: {
+    label: 'Pack {{row}} time-to-land voltage',
+    term: 'warning cell voltage',
+    help: 'With this pack, the warning starts below this voltage per cell. Lower it a little for a pack that sags in hard climbs.',
+    lowEnd: 'Later',
+    highEnd: 'Earlier',
+  },
+  vbat_min_cell_voltage_row: {
+    label: 'Pack {{row}} empty voltage',
+    term: 'minimum cell voltage',
+    help: 'Below this voltage per cell, this pack counts as critical. It only warns and does not cut the motor.',
+    lowEnd: 'Lower',
+    highEnd: 'Higher',
+  },
+  vbat_full_cell_voltage_row: {
+    label: 'Pack {{row}} charged voltage',
+    term: 'full cell voltage',
+    help: 'Above this voltage per cell, this pack counts as fully charged when you plug it in. Raise it for a high-voltage pack.',
+    lowEnd: 'Lower',
+    highEnd: 'Higher',
+  },
+  vbat_max_cell_voltage_row: {
+    label: 'Pack {{row}} highest voltage',
+    term: 'maximum cell voltage',
+    help: 'Used to count this pack’s cells, so keep it a little above a charged cell.',
+    lowEnd: 'Lower',
+    highEnd: 'Higher',
+  },
+  battery_meter: {
+    label: 'Where voltage is measured',
+    term: 'battery voltage source',
+    help: 'The controller’s own sensor needs a wire to the pack, and is the only one fast enough for the governor to make up for sag. ESC telemetry is fine for warnings.',
+  },
+  current_meter: {
+    label: 'Where current is measured',
+    term: 'battery current source',
+    help: 'The source of the current and used capacity. Most helicopters take it from ESC telemetry. Without one, warnings rely on voltage alone.',
+  },
+  vbat_cutoff_percent: {
+    label: 'Power on an empty battery',
+    term: 'low voltage cutoff percentage',
+    help: 'Left over from multirotor firmware: the controller stores it but does not reduce the throttle. Land when the battery warning sounds.',
+    lowEnd: 'Less',
+    highEnd: 'Full',
+  },
+  vbat_scale: {
+    label: 'Pack voltage calibration',
+    term: 'battery voltage scale',
+    help: 'Scales the controller’s own pack voltage reading. Multiply it by your meter’s reading and divide by the voltage shown.',
+  },
+  vbat_divider: {
+    label: 'Pack voltage divider',
+    term: 'battery voltage divider',
+    help: 'Divides the pack voltage reading, to suit the board’s resistors. The maker sets it; calibrate with the scale instead.',
+  },
+  vbat_multiplier: {
+    label: 'Pack voltage coarse range',
+    term: 'battery voltage multiplier',
+    help: 'A further whole-number factor in the pack voltage reading. Leave it at 1 unless the sensor’s maker gives a value.',
+  },
+  ibata_scale: {
+    label: 'Current calibration',
+    term: 'current meter scale',
+    help: 'The output of an analogue current sensor, in tenths of a millivolt per amp. Raise it if the controller shows more capacity used than your charger puts back.',
+  },
+  ibata_offset: {
+    label: 'Current zero',
+    term: 'current meter offset',
+    help: 'Shifts the reading of an analogue current sensor. Adjust it until the model at rest shows its true small draw.',
+  },
+  vbec_scale: {
+    label: 'Servo supply calibration',
+    term: 'BEC voltage scale',
+    help: 'Scales the reading of the servo supply. Raise it if a meter on a servo socket reads more than the controller shows.',
+  },
+  vbec_divider: {
+    label: 'Servo supply divider',
+    term: 'BEC voltage divider',
+    help: 'Divides the servo supply reading, to suit the board’s resistors. Leave it as the maker set it.',
+  },
+  vbec_multiplier: {
+    label: 'Servo supply coarse range',
+    term: 'BEC voltage multiplier',
+    help: 'A further whole-number factor in the servo supply reading. It is 1 on nearly every board.',
+  },
+  vbus_scale: {
+    label: '5 V supply calibration',
+    term: 'bus voltage scale',
+    help: 'Scales the reading of the board’s internal 5 V supply. Change it only if a meter disagrees.',
+  },
+  vbus_divider: {
+    label: '5 V supply divider',
+    term: 'bus voltage divider',
+    help: 'Divides the 5 V supply reading, to suit the board’s resistors. Leave it as the maker set it.',
+  },
+  vbus_multiplier: {
+    label: '5 V supply coarse range',
+    term: 'bus voltage multiplier',
+    help: 'A further whole-number factor in the 5 V supply reading. It is 1 on nearly every board.',
+  },
+  vext_scale: {
+    label: 'Spare voltage calibration',
+    term: 'external voltage scale',
+    help: 'Scales the spare voltage input, which can watch a backup pack or glow supply. Adjust it until it agrees with a meter.',
+  },
+  vext_divider: {
+    label: 'Spare voltage divider',
+    term: 'external voltage divider',
+    help: 'Divides the spare voltage reading. Set it, with the scale, to suit the resistors you fitted.',
+  },
+  vext_multiplier: {
+    label: 'Spare voltage coarse range',
+    term: 'external voltage multiplier',
+    help: 'A further whole-number factor in the spare voltage reading. Leave it at 1 and calibrate with the scale.',
+  },
+} satisfies SettingTexts;
