@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { radii, sizes, spacing } from '../theme/tokens';
 import { useIsCompact } from '../theme/useIsCompact';
@@ -21,10 +21,11 @@ export interface BannerProps {
   /** Shows a spinner instead of the icon. */
   readonly isBusy?: boolean;
   readonly action?: ButtonAction;
+  readonly style?: StyleProp<ViewStyle>;
 }
 
 /** A `danger` banner is filled with its colour; the other tones sit on a card. */
-export function Banner({ tone = 'info', title, message, icon, isBusy, action }: BannerProps) {
+export function Banner({ tone = 'info', title, message, icon, isBusy, action, style }: BannerProps) {
   const { colors } = useTheme();
   const isCompact = useIsCompact();
   const isFilled = tone === 'danger';
@@ -41,7 +42,7 @@ export function Banner({ tone = 'info', title, message, icon, isBusy, action }: 
   );
 
   return (
-    <View style={[styles.banner, { backgroundColor: isFilled ? colors.danger : colors.card }]}>
+    <View style={[styles.banner, { backgroundColor: isFilled ? colors.danger : colors.card }, style]}>
       <Row>
         <Row accessible role="alert" gap="md" isFlexible style={styles.content}>
           {isBusy ? (

@@ -7,7 +7,9 @@ import { spacing } from '../theme/tokens';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 export interface ScreenProps extends ScreenHeaderProps {
-  /** Stays between the header and the body: banners, a bank selector, a search field. */
+  /** The session's banners, directly below the header. */
+  readonly banners?: ReactNode;
+  /** Stays between the header and the body: a bank selector or a search field. */
   readonly pinned?: ReactNode;
   /** A `Toolbar`. */
   readonly toolbar?: ReactNode;
@@ -18,6 +20,7 @@ export interface ScreenProps extends ScreenHeaderProps {
 }
 
 export function Screen({
+  banners,
   pinned,
   toolbar,
   isScrollable = true,
@@ -42,6 +45,7 @@ export function Screen({
     >
       <View style={[styles.fill, safeArea]}>
         <ScreenHeader {...headerProps} />
+        {banners}
         {pinned && <View style={styles.pinned}>{pinned}</View>}
         {isScrollable ? (
           <ScrollView

@@ -5,11 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../theme/tokens';
 import { useIsCompact } from '../theme/useIsCompact';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A longer title needs the width of the back label. */
 const MAX_TITLE_LENGTH_WITH_BACK_LABEL = 15;
+/** A longer tab title would wrap at the large size. */
+const MAX_TAB_TITLE_LENGTH = 11;
+const MAX_COMPACT_TAB_TITLE_LENGTH = 9;
 
 export interface ScreenHeaderProps {
   readonly title: string;
@@ -33,17 +37,23 @@ export function ScreenHeader({
   onBack,
   indicator,
   actions,
+  hasSearch = true,
 }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const isCompact = useIsCompact();
   const isTitleLong = title.length > MAX_TITLE_LENGTH_WITH_BACK_LABEL;
-  const buttons = <>{actions}</>;
+  const buttons = (<>
+{hasSearch && <IconButton icon="magnify" label={t('common.search')} onPress={() => navigation.navigate('Search')} />}
+{actions}</>);
 
   if (variant === 'tab') {
+    const maxTabTitleLength = isCompact ? MAX_COMPACT_TAB_TITLE_LENGTH : MAX_TAB_TITLE_LENGTH;
     return (
       <View style={[styles.header, styles.tabHeader]}>
         <Text
           role="heading"
-          variant={isTitleLong ? 'title' : 'tabTitle'}
+          variant={title.length > maxTabTitleLength ? 'title' : 'tabTitle'}
           numberOfLines={2}
           style={styles.tabTitle}
         >

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, spacing } from '../theme/tokens';
+import { useIsCompact } from '../theme/useIsCompact';
 import { Dot } from './Dot';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -19,6 +20,7 @@ interface TileProps {
 export function Tile({ title, summary, icon, hasUnsavedEdits, isDisabled, onPress }: TileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const description = hasUnsavedEdits ? t('controls.unsavedChanges') : summary;
 
   return (
@@ -27,7 +29,7 @@ export function Tile({ title, summary, icon, hasUnsavedEdits, isDisabled, onPres
       aria-valuetext={description}
       isDisabled={isDisabled}
       onPress={onPress}
-      style={[styles.tile, isDisabled && styles.disabled]}
+      style={[styles.tile, isCompact && styles.compact, isDisabled && styles.disabled]}
     >
       <Icon name={icon} color={isDisabled ? 'outline' : 'accent'} />
       <View style={styles.texts}>
@@ -62,6 +64,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   disabled: { borderColor: colors.divider, backgroundColor: colors.page },
-  texts: { flex: 1 },
+  compact: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
+  texts: { flexShrink: 1 },
   mark: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 }));

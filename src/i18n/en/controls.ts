@@ -8,6 +8,9 @@ export const controls = {
   percent: '{{percent}}%',
   secondsLeft: 'About {{seconds}} s left',
   minutesLeft: 'About {{minutes}} min left',
+  today: 'today',
+  yesterday: 'yesterday',
+  moment: '{{day}} at {{time}}',
   status: {
     pending: 'waiting',
     active: 'in progress',

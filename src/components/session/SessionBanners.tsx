@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { describeError } from '../../i18n/describeError';
+import { formatMoment } from '../../i18n/formatMoment';
+import type { OpenModel } from '../../state/openModel';
+import type { Session } from '../../state/session';
+import { useWorkspace } from '../../state/useWorkspace';
+import { spacing } from '../../theme/tokens';
+import { Banner, type BannerProps } from '../Banner';
+import { SafetyBanners } from './SafetyBanners';
+
+/** The banners of every model page. They scroll rather than push the page off the screen. */
+export function SessionBanners() {
+  const { session, openModel } = useWorkspace();
+  return (
+    <ScrollView style={styles.container} contentContainerStyle={styles.content}>
+      {session && <ConnectionBanner session={session} />}
+      {!session && openModel && <ReviewBanner openModel={openModel} />}
+      {openModel && <SafetyBanners openModel={openModel} bannerStyle={styles.banner} />}
+    </ScrollView>
+  );
+}
+
+function useConnectionBanner(session: Session): BannerProps | null {
+  const { t } = useTranslation();
+  const { armedState, connectionState, connectionError, isUpdatingFirmware } = useStore(
+    session.store,
+  );
+  const retryAction = { label: t('common.retry'), onPress: () => session.reconnect() };
+
+  if (armedState === 'armed') {
+    return {
+      tone: 'danger',
+      icon: 'lock',
+      title: t('common.armedLock'),
+      message: connectionState === 'connected' ? undefined : t('session.armedOffline'),
+      action: connectionState === 'disconnected' ? retryAction : undefined,
+    };
+  }
+  if (isUpdatingFirmware) return null;
+  if (connectionState === 'reconnecting') {
+    return {
+      tone: 'warning',
+      isBusy: true,
+      title: t('session.reconnecting'),
+      message: t('session.editsKept'),
+    };
+  }
+  if (connectionState === 'disconnected') {
+    return {
+      tone: 'warning',
+      icon: 'bluetooth-off',
+      title: t('session.states.disconnected'),
+      message: connectionError ? describeError(connectionError) : t('session.editsKept'),
+      action: retryAction,
+    };
+  }
+  if (armedState === 'unknown') return { isBusy: true, title: t('session.checkingArmed') };
+  return null;
+}
+
+function ConnectionBanner({ session }: { readonly session: Session }) {
+  const banner = useConnectionBanner(session);
+  return banner && <Banner {...banner} style={styles.banner} />;
+}
+
+function ReviewBanner({ openModel }: { readonly openModel: OpenModel }) {
+  const { t } = useTranslation();
+  const readTimeMs = useStore(openModel.valuesStore, ({ readTimesMs }) =>
+    Math.max(0, ...Object.values(readTimesMs)),
+  );
+  const moment = formatMoment(readTimeMs, openModel.clock.getTimeMs());
+  return (
+    <Banner
+      icon="eye-outline"
+      title={t('session.review')}
+      message={readTimeMs > 0 ? t('session.reviewReadAt', { moment }) : t('session.reviewUnread')}
+      style={styles.banner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
+  content: { paddingHorizontal: spacing.lg },
+  banner: { marginBottom: spacing.md },
+});

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { RenameModelDialog } from '../../components/RenameModelDialog';
+import { Sheet } from '../../components/Sheet';
+import { Stack } from '../../components/Stack';
+import { showErrorToast, showToast } from '../../components/toast';
+import type { Model } from '../../domain/model';
+import { formatDay } from '../../i18n/formatMoment';
+import { deleteSavedModel } from '../../state/savedModels';
+import { useAppState } from '../../state/useAppState';
+import type { NearbyDevice } from '../../state/useNearbyDevices';
+import { openReview } from '../../state/workspace';
+
+interface SavedModelRowProps {
+  readonly model: Model;
+  /** The model's board, while it is advertising. */
+  readonly nearbyDevice: NearbyDevice | undefined;
+  readonly onConnect: (device: NearbyDevice) => void;
+}
+
+export function SavedModelRow({ model, nearbyDevice, onConnect }: SavedModelRowProps) {
+  const { t } = useTranslation();
+  const app = useAppState();
+  const navigation = useNavigation();
+  const [overlay, setOverlay] = useState<'options' | 'rename' | 'delete' | null>(null);
+  const { name, firmwareVersion: version } = model;
+  const day = formatDay(model.lastConnectedMs, app.services.clock.getTimeMs());
+  const subtitle = nearbyDevice
+    ? t('front.models.nearby', { version })
+    : t('front.models.lastSeen', { version, day });
+
+  const closeOverlay = () => setOverlay(null);
+
+  function reviewModel() {
+    closeOverlay();
+    openReview(app, model).then(() => navigation.navigate('Model'), showErrorToast);
+  }
+
+  function deleteModel() {
+    closeOverlay();
+    deleteSavedModel(app, model.id).then(
+      () => showToast(t('front.models.deleted', { name })),
+      showErrorToast,
+    );
+  }
+
+  return (
+    <>
+      <ListRow
+        aria-label={name}
+        aria-valuetext={subtitle}
+        icon="helicopter"
+        title={name}
+        subtitle={subtitle}
+        accessory={
+          <IconButton
+            icon="dots-vertical"
+            label={t('front.models.options', { name })}
+            onPress={() => setOverlay('options')}
+          />
+        }
+        onPress={nearbyDevice ? () => onConnect(nearbyDevice) : reviewModel}
+      />
+      <Sheet isVisible={overlay === 'options'} title={name} subtitle={subtitle} onClose={closeOverlay}>
+        <Stack>
+          <ListRow
+            aria-label={t('front.models.review')}
+            icon="eye-outline"
+            title={t('front.models.review')}
+            subtitle={t('front.models.reviewHint')}
+            onPress={reviewModel}
+          />
+          <ListRow
+            icon="pencil-outline"
+            title={t('common.rename')}
+            trailing={null}
+            onPress={() => setOverlay('rename')}
+          />
+          <ListRow
+            icon="trash-can-outline"
+            iconColor="danger"
+            title={t('common.delete')}
+            titleColor="danger"
+            trailing={null}
+            onPress={() => setOverlay('delete')}
+          />
+        </Stack>
+      </Sheet>
+      <RenameModelDialog isVisible={overlay === 'rename'} modelId={model.id} name={name} onClose={closeOverlay} />
+      <ConfirmDialog
+        isVisible={overlay === 'delete'}
+        isDestructive
+        title={t('front.models.deleteTitle', { name })}
+        message={t('front.models.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        cancelLabel={t('front.models.keep')}
+        onConfirm={deleteModel}
+        onCancel={closeOverlay}
+      />
+    </>
+  );
+}
