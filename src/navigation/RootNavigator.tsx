@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 import { Fragment } from 'react';
+import { ConnectScreen } from '../screens/connect/ConnectScreen';
+import { DemoPickerScreen } from '../screens/demo/DemoPickerScreen';
+import { FrontScreen } from '../screens/front/FrontScreen';
 import { useAppState } from '../state/useAppState';
 import { useWorkspace } from '../state/useWorkspace';
 import { closeWorkspace } from '../state/workspace';
@@ -18,6 +21,9 @@ export function RootNavigator() {
 
   return (
     <RootStack.Navigator screenOptions={{ headerShown: false }}>
+      <RootStack.Screen name="Front" component={FrontScreen} />
+      <RootStack.Screen name="DemoPicker" component={DemoPickerScreen} />
+      <RootStack.Screen name="Connect" component={ConnectScreen} />
       <RootStack.Screen
         name="Model"
         component={ModelTabs}

@@ -1,11 +1,21 @@
 import { common } from './common';
+import { connect } from './connect';
 import { controls } from './controls';
+import { demo } from './demo';
 import { errors } from './errors';
+import { front } from './front';
+import { home } from './home';
 import { safetyWarnings } from './safetyWarnings';
+import { session } from './session';
 
 export const english = {
   common,
+  connect,
   controls,
+  demo,
   errors,
+  front,
+  home,
   safetyWarnings,
+  session,
 } as const;
