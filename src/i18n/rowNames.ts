@@ -1,10 +1,11 @@
+import { USB_PORT_ID } from '../domain/settings/identifiers/serialPorts';
 import type { TableKey } from '../domain/settings/pages/keyPattern';
 import { i18n } from './i18n';
 import { getOptionText } from './optionText';
 
 const CONTROLS = ['roll', 'pitch', 'yaw', 'collective', 'throttle'] as const;
-const USB_PORT_IDENTIFIER = 20;
-const FIRST_SOFT_SERIAL_IDENTIFIER = 30;
+const FIRST_SOFT_SERIAL_PORT_ID = 30;
+const LOW_POWER_UART_PORT_ID = 40;
 
 /** `channelIndex` is 0-based and counts after the channel map: five controls, then AUX 1. */
 export function getChannelName(channelIndex: number): string {
@@ -14,13 +15,14 @@ export function getChannelName(channelIndex: number): string {
     : i18n.t('settingWords.auxChannel', { number: channelIndex - CONTROLS.length + 1 });
 }
 
-export function getPortName(identifier: number): string {
-  if (identifier === USB_PORT_IDENTIFIER) return i18n.t('settingWords.ports.usb');
-  return identifier >= FIRST_SOFT_SERIAL_IDENTIFIER
+export function getPortName(portId: number): string {
+  if (portId === USB_PORT_ID) return i18n.t('settingWords.ports.usb');
+  if (portId === LOW_POWER_UART_PORT_ID) return i18n.t('settingWords.ports.lowPowerUart');
+  return portId >= FIRST_SOFT_SERIAL_PORT_ID
     ? i18n.t('settingWords.ports.softSerial', {
-        number: identifier - FIRST_SOFT_SERIAL_IDENTIFIER + 1,
+        number: portId - FIRST_SOFT_SERIAL_PORT_ID + 1,
       })
-    : i18n.t('settingWords.ports.uart', { number: identifier + 1 });
+    : i18n.t('settingWords.ports.uart', { number: portId + 1 });
 }
 
 /** Returns the name of a table row, or its 1-based number. */

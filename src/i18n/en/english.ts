@@ -7,6 +7,10 @@ import { front } from './front';
 import { home } from './home';
 import { safetyWarnings } from './safetyWarnings';
 import { session } from './session';
+import { settingOptions } from './settings/settingOptions';
+import { settings } from './settings/settings';
+import { settingWords } from './settings/settingWords';
+import { groupTitles, pageTitles } from './settings/titles';
 
 export const english = {
   common,
@@ -18,4 +22,9 @@ export const english = {
   home,
   safetyWarnings,
   session,
+  settings,
+  settingOptions,
+  settingWords,
+  pageTitles,
+  groupTitles,
 } as const;

@@ -20,3 +20,8 @@ export function parseTableKey(key: SettingKey): TableKey | undefined {
 
   return undefined;
 }
+
+/** Returns the pattern of a table cell or an array element, and any other key unchanged. */
+export function getKeyPattern(key: SettingKey): string {
+  return parseTableKey(key)?.pattern ?? key;
+}

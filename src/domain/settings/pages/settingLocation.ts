@@ -1,7 +1,7 @@
 import type { PageId } from '../settingDef';
 import type { SettingKey } from '../settingValues';
 import type { RowLayout } from './groupLayout';
-import { parseTableKey } from './keyPattern';
+import { getKeyPattern } from './keyPattern';
 import { getPageLayout, PAGE_IDS, type GroupId } from './pageLayouts';
 
 export interface SettingLocation {
@@ -21,9 +21,7 @@ const LOCATIONS_BY_ROW_KEY = new Map<string, SettingLocation>(
 
 /** Returns undefined for a key that no page shows. */
 export function findSettingLocation(key: SettingKey): SettingLocation | undefined {
-  return (
-    LOCATIONS_BY_ROW_KEY.get(key) ?? LOCATIONS_BY_ROW_KEY.get(parseTableKey(key)?.pattern ?? key)
-  );
+  return LOCATIONS_BY_ROW_KEY.get(key) ?? LOCATIONS_BY_ROW_KEY.get(getKeyPattern(key));
 }
 
 export function getSettingLocation(key: SettingKey): SettingLocation {

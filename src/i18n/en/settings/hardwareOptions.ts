@@ -1,4 +1,11 @@
 export const hardwareOptions = {
+  busSource: {
+    NONE: 'Nothing',
+    RX: 'Receiver channel',
+    MIXER: 'Mixer output',
+    SERVO: 'Servo',
+    MOTOR: 'Motor',
+  },
   rotorDirection: {
     CW: 'Clockwise',
     CCW: 'Anticlockwise',

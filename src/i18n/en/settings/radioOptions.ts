@@ -1,4 +1,23 @@
 export const radioOptions = {
+  auxChannel: {
+    ALWAYS: 'Always on',
+    AUX1: 'AUX 1',
+    AUX2: 'AUX 2',
+    AUX3: 'AUX 3',
+    AUX4: 'AUX 4',
+    AUX5: 'AUX 5',
+    AUX6: 'AUX 6',
+    AUX7: 'AUX 7',
+    AUX8: 'AUX 8',
+    AUX9: 'AUX 9',
+    AUX10: 'AUX 10',
+    AUX11: 'AUX 11',
+    AUX12: 'AUX 12',
+    AUX13: 'AUX 13',
+  },
+  baudRate: {
+    '0': 'Automatic',
+  },
   receiverProtocol: {
     SPEK1024: 'Spektrum DSM 1024',
     SPEK2048: 'Spektrum DSM 2048',

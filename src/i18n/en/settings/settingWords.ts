@@ -17,7 +17,14 @@ export const settingWords = {
     throttle: 'Throttle',
   },
   auxChannel: 'AUX {{number}}',
-  ports: { uart: 'UART {{number}}', usb: 'USB', softSerial: 'Soft serial {{number}}' },
+  ports: {
+    uart: 'UART {{number}}',
+    usb: 'USB',
+    softSerial: 'Soft serial {{number}}',
+    lowPowerUart: 'LPUART 1',
+  },
+  servoFlags: { normal: 'Normal', reversed: 'Reversed', geometry: 'geometry corrected' },
+  listSeparator: ', ',
   unknownSetting: {
     term: 'unknown setting',
     help: 'Swashlink does not know this setting. It may belong to newer firmware.',
