@@ -14,7 +14,7 @@ interface TileProps {
   readonly icon: IconName;
   readonly hasUnsavedEdits?: boolean;
   readonly isDisabled?: boolean;
-  readonly onPress: () => void;
+  readonly onPress?: () => void;
 }
 
 export function Tile({ title, summary, icon, hasUnsavedEdits, isDisabled, onPress }: TileProps) {

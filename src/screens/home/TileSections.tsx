@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { chunk } from 'es-toolkit';
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Section } from '../../components/Section';
+import { Row, Stack } from '../../components/Stack';
+import { Tile } from '../../components/Tile';
+import { isApiVersionAtLeast } from '../../domain/apiVersion';
+import { findSettingLocation } from '../../domain/settings/pages/settingLocation';
+import type { PageId } from '../../domain/settings/settingDef';
+import { listEdits } from '../../state/edits';
+import { useWorkspace } from '../../state/useWorkspace';
+import { HOME_SECTIONS, type HomeTile } from './homeTiles';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
+const subscribeToNothing = () => () => undefined;
+
+export function TileSections() {
+  const { t } = useTranslation();
+  const { session, openModel } = useWorkspace();
+  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const isApplicable = ({ requirement }: HomeTile) =>
+    (requirement === 'board' ? session : openModel) !== null;
+
+  return HOME_SECTIONS.filter(({ tiles }) => tiles.some(isApplicable)).map(({ id, tiles }) => (
+    <Section key={id} title={t(`home.sections.${id}`)}>
+      {chunk(tiles.filter(isApplicable), columnCount).map((rowTiles) => (
+        <Row key={rowTiles[0]?.id} align="stretch">
+          {rowTiles.map((tile) => (
+            <Stack key={tile.id} isFlexible>
+              <GatedTile tile={tile} />
+            </Stack>
+          ))}
+        </Row>
+      ))}
+    </Section>
+  ));
+}
+
+function useDisabledReason({ requirement, minimumApiVersion }: HomeTile): string | null {
+  const { t } = useTranslation();
+  const { session, openModel } = useWorkspace();
+  if (openModel && minimumApiVersion && !isApiVersionAtLeast(openModel.model.apiVersion, minimumApiVersion)) {
+    return t('home.needsNewerFirmware');
+  }
+  return requirement === 'connectedModel' && !session ? t('home.needsConnection') : null;
+}
+
+function useHasUnsavedEdits(pageId: PageId | undefined): boolean {
+  const store = useWorkspace().openModel?.editsStore;
+  return useSyncExternalStore(store?.subscribe ?? subscribeToNothing, () => {
+    if (!store || !pageId) return false;
+    return listEdits(store.getState()).some(({ key }) => findSettingLocation(key)?.pageId === pageId);
+  });
+}
+
+function GatedTile({ tile }: { readonly tile: HomeTile }) {
+  const disabledReason = useDisabledReason(tile);
+  if (disabledReason === null) return <EnabledTile tile={tile} />;
+  return <Tile isDisabled icon={tile.icon} title={tile.getTitle()} summary={disabledReason} />;
+}
+
+function EnabledTile({ tile }: { readonly tile: HomeTile }) {
+  const navigation = useNavigation();
+  const summary = tile.useSummary();
+  const hasUnsavedEdits = useHasUnsavedEdits(tile.pageId);
+  return (
+    <Tile
+      icon={tile.icon}
+      title={tile.getTitle()}
+      summary={summary}
+      hasUnsavedEdits={hasUnsavedEdits}
+      onPress={() => tile.openScreen(navigation)}
+    />
+  );
+}

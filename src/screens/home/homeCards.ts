@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+import { NoControllerCard } from './NoControllerCard';
+
+interface HomeCard {
+  readonly id: string;
+  /** `model` cards show only with an open model; `board` cards only without one. */
+  readonly requirement: 'model' | 'board';
+  /** Renders null when it has nothing to say. */
+  readonly Card: ComponentType;
+}
+
+/** The cards between the header and the tiles, from top to bottom. */
+export const HOME_CARDS: readonly HomeCard[] = [
+  { id: 'noController', requirement: 'board', Card: NoControllerCard },
+];

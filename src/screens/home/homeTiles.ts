@@ -1,0 +1,89 @@
+import type { NavigationProp } from '@react-navigation/native';
+import type { IconName } from '../../components/Icon';
+import type { ApiVersion } from '../../domain/apiVersion';
+import type { PageId } from '../../domain/settings/settingDef';
+import { i18n } from '../../i18n/i18n';
+import { getPageTitle } from '../../i18n/settingText';
+import type { RootRoutes } from '../../navigation/routes';
+import { usePageSummary } from './usePageSummary';
+
+export interface HomeTile {
+  readonly id: string;
+  readonly icon: IconName;
+  /**
+   * - `model`: hidden without a flight controller; opens in Review too.
+   * - `connectedModel`: the same, but greyed in Review.
+   * - `board`: shown for every role; hidden in Review.
+   */
+  readonly requirement: 'model' | 'connectedModel' | 'board';
+  readonly minimumApiVersion?: ApiVersion;
+  /** The settings page whose unsaved edits mark the tile. */
+  readonly pageId?: PageId;
+  readonly getTitle: () => string;
+  /** A hook, called only while `requirement` is met. */
+  readonly useSummary: () => string;
+  readonly openScreen: (navigation: Pick<NavigationProp<RootRoutes>, 'navigate'>) => void;
+}
+
+interface HomeSection {
+  readonly id: 'tune' | 'flights' | 'setUp' | 'radio' | 'manage';
+  readonly tiles: readonly HomeTile[];
+}
+
+function definePageTile(pageId: PageId, icon: IconName): HomeTile {
+  return {
+    id: `page.${pageId}`,
+    icon,
+    requirement: 'model',
+    pageId,
+    getTitle: () => getPageTitle(pageId),
+    useSummary: () => usePageSummary(pageId),
+    openScreen: (navigation) => navigation.navigate('SettingsPage', { pageId }),
+  };
+}
+
+export const HOME_SECTIONS: readonly HomeSection[] = [
+  {
+    id: 'tune',
+    tiles: [
+      definePageTile('rates', 'chart-bell-curve-cumulative'),
+      definePageTile('pids', 'tune-vertical'),
+      definePageTile('governor', 'speedometer'),
+      definePageTile('rescue', 'lifebuoy'),
+      definePageTile('filters', 'filter-outline'),
+      { ...definePageTile('adjustments', 'knob'), minimumApiVersion: '12.9' },
+    ],
+  },
+  {
+    id: 'flights',
+    tiles: [
+      {
+        ...definePageTile('blackbox', 'record-circle-outline'),
+        getTitle: () => i18n.t('home.loggingTitle'),
+      },
+    ],
+  },
+  {
+    id: 'setUp',
+    tiles: [
+      definePageTile('servos', 'axis-arrow'),
+      definePageTile('travel', 'angle-acute'),
+      definePageTile('switches', 'toggle-switch-outline'),
+      definePageTile('motor', 'engine-outline'),
+      definePageTile('orientation', 'rotate-3d-variant'),
+    ],
+  },
+  {
+    id: 'radio',
+    tiles: [
+      definePageTile('receiver', 'antenna'),
+      definePageTile('telemetry', 'broadcast'),
+      definePageTile('ports', 'serial-port'),
+      definePageTile('battery', 'battery-high'),
+    ],
+  },
+  {
+    id: 'manage',
+    tiles: [definePageTile('other', 'dots-horizontal-circle-outline')],
+  },
+];
