@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
 import { PillTabBar } from '../components/PillTabBar';
+import { HomeScreen } from '../screens/home/HomeScreen';
 import { useWorkspace } from '../state/useWorkspace';
 import type { ModelTabRoutes } from './routes';
 
@@ -13,6 +15,7 @@ const TAB_ICONS = {
 } as const;
 
 export function ModelTabs() {
+  const { t } = useTranslation();
   const { session, openModel } = useWorkspace();
   if (!session && !openModel) return null;
 
@@ -21,7 +24,7 @@ export function ModelTabs() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <PillTabBar {...props} icons={TAB_ICONS} />}
     >
-      {null}
+      <Tabs.Screen name="Home" component={HomeScreen} options={{ title: t('controls.home') }} />
     </Tabs.Navigator>
   );
 }

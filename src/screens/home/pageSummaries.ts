@@ -4,7 +4,6 @@ import { getRateProfile, RATE_PROFILE_KEYS } from '../../domain/rates/rateProfil
 import { ADJUSTMENT_COUNT } from '../../domain/settings/identifiers/adjustmentFunctions';
 import { MODE_RANGE_COUNT } from '../../domain/settings/identifiers/modes';
 import { SERIAL_PORT_IDS, USB_PORT_ID } from '../../domain/settings/identifiers/serialPorts';
-import { TELEMETRY_SLOT_COUNT } from '../../domain/settings/identifiers/telemetrySensors';
 import type { PageId } from '../../domain/settings/settingDef';
 import type { SettingKey } from '../../domain/settings/settingValues';
 import { i18n } from '../../i18n/i18n';
@@ -17,6 +16,7 @@ interface PageSummary {
   readonly formatSummary: (reader: SummaryReader) => string | undefined;
 }
 
+const TELEMETRY_SLOT_COUNT = 40;
 const ADJUSTMENT_KEYS = range(ADJUSTMENT_COUNT).map((index) => `adjfunc.${index}.function`);
 const SENSOR_KEYS = range(TELEMETRY_SLOT_COUNT).map((index) => `telemetry_sensors[${index}]`);
 const PORT_KEYS = SERIAL_PORT_IDS.filter((id) => id !== USB_PORT_ID).map(
