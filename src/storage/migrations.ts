@@ -1,8 +1,9 @@
 import { CodedError } from '../domain/codedError';
 import type { Database } from './database';
+import { BACKUP_SCHEMA } from './schema/backupSchema';
 import { MODEL_SCHEMA } from './schema/modelSchema';
 
-const INITIAL_SCHEMA = [MODEL_SCHEMA].join('');
+const INITIAL_SCHEMA = [MODEL_SCHEMA, BACKUP_SCHEMA].join('');
 
 /** Entry n upgrades `user_version` n to n + 1. Released entries never change; append new ones. */
 const MIGRATIONS = [INITIAL_SCHEMA];

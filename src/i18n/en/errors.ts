@@ -1,3 +1,4 @@
+import { backupErrors } from './backupErrors';
 import { applyErrors, linkErrors } from './linkErrors';
 import { mspErrors } from './mspErrors';
 
@@ -8,4 +9,5 @@ export const errors = {
   ...linkErrors,
   ...applyErrors,
   ...mspErrors,
+  ...backupErrors,
 } as const;

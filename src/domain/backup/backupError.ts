@@ -1,0 +1,16 @@
+import { CodedError } from '../codedError';
+
+type BackupErrorCode =
+  | 'backupFileTooLarge'
+  | 'backupFileEmpty'
+  | 'backupFileForeign'
+  | 'backupFileOtherFirmware'
+  | 'backupFileCutOff'
+  | 'backupFileDamaged'
+  | 'backupFileTooNew'
+  | 'backupFileNoVersion'
+  | 'backupLineInvalid'
+  | 'backupNotFound'
+  | 'cliCaptureIncomplete';
+
+export class BackupError extends CodedError<BackupErrorCode> {}
