@@ -123,8 +123,8 @@ function countRows(table: TableReply, reply: Uint8Array, rowSize: number): numbe
     case 'firstByte':
       return reply[0] ?? 0;
     case 'replySize':
-      // Rounding up makes a partial row fail the size check.
-      return Math.ceil(reply.length / rowSize);
+      // Rounding up makes an empty reply or a partial row fail the size check.
+      return Math.max(1, Math.ceil(reply.length / rowSize));
   }
 }
 

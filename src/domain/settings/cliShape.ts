@@ -1,11 +1,13 @@
 import { mapValues, omit, omitBy, range, union } from 'es-toolkit';
 
 import type { ApiVersion } from '../apiVersion';
+import { usesBusServos } from './busServos';
 import { getCatalog } from './catalog';
 import { type CliValue, formatCliValue, parseCliValue } from './cliValue';
 import { CHANNEL_MAP_LETTERS } from './identifiers/channels';
 import { FEATURE_BITS } from './identifiers/features';
 import { MIXER_RULE_COUNT } from './identifiers/mixer';
+import { BUS_SERVO_NUMBERS } from './identifiers/servos';
 import {
   type AddressId,
   formatAddressId,
@@ -54,9 +56,10 @@ export interface CliImport {
 type CliEntry = SettingAddress & { readonly value: CliValue };
 
 const ARRAY_KEY_PATTERN = /^(.+)\[(\d+)\]$/;
+const BUS_SERVO_ROW_IDS = BUS_SERVO_NUMBERS.map(String);
 const UNUSED_MIXER_RULE = { operation: '-', input: '-', output: '-', weight: 0, offset: 0 };
 
-/** Addresses that the version lacks are left out. */
+/** Leaves out addresses that the version lacks, and the unused rows that the CLI does not print. */
 export function toCliShape(values: SettingValues, apiVersion: ApiVersion): CliConfiguration {
   const cli = createEmptyConfiguration();
   for (const [addressId, value] of Object.entries(values)) {
@@ -75,6 +78,7 @@ export function toCliShape(values: SettingValues, apiVersion: ApiVersion): CliCo
   }
   return {
     ...cli,
+    servo: usesBusServos(values, apiVersion) ? cli.servo : omit(cli.servo, BUS_SERVO_ROW_IDS),
     mixer_rule: omitUnusedRules(cli.mixer_rule),
     rxfail: omitUnusedFailsafePulses(cli.rxfail),
     features: Object.keys(FEATURE_BITS).filter((name) => values[`feature.${name}`] === 1),

@@ -13,8 +13,8 @@ const INTEGER_PATTERN = /^[+-]?\d+$/;
 
 const BAUD_RATE_KEY_PATTERN = /^serial\.\d+\.\w+_baud$/;
 const PULSE_KEY_PATTERN = /^(aux|adjfunc)\.\d+\.\w+_(start|end)$/;
-/** Array elements, modes and adjustments have options, but the CLI prints their numbers. */
-const NUMBERED_OPTION_KEY_PATTERN = /\]$|^(aux|adjfunc)\./;
+/** These have options, but the CLI prints their numbers. */
+const NUMBERED_OPTION_KEY_PATTERN = /\]$|^(aux|adjfunc)\.|^gyro_rpm_notch_preset$/;
 
 function getCliFormat({ key, type }: SettingDef): CliFormat {
   if (type === 'text') return 'text';

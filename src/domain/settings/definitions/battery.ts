@@ -3,7 +3,7 @@ import type { SettingSpec } from './settingSpec';
 const METER_SOURCES = ['NONE', 'ADC', 'ESC'];
 
 export const BATTERY_SETTINGS: SettingSpec[] = [
-  { key: 'bat_profile', max: 5, since: '12.9' },
+  { key: 'bat_profile', max: 5, offset: 1, since: '12.9' },
   { key: 'bat_capacity', max: 20000, unit: 'mAh', revisions: { '12.9': { length: 6 } } },
   { key: 'battery_cell_count', max: 24, revisions: { '12.10': { length: 6 } } },
   {

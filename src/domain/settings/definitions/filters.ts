@@ -61,7 +61,11 @@ export const FILTER_SETTINGS: SettingSpec[] = [
     defaultValue: 240,
     needsRestart: true,
   },
-  { key: 'gyro_rpm_notch_preset', max: 3, defaultValue: 2 },
+  {
+    key: 'gyro_rpm_notch_preset',
+    options: ['CUSTOM', 'LOW', 'MEDIUM', 'HIGH'],
+    defaultValue: 'MEDIUM',
+  },
   { key: 'gyro_rpm_notch_min_hz', min: 1, max: 100, unit: 'Hz', defaultValue: 20 },
 
   {

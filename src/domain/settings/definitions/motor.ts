@@ -89,7 +89,7 @@ export const MOTOR_SETTINGS = defineSettings({ needsRestart: true }, [
   },
   { key: 'esc_sensor_halfduplex', type: 'bool' },
   { key: 'esc_sensor_update_hz', min: 4, max: 500, unit: 'Hz', defaultValue: 200 },
-  { key: 'esc_sensor_current_offset', max: 16000 },
+  { key: 'esc_sensor_current_offset', max: 16000, unit: 'mA' },
   { key: 'esc_sensor_pinswap', type: 'bool' },
   { key: 'esc_sensor_voltage_correction', min: -100, max: 125, unit: '%' },
   { key: 'esc_sensor_current_correction', min: -100, max: 125, unit: '%' },

@@ -23,7 +23,7 @@ export const RATE_SETTINGS = defineSettings({ bankKind: 'rate' }, [
   { key: 'roll_expo', max: 100, revisions: { '12.9': { defaultValue: 40 } } },
   { key: 'roll_srate', max: 255, defaultValue: 24, revisions: { '12.9': { defaultValue: 12 } } },
   { key: 'roll_response', max: 250, unit: 'ms' },
-  { key: 'roll_accel_limit', max: 50000 },
+  { key: 'roll_accel_limit', max: 50000, unit: 'ms' },
   {
     key: 'pitch_rc_rate',
     min: 1,
@@ -34,7 +34,7 @@ export const RATE_SETTINGS = defineSettings({ bankKind: 'rate' }, [
   { key: 'pitch_expo', max: 100, revisions: { '12.9': { defaultValue: 40 } } },
   { key: 'pitch_srate', max: 255, defaultValue: 24, revisions: { '12.9': { defaultValue: 12 } } },
   { key: 'pitch_response', max: 250, unit: 'ms' },
-  { key: 'pitch_accel_limit', max: 50000 },
+  { key: 'pitch_accel_limit', max: 50000, unit: 'ms' },
   {
     key: 'yaw_rc_rate',
     min: 1,
@@ -45,7 +45,7 @@ export const RATE_SETTINGS = defineSettings({ bankKind: 'rate' }, [
   { key: 'yaw_expo', max: 100, revisions: { '12.9': { defaultValue: 50 } } },
   { key: 'yaw_srate', max: 255, defaultValue: 40, revisions: { '12.9': { defaultValue: 12 } } },
   { key: 'yaw_response', max: 250, unit: 'ms' },
-  { key: 'yaw_accel_limit', max: 50000 },
+  { key: 'yaw_accel_limit', max: 50000, unit: 'ms' },
   {
     key: 'collective_rc_rate',
     min: 1,
@@ -61,7 +61,7 @@ export const RATE_SETTINGS = defineSettings({ bankKind: 'rate' }, [
     revisions: { '12.9': { defaultValue: 12 } },
   },
   { key: 'collective_response', max: 250, unit: 'ms' },
-  { key: 'collective_accel_limit', max: 50000 },
+  { key: 'collective_accel_limit', max: 50000, unit: 'ms' },
   { key: 'setpoint_boost_gain', length: 4, max: 255 },
   { key: 'setpoint_boost_cutoff', length: 4, max: 255, unit: 'Hz', defaultValue: [15, 15, 90, 15] },
   {

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { BUS_SERVO_COUNT, BUS_SERVO_NUMBERS, MAX_PWM_SERVO_COUNT } from '../identifiers/servos';
 import { defineRows, defineSettings, type SettingSpec } from './settingSpec';
 
-const SCALE_COLUMN = {
+const PWM_SCALE = {
   min: 100,
   max: 1000,
   unit: 'µs',
@@ -11,9 +11,15 @@ const SCALE_COLUMN = {
   revisions: { '12.9': { min: 50 } },
 };
 
+const BUS_SCALE = {
+  min: 50,
+  max: 1000,
+  unit: 'µs',
+  defaultValue: 1000,
+  revisions: { '12.10': { defaultValue: 500 } },
+};
+
 const SHARED_COLUMNS: SettingSpec[] = [
-  { ...SCALE_COLUMN, key: 'rneg' },
-  { ...SCALE_COLUMN, key: 'rpos' },
   {
     key: 'rate',
     min: 25,
@@ -40,6 +46,8 @@ const PWM_SERVO_COLUMNS: SettingSpec[] = [
   },
   { key: 'min', min: -1000, max: 0, unit: 'µs', defaultValue: -700 },
   { key: 'max', max: 1000, unit: 'µs', defaultValue: 700 },
+  { ...PWM_SCALE, key: 'rneg' },
+  { ...PWM_SCALE, key: 'rpos' },
   ...SHARED_COLUMNS,
 ];
 
@@ -47,6 +55,8 @@ const BUS_SERVO_COLUMNS = defineSettings({ since: '12.9' }, [
   { key: 'mid', min: 1000, max: 2000, unit: 'µs', defaultValue: 1500 },
   { key: 'min', min: -1000, max: 0, unit: 'µs', defaultValue: -500 },
   { key: 'max', max: 1000, unit: 'µs', defaultValue: 500 },
+  { ...BUS_SCALE, key: 'rneg' },
+  { ...BUS_SCALE, key: 'rpos' },
   ...SHARED_COLUMNS,
 ]);
 
