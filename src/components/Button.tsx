@@ -22,7 +22,7 @@ const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   text: { content: 'accent' },
 };
 
-const DISABLED_PRIMARY_COLORS: ButtonColors = { content: 'onAccent', fill: 'outline' };
+const DISABLED_PRIMARY_COLORS: ButtonColors = { content: 'text', fill: 'divider' };
 
 /** An action that a banner, a toast or an empty state offers. */
 export interface ButtonAction {

@@ -47,7 +47,7 @@ export const home = {
     off: 'Off',
     on: 'On',
     rollRate: 'Roll {{rate}} °/s',
-    rollGains: 'Roll P {{p}} · I {{i}}',
+    rollGains: 'Roll P {{pGain}} · I {{iGain}}',
     rescueWithFlip: 'On, with flip',
     rpmFilterOn: 'RPM filter on',
     rpmFilterOff: 'RPM filter off',

@@ -36,7 +36,9 @@ function summarizeUsage(keys: readonly SettingKey[]): PageSummary {
     formatSummary(reader) {
       const count = reader.countNonZero(keys);
       if (count === undefined) return undefined;
-      return count === 0 ? i18n.t('home.summaries.noneInUse') : i18n.t('home.summaries.inUse', { count });
+      return count === 0
+        ? i18n.t('home.summaries.noneInUse')
+        : i18n.t('home.summaries.inUse', { count });
     },
   };
 }
@@ -44,13 +46,16 @@ function summarizeUsage(keys: readonly SettingKey[]): PageSummary {
 function formatRates({ values, banks }: SummaryReader) {
   const profile = getRateProfile(values, banks.rate);
   if (!profile) return undefined;
-  return i18n.t('home.summaries.rollRate', { rate: Math.round(computeAxisOutput(profile, 'roll', 1)) });
+  return i18n.t('home.summaries.rollRate', {
+    rate: Math.round(computeAxisOutput(profile, 'roll', 1)),
+  });
 }
 
 function formatPids(reader: SummaryReader) {
-  const gains = { p: reader.getNumber('roll_p_gain'), i: reader.getNumber('roll_i_gain') };
-  if (gains.p === undefined || gains.i === undefined) return undefined;
-  return i18n.t('home.summaries.rollGains', gains);
+  const pGain = reader.getNumber('roll_p_gain');
+  const iGain = reader.getNumber('roll_i_gain');
+  if (pGain === undefined || iGain === undefined) return undefined;
+  return i18n.t('home.summaries.rollGains', { pGain, iGain });
 }
 
 function formatGovernor(reader: SummaryReader) {
@@ -63,7 +68,9 @@ function formatRescue(reader: SummaryReader) {
   const mode = reader.getOptionName('rescue_mode');
   if (mode === undefined) return undefined;
   if (mode === 'OFF') return i18n.t('home.summaries.off');
-  return i18n.t(reader.getNumber('rescue_flip') ? 'home.summaries.rescueWithFlip' : 'home.summaries.on');
+  return i18n.t(
+    reader.getNumber('rescue_flip') ? 'home.summaries.rescueWithFlip' : 'home.summaries.on',
+  );
 }
 
 function formatFilters(reader: SummaryReader) {
@@ -73,7 +80,9 @@ function formatFilters(reader: SummaryReader) {
 }
 
 function formatTravel(reader: SummaryReader) {
-  const [min, max] = ['mixer_input.SC.min', 'mixer_input.SC.max'].map((key) => reader.formatValue(key));
+  const [min, max] = ['mixer_input.SC.min', 'mixer_input.SC.max'].map((key) =>
+    reader.formatValue(key),
+  );
   if (min === undefined || max === undefined) return undefined;
   return min.slice(1) === max ? `±${max}` : i18n.t('home.summaries.range', { min, max });
 }
@@ -81,7 +90,8 @@ function formatTravel(reader: SummaryReader) {
 function formatSwitches(reader: SummaryReader) {
   if (reader.getNumber('aux.0.mode_id') === undefined) return undefined;
   const hasRange = (index: number) =>
-    (reader.getNumber(`aux.${index}.range_start`) ?? 0) < (reader.getNumber(`aux.${index}.range_end`) ?? 0);
+    (reader.getNumber(`aux.${index}.range_start`) ?? 0) <
+    (reader.getNumber(`aux.${index}.range_end`) ?? 0);
   const modeNames = uniq(
     range(MODE_RANGE_COUNT)
       .filter(hasRange)
@@ -118,7 +128,9 @@ function formatOrientation(reader: SummaryReader) {
   if (reader.countNonZero(['align_board_roll', 'align_board_pitch'])) {
     return i18n.t('home.summaries.boardTilted');
   }
-  return angle === 0 ? i18n.t('home.summaries.boardStraight') : i18n.t('home.summaries.boardTurned', { angle });
+  return angle === 0
+    ? i18n.t('home.summaries.boardStraight')
+    : i18n.t('home.summaries.boardTurned', { angle });
 }
 
 /** The link reads whole messages, so one key of a message also yields the others. */
