@@ -1,14 +1,22 @@
 import type { BankPair } from './settings/settingValues';
 
+/** A selection of other banks than the pilot's. */
+export interface BankSelection {
+  readonly pilotBanks: BankPair;
+  /** The banks before and after the latest select request, which may or may not have arrived. */
+  readonly possibleBanks: readonly BankPair[];
+  /** The AUX channels before the first select request. A later difference is a moved switch. */
+  readonly auxChannelsUs: readonly number[];
+}
+
 /**
  * What the app may have left behind on one controller. Each fact is recorded before the request
  * that causes it and cleared only after a confirmation, so it survives a drop or an app restart.
  */
 export interface SafetyRecord {
-  /** The banks to return to. Null unless another bank may be selected. */
-  readonly pilotBanks: BankPair | null;
-  /** The selected banks may not match the transmitter's bank switch. */
-  readonly isBankUnconfirmed: boolean;
+  readonly bankSelection: BankSelection | null;
+  /** Active banks that may not match the bank switch, until a status reports other banks. */
+  readonly unconfirmedBanks: BankPair | null;
   readonly isArmingBlocked: boolean;
   readonly isOverrideHeld: boolean;
   readonly hasUnstoredWrites: boolean;
@@ -16,8 +24,8 @@ export interface SafetyRecord {
 }
 
 export const CLEAR_SAFETY_RECORD: SafetyRecord = {
-  pilotBanks: null,
-  isBankUnconfirmed: false,
+  bankSelection: null,
+  unconfirmedBanks: null,
   isArmingBlocked: false,
   isOverrideHeld: false,
   hasUnstoredWrites: false,
@@ -40,7 +48,7 @@ export function getSafetyWarnings(record: SafetyRecord): SafetyWarning[] {
   const isActive: Record<SafetyWarning, boolean> = {
     wrongBankWritten: record.hasWrongBankWrite,
     overrideUnreleased: record.isOverrideHeld,
-    bankUnconfirmed: record.pilotBanks !== null || record.isBankUnconfirmed,
+    bankUnconfirmed: record.bankSelection !== null || record.unconfirmedBanks !== null,
     unstoredWrites: record.hasUnstoredWrites,
     armingBlocked: record.isArmingBlocked,
   };

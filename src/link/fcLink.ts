@@ -2,6 +2,7 @@ import type { Unsubscribe } from '../domain/clock';
 import type { ControllerIdentity, ControllerStatus, DeviceStatus } from '../domain/hardware';
 import type { SafetyWarning } from '../domain/safetyRecord';
 import type { BankPair } from '../domain/settings/settingValues';
+import type { MspContext } from '../msp/requests';
 import type { Advertisement, BluetoothState } from './bleTransport';
 import type {
   BoardCalls,
@@ -76,6 +77,8 @@ export interface FcLink extends SettingCalls {
    * returned function is called, also across reconnections by `connectBoard`.
    */
   pauseControllerTraffic(): Promise<Unsubscribe>;
+  /** The connected controller's version, link type and servo count. Throws without one. */
+  getMspContext(): MspContext;
   /** The most recent requests, oldest first. */
   getDiagnostics(): readonly DiagnosticEntry[];
 

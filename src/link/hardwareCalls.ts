@@ -1,5 +1,6 @@
 import type { ControllerStatus } from '../domain/hardware';
 import type { SafetyRecordStore } from '../domain/safetyRecord';
+import type { FlashSummary } from '../msp/logStorage';
 import type { RequestPriority } from './settingCalls';
 
 export type MixerAxis = 'roll' | 'pitch' | 'yaw' | 'collective';
@@ -37,7 +38,7 @@ export interface LiveStatus {
   /** In the firmware's raw units; use the signs and relative sizes. */
   readonly gyroRates: Readonly<Record<'roll' | 'pitch' | 'yaw', number>>;
   readonly battery: {
-    readonly state: 'ok' | 'warning' | 'critical' | 'absent' | 'starting';
+    readonly state: 'ok' | 'warning' | 'critical' | 'absent' | 'starting' | 'unknown';
     readonly cellCount: number;
     readonly voltageVolts: number;
     readonly currentAmps: number;
@@ -59,13 +60,6 @@ export interface ControllerCalls {
   readChannels(): Promise<number[]>;
   /** MSP_RX_CHANNELS: in the receiver's order, before the channel map. */
   readReceiverChannels(): Promise<number[]>;
-}
-
-export interface FlashSummary {
-  readonly isSupported: boolean;
-  readonly isReady: boolean;
-  readonly totalBytes: number;
-  readonly usedBytes: number;
 }
 
 export interface FlashReadOptions {

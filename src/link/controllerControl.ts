@@ -1,0 +1,136 @@
+import { waitForDuration } from '../domain/clock';
+import { CLEAR_SAFETY_RECORD } from '../domain/safetyRecord';
+import { MSP } from '../msp/commandIds';
+import {
+  decodeAttitude,
+  decodeBatteryState,
+  decodeChannels,
+  decodeImu,
+  decodeMotorTelemetry,
+  decodeReceiverChannels,
+  decodeServoPulses,
+} from '../msp/liveData';
+import { getReply, readWithStatus } from './batchedReads';
+import type { ControllerSession, OperationRunner } from './controllerSession';
+import {
+  assertSafeToStore,
+  hasArmingFlag,
+  readVerified,
+  verifyDisarmed,
+} from './controllerSession';
+import { FIXED_READS } from './fixedReads';
+import type { ControllerCalls, LiveStatus } from './hardwareCalls';
+import { isLinkError, LinkError } from './linkError';
+
+const POLL_INTERVAL_MS = 500;
+/** A controller that keeps answering for this long after the request has not restarted. */
+const SHUTDOWN_TIMEOUT_MS = 4000;
+const RESTART_TIMEOUT_MS = 40_000;
+/** The calibration flag can appear late, so an early status proves nothing. */
+const CALIBRATION_DURATION_MS = 3000;
+const CALIBRATION_TIMEOUT_MS = 15_000;
+/** Other modes enter a boot loader or USB storage. */
+const REBOOT_MODE_FIRMWARE = 0;
+
+async function isControllerAnswering({ msp }: ControllerSession): Promise<boolean> {
+  try {
+    await msp.readPlainStatus();
+    return true;
+  } catch (error) {
+    if (isLinkError(error, 'timeout', 'controllerSilent', 'armedStateUnknown', 'needsUsb')) {
+      return false;
+    }
+    throw error;
+  }
+}
+
+/**
+ * The board acknowledges a restart without confirming it. The evidence is a silence, or the flag
+ * that is set just after booting. Returns false if the controller showed neither.
+ */
+export async function waitForRestart(session: ControllerSession): Promise<boolean> {
+  const { clock, safety } = session;
+  const startTimeMs = clock.getTimeMs();
+  let wasSilent = false;
+  while (clock.getTimeMs() - startTimeMs < RESTART_TIMEOUT_MS) {
+    await waitForDuration(clock, POLL_INTERVAL_MS);
+    if (!(await isControllerAnswering(session))) {
+      wasSilent = true;
+    } else if (wasSilent || hasArmingFlag(session, 'BOOT_GRACE_TIME')) {
+      await readVerified(session);
+      safety.isHoldRunning = false;
+      await safety.recordOutcome(CLEAR_SAFETY_RECORD);
+      session.reportOverrides({ mixer: {}, servos: {}, isAnyActive: false });
+      // A restart can change the telemetry speed, and with it the timeouts.
+      await session.board.readDeviceStatus();
+      return true;
+    } else if (clock.getTimeMs() - startTimeMs > SHUTDOWN_TIMEOUT_MS) {
+      return false;
+    }
+  }
+  throw new LinkError('restartUnconfirmed', `No status within timeoutMs=${RESTART_TIMEOUT_MS}`);
+}
+
+async function restartController(session: ControllerSession): Promise<void> {
+  await verifyDisarmed(session);
+  await session.msp.sendWrite({ id: MSP.REBOOT, payload: Uint8Array.of(REBOOT_MODE_FIRMWARE) });
+  if (!(await waitForRestart(session))) {
+    throw new LinkError('restartUnconfirmed', 'The controller kept answering after MSP_REBOOT');
+  }
+}
+
+async function calibrateAccelerometer(session: ControllerSession): Promise<void> {
+  const { clock, msp } = session;
+  assertSafeToStore(session);
+  await verifyDisarmed(session);
+  await msp.sendWrite({ id: MSP.ACC_CALIBRATION, payload: new Uint8Array() });
+
+  const startTimeMs = clock.getTimeMs();
+  await waitForDuration(clock, CALIBRATION_DURATION_MS);
+  while (clock.getTimeMs() - startTimeMs < CALIBRATION_TIMEOUT_MS) {
+    await verifyDisarmed(session);
+    if (!hasArmingFlag(session, 'CALIBRATING') && !hasArmingFlag(session, 'ACC_CALIBRATION'))
+      return;
+    await waitForDuration(clock, POLL_INTERVAL_MS);
+  }
+  throw new LinkError('calibrationFailed', `Not done within timeoutMs=${CALIBRATION_TIMEOUT_MS}`);
+}
+
+async function readLiveStatus({ msp }: ControllerSession): Promise<LiveStatus> {
+  const { attitude, imu, battery, channels, servoPulses, motorTelemetry } = FIXED_READS;
+  const reads = [attitude, imu, battery, channels, servoPulses, motorTelemetry];
+  const { results, status } = await readWithStatus(msp, reads);
+  const [roll, pitch, yaw] = decodeImu(getReply(results, imu)).gyro;
+  const batteryState = decodeBatteryState(getReply(results, battery));
+  return {
+    status,
+    attitudeDegrees: decodeAttitude(getReply(results, attitude)),
+    gyroRates: { roll, pitch, yaw },
+    battery: {
+      state: batteryState.condition,
+      cellCount: batteryState.cellCount,
+      voltageVolts: batteryState.voltageV,
+      currentAmps: batteryState.currentA,
+      usedCapacityMah: batteryState.usedCapacityMah,
+    },
+    channelsUs: decodeChannels(getReply(results, channels)),
+    servoPulsesUs: decodeServoPulses(getReply(results, servoPulses)),
+    motorRpms: decodeMotorTelemetry(getReply(results, motorTelemetry)).map(({ rpm }) => rpm),
+  };
+}
+
+export function createControllerCalls(runner: OperationRunner): ControllerCalls {
+  return {
+    restartController: () => runner.runOperation('pilot', restartController),
+    calibrateAccelerometer: () => runner.runOperation('pilot', calibrateAccelerometer),
+    readLiveStatus: () => runner.runOperation('background', readLiveStatus),
+    readChannels: () =>
+      runner.runOperation('background', async ({ msp }) =>
+        decodeChannels(await msp.sendRead(FIXED_READS.channels)),
+      ),
+    readReceiverChannels: () =>
+      runner.runOperation('background', async ({ msp }) =>
+        decodeReceiverChannels(await msp.sendRead(FIXED_READS.receiverChannels)),
+      ),
+  };
+}

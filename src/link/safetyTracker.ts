@@ -1,0 +1,57 @@
+import { CodedError } from '../domain/codedError';
+import type { SafetyRecord, SafetyRecordStore, SafetyWarning } from '../domain/safetyRecord';
+import { CLEAR_SAFETY_RECORD, getSafetyWarnings } from '../domain/safetyRecord';
+
+/** The link's store until the app provides a persistent one. */
+export function createMemorySafetyStore(): SafetyRecordStore {
+  const records = new Map<string, SafetyRecord>();
+  return {
+    loadRecord: (controllerUid) =>
+      Promise.resolve(records.get(controllerUid) ?? CLEAR_SAFETY_RECORD),
+    saveRecord(controllerUid, record) {
+      records.set(controllerUid, record);
+      return Promise.resolve();
+    },
+  };
+}
+
+/** Keeps one controller's safety record and its stored copy in step. */
+export class SafetyTracker {
+  /** A confirmed hold of this connection, which accounts for its override and arming block. */
+  isHoldRunning = false;
+  private currentRecord = CLEAR_SAFETY_RECORD;
+  private store = createMemorySafetyStore();
+
+  constructor(private readonly controllerUid: string) {}
+
+  get record(): SafetyRecord {
+    return this.currentRecord;
+  }
+
+  async attachStore(store: SafetyRecordStore): Promise<void> {
+    this.currentRecord = await store.loadRecord(this.controllerUid);
+    this.store = store;
+  }
+
+  getWarnings(): SafetyWarning[] {
+    const holdFacts = this.isHoldRunning ? { isOverrideHeld: false, isArmingBlocked: false } : {};
+    return getSafetyWarnings({ ...this.currentRecord, ...holdFacts });
+  }
+
+  /** Rejects if the record cannot be stored; the request that it announces must then not be sent. */
+  async recordIntent(changes: Partial<SafetyRecord>): Promise<void> {
+    const record = { ...this.currentRecord, ...changes };
+    try {
+      await this.store.saveRecord(this.controllerUid, record);
+    } catch (error) {
+      throw new CodedError('storageFailed', `Saving the safety record failed: ${String(error)}`);
+    }
+    this.currentRecord = record;
+  }
+
+  /** If the record cannot be stored, the stored intent remains and warns after an app restart. */
+  async recordOutcome(changes: Partial<SafetyRecord>): Promise<void> {
+    this.currentRecord = { ...this.currentRecord, ...changes };
+    await this.store.saveRecord(this.controllerUid, this.currentRecord).catch(() => undefined);
+  }
+}
