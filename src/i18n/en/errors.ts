@@ -1,5 +1,6 @@
 import { backupErrors } from './backupErrors';
 import { applyErrors, linkErrors } from './linkErrors';
+import { logErrors } from './logErrors';
 import { mspErrors } from './mspErrors';
 
 /** One entry per `CodedError` code: what happened, and what to do next. */
@@ -9,5 +10,6 @@ export const errors = {
   ...linkErrors,
   ...applyErrors,
   ...mspErrors,
+  ...logErrors,
   ...backupErrors,
 } as const;

@@ -1,0 +1,85 @@
+import type { ByteSource } from '../../byteSource';
+import { type ByteRange, mergeRanges } from '../byteRanges';
+import type { YieldIfDue } from '../timeSlicer';
+import { FrameDecoder, type FrameListener, WINDOW_BYTES } from './frameDecoder';
+import { MAX_FRAME_BYTES } from './logFormat';
+import type { LogHeader } from './logHeader';
+
+/** Less than a millisecond of work without a JIT. */
+const STEP_BYTES = 2048;
+/** Bounds the memory of a decoded log: over an hour at 1 kHz. */
+const MAX_FRAME_COUNT = 4_000_000;
+/** Bounds the time spent on data that is not frames. */
+const MAX_EXCESS_CORRUPT_FRAME_COUNT = 20_000;
+
+/** One log. Offset 0 of `source` is the log's start line. */
+export interface LogData {
+  readonly header: LogHeader;
+  readonly source: ByteSource;
+  /** The readable parts of a partly downloaded log; omitted for a whole log. */
+  readonly ranges?: readonly ByteRange[];
+}
+
+export interface DecodeResult {
+  readonly mainFrameCount: number;
+  readonly corruptFrameCount: number;
+  /** False when bytes are missing, or decoding stopped at a limit. */
+  readonly isComplete: boolean;
+}
+
+function hasReachedLimit({ frameCount, corruptFrameCount }: FrameDecoder): boolean {
+  return (
+    frameCount >= MAX_FRAME_COUNT || corruptFrameCount > frameCount + MAX_EXCESS_CORRUPT_FRAME_COUNT
+  );
+}
+
+async function decodeRange(
+  decoder: FrameDecoder,
+  source: ByteSource,
+  range: ByteRange,
+  yieldIfDue: YieldIfDue,
+): Promise<void> {
+  let windowStart = range.start;
+  while (windowStart < range.end && !decoder.hasEndEvent && !hasReachedLimit(decoder)) {
+    const length = Math.min(WINDOW_BYTES, range.end - windowStart);
+    decoder.loadWindow(await source.readRange(windowStart, length));
+
+    // A frame that can cross the end of the window is left for the next window.
+    const isLastWindow = windowStart + length === range.end;
+    const stopOffset = isLastWindow ? length : length - MAX_FRAME_BYTES - 1;
+    let offset = 0;
+    while (offset < stopOffset && !decoder.hasEndEvent) {
+      offset = decoder.decodeFrames(offset, Math.min(offset + STEP_BYTES, stopOffset));
+      await yieldIfDue();
+    }
+    windowStart += offset;
+  }
+}
+
+/** Streams the main frames and events of a log to `listener`, in time order. */
+export async function decodeLog(
+  { header, source, ranges = [{ start: 0, end: source.sizeBytes }] }: LogData,
+  listener: FrameListener,
+  yieldIfDue: YieldIfDue,
+): Promise<DecodeResult> {
+  const decoder = new FrameDecoder(header, listener);
+  const frameRanges = mergeRanges(
+    ranges.map(({ start, end }) => ({
+      start: Math.max(start, header.sizeBytes),
+      end: Math.min(end, source.sizeBytes),
+    })),
+  );
+  for (const range of frameRanges) {
+    decoder.startRange(range.start === header.sizeBytes);
+    await decodeRange(decoder, source, range, yieldIfDue);
+  }
+  decoder.finishLog();
+
+  const [firstRange] = frameRanges;
+  const hasAllBytes = firstRange?.start === header.sizeBytes && firstRange.end === source.sizeBytes;
+  return {
+    mainFrameCount: decoder.frameCount,
+    corruptFrameCount: decoder.corruptFrameCount,
+    isComplete: hasAllBytes && !hasReachedLimit(decoder),
+  };
+}

@@ -1,0 +1,3 @@
+import { CodedError } from '../codedError';
+
+export class LogError extends CodedError<'notALog' | 'logTooLarge' | 'logUnreadable'> {}

@@ -1,0 +1,59 @@
+import { range } from 'es-toolkit';
+
+import { getHeaderNumbers, type LogHeader } from '../decoder/logHeader';
+import type { Axis } from '../flight';
+import type { RotorLine } from './peakNames';
+
+export const CUSTOM_PRESET = 0;
+export const PRESETS = [1, 2, 3] as const;
+
+export type Preset = (typeof PRESETS)[number];
+
+/** Notch source ids: the motor is 10, and the rotors' harmonics count up from 11 and 21. */
+const MOTOR_SOURCE = 10;
+const TAIL_SOURCE_BASE = 20;
+const MAX_NOTCH_HARMONIC = 8;
+
+const listMainSources = (count: number) => range(1, count + 1).map((n) => MOTOR_SOURCE + n);
+const listTailSources = (count: number) => range(1, count + 1).map((n) => TAIL_SOURCE_BASE + n);
+
+/** Rotorflight 2.2 reports firmware 4.5. */
+function hasOriginalPresets({ firmwareVersion }: LogHeader): boolean {
+  return /^4\.[0-5]\./.test(firmwareVersion);
+}
+
+export function listPresetSources(header: LogHeader, preset: Preset, axis: Axis): number[] {
+  const isOriginal = hasOriginalPresets(header);
+  switch (preset) {
+    case 1: {
+      const hasFourthHarmonic = !isOriginal && axis !== 'yaw';
+      const extraSources = hasFourthHarmonic ? [MOTOR_SOURCE + 4] : [];
+      return [...listMainSources(2), ...extraSources, ...listTailSources(1)];
+    }
+    case 2:
+      return [...listMainSources(4), ...listTailSources(2), ...(isOriginal ? [] : [MOTOR_SOURCE])];
+    case 3:
+      return [
+        ...listMainSources(axis === 'yaw' ? 4 : 6),
+        ...listTailSources(isOriginal && axis === 'pitch' ? 1 : 2),
+        MOTOR_SOURCE,
+      ];
+  }
+}
+
+/** The notches of the flight. Firmware before 2.2 has one table for all axes. */
+export function listFlownSources(header: LogHeader, axis: Axis): number[] {
+  return [
+    ...getHeaderNumbers(header, `gyro_rpm_notch_source_${axis}`),
+    ...getHeaderNumbers(header, 'gyro_rpm_filter_bank_rpm_source'),
+  ];
+}
+
+export function isLineNotched(
+  { part, harmonic }: Pick<RotorLine, 'part' | 'harmonic'>,
+  sources: readonly number[],
+): boolean {
+  if (part === 'motor') return harmonic === 1 && sources.includes(MOTOR_SOURCE);
+  const base = part === 'main' ? MOTOR_SOURCE : TAIL_SOURCE_BASE;
+  return harmonic <= MAX_NOTCH_HARMONIC && sources.includes(base + harmonic);
+}

@@ -1,0 +1,6 @@
+export const logErrors = {
+  notALog: 'This file is not a black box log. Choose a .bbl file from the flight controller.',
+  logTooLarge:
+    'This file is larger than {{maxMegabytes}} MB. Export a single flight and try again.',
+  logUnreadable: 'This log is damaged at its start, or was not recorded by Rotorflight 2.',
+} as const;
