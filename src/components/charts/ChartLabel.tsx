@@ -26,8 +26,7 @@ export function ChartLabel({
   const { fontFamily, fontSize } = typography[variant];
   return (
     <SvgText
-      x={x}
-      y={y}
+      transform={`translate(${x} ${y})`}
       textAnchor={anchor}
       fontFamily={fontFamily}
       fontSize={fontSize}

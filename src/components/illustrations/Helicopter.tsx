@@ -48,13 +48,25 @@ function MainRotor({ paintColor, isSpinning }: PartProps) {
         stroke={colors.outline}
         strokeWidth={1.4}
       />
-      <Rect x={129} y={35} width={18} height={3} rx={1.5} fill={colors.textSecondary} />
-      <Rect x={125} y={38.5} width={26} height={3.5} rx={1.75} fill={paintColor} />
+      <Rect
+        transform="translate(129 35)"
+        width={18}
+        height={3}
+        rx={1.5}
+        fill={colors.textSecondary}
+      />
+      <Rect transform="translate(125 38.5)" width={26} height={3.5} rx={1.75} fill={paintColor} />
       <Path d="M120 17.5L8 16Q3 17 8 18.6L108 21.4L120 20.5Z" fill={colors.text} />
       <Path d="M156 17.5L268 16Q273 17 268 18.6L168 21.4L156 20.5Z" fill={colors.text} />
       <Path d="M16 16.1L26 16.2V19.1L16 18.8ZM260 16.1L250 16.2V19.1L260 18.8Z" fill={paintColor} />
-      <Rect x={117} y={15.8} width={42} height={6.4} rx={3.2} fill={colors.textSecondary} />
-      <Rect x={132} y={13.5} width={12} height={11} rx={3} fill={colors.text} />
+      <Rect
+        transform="translate(117 15.8)"
+        width={42}
+        height={6.4}
+        rx={3.2}
+        fill={colors.textSecondary}
+      />
+      <Rect transform="translate(132 13.5)" width={12} height={11} rx={3} fill={colors.text} />
       <Path d="M133 11H143" stroke={paintColor} strokeWidth={2.5} />
     </G>
   );
@@ -67,7 +79,7 @@ function Tail({ paintColor, isSpinning }: PartProps) {
       {isSpinning && <Circle cx={310} cy={68} r={27} fill={paintColor} opacity={opacities.tint} />}
       <Path d="M168 99L250 72" stroke={colors.outline} strokeWidth={1.6} />
       <Path d="M165 67L308 65.5V70.5L165 75Z" fill={colors.textSecondary} />
-      <Rect x={246} y={64.5} width={7} height={9.5} rx={2} fill={paintColor} />
+      <Rect transform="translate(246 64.5)" width={7} height={9.5} rx={2} fill={paintColor} />
       <Path
         d="M301 68L316 40Q318 37 322 38L316 68L323 104Q319 106 316 102Z"
         fill={paintColor}

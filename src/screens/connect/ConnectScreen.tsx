@@ -16,7 +16,11 @@ import { useConnectAttempt } from './useConnectAttempt';
 
 const STEPS: readonly ConnectStep[] = ['bluetooth', 'device', 'controller'];
 
-function getStepStatus(step: ConnectStep, currentStep: ConnectStep, hasFailed: boolean): ChecklistStatus {
+function getStepStatus(
+  step: ConnectStep,
+  currentStep: ConnectStep,
+  hasFailed: boolean,
+): ChecklistStatus {
   if (step === currentStep) return hasFailed ? 'failed' : 'active';
   return STEPS.indexOf(step) < STEPS.indexOf(currentStep) ? 'done' : 'pending';
 }
@@ -24,11 +28,20 @@ function getStepStatus(step: ConnectStep, currentStep: ConnectStep, hasFailed: b
 export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>) {
   const { t } = useTranslation();
   const { target, deviceName } = route.params;
-  const { step: currentStep, failure, startAttempt } = useConnectAttempt(target, () =>
+  const {
+    step: currentStep,
+    failure,
+    startAttempt,
+  } = useConnectAttempt(target, () =>
     navigation.reset({ index: 1, routes: [{ name: 'Front' }, { name: 'Model' }] }),
   );
   const hasFailed = failure !== null;
-  const isBoardReachable = isLinkError(failure?.error, 'controllerSilent', 'firmwareTooOld', 'notRotorflight');
+  const isBoardReachable = isLinkError(
+    failure?.error,
+    'controllerSilent',
+    'firmwareTooOld',
+    'notRotorflight',
+  );
 
   return (
     <Screen
@@ -38,9 +51,19 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>) {
       hasSearch={hasFailed}
       toolbar={
         <Toolbar>
-          <Button isFlexible variant="secondary" label={t('common.cancel')} onPress={() => navigation.goBack()} />
+          <Button
+            isFlexible
+            variant="secondary"
+            label={t('common.cancel')}
+            onPress={() => navigation.goBack()}
+          />
           {hasFailed && (
-            <Button isFlexible icon="refresh" label={t('common.retry')} onPress={() => startAttempt({ target })} />
+            <Button
+              isFlexible
+              icon="refresh"
+              label={t('common.retry')}
+              onPress={() => startAttempt({ target })}
+            />
           )}
         </Toolbar>
       }
@@ -63,7 +86,7 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>) {
       />
       {isBoardReachable && target.kind === 'device' && (
         <RecoveryOptions
-          canWake={isLinkError(failure?.error, 'controllerSilent')}
+          canWake={isLinkError(failure.error, 'controllerSilent')}
           onWake={() => startAttempt({ target, shouldWake: true })}
           onConnectBoard={() => startAttempt({ target: { ...target, kind: 'board' } })}
         />
@@ -75,7 +98,9 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>) {
 function FailureBanner({ error }: { readonly error: unknown }) {
   const { t } = useTranslation();
   if (isLinkError(error, 'firmwareTooOld')) {
-    return <Banner tone="danger" title={describeError(error)} message={t('connect.updateRotorflight')} />;
+    return (
+      <Banner tone="danger" title={describeError(error)} message={t('connect.updateRotorflight')} />
+    );
   }
   const message = isLinkError(error, 'armed') ? t('connect.armed') : describeError(error);
   return <Banner tone="danger" message={message} />;
