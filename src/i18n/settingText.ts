@@ -27,6 +27,11 @@ function findText(textId: string, replace: Record<string, string> = {}): Setting
     : undefined;
 }
 
+/** Returns whether the label and the term of `key` differ between rates types. */
+export function dependsOnRatesType(key: SettingKey): boolean {
+  return RATE_CURVE_KEY.test(key);
+}
+
 function findRatesTypeText(key: SettingKey, ratesType: number): SettingText | undefined {
   const [, axis, field] = RATE_CURVE_KEY.exec(key) ?? [];
   const typeName = RATES_TYPES[ratesType];

@@ -3,6 +3,7 @@ import { Fragment } from 'react';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { DemoPickerScreen } from '../screens/demo/DemoPickerScreen';
 import { FrontScreen } from '../screens/front/FrontScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { useAppState } from '../state/useAppState';
 import { useWorkspace } from '../state/useWorkspace';
 import { closeWorkspace } from '../state/workspace';
@@ -24,6 +25,7 @@ export function RootNavigator() {
       <RootStack.Screen name="Front" component={FrontScreen} />
       <RootStack.Screen name="DemoPicker" component={DemoPickerScreen} />
       <RootStack.Screen name="Connect" component={ConnectScreen} />
+      <RootStack.Screen name="Search" component={SearchScreen} />
       <RootStack.Screen
         name="Model"
         component={ModelTabs}

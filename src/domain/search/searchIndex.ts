@@ -18,7 +18,7 @@ interface IndexedEntry<Target> {
 /** By entry index. */
 type Scores = Map<number, number>;
 
-export interface SearchIndex<Target> {
+interface SearchIndex<Target> {
   readonly entries: readonly IndexedEntry<Target>[];
   readonly weightsByWord: ReadonlyMap<string, Scores>;
 }

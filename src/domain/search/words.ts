@@ -3,7 +3,12 @@ const APOSTROPHES = /['’]/g;
 
 /** Returns the lower-case words and numbers of `text`: `I-term LPF1` gives i, term, lpf and 1. */
 export function splitWords(text: string): string[] {
-  return text.toLowerCase().replace(APOSTROPHES, '').match(WORD) ?? [];
+  // Labels are in British spelling, and the firmware's terms in American.
+  const normalizedText = text
+    .toLowerCase()
+    .replace(APOSTROPHES, '')
+    .replace(/centre/g, 'center');
+  return normalizedText.match(WORD) ?? [];
 }
 
 /**

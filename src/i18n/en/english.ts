@@ -6,6 +6,7 @@ import { errors } from './errors';
 import { front } from './front';
 import { home } from './home';
 import { safetyWarnings } from './safetyWarnings';
+import { search } from './search';
 import { session } from './session';
 import { settingOptions } from './settings/settingOptions';
 import { settings } from './settings/settings';
@@ -21,6 +22,7 @@ export const english = {
   front,
   home,
   safetyWarnings,
+  search,
   session,
   settings,
   settingOptions,

@@ -1,22 +1,24 @@
 import { once } from 'es-toolkit';
 import { createSearchIndex, searchTargets } from '../../domain/search/searchIndex';
 import { selectRow } from '../../domain/search/selectRow';
-import type { GroupId } from '../../domain/settings/pages/pageLayouts';
 import type { PageId } from '../../domain/settings/settingDef';
 import type { SettingKey } from '../../domain/settings/settingValues';
 import type { SettingText } from '../../i18n/en/settings/settingTexts';
-import { getSettingText } from '../../i18n/settingText';
+import { i18n } from '../../i18n/i18n';
+import { getGroupTitle, getPageTitle, getSettingText } from '../../i18n/settingText';
+import type { HomeTile } from '../home/homeTiles';
 import { listSearchEntries, type SearchScope, type SearchTarget } from './searchEntries';
 
 export interface SettingResult {
   readonly kind: 'setting';
   readonly pageId: PageId;
-  readonly groupId: GroupId;
+  /** The titles of the page and the group. */
+  readonly location: string;
   readonly key: SettingKey;
   readonly text: SettingText;
 }
 
-export type SearchResult = SettingResult | { readonly kind: 'page'; readonly pageId: PageId };
+export type SearchResult = SettingResult | { readonly kind: 'tile'; readonly tile: HomeTile };
 
 export interface SearchResults {
   /** The best `MAX_RESULT_COUNT` matches. */
@@ -27,11 +29,16 @@ export interface SearchResults {
 const MAX_RESULT_COUNT = 30;
 
 function createResults(target: SearchTarget, query: string, scope: SearchScope): SearchResult[] {
-  if (target.kind === 'page') return [target];
-  const { rows, ...location } = target;
+  if (target.kind === 'tile') return [target];
+  const { pageId, groupId, rows } = target;
   const key = selectRow(rows, query)?.key;
   if (key === undefined) return [];
-  return [{ ...location, key, text: getSettingText(key, scope.values, scope.rateBank) }];
+
+  const page = getPageTitle(pageId);
+  const group = getGroupTitle(groupId);
+  const location = group === page ? page : i18n.t('search.location', { page, group });
+  const text = getSettingText(key, scope.values, scope.rateBank);
+  return [{ kind: 'setting', pageId, location, key, text }];
 }
 
 /** Returns a function that answers queries. It builds its index on the first one with text. */

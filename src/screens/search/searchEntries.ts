@@ -1,5 +1,5 @@
-import { groupBy, uniq } from 'es-toolkit';
-import { API_VERSIONS, isApiVersionAtLeast, type ApiVersion } from '../../domain/apiVersion';
+import { compact, difference, groupBy, uniq } from 'es-toolkit';
+import { API_VERSIONS, type ApiVersion } from '../../domain/apiVersion';
 import { RATES_TYPES } from '../../domain/rates/rateProfile';
 import type { SearchEntry } from '../../domain/search/searchIndex';
 import type { SearchRow } from '../../domain/search/selectRow';
@@ -9,13 +9,23 @@ import { parseTableKey } from '../../domain/settings/pages/keyPattern';
 import { getPageLayout, PAGE_IDS, type GroupId } from '../../domain/settings/pages/pageLayouts';
 import { getSettingLocation } from '../../domain/settings/pages/settingLocation';
 import type { PageId, SettingDef } from '../../domain/settings/settingDef';
-import { formatAddressId, type SettingValues } from '../../domain/settings/settingValues';
+import {
+  formatAddressId,
+  type SettingKey,
+  type SettingValues,
+} from '../../domain/settings/settingValues';
 import { getRowName } from '../../i18n/rowNames';
-import { getGroupTitle, getPageTitle, getSettingText } from '../../i18n/settingText';
+import {
+  dependsOnRatesType,
+  getGroupTitle,
+  getPageTitle,
+  getSettingText,
+} from '../../i18n/settingText';
 import { getOptionLabel } from '../../i18n/settingValueText';
+import type { HomeTile } from '../home/homeTiles';
 
 export type SearchTarget =
-  | { readonly kind: 'page'; readonly pageId: PageId }
+  | { readonly kind: 'tile'; readonly tile: HomeTile }
   | {
       readonly kind: 'setting';
       readonly pageId: PageId;
@@ -30,15 +40,15 @@ export interface SearchScope {
   readonly values: SettingValues;
   /** The rate bank whose rates type names the curve values. */
   readonly rateBank: number;
+  /** The pages and tools that can be opened. */
+  readonly tiles: readonly HomeTile[];
+  /** The pages that need newer firmware. */
+  readonly hiddenPageIds: readonly PageId[];
 }
 
 function listDefs(apiVersion: ApiVersion | null): SettingDef[] {
   const catalogs = (apiVersion ? [apiVersion] : API_VERSIONS).map(getCatalog);
   return [...new Map(catalogs.flatMap((catalog) => [...catalog])).values()];
-}
-
-function isPageAvailable(pageId: PageId, apiVersion: ApiVersion | null): boolean {
-  return pageId !== 'adjustments' || !apiVersion || isApiVersionAtLeast(apiVersion, '12.9');
 }
 
 /** Once a table has been read, a row without a value is a servo or port that the board lacks. */
@@ -48,8 +58,8 @@ function omitAbsentRows(defs: readonly SettingDef[], values: SettingValues): rea
 }
 
 /** Pilots know a curve value by its name in any rates type, whichever one their model uses. */
-function listRatesTypeNames({ key, bankKind }: SettingDef): string[] {
-  if (bankKind !== 'rate') return [];
+function listRatesTypeNames(key: SettingKey): string[] {
+  if (!dependsOnRatesType(key)) return [];
   const ratesTypeId = formatAddressId({ key: 'rates_type', bank: 0 });
   return RATES_TYPES.flatMap((_typeName, ratesType) => {
     const { label, term } = getSettingText(key, { [ratesTypeId]: ratesType }, 0);
@@ -71,37 +81,33 @@ function createSettingEntries(
   if (!def) return [];
 
   const { pageId, groupId, row } = getSettingLocation(def.key);
-  const { label, term } = getSettingText(def.key, values, rateBank);
+  const { label, term, alias } = getSettingText(def.key, values, rateBank);
+  const names = compact([label, term, alias, row.key, ...listRatesTypeNames(def.key)]);
   const rows = defs.map((rowDef) => createRow(rowDef, row.key !== def.key));
   const keywords = [
     getPageTitle(pageId),
     getGroupTitle(groupId),
     ...uniq(rows.flatMap(({ key, nameWords }) => [parseTableKey(key)?.rowId ?? '', ...nameWords])),
     ...def.options.map(({ value }) => getOptionLabel(def, value)),
-    ...listRatesTypeNames(def),
   ];
-  return [
-    { target: { kind: 'setting', pageId, groupId, rows }, names: [label, term, row.key], keywords },
-  ];
+  return [{ target: { kind: 'setting', pageId, groupId, rows }, names, keywords }];
 }
 
-/** Returns the pages, then their settings in page order. */
+/** Returns the pages and tools, then the settings in page order. */
 export function listSearchEntries(scope: SearchScope): SearchEntry<SearchTarget>[] {
-  const pageIds = PAGE_IDS.filter((pageId) => isPageAvailable(pageId, scope.apiVersion));
+  const tileEntries = scope.tiles.map((tile): SearchEntry<SearchTarget> => ({
+    target: { kind: 'tile', tile },
+    names: [tile.getTitle()],
+    keywords: [],
+  }));
   const defsByRowKey = groupBy(
     listDefs(scope.apiVersion),
     ({ key }) => getSettingLocation(key).row.key,
   );
-
-  const pageEntries = pageIds.map((pageId): SearchEntry<SearchTarget> => ({
-    target: { kind: 'page', pageId },
-    names: [getPageTitle(pageId)],
-    keywords: [],
-  }));
-  const settingEntries = pageIds
+  const settingEntries = difference(PAGE_IDS, scope.hiddenPageIds)
     .flatMap(getPageLayout)
     .flatMap((group) => group.rows)
     .map((row) => omitAbsentRows(defsByRowKey[row.key] ?? [], scope.values))
     .flatMap((defs) => createSettingEntries(defs, scope));
-  return [...pageEntries, ...settingEntries];
+  return [...tileEntries, ...settingEntries];
 }

@@ -98,23 +98,14 @@ export const RECEIVER_GROUPS = [
     ],
   },
   {
-    id: 'signalLoss',
-    rows: [{ key: 'failsafe_delay', sliderRange: [2, 50] }, { key: 'failsafe_switch_mode' }],
-  },
-  {
     id: 'channelFailsafe',
-    isCollapsed: true,
     editor: 'channelFailsafe',
     rows: [{ key: 'rxfail.*.mode' }, { key: 'rxfail.*.value', sliderRange: [875, 2125] }],
   },
   {
-    id: 'failsafeProcedure',
+    id: 'validChannelRange',
     isCollapsed: true,
     rows: [
-      { key: 'failsafe_procedure' },
-      { key: 'failsafe_throttle', sliderRange: [900, 2000] },
-      { key: 'failsafe_off_delay', sliderRange: [0, 200] },
-      { key: 'failsafe_throttle_low_delay', sliderRange: [0, 300] },
       { key: 'rx_pulse_min', sliderRange: [750, 1000] },
       { key: 'rx_pulse_max', sliderRange: [2000, 2250] },
     ],
@@ -137,6 +128,18 @@ export const RECEIVER_GROUPS = [
       { key: 'rssi_scale', sliderRange: [50, 200] },
       { key: 'rssi_offset', sliderRange: [-50, 50] },
       { key: 'rssi_invert' },
+    ],
+  },
+  {
+    id: 'failsafeProcedure',
+    isCollapsed: true,
+    rows: [
+      { key: 'failsafe_delay', sliderRange: [2, 50] },
+      { key: 'failsafe_procedure' },
+      { key: 'failsafe_switch_mode' },
+      { key: 'failsafe_throttle', sliderRange: [900, 2000] },
+      { key: 'failsafe_off_delay', sliderRange: [0, 200] },
+      { key: 'failsafe_throttle_low_delay', sliderRange: [0, 300] },
     ],
   },
   {

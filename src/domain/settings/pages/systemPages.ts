@@ -183,7 +183,6 @@ export const OTHER_GROUPS = [
       { key: 'feature.DASHBOARD' },
       { key: 'feature.CMS' },
       { key: 'beeper_dshot_beacon_tone' },
-      { key: 'stats_min_armed_time_s' },
     ],
   },
 ] as const satisfies readonly GroupLayout[];

@@ -54,7 +54,7 @@ export const battery = {
   vbat_full_cell_voltage: {
     label: 'Charged cell voltage',
     term: 'full cell voltage',
-    help: 'A pack above this voltage per cell counts as fully charged when you plug it in. Raise it for high-voltage packs.',
+    help: 'The voltage of a charged cell, from which the SmartFuel estimate of the charge left counts down. Raise it for high-voltage packs.',
     lowEnd: 'Lower',
     highEnd: 'Higher',
   },
@@ -82,7 +82,7 @@ export const battery = {
   vbat_full_cell_voltage_row: {
     label: 'Pack {{row}} charged voltage',
     term: 'full cell voltage',
-    help: 'Above this voltage per cell, this pack counts as fully charged when you plug it in. Raise it for a high-voltage pack.',
+    help: 'The voltage of one of this pack’s cells when charged, from which the SmartFuel estimate counts down. Raise it for a high-voltage pack.',
     lowEnd: 'Lower',
     highEnd: 'Higher',
   },
@@ -123,7 +123,7 @@ export const battery = {
   vbat_multiplier: {
     label: 'Pack voltage coarse range',
     term: 'battery voltage multiplier',
-    help: 'A further whole-number factor in the pack voltage reading. Leave it at 1 unless the sensor’s maker gives a value.',
+    help: 'Multiplies the divider, so a higher number shows a lower pack voltage. Leave it at 1 unless the sensor’s maker gives a value.',
   },
   ibata_scale: {
     label: 'Current calibration',
@@ -148,7 +148,7 @@ export const battery = {
   vbec_multiplier: {
     label: 'Servo supply coarse range',
     term: 'BEC voltage multiplier',
-    help: 'A further whole-number factor in the servo supply reading. It is 1 on nearly every board.',
+    help: 'Multiplies the divider of the servo supply reading, so a higher number shows less. It is 1 on nearly every board.',
   },
   vbus_scale: {
     label: '5 V supply calibration',
@@ -163,7 +163,7 @@ export const battery = {
   vbus_multiplier: {
     label: '5 V supply coarse range',
     term: 'bus voltage multiplier',
-    help: 'A further whole-number factor in the 5 V supply reading. It is 1 on nearly every board.',
+    help: 'Multiplies the divider of the 5 V supply reading, so a higher number shows less. It is 1 on nearly every board.',
   },
   vext_scale: {
     label: 'Spare voltage calibration',
@@ -178,6 +178,6 @@ export const battery = {
   vext_multiplier: {
     label: 'Spare voltage coarse range',
     term: 'external voltage multiplier',
-    help: 'A further whole-number factor in the spare voltage reading. Leave it at 1 and calibrate with the scale.',
+    help: 'Multiplies the divider of the spare voltage reading. Leave it at 1 and calibrate with the scale.',
   },
 } satisfies SettingTexts;

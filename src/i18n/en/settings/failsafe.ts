@@ -2,21 +2,21 @@ import type { SettingTexts } from './settingTexts';
 
 export const failsafe = {
   failsafe_delay: {
-    label: 'Wait before full failsafe',
+    label: 'Wait before second stage',
     term: 'failsafe guard time',
-    help: 'How long the signal must stay lost before the model gives up and disarms. Until then the channels use their signal-loss positions, and you regain control at once if it returns.',
+    help: 'The wait before failsafe’s second stage, which Rotorflight has switched off, so it changes nothing in flight. After a lost signal the model stays armed, and each channel goes to its own signal-loss position.',
     lowEnd: 'Shorter',
     highEnd: 'Longer',
   },
   failsafe_switch_mode: {
     label: 'What the failsafe switch does',
     term: 'failsafe switch action',
-    help: 'A switch set to test failsafe can act like a lost signal, skip the wait, or disarm at once. Try it only with the blades off.',
+    help: 'Stored but not used: whatever you choose, a failsafe switch only sends the sticks and throttle to their signal-loss positions. It never disarms, so do not rely on it as a kill switch.',
   },
   failsafe_procedure: {
     label: 'When the signal stays lost',
     term: 'failsafe procedure',
-    help: 'What happens after the wait. Disarming at once is the safe choice for a helicopter: the controller cannot land it, and a driven rotor does far more harm.',
+    help: 'Stored but not used: Rotorflight neither disarms nor lands when the signal stays lost. What stops the motor is the throttle channel’s signal-loss setting, so check that one.',
   },
   failsafe_throttle: {
     label: 'Throttle for a failsafe landing',
@@ -28,14 +28,14 @@ export const failsafe = {
   failsafe_off_delay: {
     label: 'Levelling time before disarming',
     term: 'failsafe off delay',
-    help: 'How long the model stays armed and self-levels when failsafe is set to level first. It is unused when failsafe disarms at once.',
+    help: 'How long a failsafe landing would last before disarming. Rotorflight does not run that landing, so this changes nothing.',
     lowEnd: 'Shorter',
     highEnd: 'Longer',
   },
   failsafe_throttle_low_delay: {
     label: 'Treat as landed after',
     term: 'failsafe throttle low delay',
-    help: 'If the throttle has been cut this long when the signal is lost, the model just disarms, whatever the procedure.',
+    help: 'How long the throttle would have to be cut for a lost signal to disarm straight away. It belongs to failsafe’s second stage, which Rotorflight does not run.',
     lowEnd: 'Shorter',
     highEnd: 'Longer',
   },

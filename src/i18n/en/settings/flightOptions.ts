@@ -25,8 +25,8 @@ export const flightOptions = {
     NITRO: 'Nitro governor',
   },
   throttleType: {
-    NORMAL: 'Sets the head speed (normal)',
-    SWITCH: 'On and off only (switch)',
+    NORMAL: 'Bank’s head speed (normal)',
+    SWITCH: 'Share of the head speed (switch)',
     FUNCTION: 'Off, idle, auto and run (function)',
   },
   rescueMode: {

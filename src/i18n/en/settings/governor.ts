@@ -14,7 +14,7 @@ export const governor = {
   gov_throttle_type: {
     label: 'What the throttle channel means',
     term: 'throttle type',
-    help: 'Normally the channel is a share of the full head speed. As a switch, anything above the handover point runs at the bank’s head speed. As a function, its thirds select idle, autorotation and run.',
+    help: 'Normal runs at the bank’s head speed once the channel is past the handover point. Switch also scales the head speed by the channel, so 80 % asks for 80 % of it. Function selects idle, autorotation and run by thirds of the channel.',
   },
   gov_handover_throttle: {
     label: 'Where speed holding begins',
@@ -26,7 +26,8 @@ export const governor = {
   gov_headspeed: {
     label: 'Rotor speed at full throttle',
     term: 'full headspeed',
-    help: 'The head speed this bank holds with the throttle channel at 100 %; 80 % asks for 80 % of it. Never exceed the limit of the kit or the blades. Lower it if a hover needs nearly full power.',
+    alias: 'head speed',
+    help: 'The head speed this bank holds. On firmware 2.2, and with the Switch throttle type, a channel below 100 % asks for that share of it. Never exceed the limit of the kit or the blades. Lower it if a hover needs nearly full power.',
     lowEnd: 'Slower',
     highEnd: 'Faster',
   },
@@ -103,6 +104,7 @@ export const governor = {
   gov_tta_gain: {
     label: 'Main rotor helps the tail',
     term: 'TTA gain',
+    alias: 'tail torque assist',
     help: 'A tail motor cannot push backwards, so this briefly speeds up the main rotor to turn the model that way. Raise it if the tail lets go in backward flight; 50 to 150 is usual. Leave it at 0 with a tail servo.',
     lowEnd: 'Off',
     highEnd: 'Stronger',

@@ -4,6 +4,7 @@ export const governorTiming = {
   gov_spoolup_time: {
     label: 'Time to reach flying speed',
     term: 'spoolup time',
+    alias: 'soft start',
     help: 'How long the throttle would take to ramp from nothing to full during spool-up. Raise it if the model twists on its skids or the blades fold back; about 10 s suits most.',
     lowEnd: 'Quicker',
     highEnd: 'Gentler',
@@ -72,6 +73,7 @@ export const governorTiming = {
   gov_autorotation_timeout: {
     label: 'Time allowed for a bail-out',
     term: 'autorotation timeout',
+    alias: 'bailout',
     help: 'How long into an autorotation the fast restart stays available; 0 switches it off. Cover your longest descent. Until it ends, opening the throttle after landing is just as fast.',
     lowEnd: 'Off',
     highEnd: 'Longer',

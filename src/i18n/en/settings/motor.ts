@@ -52,6 +52,7 @@ export const motor = {
   motor_poles_0: {
     label: 'Magnets in the motor',
     term: 'pole count',
+    alias: 'motor poles',
     help: 'Count the magnets in the main motor’s bell, or see its data sheet. For an engine, enter twice the number of sensor magnets. A wrong count gives a wrong head speed, and 0 gives none.',
   },
   motor_poles_1: {

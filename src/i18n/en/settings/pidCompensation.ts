@@ -4,6 +4,7 @@ export const pidCompensation = {
   yaw_collective_ff_gain: {
     label: 'Tail help in climbs',
     term: 'collective feedforward',
+    alias: 'tail precomp',
     help: 'Adds tail thrust with blade pitch, before the torque can turn the model. Raise it if the nose swings opposite to the rotor’s turn on a punch; lower it if it swings with the rotor.',
     lowEnd: 'Less',
     highEnd: 'More',

@@ -88,6 +88,7 @@ export const pidGains = {
   yaw_p_gain: {
     label: 'Tail firmness',
     term: 'yaw P gain',
+    alias: 'tail gain',
     help: 'How hard the tail pushes back when it is disturbed. Raise it until just short of a fast wag, and lower it by a tenth if one appears. A wag that ignores the gain is mechanical.',
     lowEnd: 'Softer',
     highEnd: 'Firmer',

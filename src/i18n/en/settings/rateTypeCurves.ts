@@ -47,7 +47,7 @@ export const rateTypeCurves = {
   ROTORFLIGHT_collective_rc_rate: {
     label: 'Blade pitch at full stick',
     term: 'collective rate',
-    help: 'The blade angle with the collective stick at either end. Raise it for harder climbs; lower it if the head speed bogs. Anything above the collective limit is cut off.',
+    help: 'The blade angle at both ends of the collective stick; the whole curve scales with it. Raise it for more pop, or lower it if the rotor bogs. Keep it within the collective limit.',
     lowEnd: 'Less',
     highEnd: 'More',
   },

@@ -103,6 +103,7 @@ export const receiver = {
   deadband: {
     label: 'Stick movement ignored at centre',
     term: 'deadband',
+    alias: 'dead zone',
     help: 'Aileron and elevator movement this small counts as centred. Raise it if worn sticks make the model creep; too much makes a hover feel numb.',
     lowEnd: 'None',
     highEnd: 'More',

@@ -19,6 +19,7 @@ export const servos = {
   servo_row_mid: {
     label: 'Servo {{row}} resting position',
     term: 'servo center',
+    alias: 'subtrim',
     help: 'The pulse at which the arm is square to its link. Start from the data sheet, 1520 µs or 760 µs for narrow-band servos, and nudge. More than 100 µs away, refit the arm instead.',
   },
   servo_row_min: {
@@ -52,6 +53,7 @@ export const servos = {
   servo_row_rate: {
     label: 'Servo {{row}} pulses per second',
     term: 'servo rate',
+    alias: 'servo frequency',
     help: 'Never exceed the data sheet: too fast burns a servo. Analogue servos take 50 Hz, most digital ones 333 Hz and narrow-band tail servos 560 Hz. Outputs that share a timer use the lowest rate.',
     lowEnd: 'Slower',
     highEnd: 'Faster',
@@ -66,21 +68,22 @@ export const servos = {
   servo_row_flags: {
     label: 'Servo {{row}} direction and geometry',
     term: 'servo reverse, geometry correction',
+    alias: 'servo reverse',
     help: 'Reverse a swash servo that pushes the swashplate down when the others push up. Geometry correction evens out the arc of a rotary arm: use it on all swash servos or none, and never on linear ones.',
   },
   swash_roll_trim: {
     label: 'Level the swash sideways',
     term: 'roll trim',
     help: 'Tilts the resting swashplate to one side. Level it with the links first and use this for the last bit. It does not cure drift in flight.',
-    lowEnd: 'Left',
-    highEnd: 'Right',
+    lowEnd: 'One way',
+    highEnd: 'Other way',
   },
   swash_pitch_trim: {
     label: 'Level the swash fore and aft',
     term: 'pitch trim',
     help: 'Tilts the resting swashplate forwards or back. Adjust it with the swashplate held at zero until it is square to the shaft.',
-    lowEnd: 'Back',
-    highEnd: 'Forward',
+    lowEnd: 'One way',
+    highEnd: 'Other way',
   },
   swash_collective_trim: {
     label: 'Zero the blade pitch',
@@ -106,21 +109,21 @@ export const servos = {
   swash_geo_correction: {
     label: 'Even out up and down pitch',
     term: 'geometry correction',
-    help: 'Adds blade pitch on one side of zero and takes it from the other. Raise it if the gauge shows less positive than negative pitch for the same command.',
-    lowEnd: 'More negative',
-    highEnd: 'More positive',
+    help: 'Gives the swashplate more travel on one side of zero and less on the other. Adjust it until the gauge shows the same positive and negative pitch for equal commands.',
+    lowEnd: 'More swash down',
+    highEnd: 'More swash up',
   },
   collective_tilt_correction_pos: {
-    label: 'Steady lift in upright flips',
+    label: 'Steady pitch in flips, swash up',
     term: 'collective tilt correction, positive',
-    help: 'Changes positive blade pitch as the swashplate tilts. Raise it if the gauge shows the collective shrinking when you add full cyclic; lower it if it grows.',
+    help: 'Changes the collective as the swashplate tilts while it is above centre. Raise it if the gauge shows the collective shrinking there when you add full cyclic; lower it if it grows.',
     lowEnd: 'Less pitch',
     highEnd: 'More pitch',
   },
   collective_tilt_correction_neg: {
-    label: 'Steady lift in inverted flips',
+    label: 'Steady pitch in flips, swash down',
     term: 'collective tilt correction, negative',
-    help: 'Changes negative blade pitch as the swashplate tilts. Raise it if the negative collective grows when you add full cyclic; lower it if it shrinks.',
+    help: 'Changes the collective as the swashplate tilts while it is below centre. Raise it if the collective grows there when you add full cyclic; lower it if it shrinks.',
     lowEnd: 'More pitch',
     highEnd: 'Less pitch',
   },

@@ -4,6 +4,8 @@ export interface SettingText {
   /** The firmware's term, shown in brackets after the label. */
   readonly term: string;
   readonly help: string;
+  /** Another name that pilots use, for Search only. */
+  readonly alias?: string;
   /** The words at the ends of the slider. A number without them has no slider. */
   readonly lowEnd?: string;
   readonly highEnd?: string;

@@ -4,6 +4,7 @@ export const switches = {
   aux_row_mode_id: {
     label: 'Switch {{row}} function',
     term: 'mode',
+    alias: 'arm switch',
     help: 'What happens while this switch is in its range. Every model needs Arm, on a switch of its own. Rescue suits a spring-loaded switch.',
   },
   aux_row_aux_channel: {
@@ -45,6 +46,7 @@ export const switches = {
   adjfunc_row_function: {
     label: 'Adjustment {{row}} changes',
     term: 'adjustment function',
+    alias: 'bank switch',
     help: 'The value that a switch or knob changes in flight. The bank switch is an adjustment too: one for the PID bank and one for the rate bank.',
   },
   adjfunc_row_enable_channel: {

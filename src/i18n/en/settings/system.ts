@@ -4,6 +4,7 @@ export const system = {
   name: {
     label: 'Helicopter’s name',
     term: 'craft name',
+    alias: 'model name',
     help: 'Stored on the controller, up to 16 plain characters. It identifies the model here, in its logs and on the radio.',
   },
   model_id: {
@@ -159,10 +160,5 @@ export const system = {
     label: 'Pitch of the lost-model beep',
     term: 'DShot beacon tone',
     help: 'Chooses which of five tones a DShot ESC plays through the motor to help you find the model.',
-  },
-  stats_min_armed_time_s: {
-    label: 'Shortest flight counted',
-    term: 'stats minimum armed time',
-    help: 'The model must be armed this long for the flight to add to its totals. −1 switches counting off.',
   },
 } satisfies SettingTexts;

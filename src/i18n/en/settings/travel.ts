@@ -4,6 +4,7 @@ export const travel = {
   mixer_input_SC_max: {
     label: 'Most positive blade pitch',
     term: 'collective limit max',
+    alias: 'pitch range',
     help: 'The blade pitch is never sent above this, by you or by rescue. Set it just short of binding, usually 14° to 16°. Your pitch at full stick is set in Rates.',
     lowEnd: 'Less',
     highEnd: 'More',

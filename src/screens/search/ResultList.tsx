@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { screenContentStyle } from '../../components/Screen';
+import { EmptyState } from '../../components/StateViews';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme/tokens';
+import type { SearchResult, SearchResults } from './createSearch';
+import { ResultRow } from './ResultRow';
+
+interface ResultListProps extends SearchResults {
+  readonly query: string;
+  readonly hasModel: boolean;
+  readonly onOpen: (result: SearchResult) => void;
+}
+
+export function ResultList({ results, matchCount, query, hasModel, onOpen }: ResultListProps) {
+  const { t } = useTranslation();
+  const summary =
+    matchCount > results.length
+      ? t('search.bestMatches', { shownCount: results.length, matchCount })
+      : t('search.matchCount', { count: matchCount });
+
+  return (
+    <FlatList
+      data={results}
+      keyExtractor={(result) => (result.kind === 'tile' ? result.tile.id : result.key)}
+      renderItem={({ item }) => (
+        <ResultRow result={item} opensHelp={!hasModel} onPress={() => onOpen(item)} />
+      )}
+      ListHeaderComponent={
+        matchCount === 0 ? null : (
+          <Text aria-live="polite" variant="captionStrong" color="textSecondary">
+            {summary}
+          </Text>
+        )
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="text-search"
+          title={t('search.noMatches.title', { query })}
+          message={t(hasModel ? 'search.noMatches.messageWithModel' : 'search.noMatches.message')}
+        />
+      }
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[screenContentStyle, styles.content]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.sm } });

@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatSettingName } from '../../i18n/settingText';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radii, spacing } from '../../theme/tokens';
+import { HOME_SECTIONS } from '../home/homeTiles';
+import type { SearchResult } from './createSearch';
+
+interface ResultRowProps {
+  readonly result: SearchResult;
+  /** True when a setting opens its help instead of its page. */
+  readonly opensHelp: boolean;
+  readonly onPress: () => void;
+}
+
+export function ResultRow({ result, opensHelp, onPress }: ResultRowProps) {
+  const styles = useStyles();
+  if (result.kind === 'tile') {
+    return <ListRow icon={result.tile.icon} title={result.tile.getTitle()} onPress={onPress} />;
+  }
+
+  const pageTile = HOME_SECTIONS.flatMap(({ tiles }) => tiles).find(
+    ({ pageId }) => pageId === result.pageId,
+  );
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Icon name={pageTile?.icon ?? 'tune'} color="textSecondary" />
+      <View style={styles.texts}>
+        <Text variant="label">{formatSettingName(result.text)}</Text>
+        <Text variant="caption" color="textSecondary">
+          {result.location}
+        </Text>
+      </View>
+      <Icon name={opensHelp ? 'help-circle-outline' : 'chevron-right'} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  texts: { flex: 1 },
+}));
