@@ -49,3 +49,7 @@ export async function findHistoryEntry(
   const [row] = await database.queryRows<HistoryRow>(`${SELECT_ENTRIES} WHERE id = ?`, [entryId]);
   return row && parseHistoryRow(row);
 }
+
+export function deleteHistoryEntry(database: SqlExecutor, entryId: string): Promise<void> {
+  return database.executeStatement('DELETE FROM history_entries WHERE id = ?', [entryId]);
+}

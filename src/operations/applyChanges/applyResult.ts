@@ -44,6 +44,8 @@ export interface InterruptedSave {
   /** The controller holds the new value, but may not have stored it. */
   readonly activeChanges: readonly SettingChange[];
   readonly inactiveChanges: readonly SettingChange[];
+  /** In banks that were not read, because the transmitter may be on. */
+  readonly unknownChanges: readonly SettingChange[];
   /** The store was acknowledged before the interruption. */
   readonly isStored: boolean;
   readonly values: SettingValues;

@@ -1,0 +1,130 @@
+import { bytesToHex } from '@noble/hashes/utils';
+import { uniqBy } from 'es-toolkit';
+import type { ChangeSource } from '../../domain/history';
+import type { SettingChange, SettingValues } from '../../domain/settings/settingValues';
+import { formatAddressId } from '../../domain/settings/settingValues';
+import type { PayloadWrite, WriteReport } from '../../link/settingCalls';
+import { TELEMETRY_KEYS } from '../../link/telemetryDefaults';
+import type { SqlExecutor } from '../../storage/database';
+import { deleteHistoryEntry, saveHistoryEntry } from '../../storage/historyRepository';
+import type { WriteJournal } from '../../storage/writeJournalRepository';
+import {
+  deleteModelWriteJournals,
+  deleteWriteJournal,
+  saveWriteJournal,
+} from '../../storage/writeJournalRepository';
+import type { ModelContext } from '../operationContext';
+import { runStorageTask } from './applyError';
+import { listOtherChanges, withOldValue } from './changeResults';
+
+/** Makes the journal's history entry hold `changes`, or deletes it if there are none. */
+export function replaceHistoryChanges(
+  transaction: SqlExecutor,
+  { model }: ModelContext,
+  { id, modelId, source, createdAtMs }: WriteJournal,
+  changes: readonly SettingChange[],
+): Promise<void> {
+  if (changes.length === 0) return deleteHistoryEntry(transaction, id);
+  const { apiVersion } = model;
+  return saveHistoryEntry(transaction, { id, modelId, source, apiVersion, changes, createdAtMs });
+}
+
+/** Returns the changes with the values that the controller holds, without those that did nothing. */
+export function listEffectiveChanges(
+  changes: readonly SettingChange[],
+  values: SettingValues,
+): SettingChange[] {
+  return changes
+    .map((change) => ({ ...change, newValue: values[formatAddressId(change)] ?? change.newValue }))
+    .filter(({ oldValue, newValue }) => oldValue !== newValue);
+}
+
+/** What an undo must reverse: the sent changes, and what the firmware changed because of them. */
+function listUndoableChanges(changes: readonly SettingChange[], report: WriteReport) {
+  const sentChanges = changes
+    .filter((change) => report.sentAddressIds.includes(formatAddressId(change)))
+    .map((change) => withOldValue(change, report.oldValues));
+  // A receiver refuses a return to an empty telemetry setup.
+  const otherChanges = listOtherChanges(changes, report.oldValues, report.newValues).filter(
+    ({ key }) => !TELEMETRY_KEYS.includes(key),
+  );
+  return [...listEffectiveChanges(sentChanges, report.newValues), ...otherChanges];
+}
+
+/** The journal and the history entry of one operation, which can have several write sequences. */
+export class ChangeJournal {
+  private journal: WriteJournal;
+  /** The changes of the write sequences that have ended. */
+  private historyChanges: readonly SettingChange[] = [];
+  private hasOpenSequence = false;
+
+  constructor(
+    private readonly context: ModelContext,
+    source: ChangeSource,
+  ) {
+    this.journal = {
+      id: context.createId(),
+      modelId: context.model.id,
+      source,
+      changes: [],
+      payloads: [],
+      isStored: false,
+      createdAtMs: Math.round(context.clock.getTimeMs()),
+    };
+  }
+
+  get historyEntryId(): string | null {
+    return this.historyChanges.length > 0 ? this.journal.id : null;
+  }
+
+  /** Precedes the first write, so that the old values survive whatever happens next. */
+  async recordIntent(
+    changes: readonly SettingChange[],
+    oldValues: SettingValues,
+    writes: readonly PayloadWrite[],
+  ): Promise<void> {
+    const freshChanges = changes.map((change) => withOldValue(change, oldValues));
+    const journal = {
+      ...this.journal,
+      changes: this.withHistoryChanges(listEffectiveChanges(freshChanges, {})),
+      payloads: writes.map(({ writeId, bank, oldPayload, newPayload }) => ({
+        writeId,
+        bank,
+        oldPayload: bytesToHex(oldPayload),
+        newPayload: bytesToHex(newPayload),
+      })),
+    };
+    await this.runTransaction(async (transaction) => {
+      await saveWriteJournal(transaction, journal);
+      await replaceHistoryChanges(transaction, this.context, journal, journal.changes);
+    });
+    this.journal = journal;
+    this.hasOpenSequence = true;
+  }
+
+  /** The journal stays only if the result of a write is unknown or it was not stored. */
+  async recordReport(changes: readonly SettingChange[], report: WriteReport): Promise<void> {
+    if (!this.hasOpenSequence) return;
+    this.hasOpenSequence = false;
+    this.historyChanges = this.withHistoryChanges(listUndoableChanges(changes, report));
+
+    const { journal, historyChanges } = this;
+    await this.runTransaction(async (transaction) => {
+      await replaceHistoryChanges(transaction, this.context, journal, historyChanges);
+      // A store also keeps whatever an earlier, unfinished save left in the controller's memory.
+      if (report.isReadBack) return deleteModelWriteJournals(transaction, journal.modelId);
+      if (report.sentAddressIds.length === 0) return deleteWriteJournal(transaction, journal.id);
+      const { isStored } = report;
+      const allChanges = uniqBy([...journal.changes, ...historyChanges], formatAddressId);
+      return saveWriteJournal(transaction, { ...journal, changes: allChanges, isStored });
+    });
+  }
+
+  private withHistoryChanges(changes: readonly SettingChange[]): SettingChange[] {
+    return uniqBy([...this.historyChanges, ...changes], formatAddressId);
+  }
+
+  private runTransaction(task: (transaction: SqlExecutor) => Promise<void>): Promise<void> {
+    return runStorageTask(() => this.context.database.runTransaction(task));
+  }
+}

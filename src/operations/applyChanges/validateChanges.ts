@@ -1,0 +1,77 @@
+import type { ApiVersion } from '../../domain/apiVersion';
+import { getCatalog } from '../../domain/settings/catalog';
+import {
+  findLinkCuttingChanges,
+  findPortProblems,
+  isPortRuleKey,
+  PORT_RULE_KEYS,
+} from '../../domain/settings/portRules';
+import { resolveSettingDef } from '../../domain/settings/resolveSettingDef';
+import type { SettingChange, SettingValues } from '../../domain/settings/settingValues';
+import { formatAddressId, mergeChanges } from '../../domain/settings/settingValues';
+import { clampValue, getOptionName } from '../../domain/settings/valueConversion';
+import type { FcLink } from '../../link/fcLink';
+import { ApplyError } from './applyError';
+
+function createInvalidValueError(change: SettingChange, reason: string): ApplyError {
+  const message = `newValue=${change.newValue} of ${formatAddressId(change)} is invalid: ${reason}`;
+  return new ApplyError('invalidValue', message);
+}
+
+/**
+ * Returns the changes within the catalog's limits, some of which depend on `values`. Throws for a
+ * value that has no nearest valid value.
+ */
+export function clampChanges(
+  changes: readonly SettingChange[],
+  values: SettingValues,
+  apiVersion: ApiVersion,
+): SettingChange[] {
+  const changedValues = mergeChanges(values, changes);
+  return changes.map(({ key, bank, oldValue, newValue }) => {
+    const change = { key, bank, oldValue, newValue };
+    const def = getCatalog(apiVersion).get(key);
+    if (def === undefined) throw createInvalidValueError(change, `unknown on ${apiVersion}`);
+
+    const hasExpectedType =
+      def.type === 'text' ? typeof newValue === 'string' : Number.isFinite(newValue);
+    if (!hasExpectedType) throw createInvalidValueError(change, `not of type=${def.type}`);
+    if (def.type === 'enum' && getOptionName(def, newValue) === undefined) {
+      throw createInvalidValueError(change, 'not an option');
+    }
+    const resolvedDef = resolveSettingDef(def, changedValues, bank, apiVersion);
+    return { ...change, newValue: clampValue(resolvedDef, newValue) };
+  });
+}
+
+/** A limit can depend on a value, such as the rates type, that has changed since it was read. */
+export function assertWithinLimits(
+  changes: readonly SettingChange[],
+  freshValues: SettingValues,
+  apiVersion: ApiVersion,
+): void {
+  const clampedChanges = clampChanges(changes, freshValues, apiVersion);
+  const change = changes.find(
+    ({ newValue }, index) => newValue !== clampedChanges[index]?.newValue,
+  );
+  if (change !== undefined) throw createInvalidValueError(change, 'its limits have changed');
+}
+
+/** Reads the ports, the features and the receiver protocol only if one of them changes. */
+export async function verifyPortRules(
+  link: FcLink,
+  changes: readonly SettingChange[],
+): Promise<void> {
+  if (!changes.some(({ key }) => isPortRuleKey(key))) return;
+  const values = await link.readSettings(PORT_RULE_KEYS.map((key) => ({ key, bank: null })));
+
+  const { linkType } = link.getMspContext();
+  const [cuttingChange] = findLinkCuttingChanges(values, changes, linkType);
+  if (cuttingChange !== undefined) {
+    throw new ApplyError('cutsLink', `key=${cuttingChange.key} would cut linkType=${linkType}`);
+  }
+  const [problem] = findPortProblems(mergeChanges(values, changes));
+  if (problem !== undefined) {
+    throw new ApplyError('invalidPorts', `portId=${problem.portId} has problem=${problem.kind}`);
+  }
+}

@@ -1,0 +1,181 @@
+import base64 from 'react-native-base64';
+import type { BleManager, Subscription } from 'react-native-ble-plx';
+import type { Unsubscribe } from '../domain/clock';
+import type {
+  Advertisement,
+  BleConnection,
+  BleConnectionListener,
+  BleTransport,
+  BluetoothState,
+} from '../link/bleTransport';
+import type { BluetoothPermission } from './bluetoothPermission';
+
+const SERVICE_UUID = '8e400001-f315-4f60-9fb8-838830daea50';
+const REQUEST_UUID = '8e400002-f315-4f60-9fb8-838830daea50';
+const RESPONSE_UUID = '8e400003-f315-4f60-9fb8-838830daea50';
+
+const CONNECT_TIMEOUT_MS = 12_000;
+const PREFERRED_MTU = 517;
+const DEFAULT_MTU = 23;
+const ATT_HEADER_BYTES = 3;
+const UNKNOWN_RSSI_DBM = -100;
+
+/** The adapter's other states are transient, and another state follows them. */
+const BLUETOOTH_STATES: Readonly<Partial<Record<string, BluetoothState>>> = {
+  PoweredOn: 'ready',
+  PoweredOff: 'off',
+  Unauthorized: 'blocked',
+  Unsupported: 'unsupported',
+};
+
+export type BleManagerCalls = Pick<
+  BleManager,
+  | 'onStateChange'
+  | 'startDeviceScan'
+  | 'stopDeviceScan'
+  | 'connectToDevice'
+  | 'requestMTUForDevice'
+  | 'discoverAllServicesAndCharacteristicsForDevice'
+  | 'monitorCharacteristicForDevice'
+  | 'onDeviceDisconnected'
+  | 'writeCharacteristicWithResponseForDevice'
+  | 'writeCharacteristicWithoutResponseForDevice'
+  | 'cancelDeviceConnection'
+>;
+
+interface TransportOptions {
+  /** Called on first use: on iOS, creating the manager shows the permission prompt. */
+  readonly getManager: () => BleManagerCalls;
+  readonly requestPermission: () => Promise<BluetoothPermission>;
+}
+
+/** react-native-base64 encodes no bytes as one zero byte. */
+function encodeBase64(bytes: Uint8Array): string {
+  return bytes.length === 0 ? '' : base64.encodeFromByteArray(bytes);
+}
+
+/** react-native-base64 decodes the empty string as three zero bytes. */
+function decodeBase64(text: string): Uint8Array {
+  const characters = text === '' ? '' : base64.decode(text);
+  return Uint8Array.from(characters, (character) => character.charCodeAt(0));
+}
+
+function observeState(
+  { getManager, requestPermission }: TransportOptions,
+  listener: (state: BluetoothState) => void,
+): Unsubscribe {
+  let isObserving = true;
+  let subscription: Subscription | undefined;
+  void requestPermission().then((permission) => {
+    if (!isObserving) return;
+    if (permission !== 'granted') {
+      listener(permission);
+      return;
+    }
+    subscription = getManager().onStateChange((adapterState) => {
+      const state = BLUETOOTH_STATES[adapterState];
+      if (state !== undefined) listener(state);
+    }, true);
+  });
+  return () => {
+    isObserving = false;
+    subscription?.remove();
+  };
+}
+
+/** The manager runs one scan at a time, so all listeners share it. */
+function createScanner(getManager: () => BleManagerCalls): BleTransport['scan'] {
+  const listeners = new Set<(advertisement: Advertisement) => void>();
+  // A scan fails when Bluetooth is off or not permitted, which `observeState` reports.
+  const ignoreFailure = () => undefined;
+
+  const startScan = () =>
+    getManager().startDeviceScan([SERVICE_UUID], { allowDuplicates: true }, (_error, device) => {
+      if (device === null) return;
+      const advertisement = {
+        deviceId: device.id,
+        // iOS caches `name`; `localName` is from the latest scan response.
+        name: device.localName ?? device.name ?? '',
+        rssiDbm: device.rssi ?? UNKNOWN_RSSI_DBM,
+      };
+      for (const listener of listeners) listener(advertisement);
+    });
+
+  return (listener) => {
+    if (listeners.size === 0) startScan().catch(ignoreFailure);
+    listeners.add(listener);
+    return () => {
+      const wasLastListener = listeners.delete(listener) && listeners.size === 0;
+      if (wasLastListener) getManager().stopDeviceScan().catch(ignoreFailure);
+    };
+  };
+}
+
+/** Android exchanges the MTU only on request. iOS does so by itself and only reports it. */
+async function prepareDevice(manager: BleManagerCalls, deviceId: string): Promise<number> {
+  try {
+    await manager.connectToDevice(deviceId, { timeout: CONNECT_TIMEOUT_MS });
+    await manager.discoverAllServicesAndCharacteristicsForDevice(deviceId);
+    const { mtu } = await manager.requestMTUForDevice(deviceId, PREFERRED_MTU);
+    return Math.max(mtu, DEFAULT_MTU);
+  } catch (error) {
+    // A board stops advertising while it is connected, so it must not stay half connected.
+    await manager.cancelDeviceConnection(deviceId).catch(() => undefined);
+    throw error;
+  }
+}
+
+async function connectDevice(
+  manager: BleManagerCalls,
+  deviceId: string,
+  listener: BleConnectionListener,
+): Promise<BleConnection> {
+  const mtu = await prepareDevice(manager, deviceId);
+
+  let isConnected = true;
+  const removeSubscriptions = () => {
+    isConnected = false;
+    for (const subscription of subscriptions) subscription.remove();
+  };
+  const handleDisconnect = () => {
+    if (!isConnected) return;
+    removeSubscriptions();
+    listener.onDisconnect();
+  };
+  const subscriptions = [
+    manager.onDeviceDisconnected(deviceId, handleDisconnect),
+    // The native modules run GATT operations in order, so notifications precede the first write.
+    manager.monitorCharacteristicForDevice(
+      deviceId,
+      SERVICE_UUID,
+      RESPONSE_UUID,
+      (error, value) => {
+        if (error !== null) handleDisconnect();
+        else listener.onNotification(decodeBase64(value?.value ?? ''));
+      },
+    ),
+  ];
+
+  return {
+    // An attribute holds at most 512 bytes, which Android enforces.
+    maxWriteBytes: Math.min(mtu - ATT_HEADER_BYTES, 512),
+    async write(bytes, mode) {
+      const target = [deviceId, SERVICE_UUID, REQUEST_UUID, encodeBase64(bytes)] as const;
+      await (mode === 'withResponse'
+        ? manager.writeCharacteristicWithResponseForDevice(...target)
+        : manager.writeCharacteristicWithoutResponseForDevice(...target));
+    },
+    async disconnect() {
+      removeSubscriptions();
+      await manager.cancelDeviceConnection(deviceId);
+    },
+  };
+}
+
+export function createBleTransport(options: TransportOptions): BleTransport {
+  return {
+    observeState: (listener) => observeState(options, listener),
+    scan: createScanner(options.getManager),
+    connect: (deviceId, listener) => connectDevice(options.getManager(), deviceId, listener),
+  };
+}
