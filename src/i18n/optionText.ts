@@ -5,6 +5,5 @@ export type OptionListId = keyof typeof settingOptions;
 
 /** Returns the pilot's name for the firmware's `optionName`, or `optionName` if it has none. */
 export function getOptionText(listId: OptionListId, optionName: string): string {
-  const translationKey: string = `settingOptions.${listId}.${optionName}`;
-  return i18n.t(translationKey, { defaultValue: optionName });
+  return i18n.t(`settingOptions.${listId}.${optionName}`, { defaultValue: optionName });
 }

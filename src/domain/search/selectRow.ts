@@ -8,10 +8,7 @@ export interface SearchRow {
   readonly nameWords: readonly string[];
 }
 
-/**
- * A table column is one search result. Returns the row that `query` names, by its key or by its
- * name, and otherwise the first row.
- */
+/** Returns the row of a table column that `query` spells, by its key or by its name. */
 export function selectRow(rows: readonly SearchRow[], query: string): SearchRow | undefined {
   const typedKey = query.trim().toLowerCase();
   const queryWords = splitWords(query);
@@ -20,7 +17,6 @@ export function selectRow(rows: readonly SearchRow[], query: string): SearchRow 
   );
   return (
     rows.find(({ key }) => key.toLowerCase() === typedKey) ??
-    maxBy(namedRows, ({ nameWords }) => nameWords.length) ??
-    rows[0]
+    maxBy(namedRows, ({ nameWords }) => nameWords.length)
   );
 }

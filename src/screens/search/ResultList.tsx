@@ -4,8 +4,9 @@ import { screenContentStyle } from '../../components/Screen';
 import { EmptyState } from '../../components/StateViews';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
-import type { SearchResult, SearchResults } from './createSearch';
+import type { SearchResults } from './createSearch';
 import { ResultRow } from './ResultRow';
+import type { SearchResult } from './searchEntries';
 
 interface ResultListProps extends SearchResults {
   readonly query: string;

@@ -7,7 +7,7 @@ import { formatSettingName } from '../../i18n/settingText';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
 import { HOME_SECTIONS } from '../home/homeTiles';
-import type { SearchResult } from './createSearch';
+import type { SearchResult } from './searchEntries';
 
 interface ResultRowProps {
   readonly result: SearchResult;

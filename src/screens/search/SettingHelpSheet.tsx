@@ -3,7 +3,7 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import type { SettingResult } from './createSearch';
+import type { SettingResult } from './searchEntries';
 
 interface SettingHelpSheetProps {
   readonly result: SettingResult;

@@ -14,6 +14,8 @@ import {
   type SettingKey,
   type SettingValues,
 } from '../../domain/settings/settingValues';
+import type { SettingText } from '../../i18n/en/settings/settingTexts';
+import { i18n } from '../../i18n/i18n';
 import { getRowName } from '../../i18n/rowNames';
 import {
   dependsOnRatesType,
@@ -24,15 +26,24 @@ import {
 import { getOptionLabel } from '../../i18n/settingValueText';
 import type { HomeTile } from '../home/homeTiles';
 
-export type SearchTarget =
-  | { readonly kind: 'tile'; readonly tile: HomeTile }
-  | {
-      readonly kind: 'setting';
-      readonly pageId: PageId;
-      readonly groupId: GroupId;
-      /** One row, or all rows of a table column. */
-      readonly rows: readonly SearchRow[];
-    };
+interface TileResult {
+  readonly kind: 'tile';
+  readonly tile: HomeTile;
+}
+
+export interface SettingResult {
+  readonly kind: 'setting';
+  readonly key: SettingKey;
+  readonly text: SettingText;
+  readonly pageId: PageId;
+  /** The titles of the page and the group. */
+  readonly location: string;
+}
+
+export type SearchResult = TileResult | SettingResult;
+
+/** A table column is one target: it holds the result of its first row, and all its `rows`. */
+export type SearchTarget = TileResult | (SettingResult & { readonly rows: readonly SearchRow[] });
 
 export interface SearchScope {
   /** Null without a model: the settings of all versions are then found. */
@@ -72,6 +83,17 @@ function createRow({ key }: SettingDef, isTableColumn: boolean): SearchRow {
   return { key, nameWords: tableKey ? splitWords(getRowName(tableKey)) : [] };
 }
 
+/** A key spells its row differently from the label: `serial.2` is UART 3. */
+function listRowKeywords({ key, nameWords }: SearchRow): string[] {
+  return compact([parseTableKey(key)?.rowId, ...nameWords]);
+}
+
+function formatLocation(pageId: PageId, groupId: GroupId): string {
+  const page = getPageTitle(pageId);
+  const group = getGroupTitle(groupId);
+  return group === page ? page : i18n.t('search.location', { page, group });
+}
+
 /** `defs` are the settings of one layout row. */
 function createSettingEntries(
   defs: readonly SettingDef[],
@@ -80,17 +102,23 @@ function createSettingEntries(
   const [def] = defs;
   if (!def) return [];
 
-  const { pageId, groupId, row } = getSettingLocation(def.key);
-  const { label, term, alias } = getSettingText(def.key, values, rateBank);
-  const names = compact([label, term, alias, row.key, ...listRatesTypeNames(def.key)]);
-  const rows = defs.map((rowDef) => createRow(rowDef, row.key !== def.key));
-  const keywords = [
-    getPageTitle(pageId),
-    getGroupTitle(groupId),
-    ...uniq(rows.flatMap(({ key, nameWords }) => [parseTableKey(key)?.rowId ?? '', ...nameWords])),
-    ...def.options.map(({ value }) => getOptionLabel(def, value)),
+  const { key } = def;
+  const { pageId, groupId, row } = getSettingLocation(key);
+  const text = getSettingText(key, values, rateBank);
+  const location = formatLocation(pageId, groupId);
+  const rows = defs.map((rowDef) => createRow(rowDef, row.key !== key));
+
+  return [
+    {
+      target: { kind: 'setting', key, text, pageId, location, rows },
+      names: compact([text.label, text.term, text.alias, row.key, ...listRatesTypeNames(key)]),
+      keywords: [
+        location,
+        ...uniq(rows.flatMap(listRowKeywords)),
+        ...def.options.map(({ value }) => getOptionLabel(def, value)),
+      ],
+    },
   ];
-  return [{ target: { kind: 'setting', pageId, groupId, rows }, names, keywords }];
 }
 
 /** Returns the pages and tools, then the settings in page order. */

@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../state/useAppState';
 import { useWorkspace } from '../../state/useWorkspace';
 import { openReview } from '../../state/workspace';
-import type { SearchResult, SettingResult } from './createSearch';
+import type { SearchResult, SettingResult } from './searchEntries';
 
 /** Opens a result on its page, in Review if need be. Without a `model`, it opens the help. */
 export function useOpenResult(
