@@ -72,6 +72,8 @@ type CliValues = Record<BankKind | 'global', (Record<string, string> | undefined
 export class Configuration {
   activeBanks: BankPair = { pid: 0, rate: 0 };
   isAccelerometerCalibrated = false;
+  /** Set at boot, by the receiver protocol. */
+  channelCount = 18;
   /** The CLI-only settings that differ from their defaults. */
   cliValues: CliValues = { global: [], pid: [], rate: [] };
 
@@ -129,10 +131,6 @@ export class Configuration {
     return this.hasFeature(Feature.rxSerial) && this.getPayload(Msp.rxConfig)[0] === CRSF_PROVIDER;
   }
 
-  getChannelCount(): number {
-    return this.hasCrsfReceiver() ? 16 : 18;
-  }
-
   /** The fitted PWM servos, followed by the bus servos if a port drives them. */
   getServoRecords(): Uint8Array[] {
     const records = this.getTable(Msp.servoConfigs, RECORD_SIZES.servo);
@@ -164,6 +162,7 @@ export class Configuration {
     const copy = new Configuration(this.apiVersion, this.board, payloads);
     copy.activeBanks = this.activeBanks;
     copy.isAccelerometerCalibrated = this.isAccelerometerCalibrated;
+    copy.channelCount = this.channelCount;
     copy.cliValues = cloneDeep(this.cliValues);
     return copy;
   }

@@ -63,7 +63,7 @@ function createRuntimeState(configuration: Configuration): RuntimeState {
     isArmSwitchLatched: false,
     isCalibrating: false,
     isStorePending: false,
-    channels: Array<number>(configuration.getChannelCount()).fill(1500),
+    channels: Array<number>(configuration.channelCount).fill(1500),
     adjustmentValues: new Map(),
     mixerOverrides: [0, ...Array<number>(MIXER_INPUT_COUNT - 1).fill(MIXER_OVERRIDE_OFF)],
     servoOverrides: Array<number>(servoSlotCount).fill(SERVO_OVERRIDE_OFF),
@@ -74,6 +74,7 @@ function createRuntimeState(configuration: Configuration): RuntimeState {
 export function bootFromFlash(
   flash: Configuration,
 ): Pick<ControllerState, 'ram' | 'booted' | 'runtime'> {
+  flash.channelCount = flash.hasCrsfReceiver() ? 16 : 18;
   const ram = flash.clone();
   correctGovernorConfig(ram);
   correctGovernorProfile(ram, ram);

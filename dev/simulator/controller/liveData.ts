@@ -31,8 +31,8 @@ const splitVersion = (version: string) => version.split('.').map(Number);
 const encodeString = (text: string) => [text.length, ...encodeAscii(text)];
 const createZeros = (count: number) => Array<number>(count).fill(0);
 
-function getModeMask({ ram, booted, runtime }: ControllerState): number {
-  const modeIds = getAvailableModeIds(booted);
+function getModeMask({ ram, flash, runtime }: ControllerState): number {
+  const modeIds = getAvailableModeIds(flash);
   return sumBy(range(modeIds.length), (bit) => {
     const modeId = modeIds[bit] ?? 0;
     const isActive = bit === 0 ? runtime.isArmed : isModeSwitchOn(ram, runtime.channels, modeId);
@@ -57,7 +57,8 @@ function encodeStatus(state: ControllerState): number[] {
 }
 
 function encodeBoardInfo({ ram, booted }: ControllerState): number[] {
-  const problems = (ram.isAccelerometerCalibrated ? 0 : 1) + (isMotorProtocolDisabled(booted) ? 2 : 0);
+  const problems =
+    (ram.isAccelerometerCalibrated ? 0 : 1) + (isMotorProtocolDisabled(booted) ? 2 : 0);
   return [
     ...encodeAscii('SIMU'),
     ...createZeros(4),
@@ -124,7 +125,7 @@ const LIVE_ENCODERS: Readonly<Record<number, (state: ControllerState) => number[
   [Msp.uid]: ({ identity }) =>
     chunk(Array.from(identity.uid), 8).flatMap((word) => encode32(parseInt(word.join(''), 16))),
   [Msp.status]: encodeStatus,
-  [Msp.modeIds]: ({ booted }) => getAvailableModeIds(booted),
+  [Msp.modeIds]: ({ flash }) => getAvailableModeIds(flash),
   [Msp.attitude]: encodeAttitude,
   [Msp.rawImu]: encodeRawImu,
   [Msp.channels]: ({ runtime }) => runtime.channels.flatMap(encode16),

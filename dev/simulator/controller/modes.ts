@@ -26,7 +26,7 @@ export function getAuxPulseUs(channels: readonly number[], auxIndex: number): nu
   return channels[FIRST_AUX_CHANNEL_INDEX + auxIndex] ?? 0;
 }
 
-/** The modes in the order of the status mask. */
+/** The modes in the order of the status mask. The list follows the stored features. */
 export function getAvailableModeIds(configuration: Configuration): number[] {
   return [
     ...[0, 1, 2, 47, 53, 27, 36, 45, 13, 52, 19],

@@ -33,7 +33,7 @@ const DERIVED_READERS: Readonly<Record<number, Reader>> = {
     return Uint8Array.of(table.length / RECORD_SIZES.modeRangeExtra, ...table);
   },
   [Msp.channelFailsafes]: (configuration) => {
-    const size = configuration.getChannelCount() * RECORD_SIZES.channelFailsafe;
+    const size = configuration.channelCount * RECORD_SIZES.channelFailsafe;
     return configuration.getPayload(Msp.channelFailsafes).slice(0, size);
   },
   [Msp.rpmNotches]: (configuration, request) => {
