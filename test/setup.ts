@@ -6,3 +6,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// A session of the previous test would otherwise keep polling its simulator.
+afterEach(() => jest.clearAllTimers());

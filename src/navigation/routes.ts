@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { PageId } from '../domain/settings/settingDef';
 import type { SettingKey } from '../domain/settings/settingValues';
-import type { ConnectTarget } from '../state/workspace';
+import type { ConnectTarget } from '../state/endpoint';
 
 export interface SettingsPageParameters {
   readonly pageId: PageId;

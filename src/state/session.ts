@@ -1,30 +1,30 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { Clock, Unsubscribe } from '../domain/clock';
-import type { Connection, FcLink } from '../link/fcLink';
-import { isLinkError } from '../link/linkError';
+import { waitForDuration, type Clock, type Unsubscribe } from '../domain/clock';
+import type { Connection, FcLink, FcLinkEvents } from '../link/fcLink';
+import { isLinkError, LinkError } from '../link/linkError';
 import {
   repeatConnectionAttempts,
   waitForAdvertisement,
   waitForRetryInterval,
 } from '../operations/reconnect';
 import type { Hardware } from '../services';
+import { connectEndpoint, type Endpoint } from './endpoint';
 import type { SessionState } from './sessionState';
 
+const STATUS_RETRY_MS = 1000;
+
 interface SessionOptions {
-  readonly hardware: Hardware;
-  readonly deviceId: string;
-  readonly isDemo: boolean;
-  readonly clock: Clock;
+  readonly endpoint: Endpoint;
   readonly foregroundStore: StoreApi<{ readonly isInForeground: boolean }>;
-  /** Connects again and prepares the open model. Rejects if another controller answers. */
-  readonly openConnection: () => Promise<Connection>;
+  /** Runs after each reconnect, before writes unlock. A rejection fails the attempt. */
+  readonly prepareConnection: (connection: Connection) => Promise<void>;
+  readonly onReconnected: () => void;
+  readonly onSafetyWarnings: FcLinkEvents['safety'];
 }
 
-function getConnectedState({ device, controller }: Connection) {
+function getHardwareState({ device, controller }: Connection) {
   const isArmed = controller?.status.isArmed ?? device.isArmed;
   return {
-    connectionState: 'connected',
-    connectionError: null,
     armedState: isArmed ? 'armed' : 'disarmed',
     device,
     activeBanks: controller?.status.activeBanks ?? null,
@@ -41,18 +41,26 @@ export class Session {
   isClosed = false;
   private readonly subscriptions: Unsubscribe[];
   private reconnection: AbortController | null = null;
+  private readonly clock: Clock;
+  private readonly controllerUid: string | undefined;
   private isAttemptRunning = false;
+  private dropCount = 0;
 
   constructor(
-    private readonly options: SessionOptions,
     connection: Connection,
+    private readonly options: SessionOptions,
   ) {
-    this.hardware = options.hardware;
-    this.link = options.hardware.link;
-    this.deviceId = options.deviceId;
-    this.isDemo = options.isDemo;
+    const { hardware, deviceId, kind, storage } = options.endpoint;
+    this.hardware = hardware;
+    this.link = hardware.link;
+    this.deviceId = deviceId;
+    this.isDemo = kind === 'demo';
+    this.clock = storage.clock;
+    this.controllerUid = connection.controller?.identity.uid;
     this.store = createStore<SessionState>(() => ({
-      ...getConnectedState(connection),
+      ...getHardwareState(connection),
+      connectionState: 'connected',
+      connectionError: null,
       connectionCount: 1,
       isUpdatingFirmware: false,
     }));
@@ -61,6 +69,7 @@ export class Session {
       this.link.subscribe('status', ({ isArmed }) => this.setArmed(isArmed)),
       this.link.subscribe('bank', (activeBanks) => this.store.setState({ activeBanks })),
       this.link.subscribe('device', (device) => this.store.setState({ device })),
+      this.link.subscribe('safety', options.onSafetyWarnings),
       this.link.subscribe('disconnected', () => this.handleDrop()),
       options.foregroundStore.subscribe((state) => this.handleForeground(state.isInForeground)),
     ];
@@ -102,6 +111,7 @@ export class Session {
   }
 
   private handleDrop(): void {
+    this.dropCount += 1;
     this.expireDisarmedState();
     this.store.setState({ connectionState: 'disconnected' });
     if (this.isInForeground() && !this.store.getState().isUpdatingFirmware) this.reconnect();
@@ -131,13 +141,13 @@ export class Session {
         return;
       } catch (error) {
         if (isLinkError(error, 'armed')) return this.setArmed(true);
-        await waitForRetryInterval(this.options.clock, new AbortController().signal);
+        await waitForDuration(this.clock, STATUS_RETRY_MS);
       }
     }
   }
 
   private async runReconnection(signal: AbortSignal): Promise<void> {
-    const { clock } = this.options;
+    const { clock } = this;
     const hasEnded = () => signal.aborted || this.isConnected();
 
     await repeatConnectionAttempts(clock, () => this.attemptConnection(), signal);
@@ -165,20 +175,48 @@ export class Session {
     if (this.isConnected()) return true;
     this.isAttemptRunning = true;
     try {
-      const connection = await this.options.openConnection();
-      if (this.isClosed) return true;
-      this.store.setState(({ connectionCount }) => ({
-        ...getConnectedState(connection),
-        connectionCount: connectionCount + 1,
-      }));
-      if (!this.isInForeground()) this.handleForeground(false);
+      await this.openConnection();
       return true;
     } catch (error) {
       this.store.setState({ connectionError: error });
+      this.expireDisarmedState();
       if (isLinkError(error, 'armed')) this.setArmed(true);
       return isLinkError(error, 'wrongController');
     } finally {
       this.isAttemptRunning = false;
     }
+  }
+
+  private async openConnection(): Promise<void> {
+    const connection = await connectEndpoint(this.options.endpoint);
+    const { dropCount } = this;
+    try {
+      this.verifyController(connection);
+      this.store.setState(getHardwareState(connection));
+      await this.options.prepareConnection(connection);
+      if (this.isClosed || this.dropCount !== dropCount) {
+        throw new LinkError('disconnected', 'The connection ended while it was being prepared');
+      }
+    } catch (error) {
+      // After `close` the link may already serve another session.
+      if (!this.isClosed) await this.link.disconnect();
+      throw error;
+    }
+    this.store.setState(({ connectionCount }) => ({
+      connectionState: 'connected',
+      connectionError: null,
+      connectionCount: connectionCount + 1,
+    }));
+    if (!this.isInForeground()) this.expireDisarmedState();
+    this.options.onReconnected();
+  }
+
+  private verifyController({ controller }: Connection): void {
+    const uid = controller?.identity.uid;
+    if (uid === this.controllerUid) return;
+    throw new LinkError(
+      'wrongController',
+      `Expected controller uid=${this.controllerUid ?? 'none'}, found uid=${uid ?? 'none'}`,
+    );
   }
 }

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { ConnectStep } from '../../link/fcLink';
 import { useAppState } from '../../state/useAppState';
-import { connectWorkspace, type ConnectTarget } from '../../state/workspace';
+import type { ConnectTarget } from '../../state/endpoint';
+import { connectWorkspace } from '../../state/workspace';
 
 interface Attempt {
   readonly target: ConnectTarget;

@@ -1,0 +1,19 @@
+import { createFakeLink } from '../../dev/fakeLink';
+import { VirtualClock } from '../../dev/fakes/virtualClock';
+import { createAppState } from '../../src/state/appState';
+import { connectWorkspace } from '../../src/state/workspace';
+import { createTestServices } from './createTestServices';
+
+/** The app's state without screens, connected to a simulated helicopter on modelled time. */
+export async function connectAppState(simulatorOptions = {}) {
+  const clock = new VirtualClock();
+  const run = (promise) => clock.runUntilSettled(promise);
+  const hardware = createFakeLink({ ...simulatorOptions, clock });
+  const { services, phone } = createTestServices({ clock, hardware });
+
+  const app = await createAppState(services);
+  await run(connectWorkspace(app, { kind: 'device', deviceId: hardware.deviceId }));
+
+  const { session, openModel } = app.workspaceStore.getState();
+  return { ...hardware, app, session, openModel, phone, clock, run };
+}
