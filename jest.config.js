@@ -10,7 +10,7 @@ const logicProject = {
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
   transform: { '\\.(ts|m?js)$': 'babel-jest' },
-  transformIgnorePatterns: ['/node_modules/(?!(d3-|internmap))'],
+  transformIgnorePatterns: ['/node_modules/(?!(d3-|internmap|react-native-base64))'],
 };
 
 const createScreenProject = (platform) => ({
