@@ -15,4 +15,13 @@ export const session = {
   reviewReadAt: 'Last read {{moment}}. Connect to edit.',
   reviewUnread: 'No settings have been read yet. Connect to read them.',
   dismissWarning: 'I have done this',
+  interruptedSave: {
+    title: 'A save was interrupted',
+    message_one: '{{activeCount}} of {{count}} change reached the helicopter.',
+    message_other: '{{activeCount}} of {{count}} changes reached the helicopter.',
+    details: 'Details',
+    stored: 'Active and stored',
+    active: 'Active, but maybe not stored',
+    inactive: 'Not changed',
+  },
 } as const;

@@ -22,7 +22,7 @@ test.each(Object.entries(PAGE_SUMMARIES))('%s has no summary before a read', (_,
 });
 
 test('rates shows the top roll rate of the rate bank', () => {
-  const values = { 'rates_type@2': getOption('rates_type', 'ACTUAL'), 'roll_srate@2': 42 };
+  const values = { 'rates_type@2': getOption('rates_type', 'ACTUAL'), 'roll_rc_rate@2': 18, 'roll_srate@2': 42 };
 
   expect(formatSummary('rates', values)).toBe('Roll 420 °/s');
 });

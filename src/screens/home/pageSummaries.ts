@@ -81,7 +81,7 @@ function formatFilters(reader: SummaryReader) {
 
 function formatTravel(reader: SummaryReader) {
   const [min, max] = ['mixer_input.SC.min', 'mixer_input.SC.max'].map((key) =>
-    reader.formatValue(key),
+    reader.formatValue(key, { decimalCount: 1 }),
   );
   if (min === undefined || max === undefined) return undefined;
   return min.slice(1) === max ? `±${max}` : i18n.t('home.summaries.range', { min, max });

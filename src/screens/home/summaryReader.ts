@@ -43,10 +43,10 @@ export class SummaryReader {
     return def && value !== undefined ? getOptionName(def, value) : undefined;
   }
 
-  formatValue(key: SettingKey): string | undefined {
+  formatValue(key: SettingKey, format?: { decimalCount: number }): string | undefined {
     const def = getCatalog(this.apiVersion).get(key);
     const value = this.getNumber(key);
-    return def && value !== undefined ? formatSettingValue(def, value) : undefined;
+    return def && value !== undefined ? formatSettingValue({ ...def, ...format }, value) : undefined;
   }
 
   countNonZero(keys: readonly SettingKey[]): number | undefined {
