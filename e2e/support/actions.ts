@@ -50,3 +50,8 @@ export async function pressDemoControl(
   await pressControl(page, role, name);
   await pressButton(page, 'Close');
 }
+
+/** Reloads the preview with one of the faults of dev/fakes/previewHardware.ts. */
+export async function reloadWithFault(page: Page, faultName: string): Promise<void> {
+  await page.goto(new URL(`?fault=${faultName}`, page.url()).href);
+}

@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeLink } from '../dev/fakeLink';
+import { systemClock } from '../src/domain/clock';
+import { pressControl, renderApp, waitForText } from './support/renderApp';
+
+async function openModelHome(options = {}) {
+  jest.useFakeTimers();
+  const hardware = createFakeLink({ clock: systemClock, ...options });
+  await renderApp({ hardware });
+  await pressControl('Connect to Red-700');
+  await waitForText('Disarmed');
+  return hardware.simulator;
+}
+
+async function openDemo(name: string) {
+  await renderApp();
+  await pressControl('DEMOS');
+  await pressControl(name);
+  await waitForText('DEMO');
+}
+
+test('the header shows the name, the firmware version and the active bank', async () => {
+  await openModelHome();
+
+  expect(screen.getByRole('heading', { name: 'Red 700' })).toBeOnTheScreen();
+  expect(screen.getByText('Firmware 2.3')).toBeOnTheScreen();
+  expect(screen.getByText('Bank 1')).toBeOnTheScreen();
+  expect(screen.queryByText('DEMO')).not.toBeOnTheScreen();
+});
+
+test('the summaries follow the bank switch of the demo controls', async () => {
+  await openModelHome({ values: { 'gov_headspeed@0': 1400, 'gov_headspeed@2': 2100 } });
+  await waitForText('1400 rpm');
+
+  await pressControl('Demo controls');
+  await pressControl('Bank switch position 3', 'radio');
+  await pressControl('Close');
+
+  expect(await waitForText('2100 rpm')).toBeOnTheScreen();
+  expect(screen.getByText('Bank 3')).toBeOnTheScreen();
+});
+
+test('the armed banner stays after arming switches Bluetooth off', async () => {
+  const simulator = await openModelHome();
+
+  simulator.arm();
+  await waitForText(/Bluetooth is off in flight/);
+
+  expect(screen.getByText('Model armed — disarm to edit')).toBeOnTheScreen();
+});
+
+test('Retry reconnects after the automatic attempts have ended', async () => {
+  const simulator = await openModelHome();
+  simulator.setInRange(false);
+  await waitForText('Reconnecting…');
+  await waitForText('Disconnected', 90_000);
+
+  simulator.setInRange(true);
+  await pressControl('Retry');
+
+  expect(await waitForText('Disarmed')).toBeOnTheScreen();
+});
+
+test('the simulator interface has no settings pages', async () => {
+  await openDemo('Simulator interface demo');
+
+  expect(screen.getByText('Simulator interface')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Rates' })).not.toBeOnTheScreen();
+});
+
+test('the bench dongle demo has the settings pages', async () => {
+  await openDemo('Bench dongle demo');
+
+  expect(screen.getByRole('button', { name: 'Rates' })).toBeEnabled();
+});
