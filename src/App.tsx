@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { OverlayHost } from './components/OverlayHost';
+import { SaveFlowPrompts } from './components/settings/SaveFlowPrompts';
 import './i18n/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { FailureScreen } from './screens/failure/FailureScreen';
@@ -46,6 +47,7 @@ function StateProviders({ app }: { readonly app: AppState }) {
         <ThemeProvider mode={themeMode} accent={accentName}>
           <OverlayHost>
             <Navigation />
+            {workspace.openModel && <SaveFlowPrompts />}
           </OverlayHost>
         </ThemeProvider>
       </WorkspaceContext>

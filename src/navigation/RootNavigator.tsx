@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { Fragment } from 'react';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
+import { CopyBankScreen } from '../screens/copyBank/CopyBankScreen';
 import { DemoPickerScreen } from '../screens/demo/DemoPickerScreen';
 import { FrontScreen } from '../screens/front/FrontScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { SettingsPageScreen } from '../screens/settingsPage/SettingsPageScreen';
 import { useAppState } from '../state/useAppState';
 import { useWorkspace } from '../state/useWorkspace';
 import { closeWorkspace } from '../state/workspace';
@@ -33,7 +35,8 @@ export function RootNavigator() {
         listeners={{ beforeRemove: () => void closeWorkspace(app) }}
       />
       <RootStack.Group screenLayout={({ children }) => <OpenModelGuard>{children}</OpenModelGuard>}>
-        {null}
+        <RootStack.Screen name="SettingsPage" component={SettingsPageScreen} />
+        <RootStack.Screen name="CopyBank" component={CopyBankScreen} />
       </RootStack.Group>
     </RootStack.Navigator>
   );

@@ -31,6 +31,8 @@ export type RootRoutes = {
   /** Model home and its tabs. Leaving this route closes the workspace. */
   Model: NavigatorScreenParams<ModelTabRoutes> | undefined;
   SettingsPage: SettingsPageParameters;
+  /** `pageId` is the page that it was opened from, and `bank` the bank to copy. */
+  CopyBank: { readonly pageId: PageId; readonly bank: number };
 };
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

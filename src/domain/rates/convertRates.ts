@@ -1,4 +1,6 @@
-import { range } from 'es-toolkit';
+import { isEqual, range } from 'es-toolkit';
+import type { ApiVersion } from '../apiVersion';
+import { getRateScale } from '../settings/rateScales';
 import { computeAxisOutput, computeRate } from './rateCurve';
 import { mapAxes } from './rateProfile';
 import type { AxisRates, RateAxis, RateParameter, RateProfile, RatesType } from './rateProfile';
@@ -8,7 +10,7 @@ interface IntegerRange {
   readonly max: number;
 }
 
-export type RateLimits = Readonly<Record<RateParameter, IntegerRange>>;
+type RateLimits = Readonly<Record<RateParameter, IntegerRange>>;
 
 interface CurvePoint {
   readonly stick: number;
@@ -71,9 +73,14 @@ function fitExpo(type: RatesType, rates: AxisRates, limits: RateLimits, points: 
   return { rates: { ...rates, expo }, squaredError: computeError(expo) };
 }
 
-function fitAxis(source: RateProfile, axis: RateAxis, type: RatesType, limits: RateLimits) {
+function fitAxis(source: RateProfile, axis: RateAxis, type: RatesType, apiVersion: ApiVersion) {
   if (type === 'NONE') return { rcRate: 0, superRate: 0, expo: 0 };
 
+  const limits = {
+    rcRate: getRateScale(type, axis, 'rc_rate', apiVersion),
+    superRate: getRateScale(type, axis, 'srate', apiVersion),
+    expo: getRateScale(type, axis, 'expo', apiVersion),
+  };
   const computeSourceRate = (stick: number) => computeRate(source.type, source.axes[axis], stick);
   const points = FIT_STICKS.map((stick) => ({ stick, rate: computeSourceRate(stick) }));
   const fullStickRate = computeSourceRate(1);
@@ -92,10 +99,26 @@ function fitAxis(source: RateProfile, axis: RateAxis, type: RatesType, limits: R
 export function convertRates(
   source: RateProfile,
   targetType: RatesType,
-  limits: RateLimits,
+  apiVersion: ApiVersion,
 ): RateProfile {
   if (targetType === source.type) return source;
-  return { type: targetType, axes: mapAxes((axis) => fitAxis(source, axis, targetType, limits)) };
+  return {
+    type: targetType,
+    axes: mapAxes((axis) => fitAxis(source, axis, targetType, apiVersion)),
+  };
+}
+
+/**
+ * Converts `edited`, unless it is only a conversion of `saved`: then it converts `saved`, so that
+ * trying several types loses no accuracy and returning to the saved type leaves no edit.
+ */
+export function convertEditedRates(
+  { saved, edited }: { readonly saved: RateProfile; readonly edited: RateProfile },
+  targetType: RatesType,
+  apiVersion: ApiVersion,
+): RateProfile {
+  const isOnlyConverted = isEqual(edited, convertRates(saved, edited.type, apiVersion));
+  return convertRates(isOnlyConverted ? saved : edited, targetType, apiVersion);
 }
 
 /** Returns the largest difference at any stick position: °/s, or degrees for collective. */

@@ -23,6 +23,13 @@ const SLIDER_AXES: Record<EasySlider, readonly RateAxis[]> = {
   bladePitch: ['collective'],
 };
 
+/** Full-stick speeds, in °/s, that suit each way of flying. */
+export const FLYING_STYLES = [
+  { id: 'learning', cyclicSpeed: 180, yawSpeed: 270 },
+  { id: 'sport', cyclicSpeed: 250, yawSpeed: 400 },
+  { id: 'threeD', cyclicSpeed: 400, yawSpeed: 600 },
+] as const;
+
 /** Actual and Rotorflight rates share these limits, in wire units. */
 const MAX_FULL_STICK_VALUE = 200;
 const MAX_EXPO = 100;
@@ -32,13 +39,15 @@ export function supportsEasyTuning(type: RatesType): boolean {
 }
 
 /** Returns the range that pilots use, and the smallest step that the rates type can store. */
-export function getEasySliderRange(type: RatesType, slider: EasySlider) {
+export function getEasySliderRange(type: RatesType, slider: EasySlider, collectiveLimitDeg = 15) {
   const speedStep = type === 'ACTUAL' ? 10 : 5;
+  const pitchStep = type === 'ACTUAL' ? 0.25 : 0.125;
+  const maxPitch = Math.floor(collectiveLimitDeg / pitchStep) * pitchStep;
   const ranges = {
     cyclicSpeed: { min: 120, max: 500, step: speedStep },
     yawSpeed: { min: 180, max: 720, step: speedStep },
     calmness: { min: 0, max: 60, step: 1 },
-    bladePitch: { min: 8, max: 16, step: type === 'ACTUAL' ? 0.25 : 0.125 },
+    bladePitch: { min: Math.min(8, maxPitch), max: maxPitch, step: pitchStep },
   };
   return ranges[slider];
 }

@@ -58,7 +58,8 @@ export function getRateScale(
     scale,
     unit,
     decimalCount: countDecimals(scale),
-    min: parameter === 'rc_rate' ? 1 : 0,
+    // The firmware stores 0 for every value of the type NONE.
+    min: parameter === 'rc_rate' && ratesType !== 'NONE' ? 1 : 0,
     max: revisedMax ?? spec.max,
   };
 }

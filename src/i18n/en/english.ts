@@ -12,6 +12,10 @@ import { settingOptions } from './settings/settingOptions';
 import { settings } from './settings/settings';
 import { settingWords } from './settings/settingWords';
 import { groupTitles, pageTitles } from './settings/titles';
+import { copyBank } from './copyBank';
+import { ratesPage } from './ratesPage';
+import { saveFlow } from './saveFlow';
+import { settingsPage } from './settingsPage';
 
 export const english = {
   common,
@@ -29,4 +33,8 @@ export const english = {
   settingWords,
   pageTitles,
   groupTitles,
+  copyBank,
+  ratesPage,
+  saveFlow,
+  settingsPage,
 } as const;

@@ -1,0 +1,115 @@
+import { isEqual, range } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { computeAxisOutput } from '../../domain/rates/rateCurve';
+import { RATE_AXES, type RateAxis, type RateProfile } from '../../domain/rates/rateProfile';
+import { formatAxisOutput } from '../../i18n/rateText';
+import { ChartFrame, type ChartAxis, type ChartScales } from './ChartFrame';
+import { ChartLegend, type LegendItem } from './ChartLegend';
+import { ChartLine } from './ChartLine';
+
+const STICKS = range(0, 33).map((index) => index / 32);
+const ROTATION_AXES = ['roll', 'pitch', 'yaw'] as const;
+
+/** Both value axes have this many intervals, so that they share their grid lines. */
+const INTERVAL_COUNT = 3;
+const RATE_INTERVALS = [100, 150, 200, 250, 300, 400, 500, 700];
+const PITCH_INTERVALS = [6, 8, 10, 15, 20];
+
+/** Roll and pitch are often equal; pitch is drawn narrower and on top, so that both show. */
+const LINE_WIDTHS: Record<RateAxis, number> = { roll: 4, pitch: 2, yaw: 2.5, collective: 2.5 };
+
+interface RatesChartProps {
+  readonly profile: RateProfile;
+  /** Its curves are dashed, where they differ: the saved rates, or another model's. */
+  readonly referenceProfile?: RateProfile;
+  readonly referenceLabel?: string;
+}
+
+function createValueAxis(intervals: readonly number[], outputs: readonly number[]): ChartAxis {
+  const minInterval = Math.max(...outputs) / INTERVAL_COUNT;
+  const interval = intervals.find((size) => size >= minInterval) ?? minInterval;
+  const ticks = range(INTERVAL_COUNT + 1).map((index) => index * interval);
+  return { domain: [0, INTERVAL_COUNT * interval], ticks };
+}
+
+function getPoints(profile: RateProfile, axis: RateAxis, { x, y, rightY }: ChartScales) {
+  const valueScale = axis === 'collective' ? rightY : y;
+  return STICKS.map((stick): [number, number] => [
+    x(stick),
+    valueScale(computeAxisOutput(profile, axis, stick)),
+  ]);
+}
+
+/** The four stick curves from centre to full stick: °/s at the left, blade pitch at the right. */
+export function RatesChart({
+  profile,
+  referenceProfile = profile,
+  referenceLabel,
+}: RatesChartProps) {
+  const { t } = useTranslation();
+  const getFullStickOutputs = (axis: RateAxis) =>
+    [profile, referenceProfile].map((shown) => computeAxisOutput(shown, axis, 1));
+  const differingAxes = RATE_AXES.filter(
+    (axis) =>
+      profile.type !== referenceProfile.type ||
+      !isEqual(profile.axes[axis], referenceProfile.axes[axis]),
+  );
+
+  const axisItems = RATE_AXES.map((axis): LegendItem => {
+    const output = formatAxisOutput(axis, computeAxisOutput(profile, axis, 1));
+    return { label: `${t(`ratesPage.axes.${axis}`)} ${output}`, color: axis };
+  });
+  const referenceItem: LegendItem = {
+    label: referenceLabel ?? t('ratesPage.chart.saved'),
+    color: 'textSecondary',
+    isDashed: true,
+  };
+  const stickLabels = new Map([
+    [0, t('ratesPage.chart.centre')],
+    [0.5, t('ratesPage.chart.halfStick')],
+    [1, t('ratesPage.chart.fullStick')],
+  ]);
+
+  return (
+    <>
+      <ChartFrame
+        label={t('ratesPage.chart.label', {
+          values: axisItems.map(({ label }) => label).join(', '),
+        })}
+        height={160}
+        xAxis={{
+          domain: [0, 1],
+          ticks: [...stickLabels.keys()],
+          formatTick: (stick) => stickLabels.get(stick) ?? '',
+        }}
+        yAxis={createValueAxis(RATE_INTERVALS, ROTATION_AXES.flatMap(getFullStickOutputs))}
+        rightAxis={{
+          ...createValueAxis(PITCH_INTERVALS, getFullStickOutputs('collective')),
+          formatTick: (value) => t('ratesPage.bladePitch', { value }),
+        }}
+      >
+        {(scales) => (
+          <>
+            {differingAxes.map((axis) => (
+              <ChartLine
+                key={axis}
+                isDashed
+                points={getPoints(referenceProfile, axis, scales)}
+                color={axis}
+              />
+            ))}
+            {RATE_AXES.map((axis) => (
+              <ChartLine
+                key={axis}
+                points={getPoints(profile, axis, scales)}
+                color={axis}
+                width={LINE_WIDTHS[axis]}
+              />
+            ))}
+          </>
+        )}
+      </ChartFrame>
+      <ChartLegend items={differingAxes.length > 0 ? [...axisItems, referenceItem] : axisItems} />
+    </>
+  );
+}

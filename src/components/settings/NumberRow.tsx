@@ -1,0 +1,85 @@
+import { clamp } from 'es-toolkit';
+import { useState } from 'react';
+import type { RowLayout } from '../../domain/settings/pages/groupLayout';
+import type { SettingDef } from '../../domain/settings/settingDef';
+import { toDisplayValue, toWireValue } from '../../domain/settings/valueConversion';
+import { formatSettingNumber, formatSettingValue } from '../../i18n/settingValueText';
+import { sizes } from '../../theme/tokens';
+import { Row } from '../Stack';
+import { NumberDialog } from './NumberDialog';
+import { SettingCard } from './SettingCard';
+import { Stepper } from './Stepper';
+import type { Setting } from './useSetting';
+import { ValueReadout } from './ValueReadout';
+import { ValueSlider } from './ValueSlider';
+
+interface NumberRowProps {
+  readonly setting: Setting;
+  readonly sliderRange: RowLayout['sliderRange'];
+}
+
+function getNumberField(def: SettingDef) {
+  const limits = [toDisplayValue(def, def.min), toDisplayValue(def, def.max)];
+  const { decimalCount, unit } = def;
+  return { min: Math.min(...limits), max: Math.max(...limits), decimalCount, unit };
+}
+
+/** A stepper and typed entry, with a slider if the setting has words for its two ends. */
+export function NumberRow({ setting, sliderRange }: NumberRowProps) {
+  const { def, savedDef, text, valueText, edit, isLocked, setValue } = setting;
+  const [isTyping, setIsTyping] = useState(false);
+  const value = Number(setting.value);
+  const savedValue = Number(setting.savedValue);
+  const hasSameUnits = savedDef.scale === def.scale && savedDef.unit === def.unit;
+  const formatOldValue = hasSameUnits ? formatSettingNumber : formatSettingValue;
+  const [sliderMin, sliderMax] = sliderRange ?? [def.min, def.max];
+  const hasSlider = text.lowEnd !== undefined;
+  const controlProps = { label: text.label, value, step: def.step, isDisabled: isLocked };
+
+  function submitDisplayValue(displayValue: number) {
+    setIsTyping(false);
+    setValue(toWireValue(def, displayValue));
+  }
+
+  const readout = (
+    <ValueReadout
+      label={text.label}
+      valueText={valueText}
+      oldValueText={edit && formatOldValue(savedDef, savedValue)}
+      onPress={isLocked ? undefined : () => setIsTyping(true)}
+    />
+  );
+
+  return (
+    <SettingCard setting={setting} trailing={hasSlider && readout}>
+      <Stepper {...controlProps} min={def.min} max={def.max} onValueChange={setValue}>
+        {hasSlider ? (
+          <ValueSlider
+            {...controlProps}
+            valueText={valueText}
+            savedValue={hasSameUnits ? savedValue : undefined}
+            range={{
+              min: clamp(sliderMin, def.min, def.max),
+              max: clamp(sliderMax, def.min, def.max),
+            }}
+            lowEnd={text.lowEnd}
+            highEnd={text.highEnd}
+            onValueChange={setValue}
+          />
+        ) : (
+          <Row justify="center" style={{ minHeight: sizes.touchTarget }}>
+            {readout}
+          </Row>
+        )}
+      </Stepper>
+      <NumberDialog
+        isVisible={isTyping && !isLocked}
+        title={text.label}
+        field={getNumberField(def)}
+        value={toDisplayValue(def, value)}
+        onSubmit={submitDisplayValue}
+        onCancel={() => setIsTyping(false)}
+      />
+    </SettingCard>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { getSaveFlowStore } from '../../state/saveFlow';
+import { useOpenModel } from '../../state/useWorkspace';
+import { ConfirmDialog } from '../ConfirmDialog';
+import { SaveResultSheet } from './SaveResultSheet';
+
+/** Rendered once per open model, so that a result appears even if the pilot has left the page. */
+export function SaveFlowPrompts() {
+  const { t } = useTranslation();
+  const prompt = useStore(getSaveFlowStore(useOpenModel()), (state) => state.prompt);
+  if (!prompt) return null;
+
+  if (prompt.kind === 'result') {
+    const { result, isRestart, answer } = prompt;
+    return <SaveResultSheet result={result} isRestart={isRestart} onClose={() => answer(true)} />;
+  }
+
+  const { confirmation, answer } = prompt;
+  return (
+    <ConfirmDialog
+      key={confirmation}
+      isVisible
+      title={t(`saveFlow.confirmations.${confirmation}.title`)}
+      message={t(`saveFlow.confirmations.${confirmation}.message`)}
+      confirmLabel={t(`saveFlow.confirmations.${confirmation}.confirm`)}
+      cancelLabel={t(`saveFlow.confirmations.${confirmation}.cancel`)}
+      onConfirm={() => answer(true)}
+      onCancel={() => answer(false)}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import type { SettingDef } from '../../domain/settings/settingDef';
+import { formatSettingNumber, formatSettingValue } from '../../i18n/settingValueText';
+import { Card } from '../Card';
+import { Row } from '../Stack';
+import { Text } from '../Text';
+
+/** The limits and the firmware's name of a setting, for its help sheet. */
+export function SettingFacts({ def }: { readonly def: SettingDef }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      {def.type === 'number' && (
+        <Fact
+          name={t('settingsPage.help.range')}
+          value={t('settingsPage.entry.range', {
+            min: formatSettingNumber(def, def.min),
+            max: formatSettingValue(def, def.max),
+          })}
+        />
+      )}
+      <Fact name={t('settingsPage.help.cliName')} value={def.key} />
+      {def.needsRestart && <Text color="textSecondary">{t('settingsPage.row.needsRestart')}</Text>}
+    </Card>
+  );
+}
+
+function Fact({ name, value }: { readonly name: string; readonly value: string }) {
+  return (
+    <Row isWrapping justify="space-between">
+      <Text color="textSecondary">{name}</Text>
+      <Text variant="bodyStrong">{value}</Text>
+    </Row>
+  );
+}

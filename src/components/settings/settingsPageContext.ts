@@ -1,0 +1,29 @@
+import { createContext, use } from 'react';
+import type { View } from 'react-native';
+import type { PageGroup } from '../../domain/settings/pages/pageGroups';
+import type { SettingKey } from '../../domain/settings/settingValues';
+
+export interface SettingsPageState {
+  /** The selected bank; 0 on a page without per-bank settings. */
+  readonly bank: number;
+  /** The page's groups, with the settings that the controller has reported. */
+  readonly groups: readonly PageGroup[];
+  /** The setting that Search or a link asked for. */
+  readonly targetKey: SettingKey | undefined;
+  /** The values on screen are from an earlier read, and a connected controller may hold others. */
+  readonly isUnconfirmed: boolean;
+  readonly scrollToView: (view: View) => void;
+}
+
+export const SettingsPageContext = createContext<SettingsPageState | null>(null);
+
+/** Null outside a settings page, which includes the page's own sheets and dialogs. */
+export function useOptionalSettingsPage(): SettingsPageState | null {
+  return use(SettingsPageContext);
+}
+
+export function useSettingsPage(): SettingsPageState {
+  const page = useOptionalSettingsPage();
+  if (!page) throw new Error('useSettingsPage requires an enclosing SettingsPage');
+  return page;
+}

@@ -1,0 +1,20 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { PendingEdit } from '../../domain/settings/pendingEdit';
+import type { SettingKey } from '../../domain/settings/settingValues';
+import { listEdits } from '../../state/edits';
+import { useOpenModel } from '../../state/useWorkspace';
+
+/** Selects from the edits of `settingKeys`, in every bank. Review has no edits. */
+export function usePageEdits<Selection>(
+  settingKeys: readonly SettingKey[],
+  select: (edits: PendingEdit[]) => Selection,
+): Selection {
+  const { editsStore, session } = useOpenModel();
+  return useStore(
+    editsStore,
+    useShallow((state) =>
+      select(session ? listEdits(state).filter(({ key }) => settingKeys.includes(key)) : []),
+    ),
+  );
+}

@@ -1,0 +1,37 @@
+import { useStore } from 'zustand';
+import { getSettingDef } from '../../domain/settings/catalog';
+import { resolveSettingDef } from '../../domain/settings/resolveSettingDef';
+import { parseAddressId, type SettingValues } from '../../domain/settings/settingValues';
+import { clampValue } from '../../domain/settings/valueConversion';
+import { getEditedValues, setEdits } from '../../state/edits';
+import type { OpenModel } from '../../state/openModel';
+import { getSaveFlowStore } from '../../state/saveFlow';
+import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
+
+function setClampedEdits(openModel: OpenModel, newValues: SettingValues): void {
+  const { apiVersion } = openModel.model;
+  const savedValues = openModel.valuesStore.getState().values;
+  const values = { ...getEditedValues(openModel), ...newValues };
+
+  const edits = Object.entries(newValues).map(([addressId, value]) => {
+    const { key, bank } = parseAddressId(addressId);
+    // The controller's own value can be outside the limits, and returning to it must leave no edit.
+    if (value === savedValues[addressId]) return { key, bank, value };
+    const def = resolveSettingDef(getSettingDef(apiVersion, key), values, bank, apiVersion);
+    return { key, bank, value: clampValue(def, value) };
+  });
+  setEdits(openModel, edits);
+}
+
+/** Edits several settings as one update, within their limits, and never while editing is locked. */
+export function useSettingsEditor() {
+  const openModel = useOpenModel();
+  const isSaving = useStore(getSaveFlowStore(openModel), (state) => state.isRunning);
+  const isLocked = useWriteLock() !== null || isSaving;
+
+  function editValues(newValues: SettingValues): void {
+    if (!isLocked) setClampedEdits(openModel, newValues);
+  }
+
+  return { isLocked, isReadOnly: openModel.session === null, editValues };
+}

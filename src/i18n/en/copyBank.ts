@@ -1,0 +1,18 @@
+export const copyBank = {
+  title: 'Copy bank',
+  from: 'From',
+  to: 'To',
+  sourceLabel: 'Bank to copy from',
+  targetLabel: 'Bank to copy to',
+  include: 'Include',
+  chooseTarget: 'Choose another bank to overwrite',
+  chooseTargetMessage: 'You see every difference before anything is copied.',
+  noDifferences: 'Nothing to copy',
+  noDifferencesMessage: 'Banks {{source}} and {{target}} already match in these settings.',
+  differenceCount_one: '{{count}} difference',
+  differenceCount_other: '{{count}} differences',
+  preview: 'What changes in bank {{target}}',
+  unsavedEdits: 'Only saved values are copied. Your unsaved changes in bank {{source}} are not.',
+  copy: 'Copy',
+  copied: 'Copied to bank {{target}} and verified',
+} as const;
