@@ -4,9 +4,9 @@ import { omitBy } from 'es-toolkit';
 import type { Clock } from '../../src/domain/clock';
 import type { LinkType } from '../../src/domain/hardware';
 import type { BankPair } from '../../src/domain/settings/settingValues';
-import { createFlashContent } from './controller/dataflash';
 import { readAllValues, writeValues } from './controller/settingAccess';
 import { SimulatedController } from './controller/simulatedController';
+import { createInitialFlash } from './flightLogs/initialFlash';
 import { createAirframe, type Airframe } from './helicopter/airframe';
 import { createConfiguration } from './helicopter/createConfiguration';
 import {
@@ -61,7 +61,10 @@ export class SimulatedHelicopter {
   ) {
     const { role, linkType, port } = resolveWiring(options);
     this.linkType = linkType;
-    this.setup = { ...DEFAULT_CONTROLLER_SETUP, ...omitBy(options, (value) => value === undefined) };
+    this.setup = {
+      ...DEFAULT_CONTROLLER_SETUP,
+      ...omitBy(options, (value) => value === undefined),
+    };
     const { helicopter } = this.setup;
     this.airframe = createAirframe({ ...helicopter.airframe, ...options.airframe });
     this.controller = this.createController();
@@ -128,13 +131,13 @@ export class SimulatedHelicopter {
       bankCounts,
     });
     writeValues(configuration, setup.values);
-    const createLogs = setup.isControllerEmpty ? null : setup.createFlashContent;
     return new SimulatedController({
       clock,
       airframe,
       configuration,
       identity: { apiVersion, variant, uid: helicopter.controllerUid },
-      createFlashContent: () => createLogs?.(readAllValues(configuration)) ?? createFlashContent(),
+      createFlashContent: () =>
+        createInitialFlash(setup, readAllValues(configuration), airframe.cellCount),
       onArmedChange: () => this.reportArmedState(),
     });
   }
@@ -142,9 +145,11 @@ export class SimulatedHelicopter {
   private initialiseTransmitter({ isTransmitterOn, bankSwitchPosition }: SimulatorOptions): void {
     const { board } = this.receiver;
     const isOn = isTransmitterOn ?? board.role === 'simInterface';
-    if (bankSwitchPosition !== undefined) this.updateTransmitter({ isOn: true, bankSwitchPosition });
+    if (bankSwitchPosition !== undefined)
+      this.updateTransmitter({ isOn: true, bankSwitchPosition });
     this.updateTransmitter({ isOn });
-    if (board.transmitterOffTimeMs !== null) board.transmitterOffTimeMs -= INITIAL_TRANSMITTER_OFF_MS;
+    if (board.transmitterOffTimeMs !== null)
+      board.transmitterOffTimeMs -= INITIAL_TRANSMITTER_OFF_MS;
   }
 
   private getTransmitterChannels(): number[] | null {
@@ -160,7 +165,9 @@ export class SimulatedHelicopter {
     const { role, transmitterOffTimeMs } = this.receiver.board;
     const { channelOrder } = this.transmitter;
     const sendsDefaults = role === 'receiver' && transmitterOffTimeMs === null;
-    const idleChannels = sendsDefaults ? getChannelPulses({ ...RESTING_CONTROLS, channelOrder }) : null;
+    const idleChannels = sendsDefaults
+      ? getChannelPulses({ ...RESTING_CONTROLS, channelOrder })
+      : null;
     this.controller.setReceiverChannels(this.getTransmitterChannels() ?? idleChannels);
   }
 

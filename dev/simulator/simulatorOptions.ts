@@ -19,7 +19,10 @@ export interface ControllerSetup {
   readonly values: SettingValues;
   readonly motorCount: number;
   readonly bankCounts: BankPair;
-  /** Called on the first access to the black box flash, with the controller's initial settings. */
+  /**
+   * Called on the first access to the black box flash, with the controller's initial settings.
+   * Null gives the demo flights.
+   */
   readonly createFlashContent: ((values: SettingValues) => FlashContent) | null;
 }
 

@@ -1,29 +1,43 @@
 import type { ByteSource } from '../../byteSource';
 import { type ByteRange, getMissingRanges } from '../byteRanges';
 
-interface CachedPart extends ByteRange {
+/** Resolves to any number of bytes from `offset`, as one compressed flash read does. */
+export type ChunkReader = (offset: number) => Promise<Uint8Array>;
+
+interface Chunk extends ByteRange {
   readonly bytes: Uint8Array;
 }
 
-/** Reads each byte of `source` once. Create a new one after arming, which can move every address. */
-export function createCachedSource(source: ByteSource): ByteSource {
-  const parts: CachedPart[] = [];
-  return {
-    sizeBytes: source.sizeBytes,
-    async readRange(offset, length) {
-      const range = { start: offset, end: Math.min(offset + length, source.sizeBytes) };
-      const overlapsRange = ({ start, end }: ByteRange) => start < range.end && end > range.start;
-      for (const missing of getMissingRanges(range, parts.filter(overlapsRange))) {
-        const bytes = await source.readRange(missing.start, missing.end - missing.start);
-        parts.push({ ...missing, bytes });
-      }
+/** Keeps every chunk that it reads. Create a new one after arming, which can move every address. */
+export function createCachedSource(sizeBytes: number, readChunk: ChunkReader): ByteSource {
+  const chunks: Chunk[] = [];
+  const listChunksIn = (range: ByteRange) =>
+    chunks.filter(({ start, end }) => start < range.end && end > range.start);
 
-      const result = new Uint8Array(range.end - range.start);
-      for (const part of parts.filter(overlapsRange)) {
-        const start = Math.max(part.start, range.start);
-        result.set(part.bytes.subarray(start - part.start, range.end - part.start), start - offset);
+  async function loadRange(range: ByteRange): Promise<void> {
+    for (;;) {
+      const [missing] = getMissingRanges(range, listChunksIn(range));
+      if (!missing) return;
+      const bytes = await readChunk(missing.start);
+      if (bytes.length === 0) throw new RangeError(`No bytes at offset=${missing.start}`);
+      chunks.push({ start: missing.start, end: missing.start + bytes.length, bytes });
+    }
+  }
+
+  return {
+    sizeBytes,
+    async readRange(offset, length) {
+      const range = { start: offset, end: Math.min(offset + length, sizeBytes) };
+      await loadRange(range);
+      const bytes = new Uint8Array(range.end - range.start);
+      for (const chunk of listChunksIn(range)) {
+        const start = Math.max(chunk.start, range.start);
+        bytes.set(
+          chunk.bytes.subarray(start - chunk.start, range.end - chunk.start),
+          start - offset,
+        );
       }
-      return result;
+      return bytes;
     },
   };
 }

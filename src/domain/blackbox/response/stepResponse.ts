@@ -29,10 +29,19 @@ export interface StepResponse {
   readonly overshootPercent: number;
 }
 
-/** Averages the spectra before dividing, so that windows count by their stick movement. */
+/** The first frames of the usable windows, and the frames by which the gyro lags the setpoint. */
+export interface ResponseWindows {
+  readonly starts: readonly number[];
+  readonly lag: number;
+}
+
+/**
+ * Averages the spectra before dividing, so that windows count by their stick movement. The gyro's
+ * window follows the setpoint's by the lag; otherwise the window would shorten the measured delay.
+ */
 async function estimateImpulseResponse(
   { setpoint, gyro }: AxisSignals,
-  starts: readonly number[],
+  { starts, lag }: ResponseWindows,
   fft: WindowedFft,
   yieldIfDue: YieldIfDue,
 ): Promise<Float64Array> {
@@ -42,7 +51,7 @@ async function estimateImpulseResponse(
   const inputPower = new Float64Array(fft.binCount);
   for (const start of starts) {
     fft.transform(input, setpoint, start, 0);
-    fft.transform(output, gyro, start, 0);
+    fft.transform(output, gyro, start + lag, 0);
     for (let bin = 0; bin < fft.binCount; bin++) {
       const real = 2 * bin;
       const imaginary = real + 1;
@@ -59,9 +68,10 @@ async function estimateImpulseResponse(
     await yieldIfDue();
   }
   const noisePower = REGULARIZATION * mean([...inputPower]);
-  return fft.invert(
+  const impulse = fft.invert(
     crossPower.map((value, index) => value / ((inputPower[index >> 1] ?? 0) + noisePower)),
   );
+  return impulse.map((_, index) => impulse[(index - lag + fft.size) % fft.size] ?? 0);
 }
 
 function integrateImpulse(impulse: Float64Array, sampleRateHz: number): Float64Array {
@@ -84,12 +94,12 @@ function findCrossing(curve: Float64Array, level: number): number {
 
 export async function estimateStepResponse(
   signals: AxisSignals,
-  starts: readonly number[],
+  windows: ResponseWindows,
   fft: WindowedFft,
   yieldIfDue: YieldIfDue,
 ): Promise<StepResponse> {
   const { sampleRateHz } = signals;
-  const impulse = await estimateImpulseResponse(signals, starts, fft, yieldIfDue);
+  const impulse = await estimateImpulseResponse(signals, windows, fft, yieldIfDue);
   const curve = integrateImpulse(impulse, sampleRateHz);
   const samplePeriodMs = 1000 / sampleRateHz;
   const settledGain = mean([...curve.subarray(Math.round(SETTLED_START_S * sampleRateHz))]);

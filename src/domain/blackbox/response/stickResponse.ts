@@ -56,6 +56,10 @@ function getTrackingStride({ sampleRateHz }: AxisSignals): number {
   return Math.round(sampleRateHz / TRACKING_RATE_HZ);
 }
 
+function getMaxLag({ sampleRateHz }: AxisSignals): number {
+  return Math.round((MAX_LAG_MS * sampleRateHz) / 1000);
+}
+
 function measureSetpointSpan(signals: AxisSignals, start: number, size: number): number {
   const indexes = range(start, start + size, getTrackingStride(signals));
   const values = indexes.map((index) => signals.setpoint[index] ?? 0);
@@ -70,7 +74,7 @@ async function selectWindows(
   yieldIfDue: YieldIfDue,
 ): Promise<number[]> {
   const starts: number[] = [];
-  for (const start of listWindowStarts(flight, size, size / 4)) {
+  for (const start of listWindowStarts(flight, size + getMaxLag(signals), size / 4)) {
     const isUsable =
       [start, start + size - 1].every((index) => isPilotInControl(flight, axis, index)) &&
       measureSetpointSpan(signals, start, size) >= MIN_SETPOINT_SPAN_DPS;
@@ -113,18 +117,11 @@ async function measureTracking(
   size: number,
   yieldIfDue: YieldIfDue,
 ) {
-  const maxLag = Math.round((MAX_LAG_MS * signals.sampleRateHz) / 1000);
   const lagStep = Math.ceil(getTrackingStride(signals) / 2);
   let lag = 0;
-  let windows = await measureWindows(signals, starts, size - maxLag, lag, yieldIfDue);
-  for (const candidateLag of range(lagStep, maxLag + 1, lagStep)) {
-    const candidate = await measureWindows(
-      signals,
-      starts,
-      size - maxLag,
-      candidateLag,
-      yieldIfDue,
-    );
+  let windows = await measureWindows(signals, starts, size, lag, yieldIfDue);
+  for (const candidateLag of range(lagStep, getMaxLag(signals) + 1, lagStep)) {
+    const candidate = await measureWindows(signals, starts, size, candidateLag, yieldIfDue);
     if (sumBy(candidate, (w) => w.errorSum) >= sumBy(windows, (w) => w.errorSum)) continue;
     lag = candidateLag;
     windows = candidate;
@@ -138,7 +135,7 @@ async function measureTracking(
   return {
     lagMs: (1000 * lag) / signals.sampleRateHz,
     trackingErrorPercent: 100 * Math.sqrt(errorRatio),
-    typicalStarts: starts.filter((_, index) => (errors[index] ?? 0) <= maxError),
+    windows: { lag, starts: starts.filter((_, index) => (errors[index] ?? 0) <= maxError) },
   };
 }
 
@@ -163,16 +160,11 @@ export async function analyzeStickResponse(
   const signals = { setpoint, gyro, sampleRateHz };
   const fft = new WindowedFft(getWindowSize(sampleRateHz));
   const starts = await selectWindows(flight, axis, signals, fft.size, yieldIfDue);
-  const { typicalStarts, ...tracking } = await measureTracking(
-    signals,
-    starts,
-    fft.size,
-    yieldIfDue,
-  );
-  const windowCount = typicalStarts.length;
+  const { windows, ...tracking } = await measureTracking(signals, starts, fft.size, yieldIfDue);
+  const windowCount = windows.starts.length;
   if (windowCount < MIN_WINDOW_COUNT) return { reading: 'tooLittleData', reason: 'stickMovement' };
 
-  const step = await estimateStepResponse(signals, typicalStarts, fft, yieldIfDue);
+  const step = await estimateStepResponse(signals, windows, fft, yieldIfDue);
   const isPlausible =
     step.settledGain >= PLAUSIBLE_GAIN.min &&
     step.settledGain <= PLAUSIBLE_GAIN.max &&

@@ -24,11 +24,13 @@ export interface Peak {
   readonly widthHz: number;
 }
 
-/** Repeats the first and last bins beyond the ends, so that every median has the same width. */
+/** Mirrors the spectrum at both ends, as sampling does, so that every median has the same width. */
 export function computeFloor(power: Float64Array): Float64Array {
-  const padded = new Float64Array(power.length + 2 * FLOOR_HALF_WIDTH_BINS);
-  padded.fill(power[0] ?? 0).fill(power[power.length - 1] ?? 0, power.length);
-  padded.set(power, FLOOR_HALF_WIDTH_BINS);
+  const padded = Float64Array.of(
+    ...power.slice(1, FLOOR_HALF_WIDTH_BINS + 1).reverse(),
+    ...power,
+    ...power.slice(-FLOOR_HALF_WIDTH_BINS - 1, -1).reverse(),
+  );
   return power.map((_, bin) => {
     const neighbors = padded.slice(bin, bin + 2 * FLOOR_HALF_WIDTH_BINS + 1).sort();
     return neighbors[FLOOR_HALF_WIDTH_BINS] ?? 0;
