@@ -12,6 +12,8 @@ import { MAX_REPLY_BYTES } from './mspGuard';
 
 /** The address, the length and the compression flag precede the data. */
 const CHUNK_HEADER_BYTES = 7;
+/** Compressed data starts with its decoded length, which the requested size does not include. */
+const DECODED_LENGTH_BYTES = 2;
 const ERASE_POLL_INTERVAL_MS = 1000;
 /** A large NOR flash needs minutes for a whole erase. */
 const ERASE_TIMEOUT_MS = 300_000;
@@ -27,9 +29,10 @@ async function readFlashChunk(
   allowCompression: boolean,
 ): Promise<Uint8Array> {
   const { msp } = session;
-  const size = Math.min(maxReplyBytes, MAX_REPLY_BYTES[msp.context.linkType] - CHUNK_HEADER_BYTES);
+  const headerBytes = CHUNK_HEADER_BYTES + (allowCompression ? DECODED_LENGTH_BYTES : 0);
+  const size = Math.min(maxReplyBytes, MAX_REPLY_BYTES[msp.context.linkType] - headerBytes);
   const request = encodeFlashRead({ address, size, allowCompression });
-  const expectedSize = CHUNK_HEADER_BYTES + size;
+  const expectedSize = headerBytes + size;
   const chunk = decodeFlashChunk(
     await msp.sendRead({ ...request, expectedSize, isBatchable: false }),
   );
