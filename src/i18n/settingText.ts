@@ -69,11 +69,6 @@ export function getSettingText(
   );
 }
 
-/** Returns "Effect (firmware term)". */
-export function formatSettingName({ label, term }: Pick<SettingText, 'label' | 'term'>): string {
-  return i18n.t('settingWords.labelWithTerm', { label, term });
-}
-
 export function getPageTitle(pageId: PageId): string {
   return i18n.t(`pageTitles.${pageId}`);
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { openSqlJsConnection } from '../../dev/fakes/sqlJsConnection';
 import { App } from '../../src/App';
 import { createTestServices } from './createTestServices';
 
@@ -39,6 +40,8 @@ export async function pressControl(name, role = 'button') {
 
 /** Renders the whole app on fake timers, with stand-ins for every service. */
 export async function renderApp(serviceOverrides = {}) {
+  // SQLite's WebAssembly compiles in real time, so a timeout in fake time must not wait for it.
+  await (await openSqlJsConnection()).closeDatabase();
   jest.useFakeTimers();
   const { services, phone } = createTestServices(serviceOverrides);
 

@@ -1,6 +1,14 @@
 import type { Page } from 'playwright-core';
-import { getControl, pressButton, startDemo, waitForText } from '../../../e2e/support/actions';
+import {
+  connectBoard,
+  getControl,
+  pressButton,
+  startDemo,
+  waitForText,
+} from '../../../e2e/support/actions';
 import type { Scene } from '../scene';
+
+const SCROLL_DURATION_MS = 1500;
 
 async function searchFor(page: Page, query: string): Promise<void> {
   await pressButton(page, 'Search');
@@ -20,6 +28,15 @@ export const scenes: Scene[] = [
     async open(page) {
       await startDemo(page);
       await searchFor(page, 'governor');
+      await waitForText(page, /matches/);
+    },
+  },
+  {
+    name: 'search-offline',
+    async open(page) {
+      await connectBoard(page, 'Red-700');
+      await pressButton(page, 'Disconnect');
+      await searchFor(page, 'servo 2');
       await waitForText(page, /matches/);
     },
   },
@@ -45,6 +62,7 @@ export const scenes: Scene[] = [
       await searchFor(page, 'yaw d-term cutoff');
       await pressButton(page, /Tail damping quickness/);
       await page.getByTestId('highlighted-setting').waitFor();
+      await page.waitForTimeout(SCROLL_DURATION_MS);
     },
   },
 ];

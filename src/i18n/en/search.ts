@@ -1,11 +1,11 @@
 export const search = {
   fieldLabel: 'Search settings',
-  placeholder: 'What it does, or its firmware name',
+  placeholder: 'Effect or firmware name',
   clear: 'Clear search',
   location: '{{page}} › {{group}}',
   matchCount_one: '{{count}} match',
   matchCount_other: '{{count}} matches',
-  bestMatches: 'Best {{shownCount}} of {{matchCount}} matches. Add a word to narrow them.',
+  bestMatches: 'Best {{shownCount}} of {{matchCount}} matches',
   examples: {
     byEffect: {
       title: 'By what it does',

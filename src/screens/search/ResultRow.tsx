@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { SettingLabel } from '../../components/settings/SettingLabel';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatSettingName } from '../../i18n/settingText';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
 import { HOME_SECTIONS } from '../home/homeTiles';
@@ -29,8 +29,8 @@ export function ResultRow({ result, opensHelp, onPress }: ResultRowProps) {
     <Touchable onPress={onPress} style={styles.row}>
       <Icon name={pageTile?.icon ?? 'tune'} color="textSecondary" />
       <View style={styles.texts}>
-        <Text variant="label">{formatSettingName(result.text)}</Text>
-        <Text variant="caption" color="textSecondary">
+        <SettingLabel label={result.text.label} term={result.text.term} />
+        <Text variant="captionStrong" color="textSecondary">
           {result.location}
         </Text>
       </View>
@@ -48,5 +48,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: spacing.xs },
 }));

@@ -5,7 +5,6 @@ export const settingWords = {
   none: 'None',
   noText: 'Not set',
   unknownOption: 'Unknown ({{value}})',
-  labelWithTerm: '{{label}} ({{term}})',
   bank: { pid: 'Bank {{number}}', rate: 'Rate bank {{number}}' },
   rotationAxes: { roll: 'Roll', pitch: 'Flip', yaw: 'Pirouette' },
   axisTerms: { roll: '{{term}}', pitch: 'pitch {{term}}', yaw: 'yaw {{term}}' },

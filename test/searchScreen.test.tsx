@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+import { pressControl, renderApp, waitForText } from './support/renderApp';
+import { searchFor, waitForHighlightedRow } from './support/searchFor';
+
+async function renderConnected(boardName = 'Red-700') {
+  await renderApp();
+  await pressControl(`Connect to ${boardName}`);
+  await waitForText('Disarmed');
+}
+
+describe('with a connected model', () => {
+  test('a result opens the collapsed group of its row', async () => {
+    await renderConnected();
+    await searchFor('yaw_d_cutoff');
+
+    await pressControl(/Tail damping quickness/);
+
+    expect(await waitForHighlightedRow()).toHaveTextContent(/Tail damping quickness/);
+  });
+
+  test('Back leads from a result to Model home, still connected', async () => {
+    await renderConnected();
+    await pressControl('Rescue');
+    await searchFor('tail firmness');
+    await pressControl(/Tail firmness \(yaw P gain\)/);
+    await waitForHighlightedRow();
+
+    await pressControl('Back');
+
+    expect(screen.getByRole('button', { name: 'Disconnect' })).toBeOnTheScreen();
+  });
+
+  test('a page is a result of its own', async () => {
+    await renderConnected();
+    await searchFor('filters');
+
+    await pressControl(/^\W*Filters\W*$/);
+
+    expect(await waitForText(/Overall vibration smoothing/)).toBeOnTheScreen();
+  });
+
+  test('firmware 2.2 has no result for the adjustments', async () => {
+    await renderConnected('Trainer-380');
+
+    await searchFor('adjustment step');
+
+    expect(await waitForText('Nothing matches “adjustment step”')).toBeOnTheScreen();
+  });
+});
+
+describe('without a connection', () => {
+  test('a result opens in Review of the saved model', async () => {
+    await renderConnected();
+    await pressControl('PIDs');
+    await waitForText(/Roll firmness/);
+    await pressControl('Back');
+    await pressControl('Disconnect');
+    await waitForText('Firmware 2.3 · nearby');
+    await searchFor('I-term relax');
+
+    await pressControl(/Roll wind-up relief/);
+
+    expect(await waitForHighlightedRow()).toHaveTextContent(/Roll wind-up relief/);
+    expect(screen.getByText('Review — read-only')).toBeOnTheScreen();
+  });
+
+  test('a result opens its help when there is no model', async () => {
+    await renderApp();
+    await searchFor('I-term relax');
+
+    await pressControl(/Roll wind-up relief/);
+
+    expect(await waitForText(/Lower it if rolls rebound at the stop/)).toBeOnTheScreen();
+  });
+
+  test('an example runs its query', async () => {
+    await renderApp();
+    await pressControl('Search');
+
+    await pressControl('Head speed');
+
+    expect(await waitForText(/Rotor speed at full throttle/)).toBeOnTheScreen();
+  });
+});
