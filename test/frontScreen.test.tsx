@@ -41,13 +41,17 @@ describe('front screen', () => {
 
     await waitForText('Red-700');
 
-    expect(screen.getByRole('button', { name: 'Connect to Red-700' })).toHaveTextContent(/New device/);
+    expect(screen.getByRole('button', { name: 'Connect to Red-700' })).toHaveTextContent(
+      /New device/,
+    );
   });
 
   test('lists a known board with its role', async () => {
     await renderWithSavedModel();
 
-    expect(screen.getByRole('button', { name: 'Connect to Red-700' })).toHaveTextContent(/Receiver/);
+    expect(screen.getByRole('button', { name: 'Connect to Red-700' })).toHaveTextContent(
+      /Receiver/,
+    );
   });
 
   test('connects to a saved model that is nearby', async () => {
@@ -97,6 +101,19 @@ describe('front screen', () => {
     await pressControl('Keep it');
 
     expect(screen.getByRole('button', { name: 'Red 700' })).toBeOnTheScreen();
+  });
+
+  test('warns about a bench hold that a drop left on a saved model', async () => {
+    const { link, simulator } = await renderWithHelicopter();
+    await pressControl('Connect to Red-700');
+    await waitForText('Disarmed');
+    await Promise.all([link.hold(5), advanceTime(10_000)]);
+    act(() => simulator.setInRange(false));
+    await waitForText(/A bench hold may still be set/);
+
+    await pressControl('Disconnect');
+
+    expect(await waitForText('Check Red 700 before you fly')).toBeOnTheScreen();
   });
 
   test('saves no model for a demo', async () => {

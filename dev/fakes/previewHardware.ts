@@ -20,6 +20,11 @@ const FAULTY_HARDWARE: Partial<Record<string, (clock: Clock) => Hardware>> = {
     hardware.simulator.setInRange(false);
     return hardware;
   },
+  slowBoard(clock) {
+    const hardware = createFakeLink({ clock });
+    hardware.simulator.receiver.responseDelayMs = 2500;
+    return hardware;
+  },
   silentController(clock) {
     const hardware = createFakeLink({ clock });
     hardware.simulator.controller.isSilent = true;
@@ -34,7 +39,9 @@ export function createPreviewHardware(clock: Clock, query: string): Hardware {
 
   const createHardware = FAULTY_HARDWARE[faultName];
   if (!createHardware) {
-    throw new Error(`Unknown fault=${faultName}; expected one of ${Object.keys(FAULTY_HARDWARE).join(', ')}`);
+    throw new Error(
+      `Unknown fault=${faultName}; expected one of ${Object.keys(FAULTY_HARDWARE).join(', ')}`,
+    );
   }
   return createHardware(clock);
 }

@@ -1,5 +1,11 @@
 import type { Page } from 'playwright-core';
-import { connectBoard, getControl, pressButton, reloadWithFault, waitForText } from '../../../e2e/support/actions';
+import {
+  connectBoard,
+  getControl,
+  pressButton,
+  reloadWithFault,
+  waitForText,
+} from '../../../e2e/support/actions';
 import type { Scene } from '../scene';
 
 async function saveModel(page: Page, boardName: string) {
@@ -63,7 +69,7 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'demo-picker', open: (page) => pressButton(page, 'DEMOS') },
-  defineConnectScene('connect-progress', 'silentController', 'Connecting…'),
+  defineConnectScene('connect-progress', 'slowBoard', 'Connecting…'),
   defineConnectScene('connect-old-firmware', 'oldFirmware', 'Could not connect'),
   defineConnectScene('connect-silent-controller', 'silentController', 'Could not connect'),
 ];

@@ -8,6 +8,7 @@ import type { Session } from '../../state/session';
 import { useWorkspace } from '../../state/useWorkspace';
 import { spacing } from '../../theme/tokens';
 import { Banner, type BannerProps } from '../Banner';
+import { InterruptedSaveBanner } from './InterruptedSaveBanner';
 import { SafetyBanners } from './SafetyBanners';
 
 /** The banners of every model page. They scroll rather than push the page off the screen. */
@@ -18,6 +19,7 @@ export function SessionBanners() {
       {session && <ConnectionBanner session={session} />}
       {!session && openModel && <ReviewBanner openModel={openModel} />}
       {openModel && <SafetyBanners openModel={openModel} bannerStyle={styles.banner} />}
+      {openModel && <InterruptedSaveBanner openModel={openModel} style={styles.banner} />}
     </ScrollView>
   );
 }

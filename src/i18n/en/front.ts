@@ -7,6 +7,7 @@ export const front = {
     empty: 'No models yet — connect hardware or try a demo.',
     nearby: 'Firmware {{version}} · nearby',
     lastSeen: 'Firmware {{version}} · last seen {{day}}',
+    warningTitle: 'Check {{name}} before you fly',
     options: 'Options for {{name}}',
     review: 'Review',
     reviewHint: 'Look through the last settings, read-only',

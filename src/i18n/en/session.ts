@@ -17,11 +17,12 @@ export const session = {
   dismissWarning: 'I have done this',
   interruptedSave: {
     title: 'A save was interrupted',
-    message_one: '{{activeCount}} of {{count}} change reached the helicopter.',
-    message_other: '{{activeCount}} of {{count}} changes reached the helicopter.',
+    message_one: '{{activeCount}} of {{count}} change confirmed active.',
+    message_other: '{{activeCount}} of {{count}} changes confirmed active.',
     details: 'Details',
     stored: 'Active and stored',
     active: 'Active, but maybe not stored',
+    unknown: 'Unknown: open the bank to check',
     inactive: 'Not changed',
   },
 } as const;

@@ -14,6 +14,7 @@ import { deleteSavedModel } from '../../state/savedModels';
 import { useAppState } from '../../state/useAppState';
 import type { NearbyDevice } from '../../state/useNearbyDevices';
 import { openReview } from '../../state/workspace';
+import { SavedModelWarning } from './SavedModelWarning';
 
 interface SavedModelRowProps {
   readonly model: Model;
@@ -65,7 +66,14 @@ export function SavedModelRow({ model, nearbyDevice, onConnect }: SavedModelRowP
         }
         onPress={nearbyDevice ? () => onConnect(nearbyDevice) : reviewModel}
       />
-      <Sheet isVisible={overlay === 'options'} title={name} subtitle={subtitle} onClose={closeOverlay}>
+      {/* A disconnect can still be clearing the record until the board advertises again. */}
+      <SavedModelWarning key={nearbyDevice?.deviceId} model={model} />
+      <Sheet
+        isVisible={overlay === 'options'}
+        title={name}
+        subtitle={subtitle}
+        onClose={closeOverlay}
+      >
         <Stack>
           <ListRow
             aria-label={t('front.models.review')}
@@ -90,7 +98,12 @@ export function SavedModelRow({ model, nearbyDevice, onConnect }: SavedModelRowP
           />
         </Stack>
       </Sheet>
-      <RenameModelDialog isVisible={overlay === 'rename'} modelId={model.id} name={name} onClose={closeOverlay} />
+      <RenameModelDialog
+        isVisible={overlay === 'rename'}
+        modelId={model.id}
+        name={name}
+        onClose={closeOverlay}
+      />
       <ConfirmDialog
         isVisible={overlay === 'delete'}
         isDestructive

@@ -26,15 +26,20 @@ export function StatusChips() {
   return (
     <Row isWrapping gap="xs">
       {state && openModel && (
-        <Chip label={t(`home.armedStates.${state.armedState}`)} {...ARMED_STATE_CHIPS[state.armedState]} />
+        <Chip
+          label={t(`home.armedStates.${state.armedState}`)}
+          {...ARMED_STATE_CHIPS[state.armedState]}
+        />
       )}
       {state?.activeBanks && <Chip icon="access-point" label={formatBanks(state.activeBanks)} />}
-      {openModel && <Chip label={t('session.firmware', { version: openModel.model.firmwareVersion })} />}
+      {openModel && (
+        <Chip label={t('session.firmware', { version: openModel.model.firmwareVersion })} />
+      )}
       {state && !openModel && (
-        <>
-          <Chip icon={ROLE_ICONS[state.device.role]} label={t(`session.roles.${state.device.role}`)} />
-          <Chip label={t('home.boardFirmware', { version: state.device.firmwareVersion })} />
-        </>
+        <Chip
+          icon={ROLE_ICONS[state.device.role]}
+          label={t(`session.roles.${state.device.role}`)}
+        />
       )}
       {session?.isDemo && <Chip isFilled color="accent" label={t('home.demoBadge')} />}
     </Row>

@@ -59,7 +59,7 @@ export const HOME_SECTIONS: readonly HomeSection[] = [
     tiles: [
       {
         ...definePageTile('blackbox', 'record-circle-outline'),
-        getTitle: () => i18n.t('home.loggingTitle'),
+        getTitle: () => i18n.t('home.tileTitles.blackbox'),
       },
     ],
   },
@@ -70,13 +70,19 @@ export const HOME_SECTIONS: readonly HomeSection[] = [
       definePageTile('travel', 'angle-acute'),
       definePageTile('switches', 'toggle-switch-outline'),
       definePageTile('motor', 'engine-outline'),
-      definePageTile('orientation', 'rotate-3d-variant'),
+      {
+        ...definePageTile('orientation', 'rotate-3d-variant'),
+        getTitle: () => i18n.t('home.tileTitles.orientation'),
+      },
     ],
   },
   {
     id: 'radio',
     tiles: [
-      definePageTile('receiver', 'antenna'),
+      {
+        ...definePageTile('receiver', 'antenna'),
+        getTitle: () => i18n.t('home.tileTitles.receiver'),
+      },
       definePageTile('telemetry', 'broadcast'),
       definePageTile('ports', 'serial-port'),
       definePageTile('battery', 'battery-high'),

@@ -22,7 +22,11 @@ test.each(Object.entries(PAGE_SUMMARIES))('%s has no summary before a read', (_,
 });
 
 test('rates shows the top roll rate of the rate bank', () => {
-  const values = { 'rates_type@2': getOption('rates_type', 'ACTUAL'), 'roll_rc_rate@2': 18, 'roll_srate@2': 42 };
+  const values = {
+    'rates_type@2': getOption('rates_type', 'ACTUAL'),
+    'roll_rc_rate@2': 18,
+    'roll_srate@2': 42,
+  };
 
   expect(formatSummary('rates', values)).toBe('Roll 420 °/s');
 });
@@ -68,6 +72,12 @@ test('switches ignores a mode with an empty range', () => {
   };
 
   expect(formatSummary('switches', values)).toBe('Rescue');
+});
+
+test('motor shows the main gear ratio', () => {
+  const values = { 'main_rotor_gear_ratio[0]': 12, 'main_rotor_gear_ratio[1]': 111 };
+
+  expect(formatSummary('motor', values)).toBe('Gearing 9.25:1');
 });
 
 test('ports does not count the USB port', () => {

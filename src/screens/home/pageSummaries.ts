@@ -102,6 +102,14 @@ function formatSwitches(reader: SummaryReader) {
   return i18n.t('home.summaries.switches', { count: modeNames.length });
 }
 
+function formatMotor(reader: SummaryReader) {
+  const motorTeeth = reader.getNumber('main_rotor_gear_ratio[0]');
+  const rotorTeeth = reader.getNumber('main_rotor_gear_ratio[1]');
+  if (!motorTeeth || !rotorTeeth) return undefined;
+  if (motorTeeth === rotorTeeth) return i18n.t('home.summaries.directDrive');
+  return i18n.t('home.summaries.gearing', { ratio: (rotorTeeth / motorTeeth).toFixed(2) });
+}
+
 function formatTelemetry(reader: SummaryReader) {
   if (reader.getNumber('feature.TELEMETRY') === 0) return i18n.t('home.summaries.off');
   const count = reader.countNonZero(SENSOR_KEYS);
@@ -144,11 +152,12 @@ export const PAGE_SUMMARIES: Partial<Record<PageId, PageSummary>> = {
   servos: summarizeValue('swash_type'),
   travel: { keys: ['mixer_input.SC.max'], formatSummary: formatTravel },
   switches: { keys: ['aux.0.mode_id'], formatSummary: formatSwitches },
-  motor: summarizeValue('motor_pwm_protocol'),
+  motor: { keys: ['main_rotor_gear_ratio[0]'], formatSummary: formatMotor },
   orientation: { keys: ['align_board_yaw'], formatSummary: formatOrientation },
   receiver: summarizeValue('serialrx_provider'),
   telemetry: { keys: ['feature.TELEMETRY', ...SENSOR_KEYS], formatSummary: formatTelemetry },
-  ports: summarizeUsage(PORT_KEYS),
+  // Every board has the USB port; it lacks some of the others.
+  ports: { ...summarizeUsage(PORT_KEYS), keys: [`serial.${USB_PORT_ID}.function_mask`] },
   battery: { keys: ['bat_profile', ...BATTERY_PROFILE_KEYS], formatSummary: formatBattery },
   blackbox: summarizeValue('blackbox_mode'),
 };

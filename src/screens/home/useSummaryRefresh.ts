@@ -1,6 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { formatAddressId, type BankPair, type SettingAddress } from '../../domain/settings/settingValues';
+import {
+  formatAddressId,
+  type BankPair,
+  type SettingAddress,
+} from '../../domain/settings/settingValues';
 import type { OpenModel } from '../../state/openModel';
 import { refreshValues } from '../../state/useValuesRefresh';
 import { useSessionState, useWorkspace, useWriteLock } from '../../state/useWorkspace';
@@ -14,10 +18,9 @@ async function readSummaryValues(openModel: OpenModel, banks: BankPair, signal: 
     const { readTimesMs } = openModel.valuesStore.getState();
     const isRead = (address: SettingAddress) =>
       (readTimesMs[formatAddressId(address)] ?? 0) >= openModel.model.lastConnectedMs;
-    // A board lacks some table rows, so one value stands for all global ones.
-    const isCurrent = addresses.some(isRead) && addresses.filter(({ bank }) => bank !== null).every(isRead);
     if (signal.aborted) return;
-    if (!isCurrent) await refreshValues(openModel, addresses, { priority: 'background', signal });
+    if (!addresses.every(isRead))
+      await refreshValues(openModel, addresses, { priority: 'background', signal });
   }
 }
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Helicopter } from '../../components/illustrations/Helicopter';
-import { ROLE_ICONS } from '../../components/roleIcons';
+import { Icon } from '../Icon';
+import { Helicopter } from './Helicopter';
+import { ROLE_ICONS } from '../roleIcons';
 import type { DeviceRole } from '../../domain/hardware';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../theme/tokens';
