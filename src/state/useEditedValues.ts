@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { SettingValues } from '../domain/settings/settingValues';
 import { getEditedValues } from './edits';
-import { defineModelState } from './openModel';
+import { defineModelState, type OpenModel } from './openModel';
 import { useOpenModel } from './useWorkspace';
 
 /** Merges the edits into the values once per update, however many rows select from them. */
@@ -17,6 +17,11 @@ const getEditedValuesStore = defineModelState((openModel) => {
   openModel.editsStore.subscribe(updateStore);
   return store;
 });
+
+/** The values that `useEditedValues` selects from, without subscribing. */
+export function getDisplayedValues(openModel: OpenModel): SettingValues {
+  return getEditedValuesStore(openModel).getState();
+}
 
 /**
  * Selects from the controller's values with the edits applied. The component renders again only when

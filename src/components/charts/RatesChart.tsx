@@ -90,20 +90,20 @@ export function RatesChart({
       >
         {(scales) => (
           <>
-            {differingAxes.map((axis) => (
-              <ChartLine
-                key={axis}
-                isDashed
-                points={getPoints(referenceProfile, axis, scales)}
-                color={axis}
-              />
-            ))}
             {RATE_AXES.map((axis) => (
               <ChartLine
                 key={axis}
                 points={getPoints(profile, axis, scales)}
                 color={axis}
                 width={LINE_WIDTHS[axis]}
+              />
+            ))}
+            {differingAxes.map((axis) => (
+              <ChartLine
+                key={axis}
+                isDashed
+                points={getPoints(referenceProfile, axis, scales)}
+                color={axis}
               />
             ))}
           </>

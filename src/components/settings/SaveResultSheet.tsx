@@ -28,6 +28,7 @@ function getOutcome(result: ApplyResult, isRestart: boolean) {
   if (isFullyVerified(result)) return 'verified';
   if (isRestart) return 'restartFailed';
   if (states.includes('verified')) return 'partial';
+  if (result.error === null) return 'mismatch';
   return result.historyEntryId !== null && states.includes('dirty') ? 'unconfirmed' : 'failed';
 }
 

@@ -8,13 +8,20 @@ interface SettingLabelProps {
   readonly bankLabel?: string | null;
 }
 
+/** A longer term can be wider than a narrow card, so it must be able to wrap. */
+const MAX_UNBROKEN_LENGTH = 24;
+
+function preventWrapping(text: string): string {
+  return text.length > MAX_UNBROKEN_LENGTH ? text : text.replaceAll(' ', '\u00a0');
+}
+
 /** "Effect (firmware term)". */
 export function SettingLabel({ label, term, bankLabel }: SettingLabelProps) {
   return (
     <Text variant="label" style={styles.label}>
       {label}{' '}
       <Text variant="caption" color="textSecondary">
-        {bankLabel ? `(${term}) · ${bankLabel}` : `(${term})`}
+        ({preventWrapping(term)}){bankLabel && ` · ${preventWrapping(bankLabel)}`}
       </Text>
     </Text>
   );

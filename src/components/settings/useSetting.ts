@@ -11,8 +11,8 @@ import {
 } from '../../domain/settings/settingValues';
 import { getSettingText } from '../../i18n/settingText';
 import { formatSettingValue } from '../../i18n/settingValueText';
-import { getEditedValues, useEdit, useSavedValue } from '../../state/edits';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useEdit, useSavedValue } from '../../state/edits';
+import { getDisplayedValues, useEditedValues } from '../../state/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
 import { useOptionalSettingsPage } from './settingsPageContext';
 import { useSettingsEditor } from './useSettingsEditor';
@@ -56,11 +56,10 @@ export function useSetting(key: SettingKey, bank?: number): Setting | undefined 
 
   const savedValues = openModel.valuesStore.getState().values;
   const edit = openModel.session ? pendingEdit : undefined;
-  const values = openModel.session ? getEditedValues(openModel) : savedValues;
   return {
     def,
     savedDef: resolveSettingDef(catalogDef, savedValues, address.bank, apiVersion),
-    text: getSettingText(key, values, address.bank),
+    text: getSettingText(key, getDisplayedValues(openModel), address.bank),
     value,
     valueText: formatSettingValue(def, value),
     savedValue,

@@ -44,6 +44,7 @@ export const saveFlow = {
     verified: 'Saved, with other changes',
     partial: 'Only partly saved',
     failed: 'Not saved',
+    mismatch: 'The read-back differs',
     unconfirmed: 'Save not confirmed',
     restartFailed: 'Restart not verified',
     verifiedCount: '{{verifiedCount}} of {{count}} verified',

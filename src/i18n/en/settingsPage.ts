@@ -35,8 +35,8 @@ export const settingsPage = {
     decrease: 'Decrease {{label}}',
     increase: 'Increase {{label}}',
     needsRestart: 'Takes effect after a restart',
-    mismatch: 'Not saved: you asked for {{requested}}, the helicopter holds {{actual}}',
-    refused: 'Not saved: you asked for {{requested}}, the last value read is {{actual}}',
+    mismatch: 'Not accepted: you asked for {{requested}}, the helicopter holds {{actual}}',
+    refused: 'Not accepted: you asked for {{requested}}, the last value read is {{actual}}',
   },
   help: {
     range: 'Range',
