@@ -33,6 +33,10 @@ function hasReachedLimit({ frameCount, corruptFrameCount }: FrameDecoder): boole
   );
 }
 
+function hasFinished(decoder: FrameDecoder): boolean {
+  return decoder.hasEndEvent || hasReachedLimit(decoder);
+}
+
 async function decodeRange(
   decoder: FrameDecoder,
   source: ByteSource,
@@ -40,7 +44,7 @@ async function decodeRange(
   yieldIfDue: YieldIfDue,
 ): Promise<void> {
   let windowStart = range.start;
-  while (windowStart < range.end && !decoder.hasEndEvent && !hasReachedLimit(decoder)) {
+  while (windowStart < range.end && !hasFinished(decoder)) {
     const length = Math.min(WINDOW_BYTES, range.end - windowStart);
     decoder.loadWindow(await source.readRange(windowStart, length));
 
@@ -48,7 +52,7 @@ async function decodeRange(
     const isLastWindow = windowStart + length === range.end;
     const stopOffset = isLastWindow ? length : length - MAX_FRAME_BYTES - 1;
     let offset = 0;
-    while (offset < stopOffset && !decoder.hasEndEvent) {
+    while (offset < stopOffset && !hasFinished(decoder)) {
       offset = decoder.decodeFrames(offset, Math.min(offset + STEP_BYTES, stopOffset));
       await yieldIfDue();
     }
