@@ -5,6 +5,7 @@ import { CONTROL_CHANNEL_COUNT } from '../domain/settings/identifiers/channels';
 import type { BankKind, BankPair } from '../domain/settings/settingValues';
 import { MSP } from '../msp/commandIds';
 import { decodeChannels } from '../msp/liveData';
+import type { ReadResult } from '../msp/requests';
 import { getReply } from './batchedReads';
 import type { ControllerSession } from './controllerSession';
 import { hasArmingFlag, readVerified } from './controllerSession';
@@ -34,13 +35,13 @@ export async function isTransmitterKnownOff(session: ControllerSession): Promise
   return !isTransmitterOn;
 }
 
+export function decodeAuxChannels(results: readonly ReadResult[]): number[] {
+  return decodeChannels(getReply(results, FIXED_READS.channels)).slice(CONTROL_CHANNEL_COUNT);
+}
+
 export async function readSwitchState(session: ControllerSession): Promise<SwitchState> {
   const results = await readVerified(session, [FIXED_READS.channels]);
-  const channelsUs = decodeChannels(getReply(results, FIXED_READS.channels));
-  return {
-    activeBanks: session.msp.status.activeBanks,
-    auxChannelsUs: channelsUs.slice(CONTROL_CHANNEL_COUNT),
-  };
+  return { activeBanks: session.msp.status.activeBanks, auxChannelsUs: decodeAuxChannels(results) };
 }
 
 /** Sends one select request for each kind of bank that differs. */
@@ -57,10 +58,9 @@ export async function sendBankSelection(
   }
 }
 
-function hasSwitchMoved({ auxChannelsUs }: BankSelection, switchState: SwitchState): boolean {
-  return auxChannelsUs.some(
-    (pulseUs, index) =>
-      Math.abs(pulseUs - (switchState.auxChannelsUs[index] ?? 0)) > SWITCH_MOVEMENT_US,
+export function hasSwitchMoved(earlierUs: readonly number[], laterUs: readonly number[]): boolean {
+  return earlierUs.some(
+    (pulseUs, index) => Math.abs(pulseUs - (laterUs[index] ?? 0)) > SWITCH_MOVEMENT_US,
   );
 }
 
@@ -87,7 +87,10 @@ export async function returnToPilotBanks(
   await sendBankSelection(session, stateBefore.activeBanks, returnBanks, bankGuard);
   const stateAfter = await readSwitchState(session);
 
-  if (hasSwitchMoved(selection, stateBefore) || hasSwitchMoved(selection, stateAfter)) {
+  const hasMoved = [stateBefore, stateAfter].some(({ auxChannelsUs }) =>
+    hasSwitchMoved(selection.auxChannelsUs, auxChannelsUs),
+  );
+  if (hasMoved) {
     await safety.recordOutcome({ bankSelection: null, unconfirmedBanks: stateAfter.activeBanks });
   } else if (isEqual(stateAfter.activeBanks, returnBanks)) {
     await safety.recordOutcome({ bankSelection: null });

@@ -3,10 +3,12 @@ import { waitForDuration } from '../domain/clock';
 import type { BankSelection } from '../domain/safetyRecord';
 import type { BankPair } from '../domain/settings/settingValues';
 import { MSP } from '../msp/commandIds';
-import type { ReadRequest } from '../msp/requests';
+import type { ReadRequest, WriteRequest } from '../msp/requests';
 import { blockArming, unblockArming } from './armingBlock';
 import {
   BANK_KINDS,
+  decodeAuxChannels,
+  hasSwitchMoved,
   isTransmitterKnownOff,
   readSwitchState,
   recoverBankSelection,
@@ -18,12 +20,15 @@ import { readWithStatus } from './batchedReads';
 import { hasBankGuard } from './boardState';
 import type { ControllerSession } from './controllerSession';
 import { assertSafeToStore } from './controllerSession';
+import { FIXED_READS } from './fixedReads';
 import { LinkError } from './linkError';
 import type { BankGuard } from './mspClient';
 import type { RequestPriority } from './settingCalls';
 
 /** After a store the controller evaluates the bank switch again. */
 const SWITCH_SETTLE_MS = 300;
+/** A board returns to the switch's banks 5 s after the last MSP request. */
+const BOARD_RETURN_DELAY_MS = 6000;
 
 /**
  * Owns the controller's bank selection. The selected bank is the one that flies, so another bank is
@@ -33,6 +38,8 @@ export class BankTransaction {
   /** The banks that the next status must report. */
   private expectedBanks: BankPair;
   private bankGuard: BankGuard = { isWalk: true };
+  private hasBankWrite = false;
+  private auxChannelsUs: readonly number[] = [];
 
   constructor(
     private readonly session: ControllerSession,
@@ -58,9 +65,20 @@ export class BankTransaction {
 
   /** Fails with `bankChanged` unless the results belong to the selected banks. */
   async readMessages(reads: readonly ReadRequest[]): Promise<StatusReadResults> {
-    const readResults = await readWithStatus(this.session.msp, reads);
+    const isDongle = this.session.board.device.role === 'dongle';
+    const allReads = isDongle ? [...reads, FIXED_READS.channels] : reads;
+    const readResults = await readWithStatus(this.session.msp, allReads);
+    if (isDongle) await this.checkDongleSelection(decodeAuxChannels(readResults.results));
     this.assertExpectedBanks();
     return readResults;
+  }
+
+  /** The board verifies the bank first. The caller must read before and after. */
+  async writeMessage(write: WriteRequest): Promise<void> {
+    this.hasBankWrite ||= write.bankKind !== null;
+    // The board refuses a write without a payload. Only a name can be empty, and a zero ends it.
+    const payload = write.payload.length > 0 ? write.payload : Uint8Array.of(0);
+    await this.session.msp.sendWrite({ id: write.id, payload }, { bankGuard: { isWalk: true } });
   }
 
   /** A store makes the selected banks the boot banks, so it returns to the pilot's first. */
@@ -70,6 +88,7 @@ export class BankTransaction {
     assertSafeToStore(this.session);
     const request = { id: MSP.EEPROM_WRITE, payload: new Uint8Array() };
     await msp.sendWrite(request, { bankGuard: { isWalk: true } });
+    this.hasBankWrite = false;
     await safety.recordOutcome({ hasUnstoredWrites: false, unconfirmedBanks: null });
   }
 
@@ -99,6 +118,19 @@ export class BankTransaction {
     const { auxChannelsUs } = await readSwitchState(this.session);
     this.assertExpectedBanks();
     return { pilotBanks, possibleBanks: [], auxChannelsUs };
+  }
+
+  /**
+   * If the switch moves just before a write, a dongle selects the meant bank again by itself. No
+   * status shows that, so the banks are unconfirmed until the store or the dongle's own return.
+   */
+  private async checkDongleSelection(auxChannelsUs: readonly number[]): Promise<void> {
+    const { clock, msp, safety } = this.session;
+    const hasMoved = hasSwitchMoved(this.auxChannelsUs, auxChannelsUs);
+    this.auxChannelsUs = auxChannelsUs;
+    if (!hasMoved || !this.hasBankWrite) return;
+    safety.boardReturnTimeMs = clock.getTimeMs() + BOARD_RETURN_DELAY_MS;
+    await safety.recordOutcome({ unconfirmedBanks: msp.status.activeBanks });
   }
 
   /** A receiver with the bank guard makes this check itself, for a request with `homeBanks`. */

@@ -52,6 +52,8 @@ export function createBoardCalls(runner: OperationRunner, getBoard: () => BoardC
         const path = `/api/fc/telemetry/speed?mode=${speed}`;
         await sendPost(session.board, path, SLOW_ROUTE_DURATION_MS);
         await waitForRestart(session);
+        // The timeouts follow the new speed.
+        await session.board.readDeviceStatus();
       }),
   };
 }

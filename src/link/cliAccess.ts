@@ -6,7 +6,7 @@ import { LinkError } from './linkError';
 
 /** Commands that only read or change the configuration. Others can run a motor or erase data. */
 const ALLOWED_COMMAND_PATTERN =
-  /^(diff|dump|get|set|profile|rateprofile|resource|timer|dma|beeper|beacon|led|color|mode_color|status|version)( [ -~]*)?$/;
+  /^(diff|dump|get|set|profile|rateprofile|resource|timer|dma|auxname|beeper|beacon|led|color|mode_color|status|version)( [ -~]*)?$/;
 /** Up to 2.5 s to open the CLI, 6 s for the output, and 3 s to transfer 64 kB. */
 const COMMAND_DURATION_MS = 11_500;
 const OUTPUT_POLL_INTERVAL_MS = 500;

@@ -61,8 +61,6 @@ export async function waitForRestart(session: ControllerSession): Promise<boolea
       safety.isHoldRunning = false;
       await safety.recordOutcome(CLEAR_SAFETY_RECORD);
       session.reportOverrides({ mixer: {}, servos: {}, isAnyActive: false });
-      // A restart can change the telemetry speed, and with it the timeouts.
-      await session.board.readDeviceStatus();
       return true;
     } else if (clock.getTimeMs() - startTimeMs > SHUTDOWN_TIMEOUT_MS) {
       return false;

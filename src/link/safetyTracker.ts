@@ -19,6 +19,8 @@ export function createMemorySafetyStore(): SafetyRecordStore {
 export class SafetyTracker {
   /** A confirmed hold of this connection, which accounts for its override and arming block. */
   isHoldRunning = false;
+  /** Until this time polling sends no MSP, which would postpone the board's own bank return. */
+  boardReturnTimeMs = 0;
   private currentRecord = CLEAR_SAFETY_RECORD;
   private store = createMemorySafetyStore();
 

@@ -121,7 +121,7 @@ class WriteSequence {
     report.newValues = omit(newValues, addressIds);
     report.sentAddressIds = [...sentAddressIds, ...addressIds];
     try {
-      await msp.sendWrite(write, { bankGuard: { isWalk: true } });
+      await this.transaction.writeMessage(write);
       return true;
     } catch (error) {
       if (!isRefusal(error)) throw error;

@@ -22,7 +22,9 @@ export async function pollController(
   session: ControllerSession,
   isFullPoll: boolean,
 ): Promise<void> {
-  const { msp, safety } = session;
+  const { clock, msp, safety } = session;
+  const isBoardReturnDue = clock.getTimeMs() < safety.boardReturnTimeMs;
+  if (isBoardReturnDue && safety.record.unconfirmedBanks !== null && !safety.isHoldRunning) return;
   try {
     await (isFullPoll ? readVerified(session) : msp.readPlainStatus());
   } catch (error) {

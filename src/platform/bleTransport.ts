@@ -144,7 +144,7 @@ async function connectDevice(
   };
   const subscriptions = [
     manager.onDeviceDisconnected(deviceId, handleDisconnect),
-    // The native modules run GATT operations in order, so notifications precede the first write.
+    // The library does not report when notifications are on; this is issued before any write.
     manager.monitorCharacteristicForDevice(
       deviceId,
       SERVICE_UUID,

@@ -48,7 +48,8 @@ function synchroniseBatteryFields(configuration: Configuration, writtenSize = In
   for (const { leadingOffset, arrayOffset, size } of BATTERY_ARRAYS) {
     if (arrayOffset + size * BATTERY_PROFILE_COUNT > battery.length) return;
     const entryOffset = arrayOffset + size * profileIndex;
-    if (writtenSize > arrayOffset) battery.copyWithin(leadingOffset, entryOffset, entryOffset + size);
+    if (writtenSize > arrayOffset)
+      battery.copyWithin(leadingOffset, entryOffset, entryOffset + size);
     else battery.copyWithin(entryOffset, leadingOffset, leadingOffset + size);
   }
 }
@@ -109,7 +110,12 @@ function createMeterWriter(readId: number, recordSize: number): Writer {
 }
 
 const writeName: Writer = (configuration, { buffer, length }) => {
-  configuration.setPayload(Msp.name, buffer.subarray(0, Math.min(length, MAX_NAME_SIZE)));
+  const bytes = buffer.subarray(0, Math.min(length, MAX_NAME_SIZE));
+  // The firmware keeps a C string.
+  configuration.setPayload(
+    Msp.name,
+    bytes.includes(0) ? bytes.subarray(0, bytes.indexOf(0)) : bytes,
+  );
   return true;
 };
 

@@ -32,7 +32,7 @@ const BANKED_WRITES: Readonly<Record<number, BankKind>> = {
 
 /** The banks to return to after the client has selected others. */
 interface BankHold {
-  readonly home: BankPair;
+  home: BankPair;
   selected: BankPair;
   /** A store made other banks the boot banks. */
   needsStore: boolean;
@@ -109,15 +109,30 @@ export class BankGuard {
     const status = await this.board.controller.readStatus();
     if (!status) return 'the flight controller did not report its bank';
     this.knownBanks = status.activeBanks;
+    this.followSwitch(status.activeBanks);
     return status.isArmed ? 'the model is armed' : undefined;
+  }
+
+  /** A dongle takes any other bank than the one it saw selected as a move of the pilot's switch. */
+  private followSwitch(activeBanks: BankPair): void {
+    const { hold } = this;
+    if (!hold || this.board.role !== 'dongle') return;
+    for (const kind of BANK_KINDS) {
+      if (activeBanks[kind] === hold.selected[kind]) continue;
+      hold.home = { ...hold.home, [kind]: activeBanks[kind] };
+    }
+    hold.selected = activeBanks;
   }
 
   private async selectClientBanks(kinds: readonly BankKind[]): Promise<void> {
     for (const kind of kinds) {
       const bank = this.clientBanks[kind];
       if (bank === undefined || bank === this.knownBanks[kind]) continue;
+      if (!this.hold && this.board.role === 'dongle') this.openHold(undefined);
       const reply = await this.board.controller.send(Msp.selectBank, encodeSelection(kind, bank));
-      if (getReplyPayload(reply)) this.knownBanks = { ...this.knownBanks, [kind]: bank };
+      if (!getReplyPayload(reply)) continue;
+      this.knownBanks = { ...this.knownBanks, [kind]: bank };
+      if (this.hold) this.hold.selected = { ...this.hold.selected, [kind]: bank };
     }
   }
 
@@ -169,18 +184,16 @@ export class BankGuard {
 
   private async restoreBanks(attempt: number): Promise<void> {
     const { hold } = this;
-    const { controller, role } = this.board;
+    const { controller } = this.board;
     if (!hold) return;
     const status = await controller.readStatusInBackground();
     if (!status || status.isArmed) {
       this.scheduleRestore(RESTORE_RETRY_DELAY_MS, status ? attempt : attempt + 1);
       return;
     }
+    this.followSwitch(status.activeBanks);
     for (const kind of BANK_KINDS) {
-      const activeBank = status.activeBanks[kind];
-      // A dongle takes any other bank than the one it saw selected as a move of the pilot's switch.
-      const hasSwitchMoved = role === 'dongle' && activeBank !== hold.selected[kind];
-      if (activeBank === hold.home[kind] || hasSwitchMoved) continue;
+      if (status.activeBanks[kind] === hold.home[kind]) continue;
       await controller.sendInBackground(Msp.selectBank, encodeSelection(kind, hold.home[kind]));
       this.restoreCount++;
     }

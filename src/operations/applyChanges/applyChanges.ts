@@ -56,7 +56,7 @@ async function runRequest(context: OperationContext, request: ApplyRequest): Pro
   let keysAfterRestart: string[];
   try {
     const { values } = await runStorageTask(() => loadSettingValues(database, model.id));
-    changes = clampChanges(request.changes, values, model.apiVersion);
+    changes = clampChanges(request.changes, values, model.apiVersion, request.source);
     await verifyPortRules(link, changes);
     const keys = changes.map(({ key }) => key);
     keysAfterRestart = listKeysToWriteAfterRestart(keys, link.getMspContext());

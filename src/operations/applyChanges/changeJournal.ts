@@ -60,7 +60,7 @@ export class ChangeJournal {
 
   constructor(
     private readonly context: ModelContext,
-    source: ChangeSource,
+    readonly source: ChangeSource,
   ) {
     this.journal = {
       id: context.createId(),

@@ -1,4 +1,5 @@
 import type { ApiVersion } from '../../domain/apiVersion';
+import type { ChangeSource } from '../../domain/history';
 import { getCatalog } from '../../domain/settings/catalog';
 import {
   findLinkCuttingChanges,
@@ -13,6 +14,9 @@ import { clampValue, getOptionName } from '../../domain/settings/valueConversion
 import type { FcLink } from '../../link/fcLink';
 import { ApplyError } from './applyError';
 
+/** These write values that a controller has held, so the editors' narrower limits do not apply. */
+const HELD_VALUE_SOURCES: readonly ChangeSource[] = ['restore', 'undo'];
+
 function createInvalidValueError(change: SettingChange, reason: string): ApplyError {
   const message = `newValue=${change.newValue} of ${formatAddressId(change)} is invalid: ${reason}`;
   return new ApplyError('invalidValue', message);
@@ -26,6 +30,7 @@ export function clampChanges(
   changes: readonly SettingChange[],
   values: SettingValues,
   apiVersion: ApiVersion,
+  source: ChangeSource,
 ): SettingChange[] {
   const changedValues = mergeChanges(values, changes);
   return changes.map(({ key, bank, oldValue, newValue }) => {
@@ -39,7 +44,9 @@ export function clampChanges(
     if (def.type === 'enum' && getOptionName(def, newValue) === undefined) {
       throw createInvalidValueError(change, 'not an option');
     }
-    const resolvedDef = resolveSettingDef(def, changedValues, bank, apiVersion);
+    const resolvedDef = HELD_VALUE_SOURCES.includes(source)
+      ? def
+      : resolveSettingDef(def, changedValues, bank, apiVersion);
     return { ...change, newValue: clampValue(resolvedDef, newValue) };
   });
 }
@@ -49,8 +56,9 @@ export function assertWithinLimits(
   changes: readonly SettingChange[],
   freshValues: SettingValues,
   apiVersion: ApiVersion,
+  source: ChangeSource,
 ): void {
-  const clampedChanges = clampChanges(changes, freshValues, apiVersion);
+  const clampedChanges = clampChanges(changes, freshValues, apiVersion, source);
   const change = changes.find(
     ({ newValue }, index) => newValue !== clampedChanges[index]?.newValue,
   );

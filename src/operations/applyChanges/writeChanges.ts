@@ -24,7 +24,7 @@ export async function writeChanges(
     expectedUid: controllerUid,
     onProgress,
     async onPrepared(oldValues, writes) {
-      assertWithinLimits(changes, oldValues, apiVersion);
+      assertWithinLimits(changes, oldValues, apiVersion, journal.source);
       await journal.recordIntent(changes, oldValues, writes);
     },
   });

@@ -1,0 +1,141 @@
+import { getSafetyWarnings } from '../../src/domain/safetyRecord';
+import { ReceiverLink } from '../../src/link/receiverLink';
+import { recoverAfterConnect } from '../../src/operations/applyChanges/recoverAfterConnect';
+import { createSafetyRecordRepository } from '../../src/storage/safetyRecordRepository';
+import { connectTestModel, HARDWARE_SETUPS, MSP_IDS } from './linkFixtures';
+
+const FIRST_BANKS = { pid: 0, rate: 0 };
+
+async function dropWhileViewingBank4(options) {
+  const fixture = await connectTestModel(options);
+  fixture.simulator.injectFault({ kind: 'dropAfterReply' }, MSP_IDS.selectBank);
+  await expect(fixture.run(fixture.link.readSetting('roll_p_gain', 3))).rejects.toMatchObject({
+    code: 'disconnected',
+  });
+  return fixture;
+}
+
+describe.each(HARDWARE_SETUPS)('$apiVersion on $linkType', (setup) => {
+  test('scenario 2: a drop on a viewed bank leaves arming blocked, and a warning', async () => {
+    const { simulator, getWarnings } = await dropWhileViewingBank4({
+      ...setup,
+      isTransmitterOn: true,
+    });
+
+    expect(simulator.isArmingBlocked()).toBe(true);
+    expect(getWarnings()).toEqual(['bankUnconfirmed', 'armingBlocked']);
+  });
+
+  test.each([true, false])(
+    'scenario 2: reconnecting restores bank 1 for good, with isTransmitterOn=%s',
+    async (isTransmitterOn) => {
+      const { context, run, clock, simulator, reconnect, getWarnings } =
+        await dropWhileViewingBank4({ ...setup, isTransmitterOn });
+
+      await reconnect();
+      await run(recoverAfterConnect(context));
+      await clock.advanceBy(20_000);
+
+      expect(simulator.getActiveBanks()).toEqual(FIRST_BANKS);
+      expect(simulator.isArmingBlocked()).toBe(false);
+      expect(getWarnings()).toEqual([]);
+    },
+  );
+
+  test('a move of the switch during a transaction warns until the switch moves again', async () => {
+    const { link, run, clock, simulator, getWarnings } = await connectTestModel({
+      ...setup,
+      isTransmitterOn: true,
+      isPollingEnabled: true,
+    });
+    simulator.onNextRequest(MSP_IDS.selectBank, () => void simulator.moveBankSwitch(1));
+    await run(link.readSetting('roll_p_gain', 3)).catch(() => undefined);
+    await clock.advanceBy(10_000);
+    expect(getWarnings()).toEqual(['bankUnconfirmed', 'armingBlocked']);
+
+    simulator.moveBankSwitch(2);
+    await clock.advanceBy(10_000);
+
+    expect(getWarnings()).toEqual([]);
+    expect(simulator.isArmingBlocked()).toBe(false);
+  });
+});
+
+test('the warning survives an app restart', async () => {
+  const { context } = await dropWhileViewingBank4({ isTransmitterOn: true });
+
+  const repository = createSafetyRecordRepository(context.database);
+  const record = await repository.loadRecord(context.model.controllerUid);
+
+  expect(getSafetyWarnings(record)).toEqual(['bankUnconfirmed', 'armingBlocked']);
+});
+
+test('a restarted app restores the banks from its stored record', async () => {
+  const { context, run, clock, transport, deviceId, simulator } = await dropWhileViewingBank4({
+    isTransmitterOn: true,
+  });
+  const link = new ReceiverLink({ transport, clock });
+
+  await run(link.connect(deviceId));
+  await run(recoverAfterConnect({ ...context, link }));
+
+  expect(simulator.getActiveBanks()).toEqual(FIRST_BANKS);
+});
+
+test('a bank that the switch selected after the drop is kept', async () => {
+  const { context, run, simulator, reconnect } = await dropWhileViewingBank4({
+    isTransmitterOn: true,
+  });
+  simulator.moveBankSwitch(2);
+
+  await reconnect();
+  await run(recoverAfterConnect(context));
+
+  expect(simulator.getActiveBanks()).toEqual({ pid: 2, rate: 2 });
+});
+
+test('a lost select reply still ends on the banks of the pilot', async () => {
+  const { link, run, simulator, getWarnings } = await connectTestModel({ isTransmitterOn: true });
+  simulator.injectFault({ kind: 'lostReply' }, MSP_IDS.selectBank);
+
+  await expect(run(link.readSetting('roll_p_gain', 3))).rejects.toMatchObject({ code: 'timeout' });
+
+  expect(simulator.getActiveBanks()).toEqual(FIRST_BANKS);
+  expect(getWarnings()).toEqual([]);
+});
+
+test('polling repeats a return that failed', async () => {
+  const { link, run, clock, simulator, getWarnings } = await connectTestModel({
+    isTransmitterOn: true,
+    isPollingEnabled: true,
+  });
+  simulator.injectFault(
+    { kind: 'lostRequest' },
+    ({ msp }) => msp?.id === MSP_IDS.selectBank && msp.payload[0] === 0,
+  );
+  await run(link.readSetting('roll_p_gain', 3)).catch(() => undefined);
+
+  await clock.advanceBy(20_000);
+
+  expect(simulator.getActiveBanks()).toEqual(FIRST_BANKS);
+  expect(getWarnings()).toEqual([]);
+});
+
+test('the arming block is never sent to a model that armed just before', async () => {
+  const { link, run, simulator } = await connectTestModel({ isTransmitterOn: true });
+  simulator.onNextRequest('/api/banks.json', () => void simulator.arm());
+
+  await expect(run(link.readSetting('roll_p_gain', 3))).rejects.toMatchObject({ code: 'armed' });
+
+  expect(simulator.listRequests(MSP_IDS.blockArming)).toEqual([]);
+});
+
+test('no bank is selected if the safety record cannot be stored', async () => {
+  const { link, run, simulator, context } = await connectTestModel();
+  await context.database.executeScript('DROP TABLE safety_records');
+
+  const reading = run(link.readSetting('roll_p_gain', 3));
+
+  await expect(reading).rejects.toMatchObject({ code: 'storageFailed' });
+  expect(simulator.listRequests(MSP_IDS.selectBank)).toEqual([]);
+});

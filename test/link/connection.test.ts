@@ -1,0 +1,222 @@
+import { createFakeLink } from '../../dev/fakeLink';
+import { VirtualClock } from '../../dev/fakes/virtualClock';
+import { connectObservedLink, HARDWARE_SETUPS, MSP_IDS } from './linkFixtures';
+
+function createUnconnectedLink(options = {}) {
+  const clock = new VirtualClock();
+  const fakeLink = createFakeLink({ ...options, clock });
+  const run = (promise) => clock.runUntilSettled(promise);
+  return { ...fakeLink, clock, run, connect: () => run(fakeLink.link.connect(fakeLink.deviceId)) };
+}
+
+describe('connect', () => {
+  test.each(HARDWARE_SETUPS)(
+    'identifies $apiVersion on $linkType in at most 3 requests',
+    async (setup) => {
+      const { connect, simulator } = createUnconnectedLink(setup);
+
+      const { device, controller } = await connect();
+
+      expect(device.linkType).toBe(setup.linkType);
+      expect(controller.identity).toMatchObject({
+        apiVersion: setup.apiVersion,
+        uid: simulator.setup.helicopter.controllerUid,
+      });
+      expect(simulator.requests.length).toBeLessThanOrEqual(3);
+    },
+  );
+
+  test.each([
+    [{ apiVersion: '12.7' }, 'firmwareTooOld'],
+    [{ variant: 'BTFL' }, 'notRotorflight'],
+  ])('refuses %j with %s', async (options, code) => {
+    await expect(createUnconnectedLink(options).connect()).rejects.toMatchObject({ code });
+  });
+
+  test('reports a board that is out of range as unreachable', async () => {
+    const { connect, simulator } = createUnconnectedLink();
+    simulator.setInRange(false);
+
+    await expect(connect()).rejects.toMatchObject({ code: 'unreachable' });
+  });
+
+  test.each(HARDWARE_SETUPS)('reports a silent $apiVersion on $linkType', async (setup) => {
+    const { connect, simulator } = createUnconnectedLink(setup);
+    simulator.controller.isSilent = true;
+
+    await expect(connect()).rejects.toMatchObject({ code: 'controllerSilent' });
+  });
+
+  test('reaches the board alone when the controller is silent', async () => {
+    const { link, deviceId, run, simulator } = createUnconnectedLink();
+    simulator.controller.isSilent = true;
+
+    expect(await run(link.connectBoard(deviceId))).toMatchObject({ role: 'receiver' });
+  });
+
+  test('succeeds after waking a controller whose telemetry feature is off', async () => {
+    const { link, deviceId, run, connect } = createUnconnectedLink({
+      values: { 'feature.TELEMETRY': 0 },
+    });
+    await expect(connect()).rejects.toMatchObject({ code: 'controllerSilent' });
+
+    await run(link.wakeController(deviceId));
+
+    expect((await connect()).controller).not.toBeNull();
+  });
+
+  test('sends no MSP to the simulator interface', async () => {
+    const { connect, clock, simulator } = createUnconnectedLink({ role: 'simInterface' });
+
+    const { controller } = await connect();
+    await clock.advanceBy(5000);
+
+    expect(controller).toBeNull();
+    expect(simulator.listRequests('/api/msp')).toEqual([]);
+  });
+
+  test('reports an override that another tool left', async () => {
+    const { connect, simulator } = createUnconnectedLink();
+    simulator.controller.state.runtime.mixerOverrides[4] = 417;
+
+    const { controller } = await connect();
+
+    expect(controller.overrides).toEqual({
+      mixer: { collective: 417 },
+      servos: {},
+      isAnyActive: true,
+    });
+  });
+});
+
+describe('timeouts', () => {
+  test('a call fails about 3 s after its request', async () => {
+    const { link, run, clock, simulator } = await connectObservedLink();
+    simulator.injectFault({ kind: 'lostReply' });
+    const startTimeMs = clock.getTimeMs();
+
+    await expect(run(link.readStatus())).rejects.toMatchObject({ code: 'timeout' });
+
+    expect(clock.getTimeMs() - startTimeMs).toBeGreaterThanOrEqual(3000);
+    expect(clock.getTimeMs() - startTimeMs).toBeLessThan(3200);
+  });
+
+  test.each([
+    { kind: 'lateReply', delayMs: 5000 },
+    { kind: 'staleReply' },
+    { kind: 'cutOffReply' },
+  ])('scenario 14: after a $kind, the next page gets its own values', async (fault) => {
+    const { link, run, simulator } = await connectObservedLink();
+    simulator.injectFault(fault);
+    await expect(run(link.readSetting('roll_srate', 0))).rejects.toMatchObject({
+      code: 'timeout',
+    });
+
+    const value = await run(link.readSetting('roll_p_gain', 0));
+
+    expect(value).toBe(simulator.getValue('roll_p_gain', 0));
+    expect(simulator.receiver.overlapCount).toBe(0);
+  });
+
+  test('after a 504, a request with another id completes before the same id is sent', async () => {
+    const { link, run, simulator } = await connectObservedLink();
+    simulator.injectFault({ kind: 'controllerTimeout' });
+    await run(link.readStatus()).catch(() => undefined);
+
+    await run(link.readStatus());
+
+    expect(simulator.requests.map(({ msp }) => msp.id)).toEqual([101, 1, 101]);
+  });
+
+  test('a link that stays slow is dropped, so that the app reconnects', async () => {
+    const { clock, simulator, events } = await connectObservedLink({ isPollingEnabled: true });
+    simulator.receiver.responseDelayMs = 5000;
+
+    await clock.advanceBy(15_000);
+
+    expect(events.disconnected).toHaveLength(1);
+  });
+});
+
+describe('polling', () => {
+  test.each(HARDWARE_SETUPS)(
+    'reports the bank switch with $apiVersion on $linkType',
+    async (setup) => {
+      const { clock, simulator, events } = await connectObservedLink({
+        ...setup,
+        isPollingEnabled: true,
+      });
+
+      simulator.moveBankSwitch(2);
+      await clock.advanceBy(3000);
+
+      expect(events.bank).toEqual([{ pid: 2, rate: 2 }]);
+    },
+  );
+
+  test('reports arming before the board turns Bluetooth off', async () => {
+    const { clock, simulator, events } = await connectObservedLink({ isPollingEnabled: true });
+
+    simulator.arm();
+    await clock.advanceBy(2000);
+
+    expect(events.armed).toEqual([true]);
+    expect(events.disconnected).toHaveLength(1);
+  });
+
+  test('ends the connection when another controller answers on it', async () => {
+    const { clock, simulator, events } = await connectObservedLink({ isPollingEnabled: true });
+
+    simulator.controller.state.identity.uid = '0123456789abcdef01234567';
+    await clock.advanceBy(4000);
+
+    expect(events.disconnected).toHaveLength(1);
+  });
+
+  test('stops at a disconnect, without an event', async () => {
+    const { link, run, clock, simulator, events } = await connectObservedLink({
+      isPollingEnabled: true,
+    });
+
+    await run(link.disconnect());
+    await clock.advanceBy(5000);
+
+    expect(simulator.requests).toEqual([]);
+    expect(events.disconnected).toEqual([]);
+  });
+});
+
+describe('a pause of the controller traffic', () => {
+  test('stops a background read and the polling', async () => {
+    const { link, run, clock, simulator } = await connectObservedLink({ isPollingEnabled: true });
+    const reading = link.readAllSettings({ priority: 'background' }).catch((error) => error);
+    await clock.advanceUntil(() => simulator.listRequests(MSP_IDS.selectBank).length > 0);
+
+    await run(link.pauseControllerTraffic());
+    simulator.clearLogs();
+    await clock.advanceBy(10_000);
+
+    expect(simulator.requests).toEqual([]);
+    expect(await reading).toMatchObject({ code: 'trafficPaused' });
+  });
+
+  test('ends with the returned function', async () => {
+    const { link, run } = await connectObservedLink();
+    const resumeTraffic = await run(link.pauseControllerTraffic());
+
+    resumeTraffic();
+
+    expect(await run(link.readStatus())).toMatchObject({ isArmed: false });
+  });
+});
+
+test('the diagnostics hold the latest request and its response', async () => {
+  const { link, run } = await connectObservedLink();
+
+  await run(link.readStatus());
+
+  expect(link.getDiagnostics().at(-1)).toMatchObject({
+    request: 'GET /api/msp?fn=101',
+    response: expect.stringMatching(/^200 [0-9A-F]{60}$/),
+  });
+});

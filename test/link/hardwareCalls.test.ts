@@ -1,0 +1,139 @@
+import { createFlashContent } from '../../dev/simulator/controller/dataflash';
+import { connectObservedLink, HARDWARE_SETUPS, MSP_IDS } from './linkFixtures';
+
+const FLASH_BYTES = Uint8Array.from({ length: 4096 }, (_value, index) => index % 3);
+const FLASH_OPTIONS = { createFlashContent: () => createFlashContent(FLASH_BYTES) };
+
+describe.each(HARDWARE_SETUPS)('$apiVersion on $linkType', (setup) => {
+  test('a restart resolves when the controller answers again', async () => {
+    const { link, run, clock, events } = await connectObservedLink(setup);
+    const startTimeMs = clock.getTimeMs();
+
+    await run(link.controller.restartController());
+
+    expect(clock.getTimeMs() - startTimeMs).toBeGreaterThanOrEqual(10_000);
+    expect(events.disconnected).toEqual([]);
+  });
+
+  test('the live status takes one request', async () => {
+    const { link, run, simulator } = await connectObservedLink(setup);
+
+    const { battery, channelsUs } = await run(link.controller.readLiveStatus());
+
+    expect(battery.voltageVolts).toBeGreaterThan(0);
+    expect(channelsUs).toHaveLength(16);
+    expect(simulator.requests).toHaveLength(1);
+  });
+
+  test.each([false, true])('reads the flash with allowCompression=%s', async (allowCompression) => {
+    const { link, run } = await connectObservedLink({ ...setup, ...FLASH_OPTIONS });
+
+    const bytes = await run(link.flash.readFlash(100, 4096, { allowCompression }));
+
+    expect(bytes.length).toBeGreaterThanOrEqual(304);
+    expect(bytes).toEqual(FLASH_BYTES.subarray(100, 100 + bytes.length));
+  });
+});
+
+test('a restart is not sent to an armed model', async () => {
+  const { link, run, simulator } = await connectObservedLink();
+  simulator.arm();
+
+  await expect(run(link.controller.restartController())).rejects.toMatchObject({ code: 'armed' });
+
+  expect(simulator.listRequests(MSP_IDS.reboot)).toEqual([]);
+});
+
+test('an erase resolves when the flash is empty', async () => {
+  const { link, run } = await connectObservedLink(FLASH_OPTIONS);
+
+  await run(link.flash.eraseFlash());
+
+  expect(await run(link.flash.readFlashSummary())).toMatchObject({ usedBytes: 0, isReady: true });
+});
+
+test('a calibration clears the arming flag of an uncalibrated accelerometer', async () => {
+  const { link, run } = await connectObservedLink({ isControllerEmpty: true });
+
+  await run(link.controller.calibrateAccelerometer());
+
+  expect((await run(link.readStatus())).armingDisableFlags & (1 << 23)).toBe(0);
+});
+
+test('the telemetry speed switch makes the link fast', async () => {
+  const { link, run } = await connectObservedLink({ linkType: 'crsfStandard' });
+
+  await run(link.board.setTelemetrySpeed('fast'));
+
+  expect(link.getMspContext().linkType).toBe('crsfFast');
+});
+
+test('reads the 16 channels of the simulator interface', async () => {
+  const { link, run } = await connectObservedLink({ role: 'simInterface' });
+
+  expect((await run(link.board.readBoardChannels())).channelsUs).toHaveLength(16);
+});
+
+describe('CLI', () => {
+  test('sends no MSP while it is open', async () => {
+    const { link, run, clock, simulator } = await connectObservedLink({
+      linkType: 'usb',
+      isPollingEnabled: true,
+    });
+    await run(link.cli.runCliCommand('diff all'));
+    simulator.clearLogs();
+
+    await clock.advanceBy(20_000);
+
+    expect(simulator.requests).toEqual([]);
+  });
+
+  test('MSP works again after leaving', async () => {
+    const { link, run } = await connectObservedLink({ linkType: 'usb' });
+    await run(link.cli.runCliCommand('diff all'));
+
+    await run(link.cli.leaveCli({ shouldSave: false }));
+
+    expect(await run(link.readStatus())).toMatchObject({ isArmed: false });
+  });
+
+  test.each(['motor 1 1200', 'defaults', 'flash_erase', 'get x\nmotor 1 1200'])(
+    'does not send %j',
+    async (command) => {
+      const { link, run, simulator } = await connectObservedLink({ linkType: 'usb' });
+
+      await expect(run(link.cli.runCliCommand(command))).rejects.toMatchObject({
+        code: 'forbiddenRequest',
+      });
+
+      expect(simulator.requests).toEqual([]);
+    },
+  );
+});
+
+describe('firmware routes', () => {
+  test.each([true, false])('the probe reports hasUploadRoute=%s', async (hasUploadRoute) => {
+    const { link, run, simulator } = await connectObservedLink();
+    simulator.receiver.updater.hasUploadRoute = hasUploadRoute;
+
+    expect(await run(link.firmware.probeUploadRoute())).toBe(hasUploadRoute);
+  });
+
+  test('pushed data arrives at its offset', async () => {
+    const { link, run } = await connectObservedLink();
+    await run(link.firmware.beginPush(5000));
+
+    await run(link.firmware.sendPushData(0, new Uint8Array(1000).fill(0xe9)));
+    await run(link.firmware.sendPushData(1000, new Uint8Array(700)));
+
+    expect(await run(link.firmware.readPushStatus())).toMatchObject({ receivedBytes: 1700 });
+  });
+
+  test('a push is refused while the transmitter is on', async () => {
+    const { link, run } = await connectObservedLink({ isTransmitterOn: true });
+
+    await expect(run(link.firmware.beginPush(5000))).rejects.toMatchObject({
+      code: 'transmitterOn',
+    });
+  });
+});

@@ -1,0 +1,106 @@
+import { recoverAfterConnect } from '../../src/operations/applyChanges/recoverAfterConnect';
+import { connectTestModel, HARDWARE_SETUPS, MSP_IDS } from './linkFixtures';
+
+describe.each(HARDWARE_SETUPS)('$apiVersion on $linkType', (setup) => {
+  test('a hold at 5° writes roll, pitch and collective once each', async () => {
+    const { link, run, clock, simulator } = await connectTestModel({
+      ...setup,
+      isPollingEnabled: true,
+    });
+
+    await run(link.hold(5));
+    await clock.advanceBy(10_000);
+
+    const payloads = simulator
+      .listRequests(MSP_IDS.setMixerOverride)
+      .map(({ msp }) => [...msp.payload]);
+    expect(payloads).toEqual([
+      [1, 0, 0],
+      [2, 0, 0],
+      [4, 0xa1, 0x01],
+    ]);
+  });
+
+  test('the arm switch ends a hold without the model arming', async () => {
+    const { link, run, clock, simulator, events } = await connectTestModel({
+      ...setup,
+      isPollingEnabled: true,
+    });
+    await run(link.hold(5));
+
+    simulator.arm();
+    await clock.advanceBy(15_000);
+
+    expect(simulator.hasOverride()).toBe(false);
+    expect(simulator.isArmed()).toBe(false);
+    expect(events.overrides.at(-1).isAnyActive).toBe(false);
+  });
+
+  test('scenario 6: a hold that a drop left behind is warned about, then released', async () => {
+    const { link, run, context, simulator, reconnect, getWarnings } = await connectTestModel(setup);
+    await run(link.hold(10));
+    expect(getWarnings()).toEqual([]);
+
+    simulator.dropConnection();
+    await reconnect();
+    expect(getWarnings()).toContain('overrideUnreleased');
+    await run(recoverAfterConnect(context));
+
+    expect(simulator.hasOverride()).toBe(false);
+    expect(simulator.isArmingBlocked()).toBe(false);
+    expect(getWarnings()).toEqual([]);
+  });
+});
+
+test('a release that no read confirms rejects, and warns', async () => {
+  const { link, run, simulator, getWarnings } = await connectTestModel();
+  await run(link.hold(5));
+  simulator.injectFault({ kind: 'lostRequest' }, MSP_IDS.setMixerOverride);
+
+  await expect(run(link.release())).rejects.toMatchObject({ code: 'timeout' });
+
+  expect(getWarnings()).toEqual(['overrideUnreleased']);
+});
+
+test('a hold that fails midway is released', async () => {
+  const { link, run, simulator } = await connectTestModel();
+  simulator.injectFault({ kind: 'controllerTimeout' }, MSP_IDS.setMixerOverride);
+
+  await expect(run(link.hold(5))).rejects.toMatchObject({ code: 'timeout' });
+
+  expect(simulator.hasOverride()).toBe(false);
+});
+
+test('disconnecting releases the hold', async () => {
+  const { link, run, simulator } = await connectTestModel();
+  await run(link.overrides.holdServo(2, 0));
+
+  await run(link.disconnect());
+
+  expect(simulator.hasOverride()).toBe(false);
+});
+
+test('recovery leaves the override of another tool alone', async () => {
+  const { run, context, simulator } = await connectTestModel();
+  simulator.controller.state.runtime.mixerOverrides[4] = 417;
+
+  await run(recoverAfterConnect(context));
+
+  expect(simulator.hasOverride()).toBe(true);
+});
+
+test('a tail hold uses 0.024° per count', async () => {
+  const { link, run } = await connectTestModel();
+
+  await run(link.overrides.holdTail(12));
+
+  expect((await run(link.overrides.readOverrides())).mixer).toEqual({ yaw: 500 });
+});
+
+test.each([Number.NaN, 31, -31])('refuses to hold %d°', async (angleDegrees) => {
+  const { link, run, simulator } = await connectTestModel();
+
+  await expect(run(link.hold(angleDegrees))).rejects.toMatchObject({ code: 'outOfRange' });
+
+  expect(simulator.requests).toEqual([]);
+});
