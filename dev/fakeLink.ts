@@ -2,6 +2,7 @@ import type { Clock } from '../src/domain/clock';
 import type { DeviceRole } from '../src/domain/hardware';
 import { ReceiverLink } from '../src/link/receiverLink';
 import type { Demo, Hardware, SimulationControls } from '../src/services';
+import { createTrainerBackup } from './simulator/createTrainerBackup';
 import { TRAINER_380 } from './simulator/helicopter/trainer380';
 import { createSimulatedFetch } from './simulator/simulatedFetch';
 import { SimulatedHelicopter } from './simulator/simulatedHelicopter';
@@ -49,6 +50,7 @@ export function createFakeLink(options: FakeLinkOptions): FakeLink {
   return {
     ...createHardware(clock, [simulator, ...otherHelicopters]),
     deviceId: simulator.receiver.deviceId,
+    createOtherBackup: () => createTrainerBackup(clock),
     simulator,
     controls: createSimulationControls(simulator),
   };
@@ -56,7 +58,11 @@ export function createFakeLink(options: FakeLinkOptions): FakeLink {
 
 export function createDemo(role: DeviceRole, clock: Clock): Demo {
   const helicopter = new SimulatedHelicopter(clock, { role });
-  return { ...createHardware(clock, [helicopter]), deviceId: helicopter.receiver.deviceId };
+  return {
+    ...createHardware(clock, [helicopter]),
+    deviceId: helicopter.receiver.deviceId,
+    createOtherBackup: () => createTrainerBackup(clock),
+  };
 }
 
 /** The preview's surroundings: a receiver on 2.3 and, further away, a dongle on 2.2. */

@@ -1,4 +1,5 @@
 import type { ApiVersion } from './domain/apiVersion';
+import type { BackupContent } from './domain/backup/backup';
 import type { NamedByteSource } from './domain/byteSource';
 import type { Clock, Unsubscribe } from './domain/clock';
 import type { DeviceRole } from './domain/hardware';
@@ -37,6 +38,8 @@ export interface Hardware {
 
 export interface Demo extends Hardware {
   readonly deviceId: string;
+  /** Returns the backup of a second model, to compare with. */
+  createOtherBackup(): BackupContent;
 }
 
 export interface SharedFile {

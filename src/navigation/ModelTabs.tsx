@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { PillTabBar } from '../components/PillTabBar';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { useWorkspace } from '../state/useWorkspace';
 import type { ModelTabRoutes } from './routes';
@@ -25,6 +26,13 @@ export function ModelTabs() {
       tabBar={(props) => <PillTabBar {...props} icons={TAB_ICONS} />}
     >
       <Tabs.Screen name="Home" component={HomeScreen} options={{ title: t('controls.home') }} />
+      {openModel && (
+        <Tabs.Screen
+          name="History"
+          component={HistoryScreen}
+          options={{ title: t('history.title') }}
+        />
+      )}
     </Tabs.Navigator>
   );
 }

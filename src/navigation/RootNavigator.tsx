@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { Fragment } from 'react';
+import { BackupsScreen } from '../screens/backups/BackupsScreen';
+import { CompareScreen } from '../screens/compare/CompareScreen';
+import { ComparisonScreen } from '../screens/compare/ComparisonScreen';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { CopyBankScreen } from '../screens/copyBank/CopyBankScreen';
 import { DemoPickerScreen } from '../screens/demo/DemoPickerScreen';
 import { FrontScreen } from '../screens/front/FrontScreen';
+import { RestoreScreen } from '../screens/restore/RestoreScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsPageScreen } from '../screens/settingsPage/SettingsPageScreen';
 import { useAppState } from '../state/useAppState';
@@ -37,6 +41,10 @@ export function RootNavigator() {
       <RootStack.Group screenLayout={({ children }) => <OpenModelGuard>{children}</OpenModelGuard>}>
         <RootStack.Screen name="SettingsPage" component={SettingsPageScreen} />
         <RootStack.Screen name="CopyBank" component={CopyBankScreen} />
+        <RootStack.Screen name="Backups" component={BackupsScreen} />
+        <RootStack.Screen name="Restore" component={RestoreScreen} />
+        <RootStack.Screen name="Compare" component={CompareScreen} />
+        <RootStack.Screen name="Comparison" component={ComparisonScreen} />
       </RootStack.Group>
     </RootStack.Navigator>
   );

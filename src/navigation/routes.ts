@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { PageId } from '../domain/settings/settingDef';
 import type { SettingKey } from '../domain/settings/settingValues';
+import type { RestoreSource } from '../state/backup/restoreSource';
 import type { ConnectTarget } from '../state/endpoint';
 
 export interface SettingsPageParameters {
@@ -31,6 +32,10 @@ export type RootRoutes = {
   /** Model home and its tabs. Leaving this route closes the workspace. */
   Model: NavigatorScreenParams<ModelTabRoutes> | undefined;
   SettingsPage: SettingsPageParameters;
+  Backups: undefined;
+  Restore: { readonly source: RestoreSource };
+  Compare: undefined;
+  Comparison: { readonly backupId: string };
   /** `pageId` is the page that it was opened from, and `bank` the bank to copy. */
   CopyBank: { readonly pageId: PageId; readonly bank: number };
 };

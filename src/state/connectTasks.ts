@@ -1,9 +1,10 @@
+import { startAutomaticBackup } from './backup/automaticBackup';
 import type { OpenModel } from './openModel';
 
 /** A task shows its own failures through its feature's state, and runs again on the next connect. */
 type ConnectTask = (openModel: OpenModel) => Promise<void>;
 
-const CONNECT_TASKS: readonly ConnectTask[] = [];
+const CONNECT_TASKS: readonly ConnectTask[] = [startAutomaticBackup];
 
 /** Runs after every connect and reconnect, in the background, in the order of the list. */
 export async function runConnectTasks(openModel: OpenModel): Promise<void> {

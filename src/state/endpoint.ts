@@ -1,6 +1,7 @@
 import type { DeviceRole } from '../domain/hardware';
 import type { Model } from '../domain/model';
 import type { Connection, ConnectStep } from '../link/fcLink';
+import { addDemoModel } from '../operations/backup/addDemoModel';
 import type { StorageContext } from '../operations/operationContext';
 import { registerModel } from '../operations/registerModel';
 import type { Hardware } from '../services';
@@ -27,6 +28,7 @@ export async function resolveEndpoint(app: AppState, target: ConnectTarget): Pro
   }
   const demo = app.services.createDemo(target.role);
   const storage = await openStorage(app.services, 'memory', createMemoryFileStore());
+  await addDemoModel(storage, demo.createOtherBackup());
   return { kind: 'demo', hardware: demo, deviceId: demo.deviceId, storage };
 }
 

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { union, uniqBy } from 'es-toolkit';
 import { createStore } from 'zustand';
 import { getCatalog } from '../domain/settings/catalog';
 import { formatAddressId, type SettingChange } from '../domain/settings/settingValues';
@@ -73,6 +73,18 @@ function listConfirmations({ model }: OpenModel, request: SaveRequest): Confirma
   );
   const willRestart = request.shouldRestart && defs.some((def) => def.needsRestart);
   return willRestart ? [...hazards, 'restartIncluded'] : hazards;
+}
+
+/** Every save and every restore passes here, so a warning before a write belongs here. */
+export async function confirmWrite(
+  openModel: OpenModel,
+  request: SaveRequest,
+  otherConfirmations: readonly Confirmation[] = [],
+): Promise<boolean> {
+  for (const confirmation of union(otherConfirmations, listConfirmations(openModel, request))) {
+    if (!(await requestConfirmation(openModel, confirmation))) return false;
+  }
+  return true;
 }
 
 /** Returns null without running `task` while another flow runs, as after a double tap. */
@@ -150,9 +162,7 @@ export function runSaveFlow(
 ): Promise<ApplyResult | null> {
   return runExclusive(openModel, async () => {
     if (request.changes.length === 0) return null;
-    for (const confirmation of listConfirmations(openModel, request)) {
-      if (!(await requestConfirmation(openModel, confirmation))) return null;
-    }
+    if (!(await confirmWrite(openModel, request))) return null;
 
     const onProgress = (progress: ApplyProgress) =>
       getSaveFlowStore(openModel).setState({ progress });

@@ -62,6 +62,18 @@ export function listBackups(database: SqlExecutor, modelId: string, page: PageRa
   ]);
 }
 
+/** Other models' backups and imported files. Each helicopter's newest comes before any older one. */
+export function listForeignBackups(database: SqlExecutor, modelId: string, page: PageRange) {
+  return querySummaries(
+    database,
+    `WHERE model_id != ? OR kind = 'imported'
+     ORDER BY row_number() OVER (PARTITION BY controller_uid, model_name ${NEWEST_FIRST}),
+       created_at_ms DESC, rowid DESC
+     LIMIT ? OFFSET ?`,
+    [modelId, page.limit, page.offset],
+  );
+}
+
 export function listAutomaticBackupsSince(database: SqlExecutor, modelId: string, sinceMs: number) {
   return querySummaries(
     database,

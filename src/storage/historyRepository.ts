@@ -42,6 +42,19 @@ export async function listHistoryEntries(
   return rows.map(parseHistoryRow);
 }
 
+/** The oldest entry comes first. */
+export async function listHistoryEntriesSince(
+  database: SqlExecutor,
+  modelId: string,
+  sinceMs: number,
+): Promise<HistoryEntry[]> {
+  const rows = await database.queryRows<HistoryRow>(
+    `${SELECT_ENTRIES} WHERE model_id = ? AND created_at_ms >= ? ORDER BY created_at_ms, rowid`,
+    [modelId, sinceMs],
+  );
+  return rows.map(parseHistoryRow);
+}
+
 export async function findHistoryEntry(
   database: SqlExecutor,
   entryId: string,

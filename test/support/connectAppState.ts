@@ -1,11 +1,12 @@
 import { createFakeLink } from '../../dev/fakeLink';
 import { VirtualClock } from '../../dev/fakes/virtualClock';
 import { createAppState } from '../../src/state/appState';
+import { getBackupStore } from '../../src/state/backup/backupStore';
 import { connectWorkspace } from '../../src/state/workspace';
 import { createTestServices } from './createTestServices';
 
 /** The app's state without screens, connected to a simulated helicopter on modelled time. */
-export async function connectAppState(simulatorOptions = {}) {
+export async function connectAppState({ waitsForBackup = true, ...simulatorOptions } = {}) {
   const clock = new VirtualClock();
   const run = (promise) => clock.runUntilSettled(promise);
   const hardware = createFakeLink({ ...simulatorOptions, clock });
@@ -15,5 +16,8 @@ export async function connectAppState(simulatorOptions = {}) {
   await run(connectWorkspace(app, { kind: 'device', deviceId: hardware.deviceId }));
 
   const { session, openModel } = app.workspaceStore.getState();
+  if (openModel && waitsForBackup) {
+    await clock.advanceUntil(() => getBackupStore(openModel).getState().activity === null);
+  }
   return { ...hardware, app, session, openModel, phone, clock, run };
 }

@@ -1,10 +1,14 @@
+import { backups } from './backups';
 import { common } from './common';
+import { compare } from './compare';
 import { connect } from './connect';
 import { controls } from './controls';
 import { demo } from './demo';
 import { errors } from './errors';
 import { front } from './front';
+import { history } from './history';
 import { home } from './home';
+import { restore } from './restore';
 import { safetyWarnings } from './safetyWarnings';
 import { search } from './search';
 import { session } from './session';
@@ -37,4 +41,8 @@ export const english = {
   ratesPage,
   saveFlow,
   settingsPage,
+  backups,
+  compare,
+  history,
+  restore,
 } as const;

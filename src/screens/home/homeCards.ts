@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { UnfinishedRestoreCard } from '../../components/backup/UnfinishedRestoreCard';
 import { NoControllerCard } from './NoControllerCard';
 
 interface HomeCard {
@@ -11,5 +12,6 @@ interface HomeCard {
 
 /** The cards between the header and the tiles, from top to bottom. */
 export const HOME_CARDS: readonly HomeCard[] = [
+  { id: 'unfinishedRestore', requirement: 'model', Card: UnfinishedRestoreCard },
   { id: 'noController', requirement: 'board', Card: NoControllerCard },
 ];

@@ -5,6 +5,7 @@ import type { PageId } from '../../domain/settings/settingDef';
 import { i18n } from '../../i18n/i18n';
 import { getPageTitle } from '../../i18n/settingText';
 import type { RootRoutes } from '../../navigation/routes';
+import { useBackupSummary } from './useBackupSummary';
 import { usePageSummary } from './usePageSummary';
 
 export interface HomeTile {
@@ -90,6 +91,24 @@ export const HOME_SECTIONS: readonly HomeSection[] = [
   },
   {
     id: 'manage',
-    tiles: [definePageTile('other', 'dots-horizontal-circle-outline')],
+    tiles: [
+      {
+        id: 'backups',
+        icon: 'content-save-outline',
+        requirement: 'model',
+        getTitle: () => i18n.t('backups.title'),
+        useSummary: useBackupSummary,
+        openScreen: (navigation) => navigation.navigate('Backups'),
+      },
+      {
+        id: 'compare',
+        icon: 'compare-horizontal',
+        requirement: 'model',
+        getTitle: () => i18n.t('compare.title'),
+        useSummary: () => i18n.t('compare.tile'),
+        openScreen: (navigation) => navigation.navigate('Compare'),
+      },
+      definePageTile('other', 'dots-horizontal-circle-outline'),
+    ],
   },
 ];

@@ -19,6 +19,13 @@ export const BACKUP_SCHEMA = `
     content_json TEXT NOT NULL
   ) STRICT;
 
+  CREATE TABLE value_checkpoints (
+    model_id TEXT PRIMARY KEY REFERENCES models ON DELETE CASCADE,
+    api_version TEXT NOT NULL,
+    values_json TEXT NOT NULL,
+    read_at_ms INTEGER NOT NULL
+  ) STRICT;
+
   CREATE TABLE unfinished_restores (
     model_id TEXT PRIMARY KEY REFERENCES models ON DELETE CASCADE,
     target_json TEXT NOT NULL,

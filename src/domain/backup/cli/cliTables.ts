@@ -45,7 +45,7 @@ export const CLI_TABLES = [
 export type CliTableLayout = (typeof CLI_TABLES)[number];
 
 const PIN_COMMAND = /^(resource|timer|dma) /;
-const ACCESSORY_COMMAND = /^(beeper|beacon|led|color|mode_color|auxname|vtx|vtxtable) /;
+const ACCESSORY_COMMAND = /^(beeper|beacon|led|color|mode_color|auxname) /;
 
 export function isPinCommand(command: string): boolean {
   return PIN_COMMAND.test(command);

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatAddressId, type SettingChange } from '../../domain/settings/settingValues';
+import { describeChange, type ChangeContext } from '../../i18n/describeChange';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { spacing } from '../../theme/tokens';
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { SettingLabel } from './SettingLabel';
+
+interface ChangeRowsProps {
+  readonly changes: readonly SettingChange[];
+  readonly context: ChangeContext;
+  /** The number of rows until the pilot asks for all. */
+  readonly initialCount: number;
+  /** For rows under a heading that names their bank. */
+  readonly isBankHidden?: boolean;
+}
+
+/** Label, bank and old → new for each change, as the content of a card. */
+export function ChangeRows({
+  changes,
+  context,
+  initialCount,
+  isBankHidden = false,
+}: ChangeRowsProps) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleChanges = isExpanded ? changes : changes.slice(0, initialCount);
+
+  return (
+    <>
+      {visibleChanges.map((change) => (
+        <ChangeRow
+          key={formatAddressId(change)}
+          change={change}
+          context={context}
+          isBankHidden={isBankHidden}
+        />
+      ))}
+      {visibleChanges.length < changes.length && (
+        <Button
+          variant="text"
+          label={t('settingsPage.changeList.showAll', { count: changes.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+}
+
+interface ChangeRowProps {
+  readonly change: SettingChange;
+  readonly context: ChangeContext;
+  readonly isBankHidden: boolean;
+}
+
+function ChangeRow({ change, context, isBankHidden }: ChangeRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { label, term, bankLabel, oldText, newText } = describeChange(change, context);
+  const name = bankLabel ? `${label}, ${bankLabel}` : label;
+
+  return (
+    <View
+      accessible
+      aria-label={t('settingsPage.changeList.change', { name, oldText, newText })}
+      style={styles.row}
+    >
+      <SettingLabel label={label} term={term} bankLabel={isBankHidden ? null : bankLabel} />
+      <Text color="textSecondary">
+        {oldText} → <Text variant="button">{newText}</Text>
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+}));

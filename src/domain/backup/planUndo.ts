@@ -1,0 +1,64 @@
+import { pick, pickBy, uniq } from 'es-toolkit';
+import type { HistoryEntry } from '../history';
+import { RATE_PROFILE_KEYS, RATES_TYPE_KEY } from '../rates/rateProfile';
+import { diffValues, formatAddressId, getNumber } from '../settings/settingValues';
+import { invertChange, mergeChanges } from '../settings/settingValues';
+import type { SettingChange, SettingValues } from '../settings/settingValues';
+
+export interface UndoPlan {
+  /** From the controller's values to those before the entry. */
+  readonly changes: readonly SettingChange[];
+  /** The changes that also overwrite something that happened after the entry. */
+  readonly overwritingChanges: readonly SettingChange[];
+}
+
+const UNIT_ADDRESS = /^(rates_type@|pid_mode@|tail_rotor_mode$|adjfunc\.\d+\.function$)/;
+
+/** `entries` are oldest first. */
+function rewindValues(values: SettingValues, entries: readonly HistoryEntry[]): SettingValues {
+  const changes = entries.flatMap((entry) => entry.changes);
+  return mergeChanges(values, changes.reverse().map(invertChange));
+}
+
+/** `laterEntries` are oldest first. `currentValues` holds the whole messages of the entry. */
+export function planUndo(
+  entry: HistoryEntry,
+  laterEntries: readonly HistoryEntry[],
+  currentValues: SettingValues,
+): UndoPlan {
+  const earlierValues = rewindValues(currentValues, [entry, ...laterEntries]);
+
+  // Under another rates type the numbers mean other curves, so the bank's curves go back whole.
+  const curveChanges = entry.changes.filter(({ key }) => RATE_PROFILE_KEYS.includes(key));
+  const curveAddresses = uniq(curveChanges.map(({ bank }) => bank))
+    .filter(
+      (bank) =>
+        getNumber(earlierValues, RATES_TYPE_KEY, bank) !==
+        getNumber(currentValues, RATES_TYPE_KEY, bank),
+    )
+    .flatMap((bank) => RATE_PROFILE_KEYS.map((key) => ({ key, bank })));
+
+  const addressIds = [...entry.changes, ...curveAddresses].map(formatAddressId);
+  const changes = diffValues(currentValues, pick(earlierValues, addressIds));
+  const valuesAfterEntry = mergeChanges(earlierValues, entry.changes);
+  const overwritingChanges = changes.filter(
+    (change) => change.oldValue !== valuesAfterEntry[formatAddressId(change)],
+  );
+  return { changes, overwritingChanges };
+}
+
+/**
+ * Returns, for each entry, the values that decided the units just before it.
+ * `entries` are newest first, and start at the newest.
+ */
+export function listUnitValues(
+  entries: readonly HistoryEntry[],
+  currentValues: SettingValues,
+): SettingValues[] {
+  let values = pickBy(currentValues, (_value, id) => UNIT_ADDRESS.test(id)) as SettingValues;
+  return entries.map((entry) => {
+    const changes = entry.changes.filter((change) => UNIT_ADDRESS.test(formatAddressId(change)));
+    if (changes.length > 0) values = mergeChanges(values, changes.map(invertChange));
+    return values;
+  });
+}

@@ -1,0 +1,54 @@
+import { uniq } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ChangeList } from '../../components/settings/ChangeList';
+import { Sheet } from '../../components/Sheet';
+import { Row } from '../../components/Stack';
+import type { UndoPlan } from '../../domain/backup/planUndo';
+import { getSettingText } from '../../i18n/settingText';
+import { useSavedValues } from '../../state/edits';
+import { useOpenModel } from '../../state/useWorkspace';
+
+interface UndoSheetProps {
+  readonly plan: UndoPlan;
+  readonly onConfirm: () => void;
+  readonly onCancel: () => void;
+}
+
+export function UndoSheet({ plan, onConfirm, onCancel }: UndoSheetProps) {
+  const { t } = useTranslation();
+  const { apiVersion } = useOpenModel().model;
+  const values = useSavedValues();
+  const names = uniq(
+    plan.overwritingChanges.map(({ key, bank }) => getSettingText(key, values, bank).label),
+  );
+  const isOverwriting = names.length > 0;
+
+  return (
+    <Sheet isVisible title={t('history.undoTitle')} onClose={onCancel}>
+      {isOverwriting && (
+        <Banner
+          tone="warning"
+          title={t('history.changedSince.title')}
+          message={t('history.changedSince.message', { names: names.join(', ') })}
+        />
+      )}
+      <ChangeList changes={plan.changes} apiVersion={apiVersion} values={values} />
+      <Row isWrapping>
+        <Button
+          variant={isOverwriting ? 'primary' : 'secondary'}
+          label={t('common.cancel')}
+          isFlexible
+          onPress={onCancel}
+        />
+        <Button
+          variant={isOverwriting ? 'secondary' : 'primary'}
+          label={t(isOverwriting ? 'history.confirmUndoAnyway' : 'history.confirmUndo')}
+          isFlexible
+          onPress={onConfirm}
+        />
+      </Row>
+    </Sheet>
+  );
+}

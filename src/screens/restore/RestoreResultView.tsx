@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import { UnfinishedRestoreCard } from '../../components/backup/UnfinishedRestoreCard';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { ChangeList } from '../../components/settings/ChangeList';
+import { UnverifiedChanges } from '../../components/settings/UnverifiedChanges';
+import { EmptyState } from '../../components/StateViews';
+import { Toolbar } from '../../components/Toolbar';
+import { countCliChanges, type RestorePlan } from '../../domain/backup/restore/planRestore';
+import { describeError } from '../../i18n/describeError';
+import type { RestoreResult } from '../../operations/backup/runRestore';
+import type { RestorePreview } from '../../state/backup/restoreFlow';
+import { CliChangeRows } from './CliChangeRows';
+import { RestoreFrame } from './RestoreFrame';
+import { RestoreWarnings } from './RestoreWarnings';
+import { SkippedSettings } from './SkippedSettings';
+
+const OUTCOME_STYLES = {
+  restored: { icon: 'check-circle-outline', color: 'success' },
+  partial: { icon: 'alert-outline', color: 'warning' },
+  failed: { icon: 'alert-circle-outline', color: 'danger' },
+} as const;
+
+interface RestoreResultViewProps {
+  readonly preview: RestorePreview;
+  readonly plan: RestorePlan;
+  readonly result: RestoreResult;
+  readonly onLeave: () => void;
+}
+
+function getOutcome(restoredCount: number, count: number) {
+  if (restoredCount === count) return 'restored';
+  return restoredCount > 0 ? 'partial' : 'failed';
+}
+
+export function RestoreResultView({ preview, plan, result, onLeave }: RestoreResultViewProps) {
+  const { t } = useTranslation();
+  const { changeResults, otherChanges, cli, error } = result;
+  const { apiVersion, values } = preview.current;
+  const restoredChanges = changeResults
+    .filter(({ state }) => state === 'verified')
+    .map(({ change }) => change);
+  const restoredCliCount = cli.restoredChanges.length + cli.restoredCommands.length;
+  const restoredCount = restoredChanges.length + restoredCliCount;
+  const count = changeResults.length + countCliChanges(plan);
+  const outcome = getOutcome(restoredCount, count);
+
+  return (
+    <RestoreFrame
+      toolbar={
+        <Toolbar>
+          <Button label={t('restore.result.done')} isFlexible onPress={onLeave} />
+        </Toolbar>
+      }
+    >
+      {result.isUnfinished ? (
+        <UnfinishedRestoreCard />
+      ) : (
+        <Card>
+          <EmptyState
+            {...OUTCOME_STYLES[outcome]}
+            title={t(`restore.result.${outcome}`)}
+            message={t('restore.result.count', { restoredCount, count })}
+          />
+        </Card>
+      )}
+      {error !== null && <Banner tone="warning" message={describeError(error)} />}
+      {restoredCount > 0 && <RestoreWarnings plan={plan} />}
+      <UnverifiedChanges changeResults={changeResults} otherChanges={otherChanges} />
+      {cli.refusedCommands.length > 0 && (
+        <Section title={t('restore.result.refusedCommands')}>
+          <Card>
+            <CliChangeRows commands={cli.refusedCommands} />
+          </Card>
+        </Section>
+      )}
+      {restoredCount > 0 && (
+        <Section title={t('restore.result.restoredSection')}>
+          <ChangeList changes={restoredChanges} apiVersion={apiVersion} values={values} />
+          {restoredCliCount > 0 && (
+            <Card>
+              <CliChangeRows changes={cli.restoredChanges} commands={cli.restoredCommands} />
+            </Card>
+          )}
+        </Section>
+      )}
+      <SkippedSettings skipped={plan.skipped} />
+    </RestoreFrame>
+  );
+}
