@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeLink } from '../dev/fakeLink';
 import { systemClock } from '../src/domain/clock';
 import { pressControl, renderApp, waitForText } from './support/renderApp';
+
+const MSP_SET_RC_TUNING = 204;
 
 async function openModelHome(options = {}) {
   jest.useFakeTimers();
@@ -43,7 +45,7 @@ test('the summaries follow the bank switch of the demo controls', async () => {
 test('the armed banner stays after arming switches Bluetooth off', async () => {
   const simulator = await openModelHome();
 
-  simulator.arm();
+  act(() => simulator.arm());
   await waitForText(/Bluetooth is off in flight/);
 
   expect(screen.getByText('Model armed — disarm to edit')).toBeOnTheScreen();
@@ -51,7 +53,7 @@ test('the armed banner stays after arming switches Bluetooth off', async () => {
 
 test('Retry reconnects after the automatic attempts have ended', async () => {
   const simulator = await openModelHome();
-  simulator.setInRange(false);
+  act(() => simulator.setInRange(false));
   await waitForText('Reconnecting…');
   await waitForText('Disconnected', 90_000);
 
@@ -59,6 +61,20 @@ test('Retry reconnects after the automatic attempts have ended', async () => {
   await pressControl('Retry');
 
   expect(await waitForText('Disarmed')).toBeOnTheScreen();
+});
+
+test('after an interrupted save the banner lists the change that became active', async () => {
+  const simulator = await openModelHome();
+  await pressControl('Rates');
+  await waitForText('No changes');
+  await pressControl('Increase Roll speed at full stick');
+  simulator.injectFault({ kind: 'dropBeforeReply' }, MSP_SET_RC_TUNING);
+  await pressControl('Save');
+  await waitForText('1 of 1 change confirmed active.');
+
+  await pressControl('Details');
+
+  expect(screen.getByText('Active, but maybe not stored')).toBeOnTheScreen();
 });
 
 test('the simulator interface has no settings pages', async () => {

@@ -3,6 +3,7 @@ import type { Scene } from '../scene';
 
 /** The battery's summary is among the last to be read. */
 const BATTERY_SUMMARY = /mAh/;
+const RECONNECTION_DURATION_MS = 75_000;
 
 export const scenes: Scene[] = [
   {
@@ -26,6 +27,26 @@ export const scenes: Scene[] = [
     async open(page) {
       await startDemo(page);
       await pressButton(page, 'Demo controls');
+    },
+  },
+  {
+    name: 'home-unsaved-edits',
+    async open(page) {
+      await startDemo(page);
+      await pressButton(page, 'Rates');
+      await pressButton(page, 'Increase Roll speed at full stick');
+      await pressButton(page, 'Back');
+      await waitForText(page, 'Unsaved changes');
+    },
+  },
+  {
+    name: 'home-disconnected',
+    async open(page) {
+      await page.clock.install();
+      await startDemo(page);
+      await pressDemoControl(page, 'switch', 'In Bluetooth range');
+      await page.clock.runFor(RECONNECTION_DURATION_MS);
+      await waitForText(page, 'Disconnected');
     },
   },
   {
