@@ -55,7 +55,7 @@ export class LinkConnection implements OperationRunner {
     this.publisher = new EventPublisher(emitter);
     this.poller = new StatusPoller({
       clock,
-      getIntervalMs: () => getPollIntervalMs(this.board.device.linkType),
+      getIntervalMs: () => getPollIntervalMs(this.controllerSession),
       runPoll: (isFullPoll) => this.runPoll(isFullPoll),
     });
   }

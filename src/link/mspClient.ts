@@ -53,6 +53,7 @@ function formatMspPath({ id, payload }: MspRequest, bankGuard?: BankGuard): stri
 export class MspClient {
   /** Until the handshake reads the version, only version-independent reads are sent. */
   apiVersion: ApiVersion = '12.8';
+  latestFlashReadTimeMs = -Infinity;
   private latestStatus: ControllerStatus | null = null;
   private armedState: 'armed' | 'disarmed' | 'unknown' = 'unknown';
   /** The controller may still answer these ids, and the board matches replies by id only. */
@@ -105,6 +106,7 @@ export class MspClient {
     assertReadAllowed(read, this.context);
     const reply = await this.sendReadRequest(read, read.expectedSize);
     if (read.id === MSP.STATUS) this.recordStatus(reply);
+    if (read.id === MSP.DATAFLASH_READ) this.latestFlashReadTimeMs = this.board.clock.getTimeMs();
     return reply;
   }
 

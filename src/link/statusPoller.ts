@@ -1,6 +1,5 @@
 import type { Clock, Unsubscribe } from '../domain/clock';
 import { CodedError } from '../domain/codedError';
-import type { LinkType } from '../domain/hardware';
 import type { ControllerSession } from './controllerSession';
 import { hasArmingFlag, readVerified } from './controllerSession';
 import { isLinkError } from './linkError';
@@ -11,10 +10,16 @@ import { confirmBanksIfSwitchMoved, restoreSafeState } from './safetyRecovery';
 const POLL_INTERVAL_MS = 500;
 /** On standard CRSF a status takes 0.6 s, during which the pilot's requests wait. */
 const SLOW_LINK_POLL_INTERVAL_MS = 750;
+/** An armed board refuses a flash read, so a download reports arming by itself. */
+const DOWNLOAD_POLL_INTERVAL_MS = 1500;
 const POLLS_PER_FULL_POLL = 4;
 
-export function getPollIntervalMs(linkType: LinkType | null): number {
-  return linkType === 'crsfStandard' ? SLOW_LINK_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
+export function getPollIntervalMs(session: ControllerSession | null): number {
+  if (session === null) return POLL_INTERVAL_MS;
+  const { board, clock, msp, safety } = session;
+  const isDownloading = clock.getTimeMs() - msp.latestFlashReadTimeMs < POLL_INTERVAL_MS;
+  if (isDownloading && !safety.isHoldRunning) return DOWNLOAD_POLL_INTERVAL_MS;
+  return board.device.linkType === 'crsfStandard' ? SLOW_LINK_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
 }
 
 /** Reads the status and acts on it. A full poll also checks the UID and retries a failed cleanup. */

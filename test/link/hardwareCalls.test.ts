@@ -44,6 +44,15 @@ test('a restart is not sent to an armed model', async () => {
   expect(simulator.listRequests(MSP_IDS.reboot)).toEqual([]);
 });
 
+test('a refused flash read reports arming', async () => {
+  const { link, run, simulator, events } = await connectObservedLink(FLASH_OPTIONS);
+  simulator.arm();
+
+  await expect(run(link.flash.readFlash(0, 256))).rejects.toMatchObject({ code: 'armed' });
+
+  expect(events.armed).toEqual([true]);
+});
+
 test('an erase resolves when the flash is empty', async () => {
   const { link, run } = await connectObservedLink(FLASH_OPTIONS);
 
