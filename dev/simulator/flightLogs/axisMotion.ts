@@ -20,7 +20,7 @@ export interface AxisMotion {
   readonly angleDegrees: number;
 }
 
-export const NO_MOTION: AxisMotion = { setpointDps: 0, rateDps: 0, angleDegrees: 0 };
+const NO_MOTION: AxisMotion = { setpointDps: 0, rateDps: 0, angleDegrees: 0 };
 
 function getStickPosition(timeS: number): number {
   if (timeS < PULSE_DURATION_S) return 1;

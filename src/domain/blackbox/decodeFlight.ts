@@ -16,6 +16,8 @@ import type { YieldIfDue } from './timeSlicer';
 /** The firmware logs these as 0 when their sensor or the governor is absent. */
 const SENSOR_FIELDS: readonly string[] = ['headspeed', 'govTarget', 'tailspeed', 'Vbat', 'EscV'];
 const MAX_STATE_CHANGE_COUNT = 10_000;
+/** The range of `timesUs`, 71.6 minutes. It also bounds the memory of the traces. */
+const MAX_DURATION_US = 2 ** 32 - 1;
 const GAP_STEP_RATIO = 1.5;
 const STEP_SAMPLE_COUNT = 1001;
 const FRAMES_PER_YIELD = 16_384;
@@ -71,7 +73,7 @@ async function normalizeTimes(timesUs: Uint32Array, yieldIfDue: YieldIfDue) {
       // The 32-bit difference survives a wrap of the clock; a damaged frame can step backward.
       const stepUs = ((timesUs[index] ?? 0) - firstTimeUs - previousUs) | 0;
       if (stepUs > maxStepUs) gaps.push({ index, stepUs });
-      if (stepUs > 0) previousUs += stepUs;
+      if (stepUs > 0 && previousUs + stepUs <= MAX_DURATION_US) previousUs += stepUs;
       timesUs[index] = previousUs;
     }
     await yieldIfDue();
