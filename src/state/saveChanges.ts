@@ -15,6 +15,10 @@ const LOCK_ERROR_CODES: Record<WriteLock, LinkErrorCode> = {
   updating: 'trafficPaused',
 };
 
+export function createWriteLockError(lock: WriteLock): LinkError {
+  return new LinkError(LOCK_ERROR_CODES[lock], `Write refused: writeLock=${lock}`);
+}
+
 function createLockedResult(changes: readonly SettingChange[], lock: WriteLock): ApplyResult {
   return {
     changeResults: changes.map((change) => ({ change, state: 'dirty', actualValue: null })),
@@ -22,7 +26,7 @@ function createLockedResult(changes: readonly SettingChange[], lock: WriteLock):
     values: {},
     needsRestart: false,
     historyEntryId: null,
-    error: new LinkError(LOCK_ERROR_CODES[lock], `Write refused: writeLock=${lock}`),
+    error: createWriteLockError(lock),
   };
 }
 

@@ -1,19 +1,24 @@
 import { union, uniqBy } from 'es-toolkit';
 import { createStore } from 'zustand';
+import { isCentreTrim } from '../domain/bench/servoTypes';
 import { getCatalog } from '../domain/settings/catalog';
 import { formatAddressId, type SettingChange } from '../domain/settings/settingValues';
 import type { ChangeSource } from '../domain/history';
+import { listIntroducedStops, type Finding } from '../domain/setupCheck/checkSetup';
+import type { RestoreOrigin } from '../domain/setupCheck/restoreRules';
 import { isLinkError } from '../link/linkError';
 import type { ApplyProgress, ApplyResult } from '../operations/applyChanges/applyResult';
 import { restartAndVerify } from '../operations/applyChanges/restartAndVerify';
 import { defineModelState, getOperationContext, type OpenModel } from './openModel';
 import { saveChanges } from './saveChanges';
+import { getSetupInput } from './setupCheck';
 
 export type Confirmation = 'motor' | 'servos' | 'restartIncluded' | 'restart' | 'restartToDiscard';
 
 /** What the flow shows while it waits for the pilot. */
 export type SavePrompt =
   | { readonly kind: 'confirmation'; readonly confirmation: Confirmation }
+  | { readonly kind: 'findings'; readonly findings: readonly Finding[] }
   | { readonly kind: 'result'; readonly result: ApplyResult; readonly isRestart: boolean };
 
 interface SaveFlowState {
@@ -33,6 +38,8 @@ export interface SaveRequest {
   readonly source: ChangeSource;
   /** Restarts as part of the write, after a warning, instead of offering a restart afterwards. */
   readonly shouldRestart?: boolean;
+  /** For a restore, which the setup check also judges by where its values come from. */
+  readonly restoreOrigin?: RestoreOrigin;
 }
 
 /** Called when every change is verified and there is nothing more to report. */
@@ -67,7 +74,9 @@ function requestConfirmation(openModel: OpenModel, confirmation: Confirmation): 
 }
 
 function listConfirmations({ model }: OpenModel, request: SaveRequest): Confirmation[] {
-  const defs = request.changes.flatMap(({ key }) => getCatalog(model.apiVersion).get(key) ?? []);
+  const defs = request.changes
+    .filter((change) => !isCentreTrim(change))
+    .flatMap(({ key }) => getCatalog(model.apiVersion).get(key) ?? []);
   const hazards = (['motor', 'servos'] as const).filter((hazard) =>
     defs.some((def) => def.hazard === hazard),
   );
@@ -81,6 +90,14 @@ export async function confirmWrite(
   request: SaveRequest,
   otherConfirmations: readonly Confirmation[] = [],
 ): Promise<boolean> {
+  const findings = listIntroducedStops(
+    getSetupInput(openModel),
+    request.changes,
+    request.restoreOrigin,
+  );
+  if (findings.length > 0 && !(await showPrompt(openModel, { kind: 'findings', findings })))
+    return false;
+
   for (const confirmation of union(otherConfirmations, listConfirmations(openModel, request))) {
     if (!(await requestConfirmation(openModel, confirmation))) return false;
   }

@@ -3,6 +3,7 @@ import type { Model } from '../domain/model';
 import type { Connection, ConnectStep } from '../link/fcLink';
 import { LinkError } from '../link/linkError';
 import { EMPTY_WORKSPACE, type AppState } from './appState';
+import { getBenchHold } from './benchHold';
 import { runConnectTasks } from './connectTasks';
 import {
   connectEndpoint,
@@ -14,6 +15,7 @@ import { createOpenModel, type OpenModel } from './openModel';
 import { recoverModel, reloadSafetyWarnings } from './recovery';
 import { reloadSavedModels } from './savedModels';
 import { Session } from './session';
+import { getSetupCheckStore } from './setupCheck';
 
 interface ConnectOptions {
   readonly onStep?: (step: ConnectStep) => void;
@@ -49,11 +51,14 @@ export async function connectWorkspace(
   async function prepareModel(connection: Connection): Promise<void> {
     const model = await registerConnection(endpoint, connection);
     await reloadSavedModels(app);
-    if (!model) return;
+    if (!model || !connection.controller) return;
     if (!openModel || !hasSameLayout(openModel.model, model)) {
       openModel = await createOpenModel(endpoint.storage, model, session);
     }
+    const { status, overrides } = connection.controller;
+    getSetupCheckStore(openModel).setState({ status });
     await recoverModel(openModel);
+    await getBenchHold(openModel).inspectOverrides(overrides);
   }
 
   function startConnectTasks(): void {

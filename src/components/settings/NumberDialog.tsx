@@ -14,7 +14,7 @@ interface NumberDialogProps {
   readonly onCancel: () => void;
 }
 
-function getKeyboardType({ min, decimalCount }: NumberField): KeyboardTypeOptions {
+export function getKeyboardType({ min, decimalCount }: NumberField): KeyboardTypeOptions {
   // The numeric keypads of iOS have no minus key.
   if (min < 0) return Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
   return decimalCount > 0 ? 'decimal-pad' : 'number-pad';

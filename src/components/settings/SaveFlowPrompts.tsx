@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { getSaveFlowStore } from '../../state/saveFlow';
 import { useOpenModel } from '../../state/useWorkspace';
 import { ConfirmDialog } from '../ConfirmDialog';
+import { FindingsDialog } from './FindingsDialog';
 import { SaveResultSheet } from './SaveResultSheet';
 
 /** Rendered once per open model, so that a result appears even if the pilot has left the page. */
@@ -14,6 +15,10 @@ export function SaveFlowPrompts() {
   if (prompt.kind === 'result') {
     const { result, isRestart, answer } = prompt;
     return <SaveResultSheet result={result} isRestart={isRestart} onClose={() => answer(true)} />;
+  }
+
+  if (prompt.kind === 'findings') {
+    return <FindingsDialog findings={prompt.findings} onAnswer={prompt.answer} />;
   }
 
   const { confirmation, answer } = prompt;

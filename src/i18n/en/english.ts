@@ -1,4 +1,5 @@
 import { backups } from './backups';
+import { bench, drawings } from './bench';
 import { common } from './common';
 import { compare } from './compare';
 import { connect } from './connect';
@@ -15,6 +16,7 @@ import { session } from './session';
 import { settingOptions } from './settings/settingOptions';
 import { settings } from './settings/settings';
 import { settingWords } from './settings/settingWords';
+import { setupCheck } from './setupCheck';
 import { groupTitles, pageTitles } from './settings/titles';
 import { copyBank } from './copyBank';
 import { ratesPage } from './ratesPage';
@@ -22,6 +24,9 @@ import { saveFlow } from './saveFlow';
 import { settingsPage } from './settingsPage';
 
 export const english = {
+  bench,
+  drawings,
+  setupCheck,
   common,
   connect,
   controls,

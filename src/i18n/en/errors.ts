@@ -1,4 +1,5 @@
 import { backupErrors } from './backupErrors';
+import { benchErrors } from './bench';
 import { applyErrors, linkErrors } from './linkErrors';
 import { logErrors } from './logErrors';
 import { mspErrors } from './mspErrors';
@@ -11,5 +12,6 @@ export const errors = {
   ...applyErrors,
   ...mspErrors,
   ...logErrors,
+  ...benchErrors,
   ...backupErrors,
 } as const;
