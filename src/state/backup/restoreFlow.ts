@@ -73,7 +73,7 @@ export class RestoreFlow {
 
   /** Asks for the safety confirmations that a save of the same changes would, then writes. */
   async writePlan(preview: RestorePreview, plan: RestorePlan): Promise<void> {
-    if (!(await this.confirmPlan(plan))) return;
+    if (!(await this.confirmPlan(preview, plan))) return;
     this.setStep({ name: 'writing' });
     try {
       const result = await runActivity(this.openModel, 'restore', ({ onProgress }) =>
@@ -97,11 +97,17 @@ export class RestoreFlow {
     this.store.setState({ step });
   }
 
-  private async confirmPlan(plan: RestorePlan): Promise<boolean> {
+  private async confirmPlan({ content }: RestorePreview, plan: RestorePlan): Promise<boolean> {
     if (this.isConfirming || this.store.getState().step.name !== 'preview') return false;
     this.isConfirming = true;
     const changes = listPlannedChanges(plan);
-    const request = { changes, source: 'restore', shouldRestart: true } as const;
+    const { apiVersion, values } = content;
+    const restoreOrigin = {
+      apiVersion,
+      values,
+      isOtherController: plan.origin !== 'sameController',
+    };
+    const request = { changes, source: 'restore', shouldRestart: true, restoreOrigin } as const;
     const isConfirmed = await confirmWrite(this.openModel, request, listCliConfirmations(plan));
     this.isConfirming = false;
     return isConfirmed;
