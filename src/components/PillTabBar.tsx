@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -50,6 +50,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'space-around',
     paddingTop: spacing.md,
     paddingHorizontal: spacing.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.divider,
     backgroundColor: colors.toolbar,
   },
   tab: {

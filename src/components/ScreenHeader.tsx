@@ -13,7 +13,7 @@ import { Touchable } from './Touchable';
 const MAX_TITLE_LENGTH_WITH_BACK_LABEL = 15;
 /** A longer tab title would wrap at the large size. */
 const MAX_TAB_TITLE_LENGTH = 11;
-const MAX_COMPACT_TAB_TITLE_LENGTH = 9;
+const MAX_COMPACT_TAB_TITLE_LENGTH = 7;
 
 export interface ScreenHeaderProps {
   readonly title: string;
@@ -43,12 +43,22 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const isCompact = useIsCompact();
   const isTitleLong = title.length > MAX_TITLE_LENGTH_WITH_BACK_LABEL;
-  const buttons = (<>
-{hasSearch && <IconButton icon="magnify" label={t('common.search')} onPress={() => navigation.navigate('Search')} />}
-{actions}</>);
+  const buttons = (
+    <>
+      {hasSearch && (
+        <IconButton
+          icon="magnify"
+          label={t('common.search')}
+          onPress={() => navigation.navigate('Search')}
+        />
+      )}
+      {actions}
+    </>
+  );
 
   if (variant === 'tab') {
-    const maxTabTitleLength = isCompact ? MAX_COMPACT_TAB_TITLE_LENGTH : MAX_TAB_TITLE_LENGTH;
+    const maxTabTitleLength =
+      isCompact && indicator ? MAX_COMPACT_TAB_TITLE_LENGTH : MAX_TAB_TITLE_LENGTH;
     return (
       <View style={[styles.header, styles.tabHeader]}>
         <Text
@@ -108,7 +118,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
   tabHeader: { paddingLeft: spacing.lg, paddingTop: spacing.md },
   tabTitle: { flex: 1 },
-  title: { flex: 1, marginRight: spacing.xs },
+  title: { flex: 1, marginRight: spacing.sm },
   back: {
     flexDirection: 'row',
     alignItems: 'center',

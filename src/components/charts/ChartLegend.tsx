@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
 import { Dot } from '../Dot';
@@ -14,7 +13,7 @@ export interface LegendItem {
 
 export function ChartLegend({ items }: { readonly items: readonly LegendItem[] }) {
   return (
-    <Row isWrapping gap="md" style={styles.legend}>
+    <Row isWrapping gap="xs" style={{ columnGap: spacing.md }}>
       {items.map(({ label, color, isDashed }) => (
         <Row key={label} gap="xs">
           {isDashed ? (
@@ -28,5 +27,3 @@ export function ChartLegend({ items }: { readonly items: readonly LegendItem[] }
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ legend: { rowGap: spacing.xs } });
