@@ -5,7 +5,7 @@ export type ControllerPort = 'crsf' | 'uart' | 'usb';
 export type MspReply = Uint8Array | 'error' | 'silence';
 
 export interface CliSession {
-  runCommand(command: string): string;
+  runCommand(command: string): string | Promise<string>;
   /** Restarts the controller. */
   close(shouldSave: boolean): void;
 }

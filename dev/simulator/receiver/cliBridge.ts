@@ -84,7 +84,7 @@ export class CliBridge {
     const openDurationMs = this.session ? 0 : OPEN_DURATION_MS;
     this.session ??= this.endpoint?.openCli?.() ?? null;
     if (!this.session) return createTextResponse(504, 'no prompt');
-    this.output = command === '' ? 'CLI open' : this.session.runCommand(command);
+    this.output = command === '' ? 'CLI open' : await this.session.runCommand(command);
     this.lastUseTimeMs = clock.getTimeMs();
     this.cancelIdleExit?.();
     this.cancelIdleExit = clock.setTimer(() => this.close(false), IDLE_EXIT_MS);
