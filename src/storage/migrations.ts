@@ -1,10 +1,11 @@
 import { CodedError } from '../domain/codedError';
 import type { Database } from './database';
 import { BACKUP_SCHEMA } from './schema/backupSchema';
+import { LOG_SCHEMA } from './schema/logSchema';
 import { MODEL_SCHEMA } from './schema/modelSchema';
 import { SAFETY_SCHEMA } from './schema/safetySchema';
 
-const INITIAL_SCHEMA = [MODEL_SCHEMA, BACKUP_SCHEMA, SAFETY_SCHEMA].join('');
+const INITIAL_SCHEMA = [MODEL_SCHEMA, BACKUP_SCHEMA, SAFETY_SCHEMA, LOG_SCHEMA].join('');
 
 /** Entry n upgrades `user_version` n to n + 1. Released entries never change; append new ones. */
 const MIGRATIONS = [INITIAL_SCHEMA];

@@ -1,3 +1,5 @@
 import { CodedError } from '../codedError';
 
-export class LogError extends CodedError<'notALog' | 'logTooLarge' | 'logUnreadable'> {}
+export class LogError extends CodedError<
+  'notALog' | 'logTooLarge' | 'logUnreadable' | 'logNotFound' | 'logNotOnController'
+> {}

@@ -6,6 +6,7 @@ import { connect } from './connect';
 import { controls } from './controls';
 import { demo } from './demo';
 import { errors } from './errors';
+import { flights } from './flights';
 import { front } from './front';
 import { history } from './history';
 import { home } from './home';
@@ -32,6 +33,7 @@ export const english = {
   controls,
   demo,
   errors,
+  flights,
   front,
   home,
   safetyWarnings,

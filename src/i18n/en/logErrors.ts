@@ -3,4 +3,7 @@ export const logErrors = {
   logTooLarge:
     'This file is larger than {{maxMegabytes}} MB. Export a single flight and try again.',
   logUnreadable: 'This log is damaged at its start, or was not recorded by Rotorflight 2.',
+  logNotFound: 'This flight has been deleted from your phone.',
+  logNotOnController:
+    'This flight is no longer on the flight controller. What you downloaded earlier is kept.',
 } as const;

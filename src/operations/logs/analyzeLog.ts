@@ -1,0 +1,36 @@
+import { decodeFlight } from '../../domain/blackbox/decodeFlight';
+import { countRemainingBytes } from '../../domain/blackbox/download/downloadPlan';
+import type { Flight } from '../../domain/blackbox/flight';
+import type { StoredLog } from '../../domain/blackbox/storedLog';
+import { createTimeSlicer } from '../../domain/blackbox/timeSlicer';
+import { computeSpectra, type Spectrum } from '../../domain/blackbox/vibration/spectrum';
+import { openStoredLog } from '../../storage/logFileStore';
+import type { StorageContext } from '../operationContext';
+
+export interface VibrationAnalysis {
+  readonly flight: Flight;
+  readonly spectra: readonly Spectrum[];
+  /** False while the download still lacks bytes that a first verdict needs. */
+  readonly isReadyForVerdict: boolean;
+}
+
+/** Decodes the downloaded ranges. A log without any gives a flight without frames. */
+export function decodeStoredLog(
+  { files, clock }: StorageContext,
+  log: StoredLog,
+  signal?: AbortSignal,
+): Promise<Flight> {
+  return decodeFlight(openStoredLog(files, log), createTimeSlicer(clock, signal));
+}
+
+export async function analyzeVibration(
+  { clock }: StorageContext,
+  log: StoredLog,
+  flight: Flight,
+  signal?: AbortSignal,
+): Promise<VibrationAnalysis> {
+  const spectra = await computeSpectra(flight, createTimeSlicer(clock, signal));
+  const steadySegmentCount = spectra[0]?.segmentCount ?? 0;
+  const isReadyForVerdict = countRemainingBytes({ ...log, steadySegmentCount }).verdict === 0;
+  return { flight, spectra, isReadyForVerdict };
+}
