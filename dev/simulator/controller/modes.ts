@@ -6,7 +6,7 @@ export const ARM_MODE_ID = 0;
 export const RESCUE_MODE_ID = 53;
 export const FAILSAFE_MODE_ID = 27;
 export const THROTTLE_CHANNEL_INDEX = 4;
-export const FIRST_AUX_CHANNEL_INDEX = 5;
+const FIRST_AUX_CHANNEL_INDEX = 5;
 
 const AND_LOGIC = 1;
 const TELEMETRY_MODE_ID = 20;
