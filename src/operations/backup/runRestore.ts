@@ -96,7 +96,8 @@ async function writePlan(
         onProgress?.({ stage, fraction: cliShare + fraction * (1 - cliShare) }),
     },
   );
-  const isInterrupted = needsRestart || changeResults.some(({ state }) => state === 'dirty');
+  const isInterrupted =
+    error !== null && (needsRestart || changeResults.some(({ state }) => state === 'dirty'));
   const hasWritten = usesCli || historyEntryId !== null;
   return { changeResults, otherChanges, cli, isUnfinished: isInterrupted, hasWritten, error };
 }
