@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Fragment } from 'react';
 import { BackupsScreen } from '../screens/backups/BackupsScreen';
+import { BenchHoldScreen } from '../screens/benchHold/BenchHoldScreen';
+import { CalibrationScreen } from '../screens/benchHold/CalibrationScreen';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { ComparisonScreen } from '../screens/compare/ComparisonScreen';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
@@ -10,6 +12,7 @@ import { FrontScreen } from '../screens/front/FrontScreen';
 import { RestoreScreen } from '../screens/restore/RestoreScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsPageScreen } from '../screens/settingsPage/SettingsPageScreen';
+import { SetupCheckScreen } from '../screens/setupCheck/SetupCheckScreen';
 import { useAppState } from '../state/useAppState';
 import { useWorkspace } from '../state/useWorkspace';
 import { closeWorkspace } from '../state/workspace';
@@ -41,6 +44,9 @@ export function RootNavigator() {
       <RootStack.Group screenLayout={({ children }) => <OpenModelGuard>{children}</OpenModelGuard>}>
         <RootStack.Screen name="SettingsPage" component={SettingsPageScreen} />
         <RootStack.Screen name="CopyBank" component={CopyBankScreen} />
+        <RootStack.Screen name="BenchHold" component={BenchHoldScreen} />
+        <RootStack.Screen name="Calibration" component={CalibrationScreen} />
+        <RootStack.Screen name="SetupCheck" component={SetupCheckScreen} />
         <RootStack.Screen name="Backups" component={BackupsScreen} />
         <RootStack.Screen name="Restore" component={RestoreScreen} />
         <RootStack.Screen name="Compare" component={CompareScreen} />

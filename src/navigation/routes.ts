@@ -32,6 +32,9 @@ export type RootRoutes = {
   /** Model home and its tabs. Leaving this route closes the workspace. */
   Model: NavigatorScreenParams<ModelTabRoutes> | undefined;
   SettingsPage: SettingsPageParameters;
+  BenchHold: { readonly backLabel: string } | undefined;
+  Calibration: undefined;
+  SetupCheck: undefined;
   Backups: undefined;
   Restore: { readonly source: RestoreSource };
   Compare: undefined;

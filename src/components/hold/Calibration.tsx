@@ -9,11 +9,11 @@ import {
   type CalibrationResult,
   type GaugeReading,
 } from '../../domain/bench/calibration';
-import { BENCH_KEYS, createAxisTarget } from '../../domain/bench/holdTarget';
+import { createAxisTarget } from '../../domain/bench/holdTarget';
 import type { ChangeSource } from '../../domain/history';
+import { describeError } from '../../i18n/describeError';
 import { formatDegrees } from '../../i18n/formatDegrees';
 import { useSavedValues } from '../../state/edits';
-import { useValuesRefresh } from '../../state/useValuesRefresh';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -21,15 +21,14 @@ import { BladeDrawing } from '../illustrations/BladeDrawing';
 import { TailDrawing } from '../illustrations/TailDrawing';
 import { Row, Stack } from '../Stack';
 import { ErrorState, LoadingState } from '../StateViews';
-import { describeError } from '../../i18n/describeError';
 import { Text } from '../Text';
 import { CalibrationProposal } from './CalibrationProposal';
 import { GaugeReadingForm } from './GaugeReadingForm';
 import { HoldButtons } from './HoldButtons';
 import { HoldSafetyGate } from './HoldSafetyGate';
 import { HoldStatus } from './HoldStatus';
+import { useBenchValues } from './useBenchValues';
 
-const BENCH_ADDRESSES = BENCH_KEYS.map((key) => ({ key, bank: null }));
 const DRAWING_HEIGHT = 150;
 
 interface CalibrationProps {
@@ -43,7 +42,7 @@ interface CalibrationProps {
 /** Holds, asks for the gauge's readings and saves a correction, until the angles agree. */
 export function Calibration(props: CalibrationProps) {
   const { t } = useTranslation();
-  const refresh = useValuesRefresh(BENCH_ADDRESSES);
+  const { refresh } = useBenchValues();
 
   return (
     <HoldSafetyGate>

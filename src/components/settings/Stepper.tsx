@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../state/useAppState';
+import type { ColorName } from '../../theme/colors';
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
 
@@ -53,11 +54,13 @@ interface StepButtonProps {
   readonly icon: 'minus' | 'plus';
   readonly label: string;
   readonly isDisabled: boolean;
+  readonly fill?: ColorName;
+  readonly size?: number;
   readonly onStep: () => void;
 }
 
 /** Repeats while it is held: each step renders a new `onStep`, which schedules the next. */
-function StepButton({ onStep, ...props }: StepButtonProps) {
+export function StepButton({ onStep, ...props }: StepButtonProps) {
   const { clock } = useServices();
   const [isHeld, setIsHeld] = useState(false);
   if (isHeld && props.isDisabled) setIsHeld(false);

@@ -13,6 +13,7 @@ import { home } from './home';
 import { restore } from './restore';
 import { safetyWarnings } from './safetyWarnings';
 import { search } from './search';
+import { servos, travel } from './servos';
 import { session } from './session';
 import { settingOptions } from './settings/settingOptions';
 import { settings } from './settings/settings';
@@ -28,6 +29,8 @@ export const english = {
   bench,
   drawings,
   setupCheck,
+  servos,
+  travel,
   common,
   connect,
   controls,

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import { UnfinishedRestoreCard } from '../../components/backup/UnfinishedRestoreCard';
+import { OverrideBanner } from '../../components/hold/OverrideBanner';
+import { SetupCheckCard } from '../setupCheck/SetupCheckCard';
 import { NoControllerCard } from './NoControllerCard';
 
 interface HomeCard {
@@ -12,6 +14,8 @@ interface HomeCard {
 
 /** The cards between the header and the tiles, from top to bottom. */
 export const HOME_CARDS: readonly HomeCard[] = [
+  { id: 'override', requirement: 'model', Card: OverrideBanner },
   { id: 'unfinishedRestore', requirement: 'model', Card: UnfinishedRestoreCard },
+  { id: 'setupCheck', requirement: 'model', Card: SetupCheckCard },
   { id: 'noController', requirement: 'board', Card: NoControllerCard },
 ];

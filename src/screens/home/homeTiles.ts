@@ -69,6 +69,14 @@ export const HOME_SECTIONS: readonly HomeSection[] = [
     tiles: [
       definePageTile('servos', 'axis-arrow'),
       definePageTile('travel', 'angle-acute'),
+      {
+        id: 'benchHold',
+        icon: 'hand-back-right-outline',
+        requirement: 'connectedModel',
+        getTitle: () => i18n.t('bench.title'),
+        useSummary: () => i18n.t('bench.tileSummary'),
+        openScreen: (navigation) => navigation.navigate('BenchHold'),
+      },
       definePageTile('switches', 'toggle-switch-outline'),
       definePageTile('motor', 'engine-outline'),
       {

@@ -1,0 +1,94 @@
+import { clamp, isEqual } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { HoldButtons } from '../../components/hold/HoldButtons';
+import { HoldSafetyGate } from '../../components/hold/HoldSafetyGate';
+import { HoldStatus } from '../../components/hold/HoldStatus';
+import { useHoldState } from '../../components/hold/useBenchHold';
+import { ServoArmDrawing } from '../../components/illustrations/ServoArmDrawing';
+import { Stepper } from '../../components/settings/Stepper';
+import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { MAX_HOLD_DEGREES } from '../../domain/bench/holdTarget';
+import { getServoArmRange } from '../../domain/bench/servoTypes';
+import { formatDegrees } from '../../i18n/formatDegrees';
+import { useSavedValues } from '../../state/edits';
+import { useEditedValues } from '../../state/useEditedValues';
+import { useOpenModel } from '../../state/useWorkspace';
+import { isBusServo } from './servoNumbers';
+import { getServoRole } from './servoRole';
+
+const ARM_STEP_DEGREES = 5;
+
+/** The servo's job and travel, with the controls that hold its arm at an angle. */
+export function ServoCard({ servoNumber }: { readonly servoNumber: number }) {
+  const { t } = useTranslation();
+  const { apiVersion } = useOpenModel().model;
+  const { isLocked, isReadOnly } = useSettingsEditor();
+  const { target } = useHoldState();
+  const [isHoldShown, setIsHoldShown] = useState(false);
+  const [degrees, setDegrees] = useState(0);
+  const savedTravel = getServoArmRange(useSavedValues(), servoNumber);
+  const { role, travel } = useEditedValues((values) => ({
+    role: getServoRole(values, apiVersion, servoNumber),
+    travel: getServoArmRange(values, servoNumber),
+  }));
+  const heldDegrees = target?.kind === 'servo' ? target.degrees : degrees;
+
+  return (
+    <>
+      <Card>
+        <Text variant="label">
+          {t('servos.servo', { number: servoNumber })}{' '}
+          <Text color="textSecondary">· {t(`servos.roles.${role}`)}</Text>
+        </Text>
+        <ServoArmDrawing
+          degrees={travel ? clamp(degrees, travel.minDegrees, travel.maxDegrees) : degrees}
+          travel={travel}
+          savedTravel={isEqual(travel, savedTravel) ? null : savedTravel}
+          height={190}
+        />
+        {!isHoldShown && !isReadOnly && !isBusServo(servoNumber) && (
+          <Button
+            variant="secondary"
+            icon="hand-back-right-outline"
+            label={t('servos.hold.open')}
+            isDisabled={isLocked}
+            onPress={() => setIsHoldShown(true)}
+          />
+        )}
+      </Card>
+      {isHoldShown && (
+        <HoldSafetyGate>
+          <Card>
+            <Stepper
+              label={t('servos.hold.angle')}
+              value={degrees}
+              min={-MAX_HOLD_DEGREES.servo}
+              max={MAX_HOLD_DEGREES.servo}
+              step={ARM_STEP_DEGREES}
+              isDisabled={isLocked}
+              onValueChange={setDegrees}
+            >
+              <Text variant="title" align="center">
+                {formatDegrees(degrees, 0)}
+              </Text>
+              <HoldStatus
+                heldAngleText={heldDegrees === degrees ? undefined : formatDegrees(heldDegrees, 0)}
+              />
+            </Stepper>
+            <Row isWrapping>
+              <HoldButtons target={{ kind: 'servo', servoNumber, degrees }} />
+            </Row>
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('servos.hold.note')}
+            </Text>
+          </Card>
+        </HoldSafetyGate>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { partition } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Accordion } from '../../components/Accordion';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FindingList } from '../../components/FindingList';
+import { OverrideBanner } from '../../components/hold/OverrideBanner';
+import { Icon } from '../../components/Icon';
+import { ModelScreen } from '../../components/ModelScreen';
+import { Section } from '../../components/Section';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Toolbar } from '../../components/Toolbar';
+import { isStop, type SetupReport } from '../../domain/setupCheck/checkSetup';
+import { describeError } from '../../i18n/describeError';
+import { getSetupCheckStore, refreshSetupCheck, useSetupReport } from '../../state/setupCheck';
+import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
+import { sizes } from '../../theme/tokens';
+import { PassedRules, UncheckedRules } from './RuleLists';
+import { getSetupVerdict, VERDICT_SYMBOLS } from './setupVerdict';
+
+export function SetupCheckScreen() {
+  const { t } = useTranslation();
+  const openModel = useOpenModel();
+  const writeLock = useWriteLock();
+  const report = useSetupReport();
+  const { isReading, readError } = useStore(getSetupCheckStore(openModel));
+  const [stops, warnings] = partition(report.findings, isStop);
+  const { uncheckedRules, passedRuleIds } = report;
+
+  const toolbar = writeLock !== 'review' && (
+    <Toolbar>
+      <Button
+        isFlexible
+        variant="secondary"
+        icon="refresh"
+        label={t(isReading ? 'setupCheck.reading' : 'setupCheck.checkAgain')}
+        isBusy={isReading}
+        isDisabled={writeLock !== null}
+        onPress={() => void refreshSetupCheck(openModel)}
+      />
+    </Toolbar>
+  );
+
+  return (
+    <ModelScreen title={t('setupCheck.title')} toolbar={toolbar}>
+      <OverrideBanner />
+      {readError !== null && <Banner tone="warning" message={describeError(readError)} />}
+      <VerdictCard report={report} />
+      {stops.length > 0 && (
+        <Section title={t('setupCheck.levels.stop')}>
+          <FindingList findings={stops} />
+        </Section>
+      )}
+      {warnings.length > 0 && (
+        <Section title={t('setupCheck.levels.warn')}>
+          <FindingList findings={warnings} />
+        </Section>
+      )}
+      {uncheckedRules.length > 0 && (
+        <Section title={t('setupCheck.unchecked')}>
+          <UncheckedRules rules={uncheckedRules} />
+        </Section>
+      )}
+      {!report.isBankSwitchKnown && <Banner message={t('setupCheck.assumedBanks')} />}
+      {passedRuleIds.length > 0 && (
+        <Accordion variant="card" title={t('setupCheck.passed')} value={`${passedRuleIds.length}`}>
+          <PassedRules ruleIds={passedRuleIds} />
+        </Accordion>
+      )}
+    </ModelScreen>
+  );
+}
+
+function VerdictCard({ report }: { readonly report: SetupReport }) {
+  const { t } = useTranslation();
+  const verdict = getSetupVerdict(report);
+  const { icon, color } = VERDICT_SYMBOLS[verdict];
+  return (
+    <Card>
+      <Row accessible gap="md">
+        <Icon name={icon} color={color} size={sizes.iconLarge} />
+        <Stack gap="xs" isFlexible>
+          <Text variant="section">{t(`setupCheck.verdicts.${verdict}.title`)}</Text>
+          <Text color="textSecondary">{t(`setupCheck.verdicts.${verdict}.message`)}</Text>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
