@@ -1,9 +1,13 @@
+import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
 import { connectSitl } from '../dev/sitl/connectSitl';
 import { planEdits } from '../dev/sitl/planEdits';
+import { restoreContent } from '../dev/sitl/restoreContent';
 import { TcpController } from '../dev/sitl/tcpController';
 import { parseCliText } from '../src/domain/backup/cli/parseCliText';
+import { parseBackupFile } from '../src/domain/backup/parseBackupFile';
+import { createByteSource } from '../src/domain/byteSource';
 import { listAddresses } from '../src/domain/settings/catalog';
 import {
   diffValues,
@@ -12,12 +16,17 @@ import {
   type SettingValues,
 } from '../src/domain/settings/settingValues';
 import { applyChanges } from '../src/operations/applyChanges/applyChanges';
+import { takeManualBackup } from '../src/operations/backup/takeBackup';
 import type { OperationContext } from '../src/operations/operationContext';
 
-function parsePort(): number {
-  const port = Number(parseArgs({ options: { port: { type: 'string' } } }).values.port);
-  if (Number.isInteger(port) && port >= 1 && port <= 65_535) return port;
-  throw new Error('Usage: npm run check:sitl -- --port N');
+function parseOptions(): { port: number; backupPath: string | undefined } {
+  const { values } = parseArgs({
+    options: { port: { type: 'string' }, backup: { type: 'string' } },
+  });
+  const port = Number(values.port);
+  if (Number.isInteger(port) && port >= 1 && port <= 65_535)
+    return { port, backupPath: values.backup };
+  throw new Error('Usage: npm run check:sitl -- --port N [--backup FILE]');
 }
 
 async function readValues(context: OperationContext): Promise<SettingValues> {
@@ -63,12 +72,31 @@ async function checkEdits(context: OperationContext): Promise<number> {
   return compareValues(context, mergeChanges(values, changes));
 }
 
+/** Edits every value, restores the initial values, then restores the edited ones onto those. */
+async function checkEditsAndRestores(context: OperationContext): Promise<number> {
+  const initialBackup = await takeManualBackup(context, { includesCli: true });
+  let differenceCount = await checkEdits(context);
+  const editedBackup = await takeManualBackup(context, { includesCli: true });
+  for (const backup of [initialBackup, editedBackup]) {
+    differenceCount += await compareValues(context, await restoreContent(context, backup));
+  }
+  return differenceCount;
+}
+
+async function checkFileRestore(context: OperationContext, backupPath: string): Promise<number> {
+  const { content } = await parseBackupFile(createByteSource(await readFile(backupPath)));
+  return compareValues(context, await restoreContent(context, content));
+}
+
 async function checkSitl(): Promise<void> {
-  const controller = new TcpController(parsePort());
+  const { port, backupPath } = parseOptions();
+  const controller = new TcpController(port);
   let context: OperationContext | undefined;
   try {
     context = await connectSitl(controller);
-    const differenceCount = await checkEdits(context);
+    const differenceCount = await (backupPath === undefined
+      ? checkEditsAndRestores(context)
+      : checkFileRestore(context, backupPath));
     if (differenceCount > 0) process.exitCode = 1;
   } finally {
     await context?.link.disconnect();
@@ -77,6 +105,6 @@ async function checkSitl(): Promise<void> {
 }
 
 checkSitl().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
+  console.error(error instanceof Error && !error.cause ? error.message : error);
   process.exitCode = 1;
 });
