@@ -23,6 +23,9 @@ const MSP_MULTIPLE_MSP = 230;
 const isPidTuningRead = ({ msp }) =>
   msp?.id === MSP_MULTIPLE_MSP && msp.payload.includes(MSP_PID_TUNING);
 
+/** Its requests would otherwise be counted, or receive a fault meant for the page. */
+const waitForAutomaticBackup = () => advanceTime(120_000);
+
 describe('reading', () => {
   test('cached values show at once, marked until the controller confirms them', async () => {
     await renderConnectedApp();
@@ -35,8 +38,26 @@ describe('reading', () => {
     expect(screen.getByText('Checking values…')).toBeOnTheScreen();
   });
 
+  test('opening Rates takes one request, and saving a rate at most six', async () => {
+    const { simulator, services } = await renderConnectedApp();
+    await waitForAutomaticBackup();
+    services.hardware.link.setPollingEnabled(false);
+    await advanceTime(5000);
+    simulator.clearLogs();
+
+    await openSettingsPage('Rates');
+    expect(simulator.requests).toHaveLength(1);
+
+    simulator.clearLogs();
+    await moveSlider(ROLL_SPEED, 42);
+    await pressControl('Save');
+    await waitForText('Saved and verified');
+    expect(simulator.requests.length).toBeLessThanOrEqual(6);
+  });
+
   test('a failed read says so, and Retry reads again', async () => {
     const { simulator } = await renderConnectedApp({ isTransmitterOn: true });
+    await waitForAutomaticBackup();
     await openSettingsPage('PIDs');
     simulator.injectFault({ kind: 'refuseOutOfRange' }, isPidTuningRead);
 
@@ -155,6 +176,7 @@ describe('banks', () => {
 
   test('following a switch that moves back during the read never blocks arming', async () => {
     const { simulator } = await renderConnectedApp({ isTransmitterOn: true });
+    await waitForAutomaticBackup();
     await openSettingsPage('PIDs');
     simulator.clearLogs();
     simulator.onNextRequest(isPidTuningRead, () => void simulator.moveBankSwitch(0));

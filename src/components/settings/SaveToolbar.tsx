@@ -7,6 +7,7 @@ import { removeEdits } from '../../state/editsStore';
 import type { ValuesRefresh } from '../../state/useValuesRefresh';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { radii, sizes } from '../../theme/tokens';
+import { useIsCompact } from '../../theme/useIsCompact';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
@@ -33,12 +34,14 @@ export function SaveToolbar({ settingKeys, refreshStatus }: SaveToolbarProps) {
   const { t } = useTranslation();
   const { editsStore } = useOpenModel();
   const writeLock = useWriteLock();
+  const isCompact = useIsCompact();
   const { saveWithPrompts, isSaving, progress } = useSaveFlow();
   const editCount = usePageEdits(settingKeys, (edits) => edits.length);
   const [isListVisible, setIsListVisible] = useState(false);
 
   const listPageEdits = () =>
     listEdits(editsStore.getState()).filter(({ key }) => settingKeys.includes(key));
+  const saveIcon = writeLock === null ? 'check' : 'lock';
   const status = progress?.stage ?? (editCount === 0 ? IDLE_STATUSES[refreshStatus] : undefined);
 
   return (
@@ -62,7 +65,7 @@ export function SaveToolbar({ settingKeys, refreshStatus }: SaveToolbarProps) {
       />
       <Button
         label={t('common.save')}
-        trailingIcon={writeLock === null ? 'check' : 'lock'}
+        trailingIcon={isCompact ? undefined : saveIcon}
         isBusy={progress !== null}
         isDisabled={editCount === 0 || writeLock !== null}
         onPress={() => void saveWithPrompts({ changes: listPageEdits(), source: 'save' })}

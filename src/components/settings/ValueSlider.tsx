@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { clamp, isEqual } from 'es-toolkit';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -60,7 +60,7 @@ export function ValueSlider({
   const styles = useStyles();
   const { width, onLayout } = useLayoutWidth();
   const range = useWidenedRange(preferredRange, [value, savedValue ?? value]);
-  const dragStartValue = useRef(value);
+  const [dragStartValue, setDragStartValue] = useState<number | null>(null);
   const trackWidth = Math.max(width - THUMB_SIZE, 1);
   const activeColor = isDisabled ? colors.outline : colors.accent;
 
@@ -70,13 +70,12 @@ export function ValueSlider({
     .enabled(!isDisabled)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onStart(() => {
-      dragStartValue.current = value;
-    })
+    .onStart(() => setDragStartValue(value))
     .onUpdate(({ translationX }) => {
-      const drag = { range, step, savedValue, startValue: dragStartValue.current };
+      const drag = { range, step, savedValue, startValue: dragStartValue ?? value };
       onValueChange(computeDraggedValue({ ...drag, fraction: translationX / trackWidth }));
-    });
+    })
+    .onFinalize(() => setDragStartValue(null));
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const change = nativeEvent.actionName === 'increment' ? step : -step;

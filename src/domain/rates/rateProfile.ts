@@ -42,7 +42,7 @@ export function getRateKey(axis: RateAxis, parameter: RateParameter): SettingKey
   return `${axis}_${KEY_SUFFIXES[parameter]}`;
 }
 
-export function getAxisKeys(axis: RateAxis): SettingKey[] {
+function getAxisKeys(axis: RateAxis): SettingKey[] {
   return RATE_PARAMETERS.map((parameter) => getRateKey(axis, parameter));
 }
 
