@@ -1,6 +1,7 @@
 import { waitForDuration } from '../domain/clock';
 import { CLEAR_SAFETY_RECORD } from '../domain/safetyRecord';
 import { MSP } from '../msp/commandIds';
+import { decodeBoardInfo } from '../msp/identity';
 import {
   decodeAttitude,
   decodeBatteryState,
@@ -121,6 +122,10 @@ export function createControllerCalls(runner: OperationRunner): ControllerCalls 
   return {
     restartController: () => runner.runOperation('pilot', restartController),
     calibrateAccelerometer: () => runner.runOperation('pilot', calibrateAccelerometer),
+    readBoardInfo: () =>
+      runner.runOperation('background', async ({ msp }) =>
+        decodeBoardInfo(await msp.sendRead(FIXED_READS.boardInfo)),
+      ),
     readLiveStatus: () => runner.runOperation('background', readLiveStatus),
     readChannels: () =>
       runner.runOperation('background', async ({ msp }) =>

@@ -14,6 +14,7 @@ import type {
   Overrides,
   SafetyCalls,
 } from './hardwareCalls';
+import type { LogCalls } from './logAccess';
 import type { SettingCalls } from './settingCalls';
 
 export type ConnectStep = 'bluetooth' | 'device' | 'controller';
@@ -53,7 +54,7 @@ export interface DiagnosticEntry {
 }
 
 /** The app's only route to a board and its flight controller. Failures are `LinkError`s. */
-export interface FcLink extends SettingCalls {
+export interface FcLink extends SettingCalls, LogCalls {
   observeBluetoothState(listener: (state: BluetoothState) => void): Unsubscribe;
   scan(listener: (advertisement: Advertisement) => void): Unsubscribe;
   connect(deviceId: string, onStep?: (step: ConnectStep) => void): Promise<Connection>;

@@ -22,6 +22,7 @@ import { createFlashCalls } from './flashAccess';
 import type { CliCalls, SafetyCalls } from './hardwareCalls';
 import { LinkConnection } from './linkConnection';
 import { LinkError } from './linkError';
+import { downloadFlashLog, listFlashLogs } from './logAccess';
 import { createOverrideCalls, releaseOverrides } from './overrideControl';
 import { dismissWarning, restoreSafeState } from './safetyRecovery';
 import { createMemorySafetyStore } from './safetyTracker';
@@ -57,6 +58,9 @@ export class ReceiverLink implements FcLink {
   readonly flash = createFlashCalls(this.runner);
   readonly board = createBoardCalls(this.runner, () => this.getConnection().board);
   readonly firmware = createFirmwareCalls(() => this.getConnection().board);
+
+  readonly listLogs = listFlashLogs.bind(null, this.flash);
+  readonly downloadLog = downloadFlashLog.bind(null, this.flash);
 
   readonly cli: CliCalls = {
     runCliCommand: async (command) => this.getConnection().runCliCommand(command),

@@ -1,5 +1,10 @@
 import { CodedError } from '../codedError';
 
 export class LogError extends CodedError<
-  'notALog' | 'logTooLarge' | 'logUnreadable' | 'logNotFound' | 'logNotOnController'
+  | 'notALog'
+  | 'logTooLarge'
+  | 'logUnreadable'
+  | 'logNotFound'
+  | 'logNotOnController'
+  | 'suggestionNotUndoable'
 > {}

@@ -6,4 +6,6 @@ export const logErrors = {
   logNotFound: 'This flight has been deleted from your phone.',
   logNotOnController:
     'This flight is no longer on the flight controller. What you downloaded earlier is kept.',
+  suggestionNotUndoable:
+    'The firmware has changed since this suggestion was applied. Set the old values on the Filters page.',
 } as const;

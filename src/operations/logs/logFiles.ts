@@ -1,0 +1,117 @@
+import { deburr, kebabCase } from 'es-toolkit';
+import { mergeRanges } from '../../domain/blackbox/byteRanges';
+import { decodeFlight } from '../../domain/blackbox/decodeFlight';
+import { type FileLog, openLogFile } from '../../domain/blackbox/logFile';
+import { computeLogIdentity } from '../../domain/blackbox/logIdentity';
+import { isWhollyDownloaded, type StoredLog } from '../../domain/blackbox/storedLog';
+import { createTimeSlicer, type YieldIfDue } from '../../domain/blackbox/timeSlicer';
+import type { ByteSource } from '../../domain/byteSource';
+import type { SharedFile } from '../../services';
+import { getLogPath } from '../../storage/logFileStore';
+import {
+  assignFlightNumber,
+  deleteLogRow,
+  findLogByIdentity,
+  saveLog,
+  updateDownloadedRanges,
+} from '../../storage/logRepository';
+import type { ModelContext, StorageContext } from '../operationContext';
+
+const COPY_CHUNK_BYTES = 262_144;
+/** On the flash, a log is padded to a page boundary. */
+const MAX_PADDING_BYTES = 2048;
+const MAX_FILE_STEM_LENGTH = 40;
+
+export interface ImportResult {
+  /** Every log of the file, oldest first. */
+  readonly logIds: readonly string[];
+  /** The logs that were not wholly on the phone before. */
+  readonly addedCount: number;
+}
+
+async function copyToFile(
+  { files }: StorageContext,
+  source: ByteSource,
+  path: string,
+  yieldIfDue: YieldIfDue,
+): Promise<void> {
+  for (let offset = 0; offset < source.sizeBytes; offset += COPY_CHUNK_BYTES) {
+    await files.writeRange(path, offset, await source.readRange(offset, COPY_CHUNK_BYTES));
+    await yieldIfDue();
+  }
+}
+
+async function importLog(context: ModelContext, fileLog: FileLog, yieldIfDue: YieldIfDue) {
+  const { database, files, clock, model } = context;
+  const { header, source } = fileLog;
+  const identity = await computeLogIdentity(fileLog);
+  const knownLog = await findLogByIdentity(database, model.id, identity);
+  if (knownLog && isWhollyDownloaded(knownLog)) return { id: knownLog.id, isAdded: false };
+
+  // A shorter file of a known flight adds to its ranges, and leaves the rest to be downloaded.
+  const isWholeLog = !knownLog || source.sizeBytes >= knownLog.sizeBytes - MAX_PADDING_BYTES;
+  const log: StoredLog = {
+    id: context.createId(),
+    modelId: model.id,
+    identity,
+    flightNumber: null,
+    header,
+    lastFlashAddress: null,
+    addedAtMs: clock.getTimeMs(),
+    ...knownLog,
+    sizeBytes: isWholeLog ? source.sizeBytes : knownLog.sizeBytes,
+    durationMs: knownLog?.durationMs ?? (await decodeFlight(fileLog, yieldIfDue)).durationUs / 1000,
+    downloadedRanges: mergeRanges([
+      ...(isWholeLog ? [] : knownLog.downloadedRanges),
+      { start: 0, end: source.sizeBytes },
+    ]),
+  };
+  try {
+    await copyToFile(context, source, getLogPath(log), yieldIfDue);
+    await saveLog(database, log);
+  } catch (error) {
+    if (!knownLog) await files.deletePath(getLogPath(log));
+    throw error;
+  }
+  if (!knownLog) await assignFlightNumber(database, log.id);
+  return { id: log.id, isAdded: true };
+}
+
+/** Adds every log of the file to the model's flights. A file that is no log changes nothing. */
+export async function importLogs(context: ModelContext, file: ByteSource): Promise<ImportResult> {
+  const yieldIfDue = createTimeSlicer(context.clock);
+  const results = [];
+  for (const fileLog of await openLogFile(file, yieldIfDue)) {
+    results.push(await importLog(context, fileLog, yieldIfDue));
+  }
+  return {
+    logIds: results.map(({ id }) => id),
+    addedCount: results.filter(({ isAdded }) => isAdded).length,
+  };
+}
+
+/** `log` must be wholly downloaded. */
+export async function createLogFile(
+  { files }: StorageContext,
+  log: StoredLog,
+  modelName: string,
+): Promise<SharedFile> {
+  const safeName = kebabCase(deburr(modelName).replace(/[^A-Za-z0-9]/g, ' '));
+  const nameParts = [safeName.slice(0, MAX_FILE_STEM_LENGTH), 'flight', log.flightNumber];
+  return {
+    name: `${nameParts.filter(Boolean).join('-')}.bbl`,
+    mimeType: 'application/octet-stream',
+    bytes: await files.readRange(getLogPath(log), 0, log.sizeBytes),
+  };
+}
+
+/** Deletes the phone's copy. A log that is still on the flash stays listed. */
+export async function deleteLog({ database, files }: StorageContext, log: StoredLog) {
+  // The row changes first, so that it never claims bytes that the file lacks.
+  if (log.lastFlashAddress === null && log.flightNumber !== null) {
+    await deleteLogRow(database, log.id);
+  } else {
+    await updateDownloadedRanges(database, log.id, []);
+  }
+  await files.deletePath(getLogPath(log));
+}
