@@ -1,4 +1,6 @@
-import { useTranslation } from 'react-i18next';
+import { isEqual } from 'es-toolkit';
+import { BLADE_AXES, getTargetDegrees, type HoldTarget } from '../../domain/bench/holdTarget';
+import { formatDegrees } from '../../i18n/formatDegrees';
 import { i18n } from '../../i18n/i18n';
 import type { HoldState } from '../../state/benchHold';
 import type { ColorName } from '../../theme/colors';
@@ -7,7 +9,26 @@ import { Row } from '../Stack';
 import { Text } from '../Text';
 import { useHoldState } from './useBenchHold';
 
-function describeState({ status, lastEnd }: HoldState): { text: string; color: ColorName } {
+function describeTarget(target: HoldTarget): string {
+  if (target.kind === 'servo') {
+    const angle = formatDegrees(target.degrees, 0);
+    return i18n.t('bench.held.servo', { number: target.servoNumber, angle });
+  }
+  const axis =
+    target.kind === 'tail'
+      ? 'tail'
+      : (BLADE_AXES.find((candidate) => getTargetDegrees(target, candidate)) ?? 'collective');
+  const angle = formatDegrees(getTargetDegrees(target, axis) ?? 0);
+  return i18n.t(`bench.held.${axis}`, { angle });
+}
+
+function describeState(
+  { status, target, lastEnd }: HoldState,
+  shownTarget: HoldTarget | undefined,
+): { text: string; color: ColorName } {
+  if (status === 'holding' && target && shownTarget && !isEqual(target, shownTarget)) {
+    return { text: describeTarget(target), color: 'accent' };
+  }
   if (status !== 'idle') return { text: i18n.t(`bench.status.${status}`), color: 'accent' };
   if (!lastEnd) return { text: i18n.t('bench.status.idle'), color: 'textSecondary' };
   if (!lastEnd.isConfirmed) return { text: i18n.t('bench.status.unconfirmed'), color: 'danger' };
@@ -15,22 +36,19 @@ function describeState({ status, lastEnd }: HoldState): { text: string; color: C
 }
 
 interface HoldStatusProps {
-  /** The angle being held, where the screen shows another one. */
-  readonly heldAngleText?: string;
+  /** The target on screen. If another one is being held, the line names that one. */
+  readonly shownTarget?: HoldTarget;
 }
 
 /** One line that says whether a hold is running, or how the last one ended. */
-export function HoldStatus({ heldAngleText }: HoldStatusProps) {
-  const { t } = useTranslation();
+export function HoldStatus({ shownTarget }: HoldStatusProps) {
   const state = useHoldState();
-  const { text, color } = describeState(state);
-  const isHolding = state.status === 'holding';
-
+  const { text, color } = describeState(state, shownTarget);
   return (
     <Row gap="xs" justify="center">
-      {isHolding && <Dot color="accent" />}
+      {state.status === 'holding' && <Dot color="accent" />}
       <Text aria-live="polite" variant="bodyStrong" color={color} align="center">
-        {isHolding && heldAngleText ? t('bench.status.holdingAt', { angle: heldAngleText }) : text}
+        {text}
       </Text>
     </Row>
   );

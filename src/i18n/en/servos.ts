@@ -20,6 +20,11 @@ export const servos = {
     angle: 'Arm angle',
     note: 'At 0° the arm should be square. The servo follows a change once you save it.',
   },
+  trims: {
+    open: 'Hold the swashplate level',
+    hold: 'Hold level',
+    note: 'Holds everything at 0°. The swashplate follows a trim once you save it.',
+  },
   type: {
     label: 'Servo {{number}} type',
     term: 'center, limits and rate',
@@ -39,6 +44,7 @@ export const servos = {
       'The swashplate and tail need none. Add one to drive a spare servo, such as retracts, from a channel.',
     add: 'Add a mix',
     remove: 'Remove mix {{number}}',
+    noOutput: 'No destination yet',
     title: '{{input}} → {{output}}',
     subtitle: 'Mix {{number}} · {{operation}} · {{weight}}',
     motorWarning: 'This mix drives a motor, also in throttle hold. Test it with the blades off.',

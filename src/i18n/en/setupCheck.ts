@@ -201,7 +201,6 @@ export const setupCheck = {
     findings_other: 'Setup check: {{count}} things to look at',
     clear: 'Setup check: nothing found',
     unread: 'Setup check: not checked yet',
-    reading: 'Setup check: reading…',
     counts: '{{passedCount}} passed · {{uncheckedCount}} not checked',
   },
   verdicts: {
@@ -223,7 +222,7 @@ export const setupCheck = {
     values: 'Not read yet',
     connection: 'Needs a connection',
     transmitter: 'Needs the transmitter on',
-    dataSheet: 'Needs the servo types, which the wizard asks for',
+    dataSheet: 'The wizard checks this against your servo types',
     unreported: 'The helicopter does not report this',
   },
   missingInBanks: '{{reason}}: {{banks}}',

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -12,15 +13,12 @@ import { BladeDrawing } from '../../components/illustrations/BladeDrawing';
 import { TailDrawing } from '../../components/illustrations/TailDrawing';
 import { ListRow } from '../../components/ListRow';
 import { ModelScreen } from '../../components/ModelScreen';
-import { Section } from '../../components/Section';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
 import {
   BLADE_AXES,
   createAxisTarget,
   getMaxHoldDegrees,
-  getTargetDegrees,
   hasTailServo,
   HOLD_STEP_DEGREES,
   limitHoldDegrees,
@@ -31,6 +29,7 @@ import { formatDegrees } from '../../i18n/formatDegrees';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWriteLock } from '../../state/useWorkspace';
 import { AngleControl } from './AngleControl';
+import { AxisSelector } from './AxisSelector';
 import { BenchScreenGate } from './BenchScreenGate';
 
 const DRAWING_HEIGHT = 250;
@@ -47,8 +46,7 @@ export function BenchHoldScreen({ navigation, route }: ScreenProps<'BenchHold'>)
 
   const limitedDegrees = limitHoldDegrees(values, axis, degrees);
   const isClipped = Math.abs(limitedDegrees - degrees) >= HOLD_STEP_DEGREES / 2;
-  const heldDegrees = getTargetDegrees(hold.target, axis);
-  const isOtherAngleHeld = heldDegrees !== null && heldDegrees !== degrees;
+  const target = createAxisTarget(axis, degrees);
   const Drawing = axis === 'tail' ? TailDrawing : BladeDrawing;
   const axes = BLADE_AXES.filter((candidate) => candidate !== 'tail' || hasTailServo(values));
 
@@ -70,7 +68,7 @@ export function BenchHoldScreen({ navigation, route }: ScreenProps<'BenchHold'>)
         hold.isSafetyConfirmed &&
         !isArmed && (
           <Toolbar>
-            <HoldButtons target={createAxisTarget(axis, degrees)} />
+            <HoldButtons target={target} />
           </Toolbar>
         )
       }
@@ -81,7 +79,7 @@ export function BenchHoldScreen({ navigation, route }: ScreenProps<'BenchHold'>)
         <Card>
           <Drawing
             degrees={limitedDegrees}
-            isActive={hold.status === 'holding' && heldDegrees === degrees}
+            isActive={hold.status === 'holding' && isEqual(hold.target, target)}
             height={DRAWING_HEIGHT}
           />
         </Card>
@@ -91,7 +89,7 @@ export function BenchHoldScreen({ navigation, route }: ScreenProps<'BenchHold'>)
           presetDegrees={axis === 'tail' ? TAIL_PRESET_DEGREES : MAIN_PRESET_DEGREES}
           onChange={setDegrees}
         >
-          <HoldStatus heldAngleText={isOtherAngleHeld ? formatDegrees(heldDegrees) : undefined} />
+          <HoldStatus shownTarget={target} />
         </AngleControl>
         {isClipped && (
           <Banner
@@ -103,14 +101,7 @@ export function BenchHoldScreen({ navigation, route }: ScreenProps<'BenchHold'>)
         <Text variant="caption" color="textSecondary" align="center">
           {t('bench.endNote')}
         </Text>
-        <Section title={t('bench.axis')}>
-          <SegmentedControl
-            label={t('bench.axis')}
-            options={axes.map((value) => ({ value, label: t(`bench.axes.${value}`) }))}
-            value={axis}
-            onChange={selectAxis}
-          />
-        </Section>
+        <AxisSelector axes={axes} value={axis} onChange={selectAxis} />
         <ListRow
           icon="ruler-square-compass"
           title={t('bench.calibration.open')}

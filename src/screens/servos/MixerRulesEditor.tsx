@@ -105,7 +105,11 @@ function MixerRule({ ruleIndex, isExpanded, onExpansionChange }: MixerRuleProps)
   return (
     <Accordion
       icon="call-merge"
-      title={t('servos.rules.title', { input: input.valueText, output: output.valueText })}
+      title={
+        output.value === UNUSED_RULE.output
+          ? t('servos.rules.noOutput')
+          : t('servos.rules.title', { input: input.valueText, output: output.valueText })
+      }
       subtitle={t('servos.rules.subtitle', {
         number,
         operation: operation.valueText,

@@ -6,7 +6,6 @@ import { Card } from '../../components/Card';
 import { HoldButtons } from '../../components/hold/HoldButtons';
 import { HoldSafetyGate } from '../../components/hold/HoldSafetyGate';
 import { HoldStatus } from '../../components/hold/HoldStatus';
-import { useHoldState } from '../../components/hold/useBenchHold';
 import { ServoArmDrawing } from '../../components/illustrations/ServoArmDrawing';
 import { Stepper } from '../../components/settings/Stepper';
 import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
@@ -28,7 +27,6 @@ export function ServoCard({ servoNumber }: { readonly servoNumber: number }) {
   const { t } = useTranslation();
   const { apiVersion } = useOpenModel().model;
   const { isLocked, isReadOnly } = useSettingsEditor();
-  const { target } = useHoldState();
   const [isHoldShown, setIsHoldShown] = useState(false);
   const [degrees, setDegrees] = useState(0);
   const savedTravel = getServoArmRange(useSavedValues(), servoNumber);
@@ -36,7 +34,7 @@ export function ServoCard({ servoNumber }: { readonly servoNumber: number }) {
     role: getServoRole(values, apiVersion, servoNumber),
     travel: getServoArmRange(values, servoNumber),
   }));
-  const heldDegrees = target?.kind === 'servo' ? target.degrees : degrees;
+  const target = { kind: 'servo', servoNumber, degrees } as const;
 
   return (
     <>
@@ -76,12 +74,10 @@ export function ServoCard({ servoNumber }: { readonly servoNumber: number }) {
               <Text variant="title" align="center">
                 {formatDegrees(degrees, 0)}
               </Text>
-              <HoldStatus
-                heldAngleText={heldDegrees === degrees ? undefined : formatDegrees(heldDegrees, 0)}
-              />
+              <HoldStatus shownTarget={target} />
             </Stepper>
             <Row isWrapping>
-              <HoldButtons target={{ kind: 'servo', servoNumber, degrees }} />
+              <HoldButtons target={target} />
             </Row>
             <Text variant="caption" color="textSecondary" align="center">
               {t('servos.hold.note')}

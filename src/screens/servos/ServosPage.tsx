@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { Card } from '../../components/Card';
 import { OverrideBanner } from '../../components/hold/OverrideBanner';
 import { SwashplateDrawing } from '../../components/illustrations/SwashplateDrawing';
-import { SwashTiltDrawing } from '../../components/illustrations/SwashTiltDrawing';
 import { ListRow } from '../../components/ListRow';
 import {
   GroupRows,
@@ -14,19 +13,14 @@ import {
 import { SettingsPage } from '../../components/settings/SettingsPage';
 import { TableRowEditor } from '../../components/settings/TableRowEditor';
 import { useSetting } from '../../components/settings/useSetting';
-import { Row, Stack } from '../../components/Stack';
 import { usesBusServos } from '../../domain/settings/busServos';
-import { getNumber } from '../../domain/settings/settingValues';
 import { getOptionName } from '../../domain/settings/valueConversion';
 import type { SettingsPageParameters } from '../../navigation/routes';
-import { useEditedValues } from '../../state/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
 import { MixerRulesEditor } from './MixerRulesEditor';
 import { getServoNumber, isBusServo } from './servoNumbers';
 import { ServosEditor } from './ServosEditor';
-
-/** The trim at which the drawing reaches its largest movement. */
-const FULL_DRAWN_TRIM = 200;
+import { SwashTrimsEditor, TRIM_DIRECTION_ADDRESSES } from './SwashTrimsEditor';
 
 const EDITORS = {
   swashLayout: SwashLayoutEditor,
@@ -47,7 +41,11 @@ export function ServosPage(parameters: SettingsPageParameters) {
   const shouldReadKey = (key: string) => hasBusOutput || !isBusServo(getServoNumber(key));
 
   return (
-    <SettingsPage {...parameters} shouldReadKey={shouldReadKey}>
+    <SettingsPage
+      {...parameters}
+      extraAddresses={TRIM_DIRECTION_ADDRESSES}
+      shouldReadKey={shouldReadKey}
+    >
       <OverrideBanner />
       {session && (
         <ListRow
@@ -76,29 +74,6 @@ function SwashLayoutEditor({ group }: GroupEditorProps) {
           />
         </Card>
       )}
-      <GroupRows group={group} />
-    </>
-  );
-}
-
-function SwashTrimsEditor({ group }: GroupEditorProps) {
-  const [roll, pitch, lift] = useEditedValues((values) =>
-    ['swash_roll_trim', 'swash_pitch_trim', 'swash_collective_trim'].map(
-      (key) => (getNumber(values, key) ?? 0) / FULL_DRAWN_TRIM,
-    ),
-  );
-  return (
-    <>
-      <Card>
-        <Row>
-          <Stack isFlexible>
-            <SwashTiltDrawing view="rear" tilt={roll} lift={lift} height={130} />
-          </Stack>
-          <Stack isFlexible>
-            <SwashTiltDrawing view="side" tilt={pitch} lift={lift} height={130} />
-          </Stack>
-        </Row>
-      </Card>
       <GroupRows group={group} />
     </>
   );

@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
 import { isStop, type SetupReport } from '../../domain/setupCheck/checkSetup';
 import { describeError } from '../../i18n/describeError';
+import { getBackupStore } from '../../state/backup/backupStore';
 import { getSetupCheckStore, refreshSetupCheck, useSetupReport } from '../../state/setupCheck';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { sizes } from '../../theme/tokens';
@@ -27,6 +28,7 @@ export function SetupCheckScreen() {
   const writeLock = useWriteLock();
   const report = useSetupReport();
   const { isReading, readError } = useStore(getSetupCheckStore(openModel));
+  const isBackupReading = useStore(getBackupStore(openModel), (state) => state.activity !== null);
   const [stops, warnings] = partition(report.findings, isStop);
   const { uncheckedRules, passedRuleIds } = report;
 
@@ -48,6 +50,7 @@ export function SetupCheckScreen() {
     <ModelScreen title={t('setupCheck.title')} toolbar={toolbar}>
       <OverrideBanner />
       {readError !== null && <Banner tone="warning" message={describeError(readError)} />}
+      {isBackupReading && <Banner isBusy message={t('setupCheck.reading')} />}
       <VerdictCard report={report} />
       {stops.length > 0 && (
         <Section title={t('setupCheck.levels.stop')}>
