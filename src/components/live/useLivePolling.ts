@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useSyncExternalStore } from 'react';
+import type { LiveSource } from '../../state/liveData';
+import { getSaveFlowStore } from '../../state/saveFlow';
+import { useIsInForeground, useServices } from '../../state/useAppState';
+import { useSessionState, useWorkspace } from '../../state/useWorkspace';
+
+const subscribeToNothing = () => () => undefined;
+
+function useIsSaving(): boolean {
+  const { openModel } = useWorkspace();
+  const store = openModel && getSaveFlowStore(openModel);
+  return useSyncExternalStore(
+    store?.subscribe ?? subscribeToNothing,
+    () => store?.getState().isRunning ?? false,
+  );
+}
+
+/** Polls `source` while the calling screen is in view and the link has no save to make. */
+export function useLivePolling<Value>(source: LiveSource<Value>): void {
+  const { clock } = useServices();
+  const link = useWorkspace().session?.link;
+  const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
+  const isSaving = useIsSaving();
+  const isLinkAvailable = useSessionState(
+    (state) =>
+      state?.connectionState === 'connected' &&
+      state.armedState !== 'armed' &&
+      !state.isUpdatingFirmware,
+  );
+  const isEnabled = isFocused && isInForeground && isLinkAvailable && !isSaving;
+
+  useEffect(
+    () => (isEnabled && link ? source(link).startPolling(clock) : undefined),
+    [clock, isEnabled, link, source],
+  );
+}
