@@ -1,8 +1,11 @@
+import type { ApiVersion } from '../domain/apiVersion';
 import { findMounting, type BoardAlignment } from '../domain/radio/boardMounting';
 import { convertStepToPulse, type ChannelRange } from '../domain/radio/channelRange';
+import { getSettingDef } from '../domain/settings/catalog';
 import { CONTROL_CHANNEL_COUNT } from '../domain/settings/identifiers/channels';
 import { i18n } from './i18n';
 import { getChannelName } from './rowNames';
+import { getOptionLabel } from './settingValueText';
 
 /** `auxChannel` 0 is AUX 1. */
 export function getAuxChannelName(auxChannel: number): string {
@@ -32,4 +35,12 @@ export function describeAlignment(alignment: BoardAlignment): string {
     arrow: i18n.t(`radio.mounting.directions.${mounting.arrow}`).toLowerCase(),
     top: i18n.t(`radio.mounting.directions.${mounting.top}`).toLowerCase(),
   });
+}
+
+export function getModeName(modeId: number, apiVersion: ApiVersion): string {
+  return getOptionLabel(getSettingDef(apiVersion, 'aux.0.mode_id'), modeId);
+}
+
+export function getSensorName(sensorId: number, apiVersion: ApiVersion): string {
+  return getOptionLabel(getSettingDef(apiVersion, 'telemetry_sensors[0]'), sensorId);
 }

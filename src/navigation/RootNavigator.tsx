@@ -9,6 +9,8 @@ import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { CopyBankScreen } from '../screens/copyBank/CopyBankScreen';
 import { DemoPickerScreen } from '../screens/demo/DemoPickerScreen';
 import { FrontScreen } from '../screens/front/FrontScreen';
+import { ChannelMonitorScreen } from '../screens/liveStatus/ChannelMonitorScreen';
+import { LiveStatusScreen } from '../screens/liveStatus/LiveStatusScreen';
 import { RestoreScreen } from '../screens/restore/RestoreScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsPageScreen } from '../screens/settingsPage/SettingsPageScreen';
@@ -41,12 +43,14 @@ export function RootNavigator() {
         options={{ gestureEnabled: false }}
         listeners={{ beforeRemove: () => void closeWorkspace(app) }}
       />
+      <RootStack.Screen name="ChannelMonitor" component={ChannelMonitorScreen} />
       <RootStack.Group screenLayout={({ children }) => <OpenModelGuard>{children}</OpenModelGuard>}>
         <RootStack.Screen name="SettingsPage" component={SettingsPageScreen} />
         <RootStack.Screen name="CopyBank" component={CopyBankScreen} />
         <RootStack.Screen name="BenchHold" component={BenchHoldScreen} />
         <RootStack.Screen name="Calibration" component={CalibrationScreen} />
         <RootStack.Screen name="SetupCheck" component={SetupCheckScreen} />
+        <RootStack.Screen name="LiveStatus" component={LiveStatusScreen} />
         <RootStack.Screen name="Backups" component={BackupsScreen} />
         <RootStack.Screen name="Restore" component={RestoreScreen} />
         <RootStack.Screen name="Compare" component={CompareScreen} />

@@ -35,6 +35,8 @@ export type RootRoutes = {
   BenchHold: { readonly backLabel: string } | undefined;
   Calibration: undefined;
   SetupCheck: undefined;
+  LiveStatus: undefined;
+  ChannelMonitor: undefined;
   Backups: undefined;
   Restore: { readonly source: RestoreSource };
   Compare: undefined;

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calibrateLevel, findCalibrationBlocker } from '../../state/levelCalibration';
 import { useHaptics } from '../../state/preferences';
-import { useOpenModel } from '../../state/useWorkspace';
+import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
-import { useSettingsEditor } from '../settings/useSettingsEditor';
 import { showErrorToast, showToast } from '../toast';
 
 /** Confirms, calibrates the accelerometer and reports the outcome. */
@@ -13,7 +12,7 @@ export function LevelCalibrationButton({ onCalibrated }: { readonly onCalibrated
   const { t } = useTranslation();
   const openModel = useOpenModel();
   const triggerHaptic = useHaptics();
-  const { isLocked } = useSettingsEditor();
+  const isLocked = useWriteLock() !== null;
   const [stage, setStage] = useState<'idle' | 'confirming' | 'running'>('idle');
 
   function requestCalibration() {

@@ -25,6 +25,7 @@ export interface RangeBand extends ChannelRange {
 interface RangeBarProps {
   /** The accessible name. */
   readonly label: string;
+  readonly isLabelShown?: boolean;
   readonly bands: readonly RangeBand[];
   /** Drawn as a dashed outline. */
   readonly savedRange?: ChannelRange;
@@ -37,7 +38,7 @@ function getRangeSpan({ start, end }: ChannelRange) {
 }
 
 /** Ranges of one channel, with a marker at its live position. */
-export function RangeBar({ label, bands, savedRange, pulseUs }: RangeBarProps) {
+export function RangeBar({ label, isLabelShown, bands, savedRange, pulseUs }: RangeBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const visibleBands = bands.filter((band) => !isRangeEmpty(band));
@@ -47,6 +48,11 @@ export function RangeBar({ label, bands, savedRange, pulseUs }: RangeBarProps) {
 
   return (
     <View accessible role="progressbar" aria-label={label} aria-valuetext={valueText}>
+      {isLabelShown && (
+        <Text variant="caption" color="textSecondary">
+          {label}
+        </Text>
+      )}
       <View style={styles.track}>
         {savedRange && !isRangeEmpty(savedRange) && (
           <View style={[styles.band, styles.savedBand, getRangeSpan(savedRange)]} />

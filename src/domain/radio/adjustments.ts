@@ -5,7 +5,12 @@ import {
   type AdjustmentFunction,
 } from '../settings/identifiers/adjustmentFunctions';
 import { getNumber, type SettingValues } from '../settings/settingValues';
-import { convertStepToPulse, POSITION_RANGES } from './channelRange';
+import {
+  convertStepToPulse,
+  isRangeEmpty,
+  POSITION_RANGES,
+  type ChannelRange,
+} from './channelRange';
 import { defineSettingTable } from './settingTable';
 
 export const UNUSED_FUNCTION_ID = 0;
@@ -102,4 +107,18 @@ export function computeMappedValue(row: AdjustmentRow, pulseUs: number): number 
   if (pulseUs <= startUs - marginUs || pulseUs >= endUs + marginUs) return null;
   const fraction = (pulseUs - startUs) / (endUs - startUs);
   return clamp(row.min + Math.round(fraction * valueSpan), row.min, row.max);
+}
+
+export function getEnableRange(row: AdjustmentRow): ChannelRange {
+  return { start: row.enable_start, end: row.enable_end };
+}
+
+export function findAdjustmentProblem(
+  row: AdjustmentRow,
+): 'reversedLimits' | 'emptyRange' | 'neverEnabled' | null {
+  if (row.min > row.max) return 'reversedLimits';
+  if (row.range1_start >= row.range1_end) return 'emptyRange';
+  if (row.step !== 0 && row.range2_start >= row.range2_end) return 'emptyRange';
+  const isConditional = row.enable_channel !== ALWAYS_ENABLED_CHANNEL;
+  return isConditional && isRangeEmpty(getEnableRange(row)) ? 'neverEnabled' : null;
 }

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, range } from 'es-toolkit';
 import { ALWAYS_ENABLED_CHANNEL } from '../settings/identifiers/adjustmentFunctions';
 import type { SettingValues } from '../settings/settingValues';
 import {
@@ -8,6 +8,7 @@ import {
   listFreeSlots,
   type AdjustmentRow,
 } from './adjustments';
+import { POSITION_RANGES } from './channelRange';
 
 const PID_BANK_FUNCTION_ID = 2;
 const RATE_BANK_FUNCTION_ID = 1;
@@ -73,4 +74,17 @@ export function planBankSwitch(
       Object.entries(adjustmentTable.createValues(slot, rows[index] ?? adjustmentTable.emptyRow)),
     ),
   );
+}
+
+/** Returns the part of the channel that selects each bank, for a row whose `min` is 1. */
+export function listBankBands(row: Pick<AdjustmentRow, 'range1_start' | 'range1_end' | 'max'>) {
+  const bandWidth = (row.range1_end - row.range1_start) / Math.max(row.max - 1, 1);
+  return range(row.max).map((bank) => {
+    const centre = row.range1_start + bank * bandWidth;
+    return {
+      label: String(bank + 1),
+      start: Math.round(Math.max(centre - bandWidth / 2, POSITION_RANGES.low.start)),
+      end: Math.round(Math.min(centre + bandWidth / 2, POSITION_RANGES.high.end)),
+    };
+  });
 }

@@ -88,7 +88,7 @@ export function findPortProblems(values: SettingValues): PortProblem[] {
 }
 
 /** MSP does not say which UART a dongle is on, so every UART with MSP counts as the link's. */
-function listLinkPortIds(values: SettingValues, linkType: LinkType): number[] {
+export function listLinkPortIds(values: SettingValues, linkType: LinkType): number[] {
   if (linkType === 'usb') return [USB_PORT_ID];
   const linkFunction = linkType === 'uart' ? MSP : RECEIVER;
   return SERIAL_PORT_IDS.filter(

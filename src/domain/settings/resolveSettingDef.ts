@@ -1,5 +1,7 @@
+import { range } from 'es-toolkit';
 import type { ApiVersion } from '../apiVersion';
 import { RATE_AXES, RATES_TYPES } from '../rates/rateProfile';
+import { findAdjustedSetting } from './adjustedSetting';
 import { countDecimals } from './definitions/settingSpec';
 import { listAdjustmentFunctions } from './identifiers/adjustmentFunctions';
 import { getRateScale, type RateKeySuffix } from './rateScales';
@@ -8,7 +10,8 @@ import { getNumber, type SettingValues } from './settingValues';
 
 const RATE_KEY_SUFFIXES: readonly RateKeySuffix[] = ['rc_rate', 'srate', 'expo'];
 const TAIL_TRAVEL_KEYS = ['mixer_input.SY.min', 'mixer_input.SY.max', 'tail_center_trim'];
-const ADJUSTMENT_LIMIT_PATTERN = /^(adjfunc\.\d+)\.(?:min|max)$/;
+const ADJUSTMENT_VALUE_PATTERN = /^(adjfunc\.\d+)\.(?:min|max|step)$/;
+const MAX_BANK_COUNT = 6;
 
 const VARIABLE_PITCH_TAIL_MODE = 0;
 const FINE_PRECOMP_CUTOFF_PID_MODE = 4;
@@ -48,18 +51,32 @@ function resolveRateDef(
   return parameter ? { ...def, ...getRateScale(ratesType, axis, parameter, apiVersion) } : def;
 }
 
-/** An adjustment's range stays within the limits of the value that it adjusts. */
+/** An adjustment acts in every bank, so it has a unit only if the banks that were read agree on it. */
+function getAdjustmentUnits(functionName: string, values: SettingValues, apiVersion: ApiVersion) {
+  const target = findAdjustedSetting(functionName, apiVersion);
+  if (!target) return {};
+  const bankDefs = range(MAX_BANK_COUNT)
+    .filter((bank) => getNumber(values, target.key, bank) !== undefined)
+    .map((bank) => resolveSettingDef(target, values, bank, apiVersion));
+  const { scale, unit, decimalCount } = bankDefs[0] ?? target;
+  const isUniform = bankDefs.every((bankDef) => bankDef.scale === scale && bankDef.unit === unit);
+  return isUniform ? { scale, unit, decimalCount } : {};
+}
+
+/** An adjustment's range has the units and the limits of the value that it adjusts. */
 function resolveAdjustmentDef(
   def: SettingDef,
   values: SettingValues,
   apiVersion: ApiVersion,
 ): SettingDef {
-  const rowPath = ADJUSTMENT_LIMIT_PATTERN.exec(def.key)?.[1];
+  const rowPath = ADJUSTMENT_VALUE_PATTERN.exec(def.key)?.[1];
   if (rowPath === undefined) return def;
   const functionId = getNumber(values, `${rowPath}.function`);
   const adjustment = listAdjustmentFunctions(apiVersion).find(({ value }) => value === functionId);
   if (!adjustment || adjustment.name === 'NONE') return def;
-  return { ...def, min: adjustment.min, max: Math.min(adjustment.max, def.max) };
+  const scaledDef = { ...def, ...getAdjustmentUnits(adjustment.name, values, apiVersion) };
+  if (def.key.endsWith('.step')) return scaledDef;
+  return { ...scaledDef, min: adjustment.min, max: Math.min(adjustment.max, def.max) };
 }
 
 function rescaleDef(def: SettingDef, scale: number, unit: string): SettingDef {

@@ -1,3 +1,4 @@
+import { armingFlags } from './armingFlags';
 import { backups } from './backups';
 import { bench, drawings } from './bench';
 import { common } from './common';
@@ -10,6 +11,16 @@ import { flights } from './flights';
 import { front } from './front';
 import { history } from './history';
 import { home } from './home';
+import { radio } from './radio';
+import {
+  adjustments,
+  liveStatus,
+  orientation,
+  ports,
+  receiver,
+  switches,
+  telemetry,
+} from './radioPages';
 import { restore } from './restore';
 import { safetyWarnings } from './safetyWarnings';
 import { search } from './search';
@@ -55,4 +66,13 @@ export const english = {
   compare,
   history,
   restore,
+  radio,
+  armingFlags,
+  adjustments,
+  liveStatus,
+  orientation,
+  ports,
+  receiver,
+  switches,
+  telemetry,
 } as const;

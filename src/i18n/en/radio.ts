@@ -25,7 +25,9 @@ export const radio = {
   row: {
     remove: 'Remove {{name}}',
     removed: 'Removed when you save',
-    undo: 'Undo',
+    keep: 'Keep {{name}}',
+    selectSwitch: 'Choose switch',
+    selectSwitchOf: 'Choose switch for {{name}}',
     details: 'Fine-tune',
     detailsOf: 'Fine-tune {{name}}',
     mismatch: 'The flight controller did not take this change. Check it and save again.',

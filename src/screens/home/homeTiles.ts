@@ -89,6 +89,22 @@ export const HOME_SECTIONS: readonly HomeSection[] = [
     id: 'radio',
     tiles: [
       {
+        id: 'liveStatus',
+        icon: 'pulse',
+        requirement: 'connectedModel',
+        getTitle: () => i18n.t('liveStatus.title'),
+        useSummary: () => i18n.t('liveStatus.tile'),
+        openScreen: (navigation) => navigation.navigate('LiveStatus'),
+      },
+      {
+        id: 'channelMonitor',
+        icon: 'gamepad-variant-outline',
+        requirement: 'board',
+        getTitle: () => i18n.t('liveStatus.monitor.title'),
+        useSummary: () => i18n.t('liveStatus.monitor.tile'),
+        openScreen: (navigation) => navigation.navigate('ChannelMonitor'),
+      },
+      {
         ...definePageTile('receiver', 'antenna'),
         getTitle: () => i18n.t('home.tileTitles.receiver'),
       },

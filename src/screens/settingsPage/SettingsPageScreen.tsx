@@ -2,13 +2,25 @@ import type { ComponentType } from 'react';
 import { SettingsPage } from '../../components/settings/SettingsPage';
 import type { PageId } from '../../domain/settings/settingDef';
 import type { ScreenProps, SettingsPageParameters } from '../../navigation/routes';
+import { AdjustmentsPage } from '../adjustments/AdjustmentsPage';
+import { OrientationPage } from '../orientation/OrientationPage';
+import { PortsPage } from '../ports/PortsPage';
 import { RatesPage } from '../rates/RatesPage';
+import { ReceiverPage } from '../receiver/ReceiverPage';
 import { ServosPage } from '../servos/ServosPage';
+import { SwitchesPage } from '../switches/SwitchesPage';
+import { TelemetryPage } from '../telemetry/TelemetryPage';
 import { TravelPage } from '../travel/TravelPage';
 
 /** A page that is not listed here uses the template with plain rows. */
 const PAGE_COMPONENTS: Partial<Record<PageId, ComponentType<SettingsPageParameters>>> = {
   rates: RatesPage,
+  adjustments: AdjustmentsPage,
+  orientation: OrientationPage,
+  ports: PortsPage,
+  receiver: ReceiverPage,
+  switches: SwitchesPage,
+  telemetry: TelemetryPage,
   servos: ServosPage,
   travel: TravelPage,
 };

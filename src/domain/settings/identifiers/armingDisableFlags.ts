@@ -42,3 +42,8 @@ export function listArmingDisableFlags(mask: number, apiVersion: ApiVersion): Ar
     .filter(({ bit }) => ((mask >>> bit) & 1) === 1)
     .map(({ name }) => name);
 }
+
+/** The failsafe test switch sets `RX_FAILSAFE` too, although the transmitter is heard. */
+export function hasRadioSignal(flags: readonly ArmingDisableFlag[]): boolean {
+  return !flags.includes('RX_FAILSAFE') || flags.includes('BOXFAILSAFE');
+}

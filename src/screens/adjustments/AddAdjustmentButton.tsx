@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { SwitchSheet } from '../../components/live/SwitchSheet';
+import { PickerSheet } from '../../components/settings/PickerSheet';
+import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
+import type { ApiVersion } from '../../domain/apiVersion';
+import { MAPPED_CELLS } from '../../domain/radio/adjustments';
+import { findAdjustedSetting } from '../../domain/settings/adjustedSetting';
+import { listAdjustmentFunctions } from '../../domain/settings/identifiers/adjustmentFunctions';
+import { getOptionText } from '../../i18n/optionText';
+import { getSettingText } from '../../i18n/settingText';
+import { prepareAdjustment } from '../../state/adjustmentEdits';
+import { useOpenModel } from '../../state/useWorkspace';
+import { usePreparedEdit } from './usePreparedEdit';
+
+const KNOB_BANDS = [{ start: MAPPED_CELLS.range1_start, end: MAPPED_CELLS.range1_end }];
+
+/** A function needs a known setting to start from safe limits, unless it only selects a profile. */
+function listFunctionOptions(apiVersion: ApiVersion) {
+  return listAdjustmentFunctions(apiVersion).flatMap(({ value, name }) => {
+    const def = findAdjustedSetting(name, apiVersion);
+    if (!def && !name.endsWith('_PROFILE')) return [];
+    const description = def && getSettingText(def.key).term;
+    return [{ value, label: getOptionText('adjustmentFunction', name), description }];
+  });
+}
+
+export function AddAdjustmentButton() {
+  const { t } = useTranslation();
+  const openModel = useOpenModel();
+  const { apiVersion } = openModel.model;
+  const { isLocked, isReadOnly } = useSettingsEditor();
+  const { isPreparing, applyPreparedEdit } = usePreparedEdit();
+  const [isPickingFunction, setIsPickingFunction] = useState(false);
+  const [functionId, setFunctionId] = useState<number | null>(null);
+  const newFunction = listAdjustmentFunctions(apiVersion).find(({ value }) => value === functionId);
+  if (isReadOnly) return null;
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="plus"
+        label={t('adjustments.add')}
+        isBusy={isPreparing}
+        isDisabled={isLocked}
+        onPress={() => setIsPickingFunction(true)}
+      />
+      <PickerSheet
+        isVisible={isPickingFunction && !isLocked}
+        title={t('adjustments.pickFunction')}
+        options={isPickingFunction ? listFunctionOptions(apiVersion) : []}
+        value={null}
+        onChange={setFunctionId}
+        onClose={() => setIsPickingFunction(false)}
+      />
+      {newFunction && (
+        <SwitchSheet
+          isVisible
+          title={getOptionText('adjustmentFunction', newFunction.name)}
+          prompt={t('adjustments.prompt')}
+          bands={KNOB_BANDS}
+          onConfirm={({ auxChannel }) =>
+            void applyPreparedEdit(prepareAdjustment(openModel, newFunction, auxChannel))
+          }
+          onClose={() => setFunctionId(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { partition, union } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { Accordion } from '../../components/Accordion';
+import { RadioSignalNotice } from '../../components/live/LiveNotice';
+import { useSettingsPage } from '../../components/settings/settingsPageContext';
+import { Text } from '../../components/Text';
+import { adjustmentTable, listUsedSlots } from '../../domain/radio/adjustments';
+import { listBankSlots } from '../../domain/radio/bankSwitch';
+import { useSavedValues } from '../../state/edits';
+import { useEditedValues } from '../../state/useEditedValues';
+import { AddAdjustmentButton } from './AddAdjustmentButton';
+import { AdjustmentCard } from './AdjustmentCard';
+import { BankSwitchCard } from './BankSwitchCard';
+
+export function AdjustmentsEditor() {
+  const { t } = useTranslation();
+  const { targetKey } = useSettingsPage();
+  const savedValues = useSavedValues();
+  const slots = union(useEditedValues(listUsedSlots), listUsedSlots(savedValues));
+  const allBankSlots = union(useEditedValues(listBankSlots), listBankSlots(savedValues));
+  const [bankSlots, tuningSlots] = partition(
+    slots.sort((first, second) => first - second),
+    (slot) => allBankSlots.includes(slot),
+  );
+  const bankKeys = bankSlots.flatMap(adjustmentTable.listKeys);
+  const renderCard = (slot: number) => <AdjustmentCard key={slot} slot={slot} />;
+
+  return (
+    <>
+      <RadioSignalNotice />
+      <BankSwitchCard settingKeys={bankKeys} />
+      {bankSlots.length > 0 && (
+        <Accordion
+          title={t('adjustments.bankRows')}
+          isInitiallyExpanded={bankKeys.some((key) => key === targetKey)}
+        >
+          {bankSlots.map(renderCard)}
+        </Accordion>
+      )}
+      {tuningSlots.map(renderCard)}
+      {tuningSlots.length === 0 && <Text color="textSecondary">{t('adjustments.empty')}</Text>}
+      <AddAdjustmentButton />
+    </>
+  );
+}

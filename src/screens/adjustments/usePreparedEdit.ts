@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
+import { showErrorToast, showToast } from '../../components/toast';
+import type { SettingValues } from '../../domain/settings/settingValues';
+
+/** Makes edits that need a read from the controller first. */
+export function usePreparedEdit() {
+  const { t } = useTranslation();
+  const { editValues } = useSettingsEditor();
+  const [isPreparing, setIsPreparing] = useState(false);
+
+  async function applyPreparedEdit(preparation: Promise<SettingValues | null>): Promise<void> {
+    setIsPreparing(true);
+    try {
+      const newValues = await preparation;
+      if (newValues) editValues(newValues);
+      else showToast(t('adjustments.noSlot'), 'warning');
+    } catch (error) {
+      showErrorToast(error);
+    } finally {
+      setIsPreparing(false);
+    }
+  }
+
+  return { isPreparing, applyPreparedEdit };
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { AttitudeCard } from '../../components/live/AttitudeCard';
+import { ChannelBars } from '../../components/live/ChannelBars';
+import { useLivePolling } from '../../components/live/useLivePolling';
+import { ModelScreen } from '../../components/ModelScreen';
+import { Section } from '../../components/Section';
+import { EmptyState } from '../../components/StateViews';
+import { Text } from '../../components/Text';
+import {
+  hasRadioSignal,
+  listArmingDisableFlags,
+} from '../../domain/settings/identifiers/armingDisableFlags';
+import { liveStatusSource } from '../../state/liveData';
+import { useLiveData } from '../../state/useLiveData';
+import { useOpenModel } from '../../state/useWorkspace';
+import { ArmingSection } from './ArmingSection';
+import { BatteryCard } from './BatteryCard';
+
+export function LiveStatusScreen() {
+  const { t } = useTranslation();
+  const { session } = useOpenModel();
+  useLivePolling(liveStatusSource);
+
+  return (
+    <ModelScreen title={t('liveStatus.title')}>
+      {session ? (
+        <>
+          <AttitudeCard />
+          <BatteryCard />
+          <ArmingSection />
+          <ChannelsSection />
+        </>
+      ) : (
+        <EmptyState icon="bluetooth-off" title={t('home.needsConnection')} />
+      )}
+    </ModelScreen>
+  );
+}
+
+function ChannelsSection() {
+  const { t } = useTranslation();
+  const { apiVersion } = useOpenModel().model;
+  const { value } = useLiveData(liveStatusSource);
+  const isInFailsafe =
+    value !== null &&
+    !hasRadioSignal(listArmingDisableFlags(value.status.armingDisableFlags, apiVersion));
+
+  return (
+    <Section title={t('liveStatus.channels')}>
+      <Card>
+        {isInFailsafe && (
+          <Text variant="captionStrong" color="warning">
+            {t('liveStatus.failsafePositions')}
+          </Text>
+        )}
+        <ChannelBars channelsUs={value?.channelsUs ?? null} />
+      </Card>
+    </Section>
+  );
+}

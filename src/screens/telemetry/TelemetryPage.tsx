@@ -1,0 +1,15 @@
+import { SettingGroups } from '../../components/settings/SettingGroups';
+import { SettingsPage } from '../../components/settings/SettingsPage';
+import type { SettingsPageParameters } from '../../navigation/routes';
+import { SensorsEditor } from './SensorsEditor';
+
+const EDITORS = { telemetrySensors: SensorsEditor };
+
+export function TelemetryPage(parameters: SettingsPageParameters) {
+  return (
+    <SettingsPage {...parameters}>
+      <SettingGroups editors={EDITORS} isGroupShown={(id) => id === 'telemetrySensors'} />
+      <SettingGroups isGroupShown={(id) => id !== 'telemetrySensors'} />
+    </SettingsPage>
+  );
+}
