@@ -3,6 +3,8 @@ import { Fragment } from 'react';
 import { BackupsScreen } from '../screens/backups/BackupsScreen';
 import { BenchHoldScreen } from '../screens/benchHold/BenchHoldScreen';
 import { CalibrationScreen } from '../screens/benchHold/CalibrationScreen';
+import { BlackBoxScreen } from '../screens/blackbox/BlackBoxScreen';
+import { VibrationScreen } from '../screens/blackbox/VibrationScreen';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { ComparisonScreen } from '../screens/compare/ComparisonScreen';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
@@ -15,6 +17,7 @@ import { RestoreScreen } from '../screens/restore/RestoreScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsPageScreen } from '../screens/settingsPage/SettingsPageScreen';
 import { SetupCheckScreen } from '../screens/setupCheck/SetupCheckScreen';
+import { TracesScreen } from '../screens/traces/TracesScreen';
 import { useAppState } from '../state/useAppState';
 import { useWorkspace } from '../state/useWorkspace';
 import { closeWorkspace } from '../state/workspace';
@@ -51,6 +54,9 @@ export function RootNavigator() {
         <RootStack.Screen name="Calibration" component={CalibrationScreen} />
         <RootStack.Screen name="SetupCheck" component={SetupCheckScreen} />
         <RootStack.Screen name="LiveStatus" component={LiveStatusScreen} />
+        <RootStack.Screen name="BlackBox" component={BlackBoxScreen} />
+        <RootStack.Screen name="Vibration" component={VibrationScreen} />
+        <RootStack.Screen name="Traces" component={TracesScreen} />
         <RootStack.Screen name="Backups" component={BackupsScreen} />
         <RootStack.Screen name="Restore" component={RestoreScreen} />
         <RootStack.Screen name="Compare" component={CompareScreen} />

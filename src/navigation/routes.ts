@@ -37,6 +37,9 @@ export type RootRoutes = {
   SetupCheck: undefined;
   LiveStatus: undefined;
   ChannelMonitor: undefined;
+  BlackBox: undefined;
+  Vibration: { readonly logId: string };
+  Traces: { readonly logId: string } | undefined;
   Backups: undefined;
   Restore: { readonly source: RestoreSource };
   Compare: undefined;

@@ -25,3 +25,8 @@ export function hasDownloadedBytes(log: StoredLog): boolean {
 export function isWhollyDownloaded(log: StoredLog): boolean {
   return countBytes(log.downloadedRanges) >= log.sizeBytes;
 }
+
+/** A log without a number was found by a search that has not finished. */
+export function isOnController(log: StoredLog): boolean {
+  return log.lastFlashAddress !== null || log.flightNumber === null;
+}

@@ -7,6 +7,9 @@ import { connect } from './connect';
 import { controls } from './controls';
 import { demo } from './demo';
 import { errors } from './errors';
+import { blackBox } from './blackBox';
+import { traces } from './traces';
+import { vibration } from './vibration';
 import { flights } from './flights';
 import { front } from './front';
 import { history } from './history';
@@ -48,6 +51,9 @@ export const english = {
   demo,
   errors,
   flights,
+  blackBox,
+  vibration,
+  traces,
   front,
   home,
   safetyWarnings,

@@ -16,7 +16,7 @@ export const home = {
     boardOnly: 'Connected to the board only. The helicopter’s pages need its flight controller.',
   },
   /** Where a page's own title is too long for a tile, or is another tile's title. */
-  tileTitles: { blackbox: 'Logging', receiver: 'Receiver', orientation: 'Orientation' },
+  tileTitles: { receiver: 'Receiver', orientation: 'Orientation' },
   sections: {
     tune: 'Tune',
     flights: 'Flights',

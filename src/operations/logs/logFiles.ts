@@ -3,7 +3,11 @@ import { mergeRanges } from '../../domain/blackbox/byteRanges';
 import { decodeFlight } from '../../domain/blackbox/decodeFlight';
 import { type FileLog, openLogFile } from '../../domain/blackbox/logFile';
 import { computeLogIdentity } from '../../domain/blackbox/logIdentity';
-import { isWhollyDownloaded, type StoredLog } from '../../domain/blackbox/storedLog';
+import {
+  isOnController,
+  isWhollyDownloaded,
+  type StoredLog,
+} from '../../domain/blackbox/storedLog';
 import { createTimeSlicer, type YieldIfDue } from '../../domain/blackbox/timeSlicer';
 import type { ByteSource } from '../../domain/byteSource';
 import type { SharedFile } from '../../services';
@@ -22,13 +26,6 @@ const COPY_CHUNK_BYTES = 262_144;
 const MAX_PADDING_BYTES = 2048;
 const MAX_FILE_STEM_LENGTH = 40;
 
-export interface ImportResult {
-  /** Every log of the file, oldest first. */
-  readonly logIds: readonly string[];
-  /** The logs that were not wholly on the phone before. */
-  readonly addedCount: number;
-}
-
 async function copyToFile(
   { files }: StorageContext,
   source: ByteSource,
@@ -41,12 +38,13 @@ async function copyToFile(
   }
 }
 
+/** Returns false if the whole log was on the phone already. */
 async function importLog(context: ModelContext, fileLog: FileLog, yieldIfDue: YieldIfDue) {
   const { database, files, clock, model } = context;
   const { header, source } = fileLog;
   const identity = await computeLogIdentity(fileLog);
   const knownLog = await findLogByIdentity(database, model.id, identity);
-  if (knownLog && isWhollyDownloaded(knownLog)) return { id: knownLog.id, isAdded: false };
+  if (knownLog && isWhollyDownloaded(knownLog)) return false;
 
   // A shorter file of a known flight adds to its ranges, and leaves the rest to be downloaded.
   const isWholeLog = !knownLog || source.sizeBytes >= knownLog.sizeBytes - MAX_PADDING_BYTES;
@@ -74,20 +72,17 @@ async function importLog(context: ModelContext, fileLog: FileLog, yieldIfDue: Yi
     throw error;
   }
   if (!knownLog) await assignFlightNumber(database, log.id);
-  return { id: log.id, isAdded: true };
+  return true;
 }
 
-/** Adds every log of the file to the model's flights. A file that is no log changes nothing. */
-export async function importLogs(context: ModelContext, file: ByteSource): Promise<ImportResult> {
+/** Returns the number of flights added. A file that is no log changes nothing. */
+export async function importLogs(context: ModelContext, file: ByteSource): Promise<number> {
   const yieldIfDue = createTimeSlicer(context.clock);
-  const results = [];
+  let addedCount = 0;
   for (const fileLog of await openLogFile(file, yieldIfDue)) {
-    results.push(await importLog(context, fileLog, yieldIfDue));
+    if (await importLog(context, fileLog, yieldIfDue)) addedCount += 1;
   }
-  return {
-    logIds: results.map(({ id }) => id),
-    addedCount: results.filter(({ isAdded }) => isAdded).length,
-  };
+  return addedCount;
 }
 
 /** `log` must be wholly downloaded. */
@@ -108,10 +103,7 @@ export async function createLogFile(
 /** Deletes the phone's copy. A log that is still on the flash stays listed. */
 export async function deleteLog({ database, files }: StorageContext, log: StoredLog) {
   // The row changes first, so that it never claims bytes that the file lacks.
-  if (log.lastFlashAddress === null && log.flightNumber !== null) {
-    await deleteLogRow(database, log.id);
-  } else {
-    await updateDownloadedRanges(database, log.id, []);
-  }
+  if (isOnController(log)) await updateDownloadedRanges(database, log.id, []);
+  else await deleteLogRow(database, log.id);
   await files.deletePath(getLogPath(log));
 }

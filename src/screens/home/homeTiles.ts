@@ -6,6 +6,7 @@ import { i18n } from '../../i18n/i18n';
 import { getPageTitle } from '../../i18n/settingText';
 import type { RootRoutes } from '../../navigation/routes';
 import { useBackupSummary } from './useBackupSummary';
+import { useBlackBoxSummary, useTracesSummary } from './useFlightSummaries';
 import { usePageSummary } from './usePageSummary';
 
 export interface HomeTile {
@@ -21,6 +22,8 @@ export interface HomeTile {
   /** The settings page whose unsaved edits mark the tile. */
   readonly pageId?: PageId;
   readonly getTitle: () => string;
+  /** Other words that find the tile in Search. */
+  readonly getKeywords?: () => string;
   /** A hook, called only while `requirement` is met. */
   readonly useSummary: () => string;
   readonly openScreen: (navigation: Pick<NavigationProp<RootRoutes>, 'navigate'>) => void;
@@ -59,9 +62,24 @@ export const HOME_SECTIONS: readonly HomeSection[] = [
     id: 'flights',
     tiles: [
       {
-        ...definePageTile('blackbox', 'record-circle-outline'),
-        getTitle: () => i18n.t('home.tileTitles.blackbox'),
+        id: 'blackBox',
+        icon: 'waveform',
+        requirement: 'model',
+        getTitle: () => i18n.t('blackBox.title'),
+        getKeywords: () => i18n.t('blackBox.keywords'),
+        useSummary: useBlackBoxSummary,
+        openScreen: (navigation) => navigation.navigate('BlackBox'),
       },
+      {
+        id: 'traces',
+        icon: 'chart-line-variant',
+        requirement: 'model',
+        getTitle: () => i18n.t('traces.title'),
+        getKeywords: () => i18n.t('traces.keywords'),
+        useSummary: useTracesSummary,
+        openScreen: (navigation) => navigation.navigate('Traces'),
+      },
+      definePageTile('blackbox', 'record-circle-outline'),
     ],
   },
   {

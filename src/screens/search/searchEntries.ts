@@ -126,7 +126,7 @@ export function listSearchEntries(scope: SearchScope): SearchEntry<SearchTarget>
   const tileEntries = scope.tiles.map((tile): SearchEntry<SearchTarget> => ({
     target: { kind: 'tile', tile },
     names: [tile.getTitle()],
-    keywords: [],
+    keywords: compact([tile.getKeywords?.()]),
   }));
   const defsByRowKey = groupBy(
     listDefs(scope.apiVersion),

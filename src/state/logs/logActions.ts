@@ -1,12 +1,7 @@
 import type { DownloadGoal } from '../../domain/blackbox/download/downloadProgress';
 import type { StoredLog } from '../../domain/blackbox/storedLog';
 import type { ByteSource } from '../../domain/byteSource';
-import {
-  createLogFile,
-  deleteLog,
-  importLogs,
-  type ImportResult,
-} from '../../operations/logs/logFiles';
+import { createLogFile, deleteLog, importLogs } from '../../operations/logs/logFiles';
 import type { Services } from '../../services';
 import { saveFlashAddresses } from '../../storage/logRepository';
 import { getOperationContext, type OpenModel } from '../openModel';
@@ -23,7 +18,8 @@ export function startLogDownload(
   getLogTransfers(openModel).startDownload({ logId, goal, onEnd: services.keepScreenAwake() });
 }
 
-export function importLogFile(openModel: OpenModel, file: ByteSource): Promise<ImportResult> {
+/** Returns the number of flights added. */
+export function importLogFile(openModel: OpenModel, file: ByteSource): Promise<number> {
   return getLogTransfers(openModel).runExclusive(() => importLogs(openModel, file));
 }
 

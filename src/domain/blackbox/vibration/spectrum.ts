@@ -95,6 +95,10 @@ async function computePowerSpectrum(
   return { power, floor: computeFloor(power) };
 }
 
+export function getMinPeakHz(headSpeedRpm: number | null): number {
+  return Math.max(MIN_PEAK_HZ, (MIN_PEAK_ORDER * (headSpeedRpm ?? 0)) / 60);
+}
+
 async function computeSpectrum(
   { columns, sampleRateHz }: Flight,
   { headSpeedRpm, starts }: SegmentGroup,
@@ -102,7 +106,7 @@ async function computeSpectrum(
 ): Promise<Spectrum> {
   const fft = new WindowedFft(getWindowSize(sampleRateHz));
   const binWidthHz = sampleRateHz / fft.size;
-  const minPeakHz = Math.max(MIN_PEAK_HZ, (MIN_PEAK_ORDER * (headSpeedRpm ?? 0)) / 60);
+  const minPeakHz = getMinPeakHz(headSpeedRpm);
 
   const computeAxis = async (axis: Axis): Promise<AxisSpectrum> => {
     const raw = await computePowerSpectrum(columns[`${axis}RawGyro`], starts, fft, yieldIfDue);

@@ -17,7 +17,7 @@ export const pageTitles = {
   battery: 'Battery',
   receiver: 'Receiver & failsafe',
   orientation: 'Board orientation',
-  blackbox: 'Black box',
+  blackbox: 'Recording',
   other: 'More settings',
 } satisfies Record<PageId, string>;
 

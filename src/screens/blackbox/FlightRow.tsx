@@ -1,0 +1,65 @@
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import {
+  hasDownloadedBytes,
+  isWhollyDownloaded,
+  type StoredLog,
+} from '../../domain/blackbox/storedLog';
+import { formatByteCount, formatFlightDuration, getFlightTitle } from '../../i18n/flightText';
+import { formatMoment } from '../../i18n/formatMoment';
+import { type ActiveDownload, useLogState } from '../../state/logs/logStore';
+import { useServices } from '../../state/useAppState';
+
+const STATUS_ICONS = {
+  notDownloaded: 'tray-arrow-down',
+  partial: 'circle-half-full',
+  whole: 'check-circle',
+  waiting: 'progress-clock',
+  downloading: 'progress-download',
+} satisfies Record<string, IconName>;
+
+interface FlightRowProps {
+  readonly log: StoredLog;
+  readonly onPress: () => void;
+  readonly onPressOptions: () => void;
+}
+
+function getStatus(log: StoredLog, download: ActiveDownload | null): keyof typeof STATUS_ICONS {
+  if (download) return download.progress ? 'downloading' : 'waiting';
+  if (isWhollyDownloaded(log)) return 'whole';
+  return hasDownloadedBytes(log) ? 'partial' : 'notDownloaded';
+}
+
+export function FlightRow({ log, onPress, onPressOptions }: FlightRowProps) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const download = useLogState((state) =>
+    state.download?.logId === log.id ? state.download : null,
+  );
+  const status = getStatus(log, download);
+  const title = getFlightTitle(log);
+  const { startTimeMs } = log.header;
+  const percent = Math.floor(100 * (download?.progress?.fraction ?? 0));
+  const facts = [formatFlightDuration(log.durationMs), formatByteCount(log.sizeBytes)];
+  const moment = startTimeMs === null ? null : formatMoment(startTimeMs, clock.getTimeMs());
+
+  return (
+    <ListRow
+      icon={STATUS_ICONS[status]}
+      iconColor={status === 'whole' ? 'success' : 'accent'}
+      title={title}
+      subtitle={`${compact([...facts, moment]).join(' · ')}\n${t(`blackBox.row.${status}`, { percent })}`}
+      accessory={
+        <IconButton
+          icon="dots-vertical"
+          label={t('blackBox.row.options', { title })}
+          onPress={onPressOptions}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}

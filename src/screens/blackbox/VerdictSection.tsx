@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CheckboxRow } from '../../components/CheckboxRow';
+import { Icon } from '../../components/Icon';
+import { Section } from '../../components/Section';
+import { ChangeRows } from '../../components/settings/ChangeRows';
+import { Text } from '../../components/Text';
+import type { Verdict } from '../../domain/blackbox/vibration/verdict';
+import { describeVerdict, getVerdictTitle } from '../../i18n/verdictText';
+import { useSavedValues } from '../../state/edits';
+import { useOpenModel } from '../../state/useWorkspace';
+import { BoundedChangeRow } from './BoundedChangeRow';
+import type { Finding } from './useDiagnosis';
+import type { SuggestionActions } from './useSuggestionActions';
+
+const INITIAL_DIFFERENCE_COUNT = 3;
+
+interface VerdictSectionProps {
+  readonly finding: Finding;
+  /** Null unless the verdict suggests a change. */
+  readonly actions: SuggestionActions | null;
+}
+
+export function VerdictSection({ finding, actions }: VerdictSectionProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {actions ? <Suggestion actions={actions} /> : <Advice verdict={finding.verdict} />}
+      {finding.shouldCheckTracking && (
+        <Banner tone="warning" message={t('vibration.trackingNote')} />
+      )}
+    </>
+  );
+}
+
+function Suggestion({ actions }: { readonly actions: SuggestionActions }) {
+  const { t } = useTranslation();
+  const { verdict, state } = actions.suggestion;
+  const isApplied = state === 'applied';
+  return (
+    <Section
+      title={isApplied ? t('vibration.titles.applied') : getVerdictTitle(verdict)}
+      trailing={isApplied && <Icon name="check-circle" color="success" />}
+    >
+      <Card>
+        <Text>{describeVerdict(verdict)}</Text>
+        {verdict.changes.map((change) => (
+          <BoundedChangeRow key={change.key} change={change} />
+        ))}
+        {state === 'undone' && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('vibration.suggestion.undoneNote')}
+          </Text>
+        )}
+      </Card>
+      {actions.needsInspection && !isApplied && (
+        <CheckboxRow
+          title={t('vibration.suggestion.inspected')}
+          isChecked={actions.isInspected}
+          onChange={actions.setIsInspected}
+        />
+      )}
+    </Section>
+  );
+}
+
+function getRelatedPage(verdict: Verdict) {
+  if (verdict.kind === 'checkGearRatios') return 'motor';
+  if (verdict.kind === 'insufficientData') {
+    return verdict.reason === 'steadyFlight' ? null : 'blackbox';
+  }
+  return 'changes' in verdict ? 'filters' : null;
+}
+
+function Advice({ verdict }: { readonly verdict: Verdict }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { apiVersion } = useOpenModel().model;
+  const values = useSavedValues();
+  const pageId = getRelatedPage(verdict);
+
+  return (
+    <Section title={getVerdictTitle(verdict)} trailing={<VerdictIcon kind={verdict.kind} />}>
+      <Card>
+        <Text>{describeVerdict(verdict)}</Text>
+        {verdict.kind === 'settingsChanged' && (
+          <ChangeRows
+            changes={verdict.differences}
+            context={{ apiVersion, oldValues: values, newValues: values }}
+            initialCount={INITIAL_DIFFERENCE_COUNT}
+          />
+        )}
+        {pageId && (
+          <Button
+            variant="secondary"
+            label={t(`vibration.links.${pageId}`)}
+            onPress={() => navigation.navigate('SettingsPage', { pageId })}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+function VerdictIcon({ kind }: Pick<Verdict, 'kind'>) {
+  if (kind === 'noChange') return <Icon name="check-circle" color="success" />;
+  if (kind === 'mechanical') return <Icon name="wrench" color="danger" />;
+  return kind === 'checkGearRatios' && <Icon name="alert-outline" color="warning" />;
+}

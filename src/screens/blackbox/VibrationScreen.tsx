@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Chip } from '../../components/Chip';
+import { DownloadCard } from '../../components/flights/DownloadCard';
+import { FlightHeading } from '../../components/flights/FlightHeading';
+import { LogGate } from '../../components/flights/LogGate';
+import { ModelScreen } from '../../components/ModelScreen';
+import { EmptyState, ErrorState, LoadingState } from '../../components/StateViews';
+import { hasDownloadedBytes, type StoredLog } from '../../domain/blackbox/storedLog';
+import { describeError } from '../../i18n/describeError';
+import { formatQuantity } from '../../i18n/flightText';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSavedValue } from '../../state/edits';
+import { SpectrumPanel } from './SpectrumPanel';
+import { SuggestionToolbar } from './SuggestionToolbar';
+import { useDiagnosis } from './useDiagnosis';
+import { useSuggestionActions } from './useSuggestionActions';
+import { VerdictSection } from './VerdictSection';
+
+export function VibrationScreen({ route }: ScreenProps<'Vibration'>) {
+  const { t } = useTranslation();
+
+  function renderFlight(logs: readonly StoredLog[]) {
+    const log = logs.find(({ id }) => id === route.params.logId);
+    if (log) return <FlightVibration key={log.id} log={log} />;
+    return (
+      <ModelScreen title={t('blackBox.title')} backLabel={t('flights.list')}>
+        <EmptyState icon="waveform" title={t('flights.gone')} />
+      </ModelScreen>
+    );
+  }
+
+  return <LogGate title={t('blackBox.title')}>{renderFlight}</LogGate>;
+}
+
+function FlightVibration({ log }: { readonly log: StoredLog }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { analysis, peaks, finding, refresh } = useDiagnosis(log);
+  const actions = useSuggestionActions(finding?.suggestion ?? null);
+  const spectra = analysis.data?.spectra ?? [];
+  const headSpeedRpm = spectra[0]?.headSpeedRpm;
+  const isOpening = !analysis.data && !analysis.failure && hasDownloadedBytes(log);
+
+  return (
+    <ModelScreen
+      title={t('blackBox.title')}
+      backLabel={t('flights.list')}
+      toolbar={
+        actions && (
+          <SuggestionToolbar actions={actions} isCurrent={refresh.status === 'confirmed'} />
+        )
+      }
+    >
+      <FlightHeading
+        log={log}
+        detail={
+          headSpeedRpm ? t('vibration.steadyAt', { rpm: formatQuantity(headSpeedRpm) }) : undefined
+        }
+      >
+        <Chip
+          label={t('traces.title')}
+          trailingIcon="chevron-right"
+          onPress={() => navigation.navigate('Traces', { logId: log.id })}
+        />
+      </FlightHeading>
+      <OtherModelWarning log={log} />
+      {isOpening && <LoadingState message={t('flights.loading')} />}
+      {analysis.failure && (
+        <ErrorState message={describeError(analysis.failure.error)} onRetry={analysis.retry} />
+      )}
+      {analysis.data && (spectra.length > 0 || !finding) && (
+        <SpectrumPanel spectra={spectra} peaks={peaks} verdict={finding?.verdict} />
+      )}
+      {actions && refresh.status === 'failed' && (
+        <Banner
+          tone="warning"
+          title={t('vibration.suggestion.checkFailed')}
+          message={describeError(refresh.error)}
+          action={{ label: t('common.retry'), onPress: refresh.retry }}
+        />
+      )}
+      {finding && <VerdictSection finding={finding} actions={actions} />}
+      <DownloadCard log={log} />
+    </ModelScreen>
+  );
+}
+
+/** An imported file can come from any helicopter. */
+function OtherModelWarning({ log }: { readonly log: StoredLog }) {
+  const { t } = useTranslation();
+  const controllerName = useSavedValue({ key: 'name', bank: null });
+  const name = log.header.craftName;
+  if (!name || controllerName === undefined || name === controllerName) return null;
+  return <Banner tone="warning" message={t('vibration.otherModel', { name })} />;
+}
