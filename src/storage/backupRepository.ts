@@ -11,8 +11,8 @@ export interface PageRange {
 
 const SUMMARY_COLUMNS = `
   id, model_id AS modelId, kind, name, created_at_ms AS createdAtMs,
-  firmware_version AS firmwareVersion, controller_uid AS controllerUid, model_name AS modelName,
-  gaps_json AS gapsJson`;
+  firmware_version AS firmwareVersion, controller_uid AS controllerUid, gaps_json AS gapsJson,
+  iif(kind = 'imported', model_name, (SELECT name FROM models WHERE id = model_id)) AS modelName`;
 
 const NEWEST_FIRST = 'ORDER BY created_at_ms DESC, rowid DESC';
 

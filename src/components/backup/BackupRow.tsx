@@ -35,7 +35,9 @@ export function BackupRow({ backup, title, description, icon, onPress }: BackupR
       icon={icon ?? KIND_ICONS[backup.kind]}
       title={title}
       subtitle={subtitle}
-      accessory={isPartial && <Chip label={t('backups.partial')} color="warning" isOnCard />}
+      trailing={
+        isPartial ? <Chip label={t('backups.partial')} color="warning" isOnCard /> : undefined
+      }
       onPress={onPress}
     />
   );

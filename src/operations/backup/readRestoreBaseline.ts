@@ -28,7 +28,11 @@ export async function readRestoreBaseline(
 ): Promise<BackupContent> {
   const current = await readConfiguration(context, { ...options, priority: 'pilot' });
   const addresses = listUnreadAddresses(source, current);
-  if (addresses.length === 0) return current;
-  const values = await context.link.readSettings(addresses, { signal: options.signal });
-  return { ...current, values: { ...values, ...current.values } };
+  const otherValues =
+    addresses.length > 0
+      ? await context.link.readSettings(addresses, { signal: options.signal })
+      : {};
+  const values = { ...otherValues, ...current.values };
+  await context.recordValues(values);
+  return { ...current, values };
 }

@@ -55,12 +55,14 @@ export function TableRow({ label, detail, names, ...texts }: TableRowProps) {
       aria-label={t('compare.row', { label: fullLabel, ...names, ownText, otherText })}
       style={styles.row}
     >
-      <Text style={styles.labelColumn}>
-        {label}{' '}
-        <Text variant="caption" color="textSecondary">
-          {detail}
-        </Text>
-      </Text>
+      <View style={styles.labelColumn}>
+        <Text>{label}</Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </View>
       <Text variant={variant} align="right" style={styles.valueColumn}>
         {ownText}
       </Text>
@@ -80,6 +82,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  labelColumn: { flex: 3 },
+  labelColumn: { flex: 3.5 },
   valueColumn: { flex: 2 },
 }));

@@ -46,6 +46,7 @@ export class RestoreFlow {
     step: { name: 'reading' },
   }));
   private isConfirming = false;
+  private hasRestarted = false;
 
   constructor(
     private readonly openModel: OpenModel,
@@ -117,13 +118,15 @@ export class RestoreFlow {
     const context = getOperationContext(this.openModel);
     const loadedSource = await loadRestoreSource(context, this.source);
     const { linkType } = context.link.getMspContext();
-    const isRecovery = isRecoverySource(this.source);
-    if (isRecovery) {
+    // The pilot's consent covers the first read of a recovery, not a later one.
+    const mustRestart = isRecoverySource(this.source) && !this.hasRestarted;
+    if (mustRestart) {
       // Values that were written but not stored would pass for restored. A restart discards them.
       const { error } = await restartAndVerify(context, []);
       if (error) throw error;
+      this.hasRestarted = true;
     }
-    const recoversCli = isRecovery && linkType === 'usb' && hasCliContent(loadedSource.content);
+    const recoversCli = mustRestart && linkType === 'usb' && hasCliContent(loadedSource.content);
     const current = await readRestoreBaseline(context, loadedSource.content, {
       ...controls,
       includesCli: includesCli || recoversCli,

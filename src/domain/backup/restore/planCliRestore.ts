@@ -45,6 +45,10 @@ function findObstacle(
   return addressId in current.cliSettings && hasKnownScope ? undefined : 'unknownKey';
 }
 
+function getCommandName(command: string): string {
+  return command.replace(/ .*/, '');
+}
+
 function findCommandObstacle(
   command: string,
   source: BackupContent,
@@ -53,9 +57,13 @@ function findCommandObstacle(
 ): SkipReason | undefined {
   if (origin === 'otherHelicopter') return 'otherHelicopter';
   if (!hasCliContent(current)) return 'needsCli';
+  if (!isPinCommand(command)) {
+    // A dump prints every line of each accessory that the firmware was built with.
+    const isBuiltIn = current.cliCommands.map(getCommandName).includes(getCommandName(command));
+    return isBuiltIn ? undefined : 'unknownKey';
+  }
   const isSameBoardType = source.boardName !== null && source.boardName === current.boardName;
-  const hasOtherPins = origin === 'replacedController' && !isSameBoardType;
-  return hasOtherPins && isPinCommand(command) ? 'boardSpecific' : undefined;
+  return origin === 'replacedController' && !isSameBoardType ? 'boardSpecific' : undefined;
 }
 
 function planCommands(source: BackupContent, current: BackupContent, origin: BackupOrigin) {
@@ -65,7 +73,7 @@ function planCommands(source: BackupContent, current: BackupContent, origin: Bac
   const skipped = new Map<string, SkippedSetting>();
   for (const command of uniq(newCommands)) {
     const reason = findCommandObstacle(command, source, current, origin);
-    const [key = ''] = command.split(' ');
+    const key = getCommandName(command);
     if (reason) skipped.set(key, { key, bank: null, reason });
     else commands.push(command);
   }

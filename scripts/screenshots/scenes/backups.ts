@@ -1,0 +1,194 @@
+import { readFileSync } from 'node:fs';
+import type { Page } from 'playwright-core';
+import {
+  getControl,
+  pressButton,
+  pressControl,
+  pressDemoControl,
+  startDemo,
+  waitForText,
+} from '../../../e2e/support/actions';
+import type { Scene } from '../scene';
+
+const DIFF_TEXT = readFileSync('test/fixtures/backups/diff-all-2.3.txt', 'utf8');
+
+async function startBackedUpDemo(page: Page, demoName?: 'Bench dongle') {
+  await startDemo(page, demoName);
+  await waitForText(page, 'Backed up today');
+}
+
+async function openBackups(page: Page, demoName?: 'Bench dongle') {
+  await startBackedUpDemo(page, demoName);
+  await pressButton(page, 'Backups');
+}
+
+async function importText(page: Page, text: string) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Import');
+  const file = { name: 'Club 580.txt', mimeType: 'text/plain', buffer: Buffer.from(text) };
+  await (await fileChooser).setFiles(file);
+}
+
+async function saveIncrease(page: Page, pageTitle: string, labels: readonly string[]) {
+  await pressButton(page, pageTitle);
+  for (const label of labels) await pressButton(page, `Increase ${label}`);
+  await pressButton(page, 'Save');
+  await waitForText(page, 'No changes');
+  await pressButton(page, 'Back');
+}
+
+async function openRestoreOfSavedChanges(page: Page) {
+  await startBackedUpDemo(page);
+  await saveIncrease(page, 'PIDs', ['Roll firmness', 'Roll attitude hold']);
+  await saveIncrease(page, 'Governor', ['Rotor speed at full throttle']);
+  await pressButton(page, 'Backups');
+  await pressButton(page, 'Automatic backup');
+  await pressButton(page, 'Restore');
+  await waitForText(page, '3 changes');
+}
+
+async function openRestoreOfImport(page: Page) {
+  await openBackups(page);
+  await importText(page, DIFF_TEXT);
+  await pressButton(page, 'Restore');
+  await waitForText(page, 'Not from this flight controller');
+}
+
+async function confirmRestore(page: Page) {
+  await pressButton(page, 'Restore');
+  await pressButton(page, 'Restore now');
+}
+
+async function openHistory(page: Page) {
+  await startBackedUpDemo(page);
+  await saveIncrease(page, 'PIDs', ['Roll firmness', 'Roll attitude hold']);
+  await saveIncrease(page, 'PIDs', ['Roll firmness']);
+  await pressControl(page, 'tab', 'History');
+  await getControl(page, 'button', 'Undo').waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'backups',
+    async open(page) {
+      await openBackups(page);
+      await importText(
+        page,
+        DIFF_TEXT.replace('defaults nosave', '').replace(/save\s*$/, 'batch end'),
+      );
+      await pressButton(page, 'Close');
+      await pressButton(page, 'Back up now');
+      await waitForText(page, /s left/);
+    },
+  },
+  {
+    name: 'backups-actions',
+    async open(page) {
+      await openBackups(page);
+      await pressButton(page, 'Automatic backup');
+    },
+  },
+  {
+    name: 'backups-export',
+    async open(page) {
+      await openBackups(page);
+      await pressButton(page, 'Automatic backup');
+      await pressButton(page, 'Export');
+    },
+  },
+  {
+    name: 'backups-usb',
+    async open(page) {
+      await openBackups(page, 'Bench dongle');
+      await pressButton(page, 'Back up now');
+    },
+  },
+  {
+    name: 'backups-empty-import-error',
+    async open(page) {
+      await openBackups(page);
+      await pressButton(page, 'Automatic backup');
+      await pressButton(page, 'Delete');
+      await pressButton(page, 'Delete');
+      await importText(page, DIFF_TEXT.slice(0, 1500));
+      await waitForText(page, 'Nothing was imported');
+    },
+  },
+  { name: 'restore', open: openRestoreOfSavedChanges },
+  { name: 'restore-other-helicopter', open: openRestoreOfImport },
+  {
+    name: 'restore-no-differences',
+    async open(page) {
+      await openBackups(page);
+      await pressButton(page, 'Automatic backup');
+      await pressButton(page, 'Restore');
+      await waitForText(page, 'Nothing to restore');
+    },
+  },
+  {
+    name: 'restore-armed',
+    async open(page) {
+      await openRestoreOfSavedChanges(page);
+      await pressDemoControl(page, 'switch', 'Arm switch');
+      await waitForText(page, 'Model armed — disarm to edit');
+    },
+  },
+  {
+    name: 'restore-result',
+    isFullPage: true,
+    async open(page) {
+      await openRestoreOfImport(page);
+      for (const group of ['Rates · bank 3', 'Rates · bank 4']) {
+        await pressControl(page, 'checkbox', group);
+      }
+      await confirmRestore(page);
+      await waitForText(page, 'Restored and verified');
+      await pressButton(page, /^Belongs to this helicopter/);
+    },
+  },
+  {
+    name: 'restore-unfinished',
+    async open(page) {
+      await openRestoreOfImport(page);
+      await confirmRestore(page);
+      await waitForText(page, /s left/);
+      await pressButton(page, 'Demo controls');
+      await pressControl(page, 'switch', 'In Bluetooth range');
+      await waitForText(page, 'A restore did not finish');
+    },
+  },
+  {
+    name: 'compare-picker',
+    async open(page) {
+      await startBackedUpDemo(page);
+      await pressButton(page, 'Compare');
+    },
+  },
+  {
+    name: 'compare',
+    isFullPage: true,
+    async open(page) {
+      await startBackedUpDemo(page);
+      await pressButton(page, 'Compare');
+      await pressButton(page, 'Trainer 380');
+      await waitForText(page, 'Other differences');
+    },
+  },
+  {
+    name: 'history-empty',
+    async open(page) {
+      await startDemo(page);
+      await pressControl(page, 'tab', 'History');
+      await waitForText(page, 'No changes yet');
+    },
+  },
+  { name: 'history', open: openHistory },
+  {
+    name: 'history-undo-changed-since',
+    async open(page) {
+      await openHistory(page);
+      await pressButton(page, 'Undo');
+      await waitForText(page, 'Changed again since');
+    },
+  },
+];
