@@ -4,6 +4,7 @@ import type { SettingChange } from './settings/settingValues';
 /** `external` is a change that was made outside the app. */
 export type ChangeSource =
   | 'save'
+  | 'prepared'
   | 'copyBank'
   | 'filterSuggestion'
   | 'tuning'

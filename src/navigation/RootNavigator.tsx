@@ -13,6 +13,7 @@ import { DemoPickerScreen } from '../screens/demo/DemoPickerScreen';
 import { FrontScreen } from '../screens/front/FrontScreen';
 import { ChannelMonitorScreen } from '../screens/liveStatus/ChannelMonitorScreen';
 import { LiveStatusScreen } from '../screens/liveStatus/LiveStatusScreen';
+import { PreparedScreen } from '../screens/prepare/PreparedScreen';
 import { RestoreScreen } from '../screens/restore/RestoreScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsPageScreen } from '../screens/settingsPage/SettingsPageScreen';
@@ -57,6 +58,7 @@ export function RootNavigator() {
         <RootStack.Screen name="BlackBox" component={BlackBoxScreen} />
         <RootStack.Screen name="Vibration" component={VibrationScreen} />
         <RootStack.Screen name="Traces" component={TracesScreen} />
+        <RootStack.Screen name="Prepared" component={PreparedScreen} />
         <RootStack.Screen name="Backups" component={BackupsScreen} />
         <RootStack.Screen name="Restore" component={RestoreScreen} />
         <RootStack.Screen name="Compare" component={CompareScreen} />

@@ -40,6 +40,7 @@ export type RootRoutes = {
   BlackBox: undefined;
   Vibration: { readonly logId: string };
   Traces: { readonly logId: string } | undefined;
+  Prepared: undefined;
   Backups: undefined;
   Restore: { readonly source: RestoreSource };
   Compare: undefined;

@@ -16,6 +16,7 @@ import {
   type StoredValues,
 } from '../storage/settingValueRepository';
 import { createEditsStore, type EditsStore } from './editsStore';
+import { createPreparedStore, type PreparedStore } from './preparedStore';
 import type { Session } from './session';
 
 export interface OpenModelState {
@@ -34,6 +35,13 @@ export interface OpenModel extends ModelContext {
   /** The values as last read from the controller, without edits. */
   readonly valuesStore: StoreApi<StoredValues>;
   readonly editsStore: EditsStore;
+  readonly preparedStore: PreparedStore;
+  /** In Review only: the model is editable, and `editsStore` holds the prepared changes. */
+  readonly isPreparing: boolean;
+}
+
+export function isEditable({ session, isPreparing }: OpenModel): boolean {
+  return session !== null || isPreparing;
 }
 
 export async function createOpenModel(
@@ -53,6 +61,8 @@ export async function createOpenModel(
     })),
     valuesStore: createStore(() => storedValues),
     editsStore: await createEditsStore(context),
+    preparedStore: await createPreparedStore(context),
+    isPreparing: false,
   };
 }
 

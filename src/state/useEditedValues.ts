@@ -3,14 +3,14 @@ import { useRef } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { SettingValues } from '../domain/settings/settingValues';
 import { getEditedValues } from './edits';
-import { defineModelState, type OpenModel } from './openModel';
+import { defineModelState, isEditable, type OpenModel } from './openModel';
 import { useOpenModel } from './useWorkspace';
 
 /** Merges the edits into the values once per update, however many rows select from them. */
 const getEditedValuesStore = defineModelState((openModel) => {
   // Review shows what the controller held, without the edits that were never saved.
   const getValues = () =>
-    openModel.session ? getEditedValues(openModel) : openModel.valuesStore.getState().values;
+    isEditable(openModel) ? getEditedValues(openModel) : openModel.valuesStore.getState().values;
   const store = createStore<SettingValues>(getValues);
   const updateStore = () => store.setState(getValues(), true);
   openModel.valuesStore.subscribe(updateStore);

@@ -1,4 +1,6 @@
+import { groupBy } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
+import { getCatalog } from '../domain/settings/catalog';
 import {
   formatAddressId,
   parseAddressId,
@@ -21,7 +23,7 @@ interface ReadOutcome {
   readonly error: unknown;
 }
 
-/** Returns false if the link skipped the addresses' bank. */
+/** Returns false if the link skipped one of the addresses' banks. */
 export async function refreshValues(
   openModel: OpenModel,
   addresses: readonly SettingAddress[],
@@ -31,9 +33,13 @@ export async function refreshValues(
   const values = await context.link.readSettings(addresses, options);
   await context.recordValues(values);
   const bankedAddresses = addresses.filter((address) => address.bank !== null);
-  return (
-    bankedAddresses.length === 0 ||
-    bankedAddresses.some((address) => formatAddressId(address) in values)
+  const catalog = getCatalog(openModel.model.apiVersion);
+  const addressesByBank = groupBy(
+    bankedAddresses.filter(({ key }) => catalog.has(key)),
+    ({ key, bank }) => [catalog.get(key)?.bankKind, bank].join(),
+  );
+  return Object.values(addressesByBank).every((bankAddresses) =>
+    bankAddresses.some((address) => formatAddressId(address) in values),
   );
 }
 

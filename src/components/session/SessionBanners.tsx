@@ -17,7 +17,8 @@ export function SessionBanners() {
   return (
     <ScrollView style={styles.container} contentContainerStyle={styles.content}>
       {session && <ConnectionBanner session={session} />}
-      {!session && openModel && <ReviewBanner openModel={openModel} />}
+      {!session && openModel && !openModel.isPreparing && <ReviewBanner openModel={openModel} />}
+      {openModel?.isPreparing && <PreparingBanner openModel={openModel} />}
       {openModel && <SafetyBanners openModel={openModel} bannerStyle={styles.banner} />}
       {openModel && <InterruptedSaveBanner openModel={openModel} style={styles.banner} />}
     </ScrollView>
@@ -78,6 +79,20 @@ function ReviewBanner({ openModel }: { readonly openModel: OpenModel }) {
       icon="eye-outline"
       title={t('session.review')}
       message={readTimeMs > 0 ? t('session.reviewReadAt', { moment }) : t('session.reviewUnread')}
+      style={styles.banner}
+    />
+  );
+}
+
+function PreparingBanner({ openModel }: { readonly openModel: OpenModel }) {
+  const { t } = useTranslation();
+  const isStored = useStore(openModel.preparedStore, ({ storageError }) => storageError === null);
+  return (
+    <Banner
+      tone={isStored ? 'info' : 'danger'}
+      icon="playlist-edit"
+      title={isStored ? t('prepare.preparing') : t('prepare.storageFailed')}
+      message={isStored ? t('prepare.preparingMessage') : t('prepare.storageFailedMessage')}
       style={styles.banner}
     />
   );

@@ -5,6 +5,7 @@ import { findSettingLocation } from '../../domain/settings/pages/settingLocation
 import type { SettingKey } from '../../domain/settings/settingValues';
 import { clampValue } from '../../domain/settings/valueConversion';
 import { formatSettingValue, getOptionLabel } from '../../i18n/settingValueText';
+import { isEditable } from '../../state/openModel';
 import { useOpenModel } from '../../state/useWorkspace';
 import { PromptDialog } from '../PromptDialog';
 import { Switch } from '../Switch';
@@ -35,7 +36,7 @@ export const SettingRow = memo(function SettingRow({
   sliderRange = findSettingLocation(settingKey)?.row.sliderRange,
 }: SettingRowProps) {
   const setting = useSetting(settingKey, bank);
-  const isReadOnly = useOpenModel().session === null;
+  const isReadOnly = !isEditable(useOpenModel());
   if (!setting) return null;
   if (isReadOnly) return <ReadOnlyRow setting={setting} />;
 

@@ -11,6 +11,7 @@ import { ListRow } from '../ListRow';
 import { ModelScreen } from '../ModelScreen';
 import { BankSelector } from './BankSelector';
 import { MissingValues, PageNotices } from './PageNotices';
+import { PrepareToolbar, ReviewToolbar } from './ReviewToolbar';
 import { SaveToolbar } from './SaveToolbar';
 import { SettingGroups } from './SettingGroups';
 import { SettingsPageContext } from './settingsPageContext';
@@ -40,7 +41,7 @@ export function SettingsPage({
 }: SettingsPageProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { model } = useOpenModel();
+  const { model, isPreparing } = useOpenModel();
   const writeLock = useWriteLock();
   const page = usePageValues(options);
   const { bank, bankKind, bankSelection, groups, refresh } = page;
@@ -73,15 +74,19 @@ export function SettingsPage({
     </>
   );
 
+  function renderToolbar() {
+    if (isPreparing) return <PrepareToolbar settingKeys={page.editKeys} />;
+    if (isReview) return page.hasValues && <ReviewToolbar addresses={page.addresses} />;
+    return <SaveToolbar settingKeys={page.editKeys} refreshStatus={refresh.status} />;
+  }
+
   return (
     <ModelScreen
       title={title ?? getPageTitle(options.pageId)}
       backLabel={backLabel ?? t('controls.home')}
       scrollRef={scrollRef}
       pinned={bankControls}
-      toolbar={
-        !isReview && <SaveToolbar settingKeys={page.editKeys} refreshStatus={refresh.status} />
-      }
+      toolbar={renderToolbar()}
     >
       {page.hasValues ? (
         <View ref={contentRef} style={styles.content}>

@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { PendingEdit } from '../../domain/settings/pendingEdit';
 import type { SettingKey } from '../../domain/settings/settingValues';
 import { listEdits } from '../../state/edits';
+import { isEditable } from '../../state/openModel';
 import { useOpenModel } from '../../state/useWorkspace';
 
 /** Selects from the edits of `settingKeys`, in every bank. Review has no edits. */
@@ -10,11 +11,15 @@ export function usePageEdits<Selection>(
   settingKeys: readonly SettingKey[],
   select: (edits: PendingEdit[]) => Selection,
 ): Selection {
-  const { editsStore, session } = useOpenModel();
+  const openModel = useOpenModel();
   return useStore(
-    editsStore,
+    openModel.editsStore,
     useShallow((state) =>
-      select(session ? listEdits(state).filter(({ key }) => settingKeys.includes(key)) : []),
+      select(
+        isEditable(openModel)
+          ? listEdits(state).filter(({ key }) => settingKeys.includes(key))
+          : [],
+      ),
     ),
   );
 }

@@ -74,6 +74,7 @@ export function usePageValues({
   const hasValues = defs.some((def) => def.bankKind === bankKind && reportedKeys.includes(def.key));
 
   return {
+    addresses,
     bankKind,
     bank,
     bankSelection,

@@ -12,6 +12,7 @@ import {
 import { getSettingText } from '../../i18n/settingText';
 import { formatSettingValue } from '../../i18n/settingValueText';
 import { useEdit, useSavedValue } from '../../state/edits';
+import { isEditable } from '../../state/openModel';
 import { getDisplayedValues, useEditedValues } from '../../state/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
 import { useOptionalSettingsPage } from './settingsPageContext';
@@ -55,7 +56,7 @@ export function useSetting(key: SettingKey, bank?: number): Setting | undefined 
   if (!catalogDef || !def || value === undefined || savedValue === undefined) return undefined;
 
   const savedValues = openModel.valuesStore.getState().values;
-  const edit = openModel.session ? pendingEdit : undefined;
+  const edit = isEditable(openModel) ? pendingEdit : undefined;
   return {
     def,
     savedDef: resolveSettingDef(catalogDef, savedValues, address.bank, apiVersion),

@@ -4,7 +4,7 @@ import { resolveSettingDef } from '../../domain/settings/resolveSettingDef';
 import { parseAddressId, type SettingValues } from '../../domain/settings/settingValues';
 import { clampValue } from '../../domain/settings/valueConversion';
 import { getEditedValues, setEdits } from '../../state/edits';
-import type { OpenModel } from '../../state/openModel';
+import { isEditable, type OpenModel } from '../../state/openModel';
 import { getSaveFlowStore } from '../../state/saveFlow';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 
@@ -27,11 +27,12 @@ function setClampedEdits(openModel: OpenModel, newValues: SettingValues): void {
 export function useSettingsEditor() {
   const openModel = useOpenModel();
   const isSaving = useStore(getSaveFlowStore(openModel), (state) => state.isRunning);
-  const isLocked = useWriteLock() !== null || isSaving;
+  const writeLock = useWriteLock();
+  const isLocked = !openModel.isPreparing && (writeLock !== null || isSaving);
 
   function editValues(newValues: SettingValues): void {
     if (!isLocked) setClampedEdits(openModel, newValues);
   }
 
-  return { isLocked, isReadOnly: openModel.session === null, editValues };
+  return { isLocked, isReadOnly: !isEditable(openModel), editValues };
 }

@@ -1,17 +1,15 @@
 import { range } from 'es-toolkit';
+import { HEAD_SPEED_MODES } from '../power/governor';
 import { getNumber } from '../settings/settingValues';
 import { requireData, type SetupReader } from './setupReader';
 import type { Problem, SetupRule } from './setupRule';
 
 const DEFAULT_HEAD_SPEED = 1000;
-const HEAD_SPEED_HOLDING_MODES = ['STANDARD', 'MODE1', 'MODE2', 'ELECTRIC', 'NITRO'];
 const PULSE_PROTOCOLS = ['PWM', 'ONESHOT125', 'ONESHOT42', 'MULTISHOT', 'CASTLE'];
 const DSHOT_PROTOCOLS = ['DSHOT150', 'DSHOT300', 'DSHOT600', 'PROSHOT1000'];
 
 export function holdsHeadSpeed(reader: SetupReader): boolean {
-  return (
-    reader.isOn('feature.GOVERNOR') && reader.hasOption('gov_mode', ...HEAD_SPEED_HOLDING_MODES)
-  );
+  return reader.isOn('feature.GOVERNOR') && reader.hasOption('gov_mode', ...HEAD_SPEED_MODES);
 }
 
 /** Serial ESC telemetry is too slow to count as a source. */

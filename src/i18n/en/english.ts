@@ -24,6 +24,8 @@ import {
   switches,
   telemetry,
 } from './radioPages';
+import { battery, filters, governor, motor, otherPage, rescuePage } from './power';
+import { prepare } from './prepare';
 import { restore } from './restore';
 import { safetyWarnings } from './safetyWarnings';
 import { search } from './search';
@@ -72,6 +74,13 @@ export const english = {
   compare,
   history,
   restore,
+  prepare,
+  governor,
+  rescuePage,
+  filters,
+  motor,
+  battery,
+  otherPage,
   radio,
   armingFlags,
   adjustments,

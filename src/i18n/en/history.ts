@@ -8,6 +8,7 @@ export const history = {
   },
   sources: {
     save: 'Saved',
+    prepared: 'Prepared changes written',
     copyBank: 'Bank copied',
     filterSuggestion: 'Filter suggestion applied',
     tuning: 'Tuning step applied',

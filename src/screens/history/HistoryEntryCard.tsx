@@ -16,6 +16,7 @@ const INITIAL_ROW_COUNT = 3;
 
 const SOURCE_ICONS: Record<ChangeSource, IconName> = {
   save: 'check',
+  prepared: 'playlist-check',
   copyBank: 'content-copy',
   filterSuggestion: 'filter-outline',
   tuning: 'tune-vertical',

@@ -10,6 +10,7 @@ import { isApiVersionAtLeast } from '../../domain/apiVersion';
 import { findSettingLocation } from '../../domain/settings/pages/settingLocation';
 import type { PageId } from '../../domain/settings/settingDef';
 import { listEdits } from '../../state/edits';
+import { isEditable } from '../../state/openModel';
 import { useWorkspace } from '../../state/useWorkspace';
 import { HOME_SECTIONS, type HomeTile } from './homeTiles';
 
@@ -42,17 +43,24 @@ export function TileSections() {
 function useDisabledReason({ requirement, minimumApiVersion }: HomeTile): string | null {
   const { t } = useTranslation();
   const { session, openModel } = useWorkspace();
-  if (openModel && minimumApiVersion && !isApiVersionAtLeast(openModel.model.apiVersion, minimumApiVersion)) {
+  if (
+    openModel &&
+    minimumApiVersion &&
+    !isApiVersionAtLeast(openModel.model.apiVersion, minimumApiVersion)
+  ) {
     return t('home.needsNewerFirmware');
   }
   return requirement === 'connectedModel' && !session ? t('home.needsConnection') : null;
 }
 
 function useHasUnsavedEdits(pageId: PageId | undefined): boolean {
-  const store = useWorkspace().openModel?.editsStore;
+  const { openModel } = useWorkspace();
+  const store = openModel && isEditable(openModel) ? openModel.editsStore : undefined;
   return useSyncExternalStore(store?.subscribe ?? subscribeToNothing, () => {
     if (!store || !pageId) return false;
-    return listEdits(store.getState()).some(({ key }) => findSettingLocation(key)?.pageId === pageId);
+    return listEdits(store.getState()).some(
+      ({ key }) => findSettingLocation(key)?.pageId === pageId,
+    );
   });
 }
 

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import { UnfinishedRestoreCard } from '../../components/backup/UnfinishedRestoreCard';
 import { OverrideBanner } from '../../components/hold/OverrideBanner';
+import { PreparedCard } from '../prepare/PreparedCard';
+import { ReviewCards } from '../prepare/ReviewCards';
 import { SetupCheckCard } from '../setupCheck/SetupCheckCard';
 import { NoControllerCard } from './NoControllerCard';
 
@@ -16,6 +18,8 @@ interface HomeCard {
 export const HOME_CARDS: readonly HomeCard[] = [
   { id: 'override', requirement: 'model', Card: OverrideBanner },
   { id: 'unfinishedRestore', requirement: 'model', Card: UnfinishedRestoreCard },
+  { id: 'review', requirement: 'model', Card: ReviewCards },
+  { id: 'prepared', requirement: 'model', Card: PreparedCard },
   { id: 'setupCheck', requirement: 'model', Card: SetupCheckCard },
   { id: 'noController', requirement: 'board', Card: NoControllerCard },
 ];

@@ -1,4 +1,5 @@
 import { range, uniq } from 'es-toolkit';
+import { HEAD_SPEED_MODES } from '../../domain/power/governor';
 import { computeAxisOutput } from '../../domain/rates/rateCurve';
 import { getRateProfile, RATE_PROFILE_KEYS } from '../../domain/rates/rateProfile';
 import { ADJUSTMENT_COUNT } from '../../domain/settings/identifiers/adjustmentFunctions';
@@ -23,7 +24,6 @@ const PORT_KEYS = SERIAL_PORT_IDS.filter((id) => id !== USB_PORT_ID).map(
   (id) => `serial.${id}.function_mask`,
 );
 const BATTERY_PROFILE_KEYS = ['bat_capacity', 'battery_cell_count'];
-const HEAD_SPEED_MODES = ['STANDARD', 'MODE1', 'MODE2', 'ELECTRIC', 'NITRO'];
 const MAX_LISTED_MODE_COUNT = 2;
 
 function summarizeValue(key: SettingKey): PageSummary {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SettingGroups } from '../../components/settings/SettingGroups';
 import { SettingsPage } from '../../components/settings/SettingsPage';
+import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
 import type { SettingsPageParameters } from '../../navigation/routes';
-import { useOpenModel } from '../../state/useWorkspace';
 import { AXIS_EDITORS } from './AxisRows';
 import { CurvesCard } from './CurvesCard';
 import { EasyTuningPanel } from './EasyTuningPanel';
@@ -13,13 +13,13 @@ const TUNING_MODES = ['easy', 'every'] as const;
 
 export function RatesPage(parameters: SettingsPageParameters) {
   const { t } = useTranslation();
-  const isReview = useOpenModel().session === null;
+  const { isReadOnly } = useSettingsEditor();
   const [mode, setMode] = useState<(typeof TUNING_MODES)[number]>('every');
 
   return (
     <SettingsPage {...parameters}>
       <CurvesCard />
-      {!isReview && (
+      {!isReadOnly && (
         <SegmentedControl
           label={t('ratesPage.modes.label')}
           options={TUNING_MODES.map((value) => ({ value, label: t(`ratesPage.modes.${value}`) }))}
@@ -27,7 +27,7 @@ export function RatesPage(parameters: SettingsPageParameters) {
           onChange={setMode}
         />
       )}
-      {mode === 'easy' ? (
+      {mode === 'easy' && !isReadOnly ? (
         <EasyTuningPanel />
       ) : (
         <SettingGroups editors={AXIS_EDITORS} isGroupShown={(groupId) => groupId !== 'ratesType'} />

@@ -26,7 +26,8 @@ const ARM_STEP_DEGREES = 5;
 export function ServoCard({ servoNumber }: { readonly servoNumber: number }) {
   const { t } = useTranslation();
   const { apiVersion } = useOpenModel().model;
-  const { isLocked, isReadOnly } = useSettingsEditor();
+  const { isLocked } = useSettingsEditor();
+  const hasSession = useOpenModel().session !== null;
   const [isHoldShown, setIsHoldShown] = useState(false);
   const [degrees, setDegrees] = useState(0);
   const savedTravel = getServoArmRange(useSavedValues(), servoNumber);
@@ -49,7 +50,7 @@ export function ServoCard({ servoNumber }: { readonly servoNumber: number }) {
           savedTravel={isEqual(travel, savedTravel) ? null : savedTravel}
           height={190}
         />
-        {!isHoldShown && !isReadOnly && !isBusServo(servoNumber) && (
+        {!isHoldShown && hasSession && !isBusServo(servoNumber) && (
           <Button
             variant="secondary"
             icon="hand-back-right-outline"

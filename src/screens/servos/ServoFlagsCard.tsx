@@ -6,6 +6,7 @@ import { Switch } from '../../components/Switch';
 import { Text } from '../../components/Text';
 import { SERVO_FLAGS } from '../../domain/bench/servoTypes';
 import { formatSettingValue } from '../../i18n/settingValueText';
+import { isEditable } from '../../state/openModel';
 import { useOpenModel } from '../../state/useWorkspace';
 
 const FLAG_NAMES = ['reversed', 'geometryCorrection'] as const;
@@ -13,7 +14,7 @@ const FLAG_NAMES = ['reversed', 'geometryCorrection'] as const;
 export function ServoFlagsCard({ servoNumber }: { readonly servoNumber: number }) {
   const { t } = useTranslation();
   const setting = useSetting(`servo.${servoNumber}.flags`);
-  const isReadOnly = useOpenModel().session === null;
+  const isReadOnly = !isEditable(useOpenModel());
   if (!setting) return null;
   const flags = Number(setting.value);
 

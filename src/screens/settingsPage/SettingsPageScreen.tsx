@@ -5,6 +5,12 @@ import type { ScreenProps, SettingsPageParameters } from '../../navigation/route
 import { AdjustmentsPage } from '../adjustments/AdjustmentsPage';
 import { OrientationPage } from '../orientation/OrientationPage';
 import { PortsPage } from '../ports/PortsPage';
+import { BatteryPage } from '../battery/BatteryPage';
+import { FiltersPage } from '../filters/FiltersPage';
+import { GovernorPage } from '../governor/GovernorPage';
+import { MotorPage } from '../motor/MotorPage';
+import { OtherPage } from '../other/OtherPage';
+import { RescuePage } from '../rescue/RescuePage';
 import { RatesPage } from '../rates/RatesPage';
 import { ReceiverPage } from '../receiver/ReceiverPage';
 import { ServosPage } from '../servos/ServosPage';
@@ -15,6 +21,12 @@ import { TravelPage } from '../travel/TravelPage';
 /** A page that is not listed here uses the template with plain rows. */
 const PAGE_COMPONENTS: Partial<Record<PageId, ComponentType<SettingsPageParameters>>> = {
   rates: RatesPage,
+  battery: BatteryPage,
+  filters: FiltersPage,
+  governor: GovernorPage,
+  motor: MotorPage,
+  other: OtherPage,
+  rescue: RescuePage,
   adjustments: AdjustmentsPage,
   orientation: OrientationPage,
   ports: PortsPage,

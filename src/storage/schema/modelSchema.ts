@@ -41,6 +41,11 @@ export const MODEL_SCHEMA = `
     PRIMARY KEY (model_id, address_id)
   ) STRICT;
 
+  CREATE TABLE prepared_changes (
+    model_id TEXT PRIMARY KEY REFERENCES models ON DELETE CASCADE,
+    changes_json TEXT NOT NULL
+  ) STRICT;
+
   CREATE TABLE history_entries (
     id TEXT PRIMARY KEY,
     model_id TEXT NOT NULL REFERENCES models ON DELETE CASCADE,

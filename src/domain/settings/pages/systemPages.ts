@@ -2,17 +2,10 @@ import type { GroupLayout } from './groupLayout';
 
 export const BATTERY_GROUPS = [
   {
-    id: 'batteryPack',
-    rows: [
-      { key: 'bat_profile' },
-      { key: 'bat_capacity', sliderRange: [0, 8000] },
-      { key: 'battery_cell_count' },
-    ],
-  },
-  {
     id: 'batteryProfiles',
     editor: 'batteryProfiles',
     rows: [
+      { key: 'bat_profile' },
       { key: 'bat_capacity[*]', sliderRange: [0, 8000] },
       { key: 'battery_cell_count[*]' },
       { key: 'vbat_warning_cell_voltage[*]', sliderRange: [320, 390] },
@@ -20,6 +13,10 @@ export const BATTERY_GROUPS = [
       { key: 'vbat_full_cell_voltage[*]', sliderRange: [380, 440] },
       { key: 'vbat_max_cell_voltage[*]', sliderRange: [400, 450] },
     ],
+  },
+  {
+    id: 'batteryPack',
+    rows: [{ key: 'bat_capacity', sliderRange: [0, 8000] }, { key: 'battery_cell_count' }],
   },
   {
     id: 'batteryWarnings',

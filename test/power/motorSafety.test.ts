@@ -1,0 +1,60 @@
+import { range } from 'es-toolkit';
+import { API_VERSIONS } from '../../src/domain/apiVersion';
+import { assertReadAllowed, assertWriteAllowed } from '../../src/link/mspGuard';
+import { createReadRequest } from '../../src/msp/requests';
+import { connectFakeLink } from '../support/connectFakeLink';
+
+/** MSP_SET_MOTOR_OVERRIDE, MSP_SET_RAW_RC, MSP_SET_MOTOR and MSP_SET_PASSTHROUGH. */
+const MOTOR_MESSAGE_IDS = [195, 200, 214, 245];
+const SET_MIXER_OVERRIDE = 191;
+const YAW_INPUT = 3;
+const THROTTLE_INPUT = 5;
+const MOTORISED_TAIL = 1;
+const FORBIDDEN = expect.objectContaining({ code: 'forbiddenRequest' });
+
+describe.each(API_VERSIONS)('API version %s', (apiVersion) => {
+  test.each(['crsfStandard', 'crsfFast', 'uart', 'usb'])(
+    'scenario 5: no message that drives a motor can be sent over %s',
+    (linkType) => {
+      const context = { apiVersion, linkType, servoCount: 4 };
+
+      for (const id of MOTOR_MESSAGE_IDS) {
+        expect(() => assertWriteAllowed({ id, payload: new Uint8Array(3) }, context)).toThrow(
+          FORBIDDEN,
+        );
+        expect(() => assertReadAllowed(createReadRequest(id, 0), context)).toThrow(FORBIDDEN);
+      }
+    },
+  );
+
+  test('scenario 5: a hold never overrides the throttle input', async () => {
+    const { link, simulator, run } = await connectFakeLink({ apiVersion });
+
+    for (const degrees of range(-15, 16, 15)) await run(link.hold(degrees));
+
+    const inputs = simulator.listRequests(SET_MIXER_OVERRIDE).map(({ msp }) => msp.payload[0]);
+    expect(inputs).not.toHaveLength(0);
+    expect(inputs).not.toContain(THROTTLE_INPUT);
+  });
+
+  test('scenario 5: a tail hold is refused when a motor drives the tail', async () => {
+    const { link, simulator, run } = await connectFakeLink({
+      apiVersion,
+      values: { tail_rotor_mode: MOTORISED_TAIL },
+    });
+
+    await expect(run(link.overrides.holdTail(20))).rejects.toThrow();
+
+    const inputs = simulator.listRequests(SET_MIXER_OVERRIDE).map(({ msp }) => msp.payload[0]);
+    expect(inputs).not.toContain(YAW_INPUT);
+  });
+
+  test.each(['motor 1 1500', 'dshotprog 1 20', 'escprog bl 1', 'mixer override ST 500'])(
+    'scenario 5: the CLI command "%s" is refused',
+    async (command) => {
+      const { link, run } = await connectFakeLink({ apiVersion, role: 'dongle', linkType: 'usb' });
+
+      await expect(run(link.cli.runCommand(command))).rejects.toEqual(FORBIDDEN);
+    },
+  );
+});
