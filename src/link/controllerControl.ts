@@ -11,6 +11,7 @@ import {
   decodeReceiverChannels,
   decodeServoPulses,
 } from '../msp/liveData';
+import { decodePidLoopRateHz } from '../msp/status';
 import { getReply, readWithStatus } from './batchedReads';
 import type { ControllerSession, OperationRunner } from './controllerSession';
 import {
@@ -125,6 +126,10 @@ export function createControllerCalls(runner: OperationRunner): ControllerCalls 
     readBoardInfo: () =>
       runner.runOperation('background', async ({ msp }) =>
         decodeBoardInfo(await msp.sendRead(FIXED_READS.boardInfo)),
+      ),
+    readPidLoopRateHz: () =>
+      runner.runOperation('pilot', async ({ msp }) =>
+        decodePidLoopRateHz(await msp.sendRead(FIXED_READS.status)),
       ),
     readLiveStatus: () => runner.runOperation('background', readLiveStatus),
     readChannels: () =>

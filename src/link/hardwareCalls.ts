@@ -58,6 +58,8 @@ export interface ControllerCalls {
   calibrateAccelerometer(): Promise<void>;
   readBoardInfo(): Promise<BoardInfo>;
   readLiveStatus(): Promise<LiveStatus>;
+  /** Measured over one cycle, so it varies slightly between reads. */
+  readPidLoopRateHz(): Promise<number>;
   /** MSP_RC: in the order of `LiveStatus.channelsUs`. */
   readChannels(): Promise<number[]>;
   /** MSP_RX_CHANNELS: in the receiver's order, before the channel map. */
