@@ -2,6 +2,7 @@ import type { Clock } from '../../src/domain/clock';
 import type { BluetoothState } from '../../src/link/bleTransport';
 import type { Hardware } from '../../src/services';
 import { createFakeLink, createSimulatedHardware } from '../fakeLink';
+import { createFlashContent } from '../simulator/controller/dataflash';
 
 function createHardwareInState(clock: Clock, bluetoothState: BluetoothState): Hardware {
   const hardware = createFakeLink({ clock });
@@ -15,6 +16,13 @@ const FAULTY_HARDWARE: Partial<Record<string, (clock: Clock) => Hardware>> = {
   bluetoothDenied: (clock) => createHardwareInState(clock, 'denied'),
   bluetoothBlocked: (clock) => createHardwareInState(clock, 'blocked'),
   oldFirmware: (clock) => createFakeLink({ clock, apiVersion: '12.7' }),
+  slowTelemetry: (clock) => createFakeLink({ clock, linkType: 'crsfStandard' }),
+  sdCardLogging: (clock) =>
+    createFakeLink({
+      clock,
+      values: { blackbox_device: 2, blackbox_rate_denom: 8, blackbox_log_gyro_raw: 0 },
+      createFlashContent: () => createFlashContent(),
+    }),
   outOfRange(clock) {
     const hardware = createFakeLink({ clock });
     hardware.simulator.setInRange(false);

@@ -1,7 +1,8 @@
 import { useCallback, useMemo } from 'react';
 import { getRecordingChanges } from '../../domain/blackbox/recordingSettings';
+import type { Model } from '../../domain/model';
 import { listAddresses } from '../../domain/settings/catalog';
-import { getNumber, type SettingChange } from '../../domain/settings/settingValues';
+import { getNumber, type SettingAddress, type SettingChange } from '../../domain/settings/settingValues';
 import { useStoredData } from '../backup/useStoredData';
 import { useSavedValues } from '../edits';
 import { getOperationContext } from '../openModel';
@@ -10,20 +11,19 @@ import { useOpenModel } from '../useWorkspace';
 
 const LOOP_DIVISOR_KEY = 'pid_process_denom';
 
+export function listRecordingAddresses({ apiVersion, bankCounts }: Model): SettingAddress[] {
+  return listAddresses(
+    apiVersion,
+    bankCounts,
+    ({ key }) => key.startsWith('blackbox_') || key === LOOP_DIVISOR_KEY,
+  );
+}
+
 /** Reads the recording settings, and returns the changes that a usable log needs. */
 export function useRecordingChanges(): readonly SettingChange[] {
   const openModel = useOpenModel();
-  const { apiVersion, bankCounts } = openModel.model;
   const values = useSavedValues();
-  const addresses = useMemo(
-    () =>
-      listAddresses(
-        apiVersion,
-        bankCounts,
-        ({ key }) => key.startsWith('blackbox_') || key === LOOP_DIVISOR_KEY,
-      ),
-    [apiVersion, bankCounts],
-  );
+  const addresses = useMemo(() => listRecordingAddresses(openModel.model), [openModel]);
   const isConfirmed = useValuesRefresh(addresses).status === 'confirmed';
 
   const readGyroRateHz = useCallback(async () => {
