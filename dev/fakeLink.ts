@@ -11,6 +11,9 @@ import { createSimulationControls } from './simulator/simulationControls';
 import { Simulator } from './simulator/simulator';
 import type { SimulatorOptions } from './simulator/simulatorOptions';
 
+/** Brings a demo's first vibration verdict from a minute down to about ten seconds. */
+const DEMO_FLASH_READ_SPEEDUP = 6;
+
 export interface FakeLinkOptions extends SimulatorOptions {
   readonly clock: Clock;
   /** More helicopters in range, on the same clock. */
@@ -58,6 +61,7 @@ export function createFakeLink(options: FakeLinkOptions): FakeLink {
 
 export function createDemo(role: DeviceRole, clock: Clock): Demo {
   const helicopter = new SimulatedHelicopter(clock, { role });
+  helicopter.receiver.board.controller.flashReadSpeedup = DEMO_FLASH_READ_SPEEDUP;
   return {
     ...createHardware(clock, [helicopter]),
     deviceId: helicopter.receiver.deviceId,

@@ -51,6 +51,9 @@ export class ControllerClient {
   /** The last reply to `status`. */
   status: BoardStatusReading | null = null;
 
+  /** Shortens log downloads in the demos. At 1 they take as long as on hardware. */
+  flashReadSpeedup = 1;
+
   private lastReplyTimeMs = -Infinity;
   private silenceStartTimeMs: number | null = -Infinity;
 
@@ -65,6 +68,10 @@ export class ControllerClient {
     if (this.port === 'uart' || this.port === 'usb') return this.port;
     const slotsPerSecond = getU16(this.telemetryConfig, 8) / getU16(this.telemetryConfig, 10);
     return slotsPerSecond >= FAST_SLOTS_PER_SECOND ? 'crsfFast' : 'crsfStandard';
+  }
+
+  getSpeedup(id: number | undefined): number {
+    return id === Msp.dataflashRead ? this.flashReadSpeedup : 1;
   }
 
   isDetected(): boolean {
@@ -90,8 +97,7 @@ export class ControllerClient {
   /** An exchange that the board makes between the client's requests: it takes no modelled time. */
   async sendInBackground(id: number, payload: Uint8Array = EMPTY_BYTES): Promise<MspReply> {
     const { endpoint, port } = this;
-    const reply =
-      port && endpoint ? await endpoint.handleRequest(id, payload, port) : 'silence';
+    const reply = port && endpoint ? await endpoint.handleRequest(id, payload, port) : 'silence';
     if (reply === 'silence') {
       this.silenceStartTimeMs ??= this.clock.getTimeMs();
       return reply;
@@ -106,7 +112,7 @@ export class ControllerClient {
   /** An exchange that the client waits for. */
   async send(id: number, payload: Uint8Array = EMPTY_BYTES): Promise<MspReply> {
     const reply = await this.sendInBackground(id, payload);
-    await waitForDuration(this.clock, this.getDurationMs(id, payload, reply));
+    await waitForDuration(this.clock, this.getDurationMs(id, payload, reply) / this.getSpeedup(id));
     return reply;
   }
 

@@ -27,6 +27,8 @@ export interface GattServer {
   readonly clock: Clock;
   readonly mtu: number;
   readonly idleTimeoutMs: number;
+  /** How many times faster than real hardware the request and its response travel. */
+  getSpeedup(request: BoardRequest): number;
   handleRequest(request: BoardRequest): Promise<RequestOutcome>;
   handleFirmwareChunk(chunk: Uint8Array): void;
   isIdleTimeoutSuspended(): boolean;
@@ -39,6 +41,7 @@ export class GattSession implements BleConnection {
   readonly maxWriteBytes: number;
 
   private readonly assembler = new RequestAssembler();
+  private speedup = 1;
   private isOpen = true;
   private isHandlerRunning = false;
   private isResponseSuppressed = false;
@@ -118,7 +121,9 @@ export class GattSession implements BleConnection {
     const { clock } = this.server;
     this.isHandlerRunning = true;
     this.isResponseSuppressed = false;
-    await waitForDuration(clock, BLUETOOTH_LATENCY_MS + requestBytes * BLUETOOTH_MS_PER_BYTE);
+    this.speedup = this.server.getSpeedup(request);
+    const durationMs = BLUETOOTH_LATENCY_MS + requestBytes * BLUETOOTH_MS_PER_BYTE;
+    await waitForDuration(clock, durationMs / this.speedup);
     if (!this.isOpen) return;
     this.notify(this.staleNotifications.splice(0));
     const outcome = await this.server.handleRequest(request);
@@ -150,7 +155,7 @@ export class GattSession implements BleConnection {
       if (remaining.length > 0) this.send(remaining, 0, shouldDrop);
       this.notify(burst);
       if (remaining.length === 0 && shouldDrop) this.drop();
-    }, durationMs);
+    }, durationMs / this.speedup);
   }
 
   private notify(notifications: readonly Uint8Array[]): void {

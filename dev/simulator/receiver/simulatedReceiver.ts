@@ -79,7 +79,9 @@ export class SimulatedReceiver {
     this.board = board;
     this.bankGuard = new BankGuard(board);
     this.cli = new CliBridge(board, options.controller);
-    this.channelMonitor = new ChannelMonitor(board, (frame) => this.session?.sendStreamFrame(frame));
+    this.channelMonitor = new ChannelMonitor(board, (frame) =>
+      this.session?.sendStreamFrame(frame),
+    );
     this.updater = new FirmwareUpdater(board, {
       scheduleRestart: () => clock.setTimer(() => this.restart(), RESTART_DELAY_MS),
       dropConnection: () => this.dropConnection(),
@@ -107,6 +109,10 @@ export class SimulatedReceiver {
         clock: board.clock,
         mtu: this.options.mtu ?? 517,
         idleTimeoutMs: (board.role === 'dongle' ? 3 : 10) * MINUTE_MS,
+        getSpeedup: (request) =>
+          board.controller.getSpeedup(
+            createLoggedRequest(request, board.clock.getTimeMs()).msp?.id,
+          ),
         handleRequest: (request) => this.handleRequest(request),
         handleFirmwareChunk: (chunk) => this.updater.receiveChunk(chunk),
         isIdleTimeoutSuspended: () => board.isArmed || isTransmitterLive(board),

@@ -1,0 +1,170 @@
+import type { Page } from 'playwright-core';
+import { createDemoFlash } from '../../../dev/simulator/flightLogs/demoFlash';
+import { Simulator } from '../../../dev/simulator/simulator';
+import {
+  connectBoard,
+  getControl,
+  pressButton,
+  pressDemoControl,
+  reloadWithFault,
+  startDemo,
+  waitForText,
+} from '../../../e2e/support/actions';
+import { VirtualClock } from '../../../dev/fakes/virtualClock';
+import type { SettingValues } from '../../../src/domain/settings/settingValues';
+import type { Scene } from '../scene';
+
+function createDemoLogFile(overrides: SettingValues = {}): Buffer {
+  const values = { ...new Simulator(new VirtualClock()).getStoredValues(), ...overrides };
+  const flash = createDemoFlash({ values, firmwareVersion: '4.6.0', cellCount: 12 });
+  return Buffer.from(flash.readRange(0, flash.usedBytes));
+}
+
+async function openFlightList(page: Page) {
+  await startDemo(page, 'Bench dongle');
+  await pressButton(page, 'Black box');
+  await waitForText(page, 'Flight 2');
+}
+
+async function importFile(page: Page, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Import');
+  await (await chooser).setFiles({ name: 'log.bbl', mimeType: 'application/octet-stream', buffer });
+}
+
+async function openWholeFlight(page: Page, overrides?: SettingValues) {
+  await openFlightList(page);
+  await importFile(page, createDemoLogFile(overrides));
+  await waitForText(page, 'Imported 2 flights');
+  await pressButton(page, 'Latest flight');
+  await waitForText(page, 'Before filters');
+}
+
+async function openWholeTraces(page: Page) {
+  await openWholeFlight(page);
+  await pressButton(page, 'Traces');
+  await waitForText(page, /The worst dip/);
+}
+
+async function openBlackBoxWithFault(page: Page, faultName: string) {
+  await reloadWithFault(page, faultName);
+  await connectBoard(page, 'Red-700');
+  await pressButton(page, 'Black box');
+}
+
+export const scenes: Scene[] = [
+  { name: 'blackbox-list', open: openFlightList },
+  {
+    name: 'blackbox-options',
+    async open(page) {
+      await openFlightList(page);
+      await pressButton(page, 'Options for Flight 2');
+      await waitForText(page, 'Share log file');
+    },
+  },
+  {
+    name: 'blackbox-erase',
+    async open(page) {
+      await openFlightList(page);
+      await pressButton(page, 'Erase log memory');
+      await waitForText(page, 'Keep them');
+    },
+  },
+  {
+    name: 'blackbox-import-failed',
+    async open(page) {
+      await openFlightList(page);
+      await importFile(page, Buffer.from('Shopping list'));
+      await waitForText(page, 'Couldn’t import that file');
+    },
+  },
+  {
+    name: 'blackbox-slow-link',
+    async open(page) {
+      await openBlackBoxWithFault(page, 'slowTelemetry');
+      await waitForText(page, 'Switch to fast telemetry');
+    },
+  },
+  {
+    name: 'blackbox-sd-card',
+    isFullPage: true,
+    async open(page) {
+      await openBlackBoxWithFault(page, 'sdCardLogging');
+      await waitForText(page, 'No flights yet');
+      await waitForText(page, 'Fix recording settings');
+    },
+  },
+  {
+    name: 'vibration-downloading',
+    async open(page) {
+      await connectBoard(page, 'Red-700');
+      await pressButton(page, 'Black box');
+      await pressButton(page, 'Latest flight');
+      await waitForText(page, 'Before filters');
+    },
+  },
+  {
+    name: 'vibration-paused',
+    async open(page) {
+      await connectBoard(page, 'Red-700');
+      await pressButton(page, 'Black box');
+      await pressButton(page, 'Latest flight');
+      await waitForText(page, 'Downloading steady flight');
+      await pressDemoControl(page, 'switch', 'Arm switch');
+      await waitForText(page, 'Download paused');
+    },
+  },
+  {
+    name: 'vibration-suggestion',
+    isFullPage: true,
+    async open(page) {
+      await openFlightList(page);
+      await pressButton(page, 'Latest flight');
+      await waitForText(page, 'Download whole log');
+    },
+  },
+  {
+    name: 'vibration-applied',
+    isFullPage: true,
+    async open(page) {
+      await openWholeFlight(page);
+      await pressButton(page, /^\d+ peaks$/);
+      await pressButton(page, 'Apply');
+      await waitForText(page, /Change applied|Also changed/i);
+    },
+  },
+  {
+    name: 'vibration-settings-changed',
+    async open(page) {
+      await openWholeFlight(page, { gyro_lpf1_static_hz: 140 });
+      await waitForText(page, 'The filters have changed since');
+    },
+  },
+  {
+    name: 'traces-empty',
+    async open(page) {
+      await startDemo(page);
+      await pressButton(page, 'Traces');
+      await waitForText(page, 'Open Black box');
+    },
+  },
+  {
+    name: 'traces-partial',
+    isFullPage: true,
+    async open(page) {
+      await openFlightList(page);
+      await pressButton(page, 'Options for Flight 2');
+      await pressButton(page, 'Traces');
+      await waitForText(page, 'Download whole log');
+    },
+  },
+  { name: 'traces-whole', isFullPage: true, open: openWholeTraces },
+  {
+    name: 'traces-zoomed',
+    async open(page) {
+      await openWholeTraces(page);
+      await getControl(page, 'button', 'Zoom in').click({ clickCount: 3 });
+      await waitForText(page, /Drag to pan/);
+    },
+  },
+];
