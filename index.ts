@@ -2,16 +2,16 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
-import { Linking } from 'react-native';
 import { createDemo } from './dev/fakeLink';
 import { App } from './src/App';
 import { systemClock } from './src/domain/clock';
 import { ReceiverLink } from './src/link/receiverLink';
 import { createNativeBleTransport } from './src/platform/nativeBleTransport';
 import { createDiskFileStore } from './src/platform/diskFileStore';
-import { pickFile, shareFile } from './src/platform/documents';
-import { keepScreenAwake, observeForeground, triggerHaptic } from './src/platform/phoneFeatures';
+import { deleteTemporaryFiles, pickFile, shareFile } from './src/platform/documents';
+import { keepScreenAwake, observeForeground, openSystemSettings, triggerHaptic } from './src/platform/phoneFeatures';
 import { openSqliteConnection } from './src/platform/sqliteConnection';
 import type { Services } from './src/services';
 
@@ -30,10 +30,13 @@ const services: Services = {
   openDatabase: openSqliteConnection,
   pickFile,
   shareFile,
+  deleteTemporaryFiles,
   triggerHaptic,
-  openSystemSettings: () => void Linking.openSettings(),
+  openSystemSettings,
+  hideSplashScreen,
   keepScreenAwake,
   observeForeground,
 };
 
+void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services }));

@@ -47,6 +47,8 @@ interface TransportOptions {
   /** Called on first use: on iOS, creating the manager shows the permission prompt. */
   readonly getManager: () => BleManagerCalls;
   readonly requestPermission: () => Promise<BluetoothPermission>;
+  /** Reports that the user has granted a refused permission in the phone's settings. */
+  readonly observePermissionGrant: (listener: () => void) => Unsubscribe;
 }
 
 /** react-native-base64 encodes no bytes as one zero byte. */
@@ -61,25 +63,31 @@ function decodeBase64(text: string): Uint8Array {
 }
 
 function observeState(
-  { getManager, requestPermission }: TransportOptions,
+  { getManager, requestPermission, observePermissionGrant }: TransportOptions,
   listener: (state: BluetoothState) => void,
 ): Unsubscribe {
   let isObserving = true;
   let subscription: Subscription | undefined;
-  void requestPermission().then((permission) => {
+  let stopObservingGrant: Unsubscribe | undefined;
+
+  function observeAdapter(): void {
     if (!isObserving) return;
-    if (permission !== 'granted') {
-      listener(permission);
-      return;
-    }
-    subscription = getManager().onStateChange((adapterState) => {
+    subscription ??= getManager().onStateChange((adapterState) => {
       const state = BLUETOOTH_STATES[adapterState];
       if (state !== undefined) listener(state);
     }, true);
+  }
+
+  void requestPermission().then((permission) => {
+    if (permission === 'granted') return observeAdapter();
+    if (!isObserving) return;
+    listener(permission);
+    stopObservingGrant = observePermissionGrant(observeAdapter);
   });
   return () => {
     isObserving = false;
     subscription?.remove();
+    stopObservingGrant?.();
   };
 }
 

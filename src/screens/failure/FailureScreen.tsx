@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ErrorState } from '../../components/StateViews';
 import { describeError } from '../../i18n/describeError';
@@ -9,16 +11,26 @@ interface FailureScreenProps {
   readonly onRetry: () => void;
 }
 
-/** Replaces the whole app, so it uses neither navigation nor state. */
+/** Shown when the app cannot start. */
 export function FailureScreen({ error, onRetry }: FailureScreenProps) {
+  return (
+    <FailurePage>
+      <ErrorState message={describeError(error)} onRetry={onRetry} />
+    </FailurePage>
+  );
+}
+
+/** Replaces the whole app, so it uses neither navigation nor state. */
+export function FailurePage({ children }: { readonly children: ReactNode }) {
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.page}>
-      <ErrorState message={describeError(error)} onRetry={onRetry} />
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
     </SafeAreaView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  page: { flex: 1, justifyContent: 'center', padding: spacing.lg, backgroundColor: colors.page },
+  page: { flex: 1, backgroundColor: colors.page },
+  content: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg },
 }));
