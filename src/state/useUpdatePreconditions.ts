@@ -1,0 +1,26 @@
+import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import { getPreconditions, type UpdatePreconditions } from '../domain/firmware/preconditions';
+import { listArmingDisableFlags } from '../domain/settings/identifiers/armingDisableFlags';
+import type { Session } from './session';
+import { getSetupCheckStore } from './setupCheck';
+import { useWorkspace } from './useWorkspace';
+
+const subscribeToNothing = () => () => undefined;
+
+/** Follows the polled state. The update itself reads the state again before it starts. */
+export function useUpdatePreconditions(session: Session): UpdatePreconditions {
+  const { openModel } = useWorkspace();
+  const { device, armedState } = useStore(session.store);
+  const statusStore = openModel && getSetupCheckStore(openModel);
+  const flagMask = useSyncExternalStore(
+    statusStore?.subscribe ?? subscribeToNothing,
+    () => statusStore?.getState().status?.armingDisableFlags,
+  );
+  const controllerFlags =
+    openModel && flagMask !== undefined
+      ? listArmingDisableFlags(flagMask, openModel.model.apiVersion)
+      : null;
+  const isArmed = device.isArmed || armedState === 'armed';
+  return getPreconditions({ ...device, isArmed }, controllerFlags);
+}
