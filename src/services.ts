@@ -25,6 +25,8 @@ export interface SimulationControls {
   getState(): SimulationState;
   updateState(changes: Partial<Omit<SimulationState, 'bankSwitchPositionCount'>>): void;
   subscribe(listener: () => void): Unsubscribe;
+  /** Returns an image of the version after the board's. */
+  createSampleFirmware(): NamedByteSource;
 }
 
 /** The hardware that a session talks to: real on a phone, simulated in a demo. */
@@ -48,6 +50,8 @@ export interface SharedFile {
   readonly bytes: Uint8Array;
 }
 
+export type SystemSettingsPage = 'app' | 'bluetooth' | 'wifi';
+
 /** Everything outside JavaScript. Each entry point builds its own and hands it to `App`. */
 export interface Services {
   readonly clock: Clock;
@@ -61,8 +65,11 @@ export interface Services {
   /** Null when the user cancels. */
   pickFile(): Promise<NamedByteSource | null>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copies that picking and sharing leave behind. */
+  deleteTemporaryFiles(): Promise<void>;
   triggerHaptic(kind: 'tap' | 'success'): void;
-  openSystemSettings(): void;
+  openSystemSettings(page: SystemSettingsPage): void;
+  hideSplashScreen(): void;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): Unsubscribe;
   /** Reports each move between foreground and background. */

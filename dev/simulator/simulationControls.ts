@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 
 import type { SimulationControls, SimulationState } from '../../src/services';
 import { BANK_SWITCH_POSITION_COUNT } from './helicopter/transmitter';
+import { createSampleFirmware } from './receiver/sampleFirmware';
 import type { SimulatedHelicopter } from './simulatedHelicopter';
 
 function readState(helicopter: SimulatedHelicopter): SimulationState {
@@ -27,7 +28,8 @@ function applyState(helicopter: SimulatedHelicopter, changes: Partial<Simulation
   }
   // A switch has no effect while the transmitter is off, so moving one turns the transmitter on.
   const hasSwitchMoved =
-    (isArmSwitchOn && !previous.isArmSwitchOn) || bankSwitchPosition !== previous.bankSwitchPosition;
+    (isArmSwitchOn && !previous.isArmSwitchOn) ||
+    bankSwitchPosition !== previous.bankSwitchPosition;
   const isOn = changes.isTransmitterOn ?? (previous.isTransmitterOn || hasSwitchMoved);
   helicopter.updateTransmitter({ isOn, isArmSwitchOn: isOn && isArmSwitchOn, bankSwitchPosition });
   helicopter.setInRange(next.isInRange);
@@ -42,6 +44,7 @@ export function createSimulationControls(helicopter: SimulatedHelicopter): Simul
       return state;
     },
     updateState: (changes) => applyState(helicopter, changes),
+    createSampleFirmware: () => createSampleFirmware(helicopter.receiver.board.firmwareVersion),
     subscribe(listener) {
       helicopter.events.on('change', listener);
       return () => helicopter.events.off('change', listener);

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-import { chromium, type Page } from 'playwright-core';
+import { chromium, type Browser, type Page } from 'playwright-core';
 import sirv from 'sirv';
 import which from 'which';
 
@@ -35,6 +35,10 @@ function findBrowserPath(): string {
   throw new Error(`None of these commands is on PATH: ${BROWSER_COMMANDS.join(', ')}`);
 }
 
+export function launchBrowser(): Promise<Browser> {
+  return chromium.launch({ executablePath: findBrowserPath() });
+}
+
 function collectPageErrors(page: Page): string[] {
   const messages: string[] = [];
   page.on('pageerror', (error) => messages.push(error.stack ?? error.message));
@@ -49,7 +53,7 @@ export async function startPreview(): Promise<Preview> {
   if (!existsSync(EXPORT_DIRECTORY)) {
     throw new Error(`${EXPORT_DIRECTORY} does not exist; run "npm run export:preview"`);
   }
-  const browser = await chromium.launch({ executablePath: findBrowserPath() });
+  const browser = await launchBrowser();
   const server = createServer(sirv(EXPORT_DIRECTORY, { dev: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;

@@ -12,6 +12,8 @@ export type TransmitterState = 'on' | 'off' | 'unknown';
 export interface DeviceStatus {
   readonly id: string;
   readonly name: string;
+  /** Identifies the board on any transport; on iOS `id` is the phone's own alias. */
+  readonly macAddress: string;
   readonly role: DeviceRole;
   readonly firmwareVersion: string;
   /** Null when the board has no wire to a flight controller. */

@@ -16,7 +16,7 @@ const SLOW_ROUTE_DURATION_MS = 25_000;
 const FAST_ROUTE_DURATION_MS = 500;
 const CONTROLLER_BOOT_MS = 12_000;
 
-const UPLOAD_PATH = '/api/firmware/upload';
+export const UPLOAD_PATH = '/api/firmware/upload';
 const CHUNK_MARKER = Uint8Array.of(0xa5);
 const CHUNK_HEADER_BYTES = 5;
 const MAX_CHUNK_BYTES = 240;

@@ -16,7 +16,7 @@ export const boardStateSchema = z.object({
     ap_ip: z.string().default(''),
   }),
   net: z.object({ mode: z.string(), ssid: z.string().default('') }),
-  rf: z.object({ last_pkt_ms: z.number(), armed: z.boolean() }),
+  rf: z.object({ last_pkt_ms: z.number(), armed: z.boolean(), board_mac: z.string().default('') }),
   sim: z.boolean().default(false),
   sim_if: z.boolean().default(false),
   dongle: z.boolean().default(false),
@@ -60,6 +60,7 @@ export function createDeviceStatus(deviceId: string, state: BoardState): DeviceS
   return {
     id: deviceId,
     name: state.info.name,
+    macAddress: state.rf.board_mac,
     role: getRole(state),
     firmwareVersion: state.info.fw_version,
     linkType: getLinkType(state),

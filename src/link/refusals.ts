@@ -2,6 +2,8 @@ import type { BoardResponse } from './framing';
 import type { LinkErrorCode } from './linkError';
 import { LinkError } from './linkError';
 
+type Refusal = Pick<BoardResponse, 'status' | 'body'>;
+
 /** The board has no error codes, so refusals are told apart by their text. The first match wins. */
 const REFUSAL_PATTERNS: readonly (readonly [RegExp, LinkErrorCode])[] = [
   [/^(ARMED|The arm switch)/, 'armed'],
@@ -16,7 +18,7 @@ const REFUSAL_PATTERNS: readonly (readonly [RegExp, LinkErrorCode])[] = [
   [/^refused:/, 'rejected'],
 ];
 
-function classifyRefusal({ status, body }: BoardResponse): LinkErrorCode {
+function classifyRefusal({ status, body }: Refusal): LinkErrorCode {
   const match = REFUSAL_PATTERNS.find(([pattern]) => pattern.test(body));
   if (match !== undefined) return match[1];
   // The request reached the controller, so a write may have been applied.
@@ -25,7 +27,7 @@ function classifyRefusal({ status, body }: BoardResponse): LinkErrorCode {
   return 'rejected';
 }
 
-export function createRefusalError(path: string, response: BoardResponse): LinkError {
+export function createRefusalError(path: string, response: Refusal): LinkError {
   const message = `${path} answered status=${response.status}: ${response.body}`;
   return new LinkError(classifyRefusal(response), message, { status: response.status });
 }

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { PillTabBar } from '../components/PillTabBar';
+import { AppSettingsTab } from '../screens/appSettings/AppSettingsScreen';
+import { HelpTab } from '../screens/help/HelpScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { useWorkspace } from '../state/useWorkspace';
@@ -33,6 +35,12 @@ export function ModelTabs() {
           options={{ title: t('history.title') }}
         />
       )}
+      <Tabs.Screen name="Help" component={HelpTab} options={{ title: t('help.title') }} />
+      <Tabs.Screen
+        name="Settings"
+        component={AppSettingsTab}
+        options={{ title: t('appSettings.title') }}
+      />
     </Tabs.Navigator>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { Fragment } from 'react';
+import { AppSettingsScreen } from '../screens/appSettings/AppSettingsScreen';
+import { LicencesScreen } from '../screens/appSettings/LicencesScreen';
 import { BackupsScreen } from '../screens/backups/BackupsScreen';
 import { BenchHoldScreen } from '../screens/benchHold/BenchHoldScreen';
 import { CalibrationScreen } from '../screens/benchHold/CalibrationScreen';
@@ -10,7 +12,9 @@ import { ComparisonScreen } from '../screens/compare/ComparisonScreen';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { CopyBankScreen } from '../screens/copyBank/CopyBankScreen';
 import { DemoPickerScreen } from '../screens/demo/DemoPickerScreen';
+import { FirmwareUpdateScreen } from '../screens/firmware/FirmwareUpdateScreen';
 import { FrontScreen } from '../screens/front/FrontScreen';
+import { HelpScreen } from '../screens/help/HelpScreen';
 import { ChannelMonitorScreen } from '../screens/liveStatus/ChannelMonitorScreen';
 import { LiveStatusScreen } from '../screens/liveStatus/LiveStatusScreen';
 import { PreparedScreen } from '../screens/prepare/PreparedScreen';
@@ -41,6 +45,10 @@ export function RootNavigator() {
       <RootStack.Screen name="DemoPicker" component={DemoPickerScreen} />
       <RootStack.Screen name="Connect" component={ConnectScreen} />
       <RootStack.Screen name="Search" component={SearchScreen} />
+      <RootStack.Screen name="AppSettings" component={AppSettingsScreen} />
+      <RootStack.Screen name="AppHelp" component={HelpScreen} />
+      <RootStack.Screen name="Licences" component={LicencesScreen} />
+      <RootStack.Screen name="FirmwareUpdate" component={FirmwareUpdateScreen} />
       <RootStack.Screen
         name="Model"
         component={ModelTabs}

@@ -29,6 +29,9 @@ export type RootRoutes = {
   Connect: { readonly target: ConnectTarget; readonly deviceName: string };
   Search: undefined;
   AppSettings: undefined;
+  AppHelp: undefined;
+  Licences: undefined;
+  FirmwareUpdate: undefined;
   /** Model home and its tabs. Leaving this route closes the workspace. */
   Model: NavigatorScreenParams<ModelTabRoutes> | undefined;
   SettingsPage: SettingsPageParameters;

@@ -18,11 +18,13 @@ function createScriptedTransport(permission = 'granted') {
     writeCharacteristicWithoutResponseForDevice: jest.fn(async () => undefined),
     cancelDeviceConnection: jest.fn(async () => undefined),
   };
+  const observePermissionGrant = jest.fn(() => jest.fn());
   const transport = createBleTransport({
+    observePermissionGrant,
     getManager: () => manager,
     requestPermission: async () => permission,
   });
-  return { manager, transport };
+  return { manager, transport, observePermissionGrant };
 }
 
 async function connectScriptedTransport() {
@@ -46,6 +48,18 @@ describe('state', () => {
 
     expect(state).toBe('blocked');
     expect(manager.onStateChange).not.toHaveBeenCalled();
+  });
+
+  test('reports the adapter once a refused permission is granted in the settings', async () => {
+    const { manager, transport, observePermissionGrant } = createScriptedTransport('blocked');
+    const states = [];
+    transport.observeState((state) => states.push(state));
+    await Promise.resolve();
+
+    observePermissionGrant.mock.calls[0][0]();
+    manager.onStateChange.mock.calls[0][0]('PoweredOn');
+
+    expect(states).toEqual(['blocked', 'ready']);
   });
 
   test('reports the lasting states of the adapter', async () => {

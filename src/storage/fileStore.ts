@@ -10,7 +10,10 @@ export interface FileStore {
   getTotalSize(): Promise<number>;
 }
 
+/** Every file belongs to a model. */
+export const MODELS_DIRECTORY = 'models';
+
 /** All files of a model are in this directory, which is deleted with the model. */
 export function getModelDirectory(modelId: string): string {
-  return `models/${modelId}`;
+  return `${MODELS_DIRECTORY}/${modelId}`;
 }

@@ -9,6 +9,7 @@ import {
   type Routes,
 } from './messages';
 import { ARMED_RESPONSE } from './mspRefusals';
+import { getNextPatchVersion } from './sampleFirmware';
 
 export const UPLOAD_PATH = '/api/firmware/upload';
 
@@ -116,8 +117,7 @@ export class FirmwareUpdater {
     this.installedImage = null;
     if (!installedImage) return;
     board.firmwareVersion =
-      findImageVersion(installedImage) ??
-      board.firmwareVersion.replace(/(\d+)(-[\w-]+)?$/, (_, patch) => String(Number(patch) + 1));
+      findImageVersion(installedImage) ?? getNextPatchVersion(board.firmwareVersion);
   }
 
   private findRefusal(sizeBytes: number): BoardResponse | undefined {

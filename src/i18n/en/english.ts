@@ -1,4 +1,5 @@
 import { armingFlags } from './armingFlags';
+import { appSettings } from './appSettings';
 import { backups } from './backups';
 import { bench, drawings } from './bench';
 import { common } from './common';
@@ -10,8 +11,11 @@ import { errors } from './errors';
 import { blackBox } from './blackBox';
 import { traces } from './traces';
 import { vibration } from './vibration';
+import { failure } from './failure';
+import { firmware } from './firmware';
 import { flights } from './flights';
 import { front } from './front';
+import { help } from './help';
 import { history } from './history';
 import { home } from './home';
 import { radio } from './radio';
@@ -52,6 +56,10 @@ export const english = {
   controls,
   demo,
   errors,
+  failure,
+  firmware,
+  help,
+  appSettings,
   flights,
   blackBox,
   vibration,

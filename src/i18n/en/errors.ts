@@ -1,5 +1,6 @@
 import { backupErrors } from './backupErrors';
 import { benchErrors } from './bench';
+import { firmwareErrors } from './firmware';
 import { applyErrors, linkErrors } from './linkErrors';
 import { logErrors } from './logErrors';
 import { mspErrors } from './mspErrors';
@@ -12,6 +13,7 @@ export const errors = {
   ...applyErrors,
   ...mspErrors,
   ...logErrors,
+  ...firmwareErrors,
   ...benchErrors,
   ...backupErrors,
 } as const;

@@ -9,7 +9,7 @@ export function BluetoothBanner({ state }: { readonly state: Exclude<BluetoothSt
   const phone = services.phoneModelName ?? t('front.bluetooth.thisPhone');
   const settingsAction = {
     label: t('front.bluetooth.openSettings'),
-    onPress: () => services.openSystemSettings(),
+    onPress: () => services.openSystemSettings(state === 'off' ? 'bluetooth' : 'app'),
   };
 
   return (

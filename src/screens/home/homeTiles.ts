@@ -7,6 +7,7 @@ import { getPageTitle } from '../../i18n/settingText';
 import type { RootRoutes } from '../../navigation/routes';
 import { useBackupSummary } from './useBackupSummary';
 import { useBlackBoxSummary, useTracesSummary } from './useFlightSummaries';
+import { useFirmwareSummary } from './useFirmwareSummary';
 import { usePageSummary } from './usePageSummary';
 
 export interface HomeTile {
@@ -149,6 +150,14 @@ export const HOME_SECTIONS: readonly HomeSection[] = [
         getTitle: () => i18n.t('compare.title'),
         useSummary: () => i18n.t('compare.tile'),
         openScreen: (navigation) => navigation.navigate('Compare'),
+      },
+      {
+        id: 'firmware',
+        icon: 'update',
+        requirement: 'board',
+        getTitle: () => i18n.t('firmware.title'),
+        useSummary: useFirmwareSummary,
+        openScreen: (navigation) => navigation.navigate('FirmwareUpdate'),
       },
       definePageTile('other', 'dots-horizontal-circle-outline'),
     ],
