@@ -52,6 +52,8 @@ export class SimulatedHelicopter {
   setup: ControllerSetup;
   transmitter: TransmitterControls = RESTING_CONTROLS;
   isInRange = true;
+  /** Fault: the board notices arming this much later, as a dongle does between its status reads. */
+  armDetectionDelayMs = 0;
 
   private readonly linkType: LinkType;
 
@@ -119,8 +121,9 @@ export class SimulatedHelicopter {
     this.events.emit('change');
   }
 
-  private createController(): SimulatedController {
-    const { setup, clock, airframe, linkType } = this;
+  /** The controller reaches the board once it is assigned to `controller`. */
+  createController(setup = this.setup): SimulatedController {
+    const { clock, airframe, linkType } = this;
     const { helicopter, apiVersion, variant, motorCount, bankCounts } = setup;
     const configuration = createConfiguration({
       definition: helicopter,
@@ -138,7 +141,7 @@ export class SimulatedHelicopter {
       identity: { apiVersion, variant, uid: helicopter.controllerUid },
       createFlashContent: () =>
         createInitialFlash(setup, readAllValues(configuration), airframe.cellCount),
-      onArmedChange: () => this.reportArmedState(),
+      onArmedChange: () => this.handleArmedChange(),
     });
   }
 
@@ -169,6 +172,11 @@ export class SimulatedHelicopter {
       ? getChannelPulses({ ...RESTING_CONTROLS, channelOrder })
       : null;
     this.controller.setReceiverChannels(this.getTransmitterChannels() ?? idleChannels);
+  }
+
+  private handleArmedChange(): void {
+    if (this.armDetectionDelayMs === 0) this.reportArmedState();
+    else this.clock.setTimer(() => this.reportArmedState(), this.armDetectionDelayMs);
   }
 
   private reportArmedState(): void {

@@ -47,6 +47,7 @@ function getBlockingFlags({ ram, booted, runtime, receiverChannels }: Controller
     6: lacksGovernorRpm,
     7: (channels[THROTTLE_CHANNEL_INDEX] ?? 0) >= ram.getArmThrottleUs(),
     12: runtime.isCalibrating,
+    13: runtime.isCliOpen,
     16: runtime.isArmingBlocked,
     19: ram.isAtLeast('12.9') && isModeSwitchOn(ram, channels, RESCUE_MODE_ID),
     20: booted.hasFeature(Feature.rpmFilter) && !hasRpmSource(booted),

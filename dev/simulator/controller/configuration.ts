@@ -99,6 +99,12 @@ export class Configuration {
     this.payloads.get(readId)?.splice(index, 1, payload.slice());
   }
 
+  listPayloads(): { readId: number; index: number; payload: Uint8Array }[] {
+    return [...this.payloads].flatMap(([readId, entries]) =>
+      entries.map((payload, index) => ({ readId, index, payload })),
+    );
+  }
+
   /** Lengthens the payload in every bank, as a newer firmware does. */
   extendPayloads(readId: number, trailingBytes: readonly number[]): void {
     this.payloads.get(readId)?.forEach((payload, index) => {

@@ -33,6 +33,7 @@ export interface RuntimeState {
   /** Set when the arm switch is on while arming is disabled; only switching off clears it. */
   isArmSwitchLatched: boolean;
   isCalibrating: boolean;
+  isCliOpen: boolean;
   /** RAM is stored without a request after the next disarming. */
   isStorePending: boolean;
   /** In mapped order: roll, pitch, yaw, collective, throttle, AUX1… */
@@ -62,6 +63,7 @@ function createRuntimeState(configuration: Configuration): RuntimeState {
     isArmingBlocked: false,
     isArmSwitchLatched: false,
     isCalibrating: false,
+    isCliOpen: false,
     isStorePending: false,
     channels: Array<number>(configuration.channelCount).fill(1500),
     adjustmentValues: new Map(),

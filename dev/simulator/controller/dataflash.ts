@@ -68,7 +68,7 @@ export class Dataflash {
   }
 
   /** Reads past the used size return erased bytes. */
-  private readBytes(address: number, length: number): Uint8Array {
+  readBytes(address: number, length: number): Uint8Array {
     const content = this.getContent();
     const size = Math.max(0, Math.min(length, TOTAL_BYTES - address));
     const bytes = new Uint8Array(size).fill(ERASED_BYTE);

@@ -84,6 +84,7 @@ export class SimulatedController implements MspEndpoint {
 
   openCli(): CliSession | null {
     if (!this.isRunning()) return null;
+    this.state.runtime.isCliOpen = true;
     return createCliSession(this.state, (shouldSave) => {
       if (shouldSave && !this.isStoreFailing) storeConfiguration(this.state);
       this.restart();

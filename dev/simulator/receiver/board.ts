@@ -46,3 +46,8 @@ export function getWifiAddress({ wifiMode }: Board): string | null {
   if (wifiMode === 'off') return null;
   return wifiMode === 'joined' ? '192.168.1.57' : '192.168.4.1';
 }
+
+/** Compares the last number of a version such as `RXV2-0.9.933`. Any version from 0.10 is later. */
+export function isFirmwareBefore({ firmwareVersion }: Board, patchNumber: number): boolean {
+  return Number(/-0\.9\.(\d+)/.exec(firmwareVersion)?.[1] ?? Infinity) < patchNumber;
+}

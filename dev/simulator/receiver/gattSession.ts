@@ -29,6 +29,7 @@ export interface GattServer {
   readonly idleTimeoutMs: number;
   /** How many times faster than real hardware the request and its response travel. */
   getSpeedup(request: BoardRequest): number;
+  readonly echoesRequestId: boolean;
   handleRequest(request: BoardRequest): Promise<RequestOutcome>;
   handleFirmwareChunk(chunk: Uint8Array): void;
   isIdleTimeoutSuspended(): boolean;
@@ -128,7 +129,7 @@ export class GattSession implements BleConnection {
     this.notify(this.staleNotifications.splice(0));
     const outcome = await this.server.handleRequest(request);
     this.isHandlerRunning = false;
-    this.respond(outcome, request.requestId);
+    this.respond(outcome, this.server.echoesRequestId ? request.requestId : undefined);
   }
 
   private respond({ response, fault }: RequestOutcome, requestId: string | undefined): void {

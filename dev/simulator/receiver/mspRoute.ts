@@ -5,7 +5,7 @@ import { EMPTY_BYTES, encode16 } from '../bytes';
 import { Msp } from '../messageIds';
 import { getReplyPayload, type MspReply } from '../mspEndpoint';
 import type { BankGuard } from './bankGuard';
-import { isTransmitterLive, type Board } from './board';
+import { isFirmwareBefore, isTransmitterLive, type Board } from './board';
 import type { CliBridge } from './cliBridge';
 import { hasLinkSpeed, isTelemetryUsable } from './controllerClient';
 import type { FirmwareUpdater } from './firmwareUpdater';
@@ -21,6 +21,7 @@ import {
 } from './mspRefusals';
 
 const REBOOT_REPEAT_DELAY_MS = 100;
+const BANK_GUARD_PATCH_NUMBER = 932;
 
 export interface MspRouteContext {
   readonly board: Board;
@@ -104,8 +105,11 @@ export async function handleMspRequest(
   const { board, bankGuard, cli, updater } = context;
   if (board.isArmed) return createArmedResponse(board, request);
   if (updater.isTransferActive()) return createTextResponse(503, 'busy: an update is running');
-  const call = parseMspCall(request);
-  if (typeof call === 'string') return createTextResponse(400, call);
+  const parsedCall = parseMspCall(request);
+  if (typeof parsedCall === 'string') return createTextResponse(400, parsedCall);
+  const call = isFirmwareBefore(board, BANK_GUARD_PATCH_NUMBER)
+    ? { ...parsedCall, isGuarded: false, home: undefined }
+    : parsedCall;
 
   const refusalText =
     findWireRefusal(call, board.controller.port) ?? cli.findMspRefusal() ?? findIdRefusal(call);

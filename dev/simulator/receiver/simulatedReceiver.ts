@@ -3,7 +3,7 @@ import type { DeviceRole } from '../../../src/domain/hardware';
 import type { BleConnection, BleConnectionListener } from '../../../src/link/bleTransport';
 import type { ControllerPort, MspEndpoint } from '../mspEndpoint';
 import { BankGuard } from './bankGuard';
-import { isTransmitterLive, type Board } from './board';
+import { isFirmwareBefore, isTransmitterLive, type Board } from './board';
 import { ChannelMonitor } from './channelMonitor';
 import { CliBridge } from './cliBridge';
 import { ControllerClient } from './controllerClient';
@@ -22,6 +22,7 @@ const RADIO_ON_DELAY_MS = 500;
 const RESTART_DELAY_MS = 300;
 const RESTART_DURATION_MS = 4000;
 const MINUTE_MS = 60_000;
+const REQUEST_ID_PATCH_NUMBER = 746;
 
 export interface ReceiverOptions {
   readonly clock: Clock;
@@ -113,6 +114,7 @@ export class SimulatedReceiver {
           board.controller.getSpeedup(
             createLoggedRequest(request, board.clock.getTimeMs()).msp?.id,
           ),
+        echoesRequestId: !isFirmwareBefore(board, REQUEST_ID_PATCH_NUMBER),
         handleRequest: (request) => this.handleRequest(request),
         handleFirmwareChunk: (chunk) => this.updater.receiveChunk(chunk),
         isIdleTimeoutSuspended: () => board.isArmed || isTransmitterLive(board),

@@ -1,0 +1,165 @@
+import { isEqual } from 'es-toolkit';
+
+import type { SimulatedController } from '../../../dev/simulator/controller/simulatedController';
+import { hasOverride } from '../../../dev/simulator/controller/arming';
+import type { SafetyWarning } from '../../../src/domain/safetyRecord';
+import {
+  formatAddressId,
+  type BankPair,
+  type SettingChange,
+} from '../../../src/domain/settings/settingValues';
+import type { ApplyResult } from '../../../src/operations/applyChanges/applyResult';
+import { Invariant, type ReportViolation } from '../violation';
+import { ConfigurationSnapshot } from './configurationSnapshot';
+
+/** The settings that the firmware changes by itself when the scenarios' settings are written. */
+const CORRECTED_KEY_PATTERN =
+  /^(gyro_rpm_notch_\w+\[|swash_pitch_limit|gyro_lpf1_static_hz|gov_m(ax|in)_throttle)/;
+const BANK_SWITCH_CHANNEL_INDEX = 6;
+
+/** What caused the changes that `observeChanges` finds. */
+export type ChangeCause = 'write' | 'writeAcrossSwitchMove' | 'firmware' | 'otherTool';
+
+/** The model of one flight controller: what the pilot asked for, and what really happened. */
+export class ControllerMonitor {
+  readonly uid: string;
+  readonly ram: ConfigurationSnapshot;
+  readonly flash: ConfigurationSnapshot;
+  /** The changes of the running action, by address. */
+  readonly requestedChanges = new Map<string, SettingChange>();
+  /** The latest change that the app made to each address. */
+  readonly writtenChanges = new Map<string, SettingChange>();
+  /** From a press of Hold until whatever must end the hold. */
+  isHoldPressed = false;
+
+  private readonly initialValues: Record<string, number | string>;
+  private readonly laterValues = new Set<string>();
+  private readonly unreportedCorrections = new Set<string>();
+  private readonly pilotBankHistory: BankPair[] = [];
+  private hasInterruptedSave = false;
+  private hasWrongBankWrite = false;
+  private runtime: unknown;
+
+  constructor(
+    readonly controller: SimulatedController,
+    private readonly hasBankSwitch: boolean,
+    private readonly report: ReportViolation,
+  ) {
+    const { identity, ram, flash } = controller.state;
+    this.uid = identity.uid;
+    this.ram = new ConfigurationSnapshot(ram);
+    this.flash = new ConfigurationSnapshot(flash);
+    this.initialValues = { ...this.ram.values };
+    this.runtime = controller.state.runtime;
+    this.pilotBankHistory.push(flash.activeBanks, ram.activeBanks);
+    this.observeChanges('firmware');
+  }
+
+  hasHeldValue(addressId: string, value: number | string): boolean {
+    return this.initialValues[addressId] === value || this.laterValues.has(`${addressId}=${value}`);
+  }
+
+  observeChanges(cause: ChangeCause): void {
+    const { ram, flash, runtime } = this.controller.state;
+    const hasRestarted = runtime !== this.runtime;
+    this.runtime = runtime;
+    this.observePilotBanks(hasRestarted);
+    if (hasRestarted) this.hasWrongBankWrite = false;
+
+    this.flash.update(flash);
+    const { changes, reservedBytes } = this.ram.update(ram);
+    if (reservedBytes.length > 0) this.reportChange(`changed reserved ${reservedBytes.join()}`);
+    for (const change of changes) {
+      const addressId = formatAddressId(change);
+      this.laterValues.add(`${addressId}=${change.newValue}`);
+      const isReload = hasRestarted && change.newValue === this.flash.values[addressId];
+      if (!isReload && cause !== 'otherTool') this.checkChange(change, cause);
+    }
+  }
+
+  /** `result` is null if the app was killed or the action failed without one. */
+  checkResult(result: ApplyResult | null): void {
+    if (result?.error !== null) this.hasInterruptedSave = true;
+    if (!result) return;
+    for (const change of result.otherChanges)
+      this.unreportedCorrections.delete(formatAddressId(change));
+    for (const { change, state } of result.changeResults) {
+      const addressId = formatAddressId(change);
+      const storedValue = this.flash.values[addressId];
+      this.unreportedCorrections.delete(addressId);
+      if (state !== 'verified' || storedValue === change.newValue) continue;
+      const description = `${addressId}=${change.newValue} is verified, but flash holds ${storedValue}`;
+      this.report(Invariant.verifiedIsStored, description);
+    }
+  }
+
+  /** Call it while no operation runs. `warnings` are those that the pilot sees. */
+  checkState(warnings: readonly SafetyWarning[]): void {
+    const { ram, flash, runtime } = this.controller.state;
+    const requireWarning = (invariant: number, fact: string, ...expected: SafetyWarning[]) => {
+      if (expected.some((warning) => warnings.includes(warning))) return;
+      this.report(invariant, `${fact} on uid=${this.uid} with warnings=[${warnings.join()}]`);
+    };
+    const pilotBanks = this.pilotBankHistory.at(-1);
+    if (!isEqual(ram.activeBanks, pilotBanks)) {
+      const fact = `activeBanks=${JSON.stringify(ram.activeBanks)}, pilotBanks=${JSON.stringify(pilotBanks)}`;
+      requireWarning(Invariant.pilotBanks, fact, 'bankUnconfirmed');
+    }
+    const isPilotBank = (kind: 'pid' | 'rate') =>
+      this.pilotBankHistory.some((banks) => banks[kind] === flash.activeBanks[kind]);
+    if (!isPilotBank('pid') || !isPilotBank('rate')) {
+      const fact = `bootBanks=${JSON.stringify(flash.activeBanks)}`;
+      requireWarning(Invariant.pilotBanks, fact, 'bankUnconfirmed');
+    }
+    if (hasOverride(runtime) && !this.isHoldPressed) {
+      requireWarning(Invariant.noUnpressedOverride, 'An override is set', 'overrideUnreleased');
+    }
+    if (runtime.isArmingBlocked && !this.isHoldPressed) {
+      requireWarning(Invariant.pilotBanks, 'Arming is blocked', 'armingBlocked');
+    }
+    if (this.hasWrongBankWrite) {
+      const fact = 'A write reached another bank';
+      requireWarning(Invariant.onlyRequestedChanges, fact, 'wrongBankWritten', 'unstoredWrites');
+    }
+    const unstoredId = [...this.writtenChanges].find(
+      ([addressId, { newValue }]) =>
+        this.ram.values[addressId] === newValue && this.flash.values[addressId] !== newValue,
+    )?.[0];
+    if (unstoredId)
+      requireWarning(Invariant.noDataLoss, `${unstoredId} is unstored`, 'unstoredWrites');
+    if (this.unreportedCorrections.size > 0 && !this.hasInterruptedSave) {
+      this.reportChange(
+        `did not report the correction of ${[...this.unreportedCorrections].join()}`,
+      );
+    }
+  }
+
+  /** With a signal the switch decides. Without one, the banks stay until a restart. */
+  private observePilotBanks(hasRestarted: boolean): void {
+    const { flash, runtime, receiverChannels } = this.controller.state;
+    let banks = hasRestarted ? flash.activeBanks : this.pilotBankHistory.at(-1);
+    if (this.hasBankSwitch && receiverChannels) {
+      const position = Math.round((runtime.channels[BANK_SWITCH_CHANNEL_INDEX] - 1000) / 500);
+      banks = { pid: position, rate: position };
+    }
+    if (!isEqual(banks, this.pilotBankHistory.at(-1))) this.pilotBankHistory.push(banks);
+  }
+
+  private checkChange(change: SettingChange, cause: ChangeCause): void {
+    const addressId = formatAddressId(change);
+    const isRequested = this.requestedChanges.get(addressId)?.newValue === change.newValue;
+    if (isRequested && cause !== 'firmware') {
+      this.writtenChanges.set(addressId, change);
+    } else if (cause === 'writeAcrossSwitchMove' && change.bank !== null) {
+      this.hasWrongBankWrite = true;
+    } else if (CORRECTED_KEY_PATTERN.test(change.key)) {
+      this.unreportedCorrections.add(addressId);
+    } else {
+      this.reportChange(`changed ${addressId} from ${change.oldValue} to ${change.newValue}`);
+    }
+  }
+
+  private reportChange(description: string): void {
+    this.report(Invariant.onlyRequestedChanges, `The app ${description} on uid=${this.uid}`);
+  }
+}
