@@ -33,6 +33,25 @@ const FAULTY_HARDWARE: Partial<Record<string, (clock: Clock) => Hardware>> = {
     hardware.simulator.receiver.responseDelayMs = 2500;
     return hardware;
   },
+  wifiOff(clock) {
+    const hardware = createFakeLink({ clock });
+    hardware.simulator.receiver.board.wifiMode = 'off';
+    return hardware;
+  },
+  otherWifi: (clock) => ({
+    ...createFakeLink({ clock }),
+    fetch: () => Promise.reject(new TypeError('Network request failed')),
+  }),
+  droppedUpload(clock) {
+    const hardware = createFakeLink({ clock });
+    hardware.simulator.receiver.updater.dropsNextUpload = true;
+    return hardware;
+  },
+  bluetoothUpdate(clock) {
+    const hardware = createFakeLink({ clock });
+    hardware.simulator.receiver.updater.hasUploadRoute = false;
+    return hardware;
+  },
   silentController(clock) {
     const hardware = createFakeLink({ clock });
     hardware.simulator.controller.isSilent = true;

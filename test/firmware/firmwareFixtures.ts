@@ -3,11 +3,13 @@ import { createByteSource } from '../../src/domain/byteSource';
 import { getFirmwareUpdate } from '../../src/state/firmwareUpdate';
 import { connectAppState } from '../support/connectAppState';
 
+const IMAGE_BYTES = 300_000;
+
 export const OLD_VERSION = 'RXV2-0.9.933';
 export const NEW_VERSION = 'RXV2-1.2.3';
 
 export function createFirmwareFile(version = NEW_VERSION) {
-  return { name: 'firmware.bin', ...createByteSource(createSampleImage(version)) };
+  return { name: 'firmware.bin', ...createByteSource(createSampleImage(version, IMAGE_BYTES)) };
 }
 
 /** A connected board that takes `route`, with an image of `NEW_VERSION` chosen. */
@@ -46,7 +48,7 @@ export async function connectForUpdate(route: 'wifi' | 'bluetooth', options = {}
 }
 
 export function isTransferRunning({ stage, sentBytes }) {
-  return stage === 'uploading' || sentBytes > 300_000;
+  return stage === 'uploading' || sentBytes > IMAGE_BYTES / 2;
 }
 
 export function createUnchangedResult(code: string) {
