@@ -108,6 +108,7 @@ export const Msp = {
   mixerOverrides: 190,
   setMixerOverride: 191,
   servoOverrides: 192,
+  motorOverrides: 194,
   setServoOverride: 193,
   setAllServoOverrides: 196,
   setPidGains: 202,

@@ -20,5 +20,6 @@ export const FIXED_READS = {
   motorTelemetry: createReadRequest(MSP.MOTOR_TELEMETRY, 65),
   mixerOverrides: createReadRequest(MSP.MIXER_OVERRIDE, 58),
   servoOverrides: createReadRequest(MSP.SERVO_OVERRIDE, 52),
+  motorOverrides: createReadRequest(MSP.MOTOR_OVERRIDE, 8),
   flashSummary: createReadRequest(MSP.DATAFLASH_SUMMARY, 13),
 } as const;

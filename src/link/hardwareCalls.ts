@@ -31,6 +31,8 @@ export interface OverrideCalls {
   /** `position` is -2000 to 2000; 0 is the centre and 1000 one full `rpos`. */
   holdServo(servoNumber: number, position: number): Promise<void>;
   readOverrides(): Promise<Overrides>;
+  /** Whether another tool has left a motor running. The link never writes a motor override. */
+  detectMotorOverride(): Promise<boolean>;
 }
 
 export interface LiveStatus {

@@ -2,6 +2,7 @@ import { isApiVersionAtLeast } from '../domain/apiVersion';
 import type { Override } from '../msp/overrides';
 import {
   decodeMixerOverrides,
+  decodeMotorOverrides,
   decodeServoOverrides,
   encodeMixerOverride,
   encodeServoOverride,
@@ -151,6 +152,10 @@ export function createOverrideCalls(runner: OperationRunner): OverrideCalls {
       runner.runOperation('pilot', (session) => {
         const servos = [createOverride(servoNumber - 1, position, SERVO_OVERRIDE_OFF)];
         return holdOverrides(session, { mixer: [], servos });
+      }),
+    detectMotorOverride: () =>
+      runner.runOperation('background', async ({ msp }) => {
+        return decodeMotorOverrides(await msp.sendRead(FIXED_READS.motorOverrides)).length > 0;
       }),
     readOverrides: () =>
       runner.runOperation('pilot', async (session) =>

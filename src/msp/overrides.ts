@@ -9,6 +9,7 @@ export const MIXER_OVERRIDE_OFF = 2501;
 export const SERVO_OVERRIDE_OFF = 2001;
 
 const MIXER_OVERRIDES_SIZE = 58;
+const MOTOR_OVERRIDES_SIZE = 8;
 const MIN_SERVO_OVERRIDES_SIZE = 16;
 
 export interface Override {
@@ -32,6 +33,12 @@ export function decodeServoOverrides(reply: Uint8Array): Override[] {
   return readOverrides(MSP.SERVO_OVERRIDE, reply).filter(
     ({ value }) => value !== SERVO_OVERRIDE_OFF,
   );
+}
+
+/** Returns the active overrides only. Unlike the others, a motor's is off at 0. */
+export function decodeMotorOverrides(reply: Uint8Array): Override[] {
+  assertReplySize(MSP.MOTOR_OVERRIDE, reply, MOTOR_OVERRIDES_SIZE);
+  return readOverrides(MSP.MOTOR_OVERRIDE, reply).filter(({ value }) => value !== 0);
 }
 
 export function encodeMixerOverride(override: Override): MspRequest {

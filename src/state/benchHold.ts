@@ -29,8 +29,8 @@ export interface HoldState {
   readonly target: HoldTarget | null;
   /** How the last hold ended, and whether a read has shown that no override is left. */
   readonly lastEnd: { readonly reason: HoldEndReason; readonly isConfirmed: boolean } | null;
-  /** An override that this app did not set. Null while unknown, as in Review. */
-  readonly hasForeignOverride: boolean | null;
+  /** An override that this app did not set. */
+  readonly hasForeignOverride: boolean;
   /** A hold from an earlier connection was found and released. */
   readonly hasReleasedLeftover: boolean;
 }
@@ -42,7 +42,7 @@ class BenchHold {
     status: 'idle',
     target: null,
     lastEnd: null,
-    hasForeignOverride: null,
+    hasForeignOverride: false,
     hasReleasedLeftover: false,
   }));
   /** Counts holds and releases, so that only the latest one updates the state. */
@@ -101,8 +101,11 @@ class BenchHold {
     return this.link.release();
   }
 
-  /** `foundOverrides` were read on connecting, before the link released the app's own. */
-  async inspectOverrides(foundOverrides: Overrides): Promise<void> {
+  /**
+   * `foundOverrides` were read on connecting, before the link released the app's own. Resolves with
+   * true if another tool's override remains.
+   */
+  async inspectOverrides(foundOverrides: Overrides): Promise<boolean> {
     const { isAnyActive } = foundOverrides.isAnyActive
       ? await this.link.overrides.readOverrides()
       : foundOverrides;
@@ -110,6 +113,7 @@ class BenchHold {
       hasForeignOverride: isAnyActive,
       hasReleasedLeftover: foundOverrides.isAnyActive && !isAnyActive,
     });
+    return isAnyActive;
   }
 
   dismissLeftoverNotice(): void {

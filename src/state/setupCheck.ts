@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
-import type { ControllerStatus } from '../domain/hardware';
+import { isApiVersionAtLeast } from '../domain/apiVersion';
+import type { Model } from '../domain/model';
+import type { SettingValues } from '../domain/settings/settingValues';
 import { checkSetup, type SetupReport } from '../domain/setupCheck/checkSetup';
 import type { SetupInput } from '../domain/setupCheck/setupRule';
 import { getBenchHold } from './benchHold';
@@ -8,66 +10,86 @@ import { useSavedValues } from './edits';
 import { defineModelState, getOperationContext, type OpenModel } from './openModel';
 import { useOpenModel } from './useWorkspace';
 
+/** What only a connected controller can tell. */
+type LiveFacts = Pick<
+  SetupInput,
+  'status' | 'transmitter' | 'hasOverride' | 'hasMotorOverride' | 'gyroRateHz'
+>;
+
 interface SetupCheckState {
-  /** Absent without a connection. */
-  readonly status: ControllerStatus | undefined;
+  /** Empty without a connection. */
+  readonly liveFacts: LiveFacts;
   readonly isReading: boolean;
   readonly readError: unknown;
 }
 
-export const getSetupCheckStore = defineModelState(({ session }) => {
+export const getSetupCheckStore = defineModelState((openModel) => {
+  const { session } = openModel;
   const store = createStore<SetupCheckState>(() => ({
-    status: undefined,
+    liveFacts: {},
     isReading: false,
     readError: null,
   }));
   if (!session) return store;
 
-  const unsubscribe = session.link.subscribe('status', (status) => store.setState({ status }));
-  session.store.subscribe((state, previous) => {
-    const hasDropped =
-      previous.connectionState === 'connected' && state.connectionState !== 'connected';
-    if (hasDropped) store.setState({ status: undefined });
+  const unsubscribe = session.link.subscribe('status', (status) => {
+    recordLiveFacts(openModel, { status });
+  });
+  getBenchHold(openModel).store.subscribe(({ hasForeignOverride }, previous) => {
+    if (hasForeignOverride === previous.hasForeignOverride) return;
+    recordLiveFacts(openModel, { hasOverride: hasForeignOverride });
+  });
+  session.store.subscribe(({ connectionState, device }, previous) => {
+    if (device.transmitter !== previous.device.transmitter) {
+      recordLiveFacts(openModel, { transmitter: device.transmitter });
+    }
+    const hasDropped = previous.connectionState === 'connected' && connectionState !== 'connected';
+    if (hasDropped) store.setState({ liveFacts: {} });
     if (session.isClosed) unsubscribe();
   });
   return store;
 });
 
-/** What is known about the model now, without its unsaved edits. */
-export function getSetupInput(openModel: OpenModel): SetupInput {
-  const { status } = getSetupCheckStore(openModel).getState();
-  const { hasForeignOverride } = getBenchHold(openModel).store.getState();
-  return createSetupInput(openModel, {
-    values: openModel.valuesStore.getState().values,
-    status,
-    hasOverride: hasForeignOverride ?? undefined,
-  });
+export function recordLiveFacts(openModel: OpenModel, facts: LiveFacts): void {
+  getSetupCheckStore(openModel).setState(({ liveFacts }) => ({
+    liveFacts: { ...liveFacts, ...facts },
+  }));
 }
 
-function createSetupInput(
-  { model }: OpenModel,
-  { values, status, hasOverride }: Pick<SetupInput, 'values' | 'status' | 'hasOverride'>,
-): SetupInput {
-  const { apiVersion, bankCounts } = model;
-  return { values, apiVersion, bankCounts, status, hasOverride: status && hasOverride };
+function createSetupInput(model: Model, values: SettingValues, liveFacts: LiveFacts): SetupInput {
+  return { ...liveFacts, values, apiVersion: model.apiVersion, bankCounts: model.bankCounts };
+}
+
+/** What is known about the model now, without its unsaved edits. */
+export function getSetupInput(openModel: OpenModel): SetupInput {
+  const { liveFacts } = getSetupCheckStore(openModel).getState();
+  return createSetupInput(openModel.model, openModel.valuesStore.getState().values, liveFacts);
 }
 
 /** Follows the values and the status, so it is current after every read and every save. */
 export function useSetupReport(declaredServoTypes?: SetupInput['declaredServoTypes']): SetupReport {
   const openModel = useOpenModel();
+  const { model } = openModel;
   const values = useSavedValues();
-  const status = useStore(getSetupCheckStore(openModel), (state) => state.status);
-  const hasOverride = useStore(
-    getBenchHold(openModel).store,
-    (state) => state.hasForeignOverride ?? undefined,
+  const liveFacts = useStore(getSetupCheckStore(openModel), (state) => state.liveFacts);
+  return useMemo(
+    () => checkSetup({ ...createSetupInput(model, values, liveFacts), declaredServoTypes }),
+    [model, values, liveFacts, declaredServoTypes],
   );
-  return useMemo(() => {
-    const input = createSetupInput(openModel, { values, status, hasOverride });
-    return checkSetup({ ...input, declaredServoTypes });
-  }, [openModel, values, status, hasOverride, declaredServoTypes]);
 }
 
-/** Reads the status and every bank again, so call it only on an action of the pilot. Never rejects. */
+/** A connect task. The settings come from the automatic backup's read. */
+export async function readLiveFacts(openModel: OpenModel): Promise<void> {
+  const { link } = getOperationContext(openModel);
+  // From 12.9 a motor override expires by itself.
+  if (!isApiVersionAtLeast(openModel.model.apiVersion, '12.9')) {
+    recordLiveFacts(openModel, { hasMotorOverride: await link.overrides.detectMotorOverride() });
+  }
+  const { gyroRateHz } = await link.controller.readBoardInfo();
+  recordLiveFacts(openModel, { gyroRateHz });
+}
+
+/** Reads every bank again, so call it only on an action of the pilot. Never rejects. */
 export async function refreshSetupCheck(openModel: OpenModel): Promise<void> {
   const store = getSetupCheckStore(openModel);
   if (store.getState().isReading) return;
@@ -76,7 +98,9 @@ export async function refreshSetupCheck(openModel: OpenModel): Promise<void> {
     const context = getOperationContext(openModel);
     const { values } = await context.link.readAllSettings({ priority: 'pilot' });
     await context.recordValues(values);
-    store.setState({ isReading: false, status: await context.link.readStatus() });
+    recordLiveFacts(openModel, { status: await context.link.readStatus() });
+    await readLiveFacts(openModel);
+    store.setState({ isReading: false });
   } catch (readError) {
     store.setState({ isReading: false, readError });
   }

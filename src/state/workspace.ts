@@ -15,7 +15,7 @@ import { createOpenModel, type OpenModel } from './openModel';
 import { recoverModel, reloadSafetyWarnings } from './recovery';
 import { reloadSavedModels } from './savedModels';
 import { Session } from './session';
-import { getSetupCheckStore } from './setupCheck';
+import { recordLiveFacts } from './setupCheck';
 
 interface ConnectOptions {
   readonly onStep?: (step: ConnectStep) => void;
@@ -56,9 +56,10 @@ export async function connectWorkspace(
       openModel = await createOpenModel(endpoint.storage, model, session);
     }
     const { status, overrides } = connection.controller;
-    getSetupCheckStore(openModel).setState({ status });
+    recordLiveFacts(openModel, { status, transmitter: connection.device.transmitter });
     await recoverModel(openModel);
-    await getBenchHold(openModel).inspectOverrides(overrides);
+    const hasOverride = await getBenchHold(openModel).inspectOverrides(overrides);
+    recordLiveFacts(openModel, { hasOverride });
   }
 
   function startConnectTasks(): void {

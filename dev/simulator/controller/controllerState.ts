@@ -42,6 +42,8 @@ export interface RuntimeState {
   readonly adjustmentValues: Map<number, number>;
   readonly mixerOverrides: number[];
   readonly servoOverrides: number[];
+  /** Only a test sets these, in the role of another tool. */
+  readonly motorOverrides: number[];
 }
 
 export interface ControllerState {
@@ -68,6 +70,7 @@ function createRuntimeState(configuration: Configuration): RuntimeState {
     channels: Array<number>(configuration.channelCount).fill(1500),
     adjustmentValues: new Map(),
     mixerOverrides: [0, ...Array<number>(MIXER_INPUT_COUNT - 1).fill(MIXER_OVERRIDE_OFF)],
+    motorOverrides: [0, 0, 0, 0],
     servoOverrides: Array<number>(servoSlotCount).fill(SERVO_OVERRIDE_OFF),
   };
 }

@@ -147,6 +147,7 @@ const LIVE_ENCODERS: Readonly<Record<number, (state: ControllerState) => number[
   },
   [Msp.sdCardSummary]: () => createZeros(11),
   [Msp.mixerOverrides]: ({ runtime }) => runtime.mixerOverrides.flatMap(encode16),
+  [Msp.motorOverrides]: ({ runtime }) => runtime.motorOverrides.flatMap(encode16),
   [Msp.servoOverrides]: ({ runtime }) => runtime.servoOverrides.flatMap(encode16),
 };
 

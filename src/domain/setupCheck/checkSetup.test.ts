@@ -29,7 +29,7 @@ function createInput({ apiVersion = '12.9', helicopter = RED_700, values = {}, .
     status: STATUS,
     hasOverride: false,
     hasMotorOverride: false,
-    pidLoopRateHz: 2000,
+    gyroRateHz: 4000,
     declaredServoTypes: {},
     ...facts,
   };
@@ -315,7 +315,7 @@ const CASES = [
     'dynamicNotchMaximum',
     'warn',
     'dyn_notch_max_hz',
-    { values: { dyn_notch_max_hz: 300 }, pidLoopRateHz: 1000 },
+    { values: { dyn_notch_max_hz: 300, pid_process_denom: 4 } },
     { values: { dyn_notch_max_hz: 300 } },
   ],
 ];

@@ -54,7 +54,8 @@ function findHighDynamicNotch(reader: SetupReader): Problem | null {
   if (!hasDynamicNotches(reader) || reader.getNumber(settingKey) <= MAX_DYNAMIC_NOTCH_HZ) {
     return null;
   }
-  const loopRateHz = requireData(reader.input.pidLoopRateHz, 'connection');
+  const gyroRateHz = requireData(reader.input.gyroRateHz, 'connection');
+  const loopRateHz = gyroRateHz / reader.getNumber('pid_process_denom');
   return loopRateHz <= SLOW_LOOP_RATE_HZ ? { settingKey } : null;
 }
 

@@ -100,7 +100,7 @@ export const MOTOR_RULES = [
     level: 'stop',
     // From 2.3 a motor override expires after 1 s.
     findProblem: ({ isVersion22, input }) =>
-      isVersion22 && requireData(input.hasMotorOverride, input.status ? 'unreported' : 'connection')
+      isVersion22 && requireData(input.hasMotorOverride, 'connection')
         ? { settingKey: null }
         : null,
   },

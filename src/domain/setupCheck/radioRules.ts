@@ -63,7 +63,9 @@ function findRunningFailsafe(reader: SetupReader): Problem | null {
 }
 
 function findHighThrottle(reader: SetupReader): Problem | null {
-  if (reader.hasArmingFlag('RX_FAILSAFE')) throw new MissingDataError('transmitter');
+  // With the transmitter off, the receiver sends channels of its own and the flag stays clear.
+  const hasNoSignal = reader.hasArmingFlag('RX_FAILSAFE') || reader.input.transmitter === 'off';
+  if (hasNoSignal) throw new MissingDataError('transmitter');
   if (!reader.hasArmingFlag('THROTTLE')) return null;
   return { settingKey: reader.isVersion22 ? 'rc_arm_throttle' : 'rc_min_throttle' };
 }

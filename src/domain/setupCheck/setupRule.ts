@@ -1,6 +1,6 @@
 import type { ApiVersion } from '../apiVersion';
 import type { ServoTypeId } from '../bench/servoTypes';
-import type { ControllerStatus } from '../hardware';
+import type { ControllerStatus, TransmitterState } from '../hardware';
 import type { BankKind, BankPair, SettingKey, SettingValues } from '../settings/settingValues';
 import type { SetupReader } from './setupReader';
 
@@ -15,9 +15,10 @@ export interface SetupInput {
   readonly bankCounts: BankPair;
   /** The facts below are absent while unknown, as in Review. */
   readonly status?: ControllerStatus;
+  readonly transmitter?: TransmitterState;
   readonly hasOverride?: boolean;
   readonly hasMotorOverride?: boolean;
-  readonly pidLoopRateHz?: number;
+  readonly gyroRateHz?: number;
   /** What the builder read from the data sheets, by servo number. */
   readonly declaredServoTypes?: Readonly<Record<number, ServoTypeId>>;
 }

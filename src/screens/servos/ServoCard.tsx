@@ -8,7 +8,6 @@ import { HoldSafetyGate } from '../../components/hold/HoldSafetyGate';
 import { HoldStatus } from '../../components/hold/HoldStatus';
 import { ServoArmDrawing } from '../../components/illustrations/ServoArmDrawing';
 import { Stepper } from '../../components/settings/Stepper';
-import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { MAX_HOLD_DEGREES } from '../../domain/bench/holdTarget';
@@ -16,7 +15,7 @@ import { getServoArmRange } from '../../domain/bench/servoTypes';
 import { formatDegrees } from '../../i18n/formatDegrees';
 import { useSavedValues } from '../../state/edits';
 import { useEditedValues } from '../../state/useEditedValues';
-import { useOpenModel } from '../../state/useWorkspace';
+import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { isBusServo } from './servoNumbers';
 import { getServoRole } from './servoRole';
 
@@ -26,8 +25,7 @@ const ARM_STEP_DEGREES = 5;
 export function ServoCard({ servoNumber }: { readonly servoNumber: number }) {
   const { t } = useTranslation();
   const { apiVersion } = useOpenModel().model;
-  const { isLocked } = useSettingsEditor();
-  const hasSession = useOpenModel().session !== null;
+  const writeLock = useWriteLock();
   const [isHoldShown, setIsHoldShown] = useState(false);
   const [degrees, setDegrees] = useState(0);
   const savedTravel = getServoArmRange(useSavedValues(), servoNumber);
@@ -50,12 +48,12 @@ export function ServoCard({ servoNumber }: { readonly servoNumber: number }) {
           savedTravel={isEqual(travel, savedTravel) ? null : savedTravel}
           height={190}
         />
-        {!isHoldShown && hasSession && !isBusServo(servoNumber) && (
+        {!isHoldShown && writeLock !== 'review' && !isBusServo(servoNumber) && (
           <Button
             variant="secondary"
             icon="hand-back-right-outline"
             label={t('servos.hold.open')}
-            isDisabled={isLocked}
+            isDisabled={writeLock !== null}
             onPress={() => setIsHoldShown(true)}
           />
         )}
@@ -69,7 +67,7 @@ export function ServoCard({ servoNumber }: { readonly servoNumber: number }) {
               min={-MAX_HOLD_DEGREES.servo}
               max={MAX_HOLD_DEGREES.servo}
               step={ARM_STEP_DEGREES}
-              isDisabled={isLocked}
+              isDisabled={writeLock !== null}
               onValueChange={setDegrees}
             >
               <Text variant="title" align="center">

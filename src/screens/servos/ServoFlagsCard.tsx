@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { SettingCard } from '../../components/settings/SettingCard';
 import { useSetting } from '../../components/settings/useSetting';
+import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
 import { Row, Stack } from '../../components/Stack';
 import { Switch } from '../../components/Switch';
 import { Text } from '../../components/Text';
 import { SERVO_FLAGS } from '../../domain/bench/servoTypes';
 import { formatSettingValue } from '../../i18n/settingValueText';
-import { isEditable } from '../../state/openModel';
-import { useOpenModel } from '../../state/useWorkspace';
 
 const FLAG_NAMES = ['reversed', 'geometryCorrection'] as const;
 
 export function ServoFlagsCard({ servoNumber }: { readonly servoNumber: number }) {
   const { t } = useTranslation();
   const setting = useSetting(`servo.${servoNumber}.flags`);
-  const isReadOnly = !isEditable(useOpenModel());
+  const { isReadOnly } = useSettingsEditor();
   if (!setting) return null;
   const flags = Number(setting.value);
 

@@ -7,12 +7,12 @@ import { HoldSafetyGate } from '../../components/hold/HoldSafetyGate';
 import { HoldStatus } from '../../components/hold/HoldStatus';
 import { SwashTiltDrawing } from '../../components/illustrations/SwashTiltDrawing';
 import { GroupRows, type GroupEditorProps } from '../../components/settings/SettingGroups';
-import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { createAxisTarget, MIXER_INPUT_BY_AXIS } from '../../domain/bench/holdTarget';
 import { getNumber, type SettingValues } from '../../domain/settings/settingValues';
 import { useEditedValues } from '../../state/useEditedValues';
+import { useWriteLock } from '../../state/useWorkspace';
 
 const TRIM_AXES = ['roll', 'pitch', 'collective'] as const;
 const LEVEL_TARGET = createAxisTarget('collective', 0);
@@ -36,7 +36,7 @@ function listDrawnTrims(values: SettingValues): number[] {
 
 export function SwashTrimsEditor({ group }: GroupEditorProps) {
   const { t } = useTranslation();
-  const { isLocked, isReadOnly } = useSettingsEditor();
+  const writeLock = useWriteLock();
   const [isHoldShown, setIsHoldShown] = useState(false);
   const [roll, pitch, lift] = useEditedValues(listDrawnTrims);
 
@@ -51,12 +51,12 @@ export function SwashTrimsEditor({ group }: GroupEditorProps) {
             <SwashTiltDrawing view="side" tilt={pitch} lift={lift} height={130} />
           </Stack>
         </Row>
-        {!isHoldShown && !isReadOnly && (
+        {!isHoldShown && writeLock !== 'review' && (
           <Button
             variant="secondary"
             icon="hand-back-right-outline"
             label={t('servos.trims.open')}
-            isDisabled={isLocked}
+            isDisabled={writeLock !== null}
             onPress={() => setIsHoldShown(true)}
           />
         )}
