@@ -1,8 +1,13 @@
 import { pick, pickBy, uniq } from 'es-toolkit';
 import type { HistoryEntry } from '../history';
 import { RATE_PROFILE_KEYS, RATES_TYPE_KEY } from '../rates/rateProfile';
-import { diffValues, formatAddressId, getNumber } from '../settings/settingValues';
-import { invertChange, mergeChanges } from '../settings/settingValues';
+import {
+  diffValues,
+  formatAddressId,
+  getNumber,
+  invertChange,
+  mergeChanges,
+} from '../settings/settingValues';
 import type { SettingChange, SettingValues } from '../settings/settingValues';
 
 export interface UndoPlan {

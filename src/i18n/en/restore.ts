@@ -113,6 +113,11 @@ export const restore = {
       detail:
         'These are read and restored only with a USB cable between the receiver or dongle and the flight controller.',
     },
+    commandTooLong: {
+      title: 'Too long for the board',
+      detail:
+        'The board passes on at most 160 characters. Paste these from the exported text in the Configurator.',
+    },
     boardDefault: {
       title: 'Left to the board’s default',
       detail: 'The file does not name these, and each board has its own default for them.',

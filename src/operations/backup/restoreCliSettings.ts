@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
+import type { ApiVersion } from '../../domain/apiVersion';
 import { findCliOnlyScope } from '../../domain/backup/cli/cliOnlyDefaults';
-import type { CliChange } from '../../domain/backup/restore/planCliRestore';
+import { formatSetCommand, type CliChange } from '../../domain/backup/restore/planCliRestore';
 import type { RestorePlan } from '../../domain/backup/restore/planRestore';
 import { formatAddressId } from '../../domain/settings/settingValues';
 import { LinkError } from '../../link/linkError';
@@ -14,23 +15,22 @@ export interface CliRestoreResult {
   readonly refusedCommands: readonly string[];
 }
 
-/** The board refuses a longer command. */
-const MAX_COMMAND_LENGTH = 160;
-
-function formatSetCommand({ key, newValue }: CliChange): string {
-  return `set ${key} = ${newValue}`;
+/** Returns null for a global setting. */
+function getBankCommand({ key, bank }: CliChange, apiVersion: ApiVersion): string | null {
+  if (bank === null) return null;
+  return `${findCliOnlyScope(key, apiVersion) === 'rate' ? 'rateprofile' : 'profile'} ${bank}`;
 }
 
-function listCommands({ model }: OperationContext, plan: RestorePlan): string[] {
-  const setCommands = plan.cliChanges.flatMap((change) => {
-    if (change.bank === null) return [formatSetCommand(change)];
-    const isRateSetting = findCliOnlyScope(change.key, model.apiVersion) === 'rate';
-    return [
-      `${isRateSetting ? 'rateprofile' : 'profile'} ${change.bank}`,
-      formatSetCommand(change),
-    ];
-  });
-  return [...plan.cliCommands, ...setCommands].filter((line) => line.length <= MAX_COMMAND_LENGTH);
+function listCommands(plan: RestorePlan, apiVersion: ApiVersion): string[] {
+  const commands = [...plan.cliCommands];
+  let lastBankCommand: string | null = null;
+  for (const change of plan.cliChanges) {
+    const bankCommand = getBankCommand(change, apiVersion);
+    if (bankCommand !== null && bankCommand !== lastBankCommand) commands.push(bankCommand);
+    lastBankCommand = bankCommand;
+    commands.push(formatSetCommand(change));
+  }
+  return commands;
 }
 
 /** Writes the settings that `applyChanges` cannot reach, stores them and restarts the controller. */
@@ -43,7 +43,7 @@ export async function restoreCliSettings(
   const { activeBanks } = await link.readStatus();
   // Saving stores the selected banks as the boot banks, so the pilot's are selected last.
   const commands = [
-    ...listCommands(context, plan),
+    ...listCommands(plan, model.apiVersion),
     `profile ${activeBanks.pid}`,
     `rateprofile ${activeBanks.rate}`,
   ];

@@ -33,7 +33,6 @@ export function BackupsScreen() {
         <Toolbar>
           <Button
             variant="secondary"
-            icon="file-import-outline"
             label={t('backups.import')}
             isBusy={isImporting}
             onPress={startImport}

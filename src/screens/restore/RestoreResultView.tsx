@@ -76,6 +76,7 @@ export function RestoreResultView({ preview, plan, result, onLeave }: RestoreRes
           </Card>
         </Section>
       )}
+      <SkippedSettings skipped={plan.skipped} />
       {restoredCount > 0 && (
         <Section title={t('restore.result.restoredSection')}>
           <ChangeList changes={restoredChanges} apiVersion={apiVersion} values={values} />
@@ -86,7 +87,6 @@ export function RestoreResultView({ preview, plan, result, onLeave }: RestoreRes
           )}
         </Section>
       )}
-      <SkippedSettings skipped={plan.skipped} />
     </RestoreFrame>
   );
 }

@@ -21,6 +21,13 @@ export interface CliPlan {
   readonly skipped: readonly SkippedSetting[];
 }
 
+/** The board refuses a longer command. */
+const MAX_COMMAND_LENGTH = 160;
+
+export function formatSetCommand({ key, newValue }: Pick<CliChange, 'key' | 'newValue'>): string {
+  return `set ${key} = ${newValue}`;
+}
+
 function isKnownCliName(key: string, { apiVersion }: BackupContent): boolean {
   return (
     findCliOnlyScope(key, apiVersion) !== undefined ||
@@ -41,6 +48,8 @@ function findObstacle(
   }
   if (getCatalog(source.apiVersion).has(key)) return 'unsupportedValue';
   if (!hasCliContent(current)) return isKnownCliName(key, current) ? 'needsCli' : 'unknownKey';
+  const command = formatSetCommand({ key, newValue: source.cliSettings[addressId] ?? '' });
+  if (command.length > MAX_COMMAND_LENGTH) return 'commandTooLong';
   const hasKnownScope = bank === null || findCliOnlyScope(key, current.apiVersion) !== undefined;
   return addressId in current.cliSettings && hasKnownScope ? undefined : 'unknownKey';
 }

@@ -167,6 +167,14 @@ describe('CLI-only settings', () => {
     expect(plan.cliCommands).toEqual(['resource MOTOR 2 A15']);
   });
 
+  test('are skipped when their command is longer than the board accepts', () => {
+    const cliSettings = { 'gov_p_limit@1': '1'.repeat(160) };
+
+    const plan = createPlan({ ...source, cliSettings }, { current, linkType: 'usb' });
+
+    expect(findReason(plan, 'gov_p_limit')).toBe('commandTooLong');
+  });
+
   test("leave the pins and the sensor's calibration of another type of board", () => {
     const plan = createPlan(
       { ...source, controllerUid: OTHER_UID },

@@ -15,6 +15,7 @@ export const SKIP_REASONS = [
   'unknownKey',
   'notOnController',
   'needsCli',
+  'commandTooLong',
   'boardDefault',
 ] as const;
 
