@@ -37,6 +37,18 @@ test('every settings page shows its values read-only, without a request', async 
   expect(simulator.requests).toEqual([]);
 }, 120_000);
 
+test('every settings page opens without a Save button while changes are prepared', async () => {
+  await renderReview();
+  await pressControl('Prepare changes');
+
+  for (const tile of PAGE_TILES) {
+    await pressControl(tile.getTitle());
+    await waitForText('Done');
+    expect(screen.queryByText('Save')).toBeNull();
+    await pressControl('Back');
+  }
+}, 120_000);
+
 test('a bank that was never read says so', async () => {
   await renderConnectedApp({ isTransmitterOn: true });
   await advanceTime(20_000);

@@ -148,6 +148,22 @@ export const scenes: Scene[] = [
       await waitForText(page, 'is in range');
     },
   },
+  {
+    name: 'review-black-box',
+    async open(page) {
+      await openReview(page);
+      await pressButton(page, 'Black box');
+    },
+  },
+  {
+    name: 'battery-2.2',
+    async open(page) {
+      await connectBoard(page, 'Trainer-380');
+      await pressButton(page, 'Battery');
+      await waitForText(page, 'No changes');
+      await typeValue(page, 'Cells in the pack', '6');
+    },
+  },
   defineReviewScene('filters', 'Filters'),
   defineReviewScene('ports', 'Ports'),
   defineReviewScene('travel', 'Travel extents'),

@@ -10,6 +10,7 @@ import { useAppState } from '../../state/useAppState';
 import { useOldestReadTime } from '../../state/useOldestReadTime';
 import { useOpenModel } from '../../state/useWorkspace';
 import { Button } from '../Button';
+import { showToast } from '../toast';
 import { Toolbar } from '../Toolbar';
 import { usePageEdits } from './usePageEdits';
 
@@ -39,6 +40,13 @@ export function PrepareToolbar({ settingKeys }: { readonly settingKeys: readonly
       ? t('settingsPage.toolbar.changeCount', { count: edits.length })
       : t('settingsPage.toolbar.noChanges');
 
+  function returnToReview() {
+    const { changes, storageError } = openModel.preparedStore.getState();
+    if (storageError) showToast(t('prepare.storageFailed'), 'danger');
+    else if (changes.length > 0) showToast(t('prepare.kept', { count: changes.length }));
+    finishPreparing(app);
+  }
+
   return (
     <Toolbar status={status}>
       <Button
@@ -47,7 +55,7 @@ export function PrepareToolbar({ settingKeys }: { readonly settingKeys: readonly
         isDisabled={edits.length === 0}
         onPress={() => discardPreparedChanges(openModel, edits)}
       />
-      <Button label={t('prepare.finish')} onPress={() => finishPreparing(app)} />
+      <Button label={t('prepare.finish')} onPress={returnToReview} />
     </Toolbar>
   );
 }

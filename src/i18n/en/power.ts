@@ -8,7 +8,7 @@ export const governor = {
     lastRead: 'Grey banks are as last read, {{moment}}.',
     neverRead: 'Banks without a value have not been read yet.',
     readAll: 'Read all banks',
-    readAllHint: 'With the transmitter on, this blocks arming for a moment.',
+    readAllHint: 'With the transmitter on, reading blocks arming for a moment.',
   },
   notGoverned: {
     title: 'The controller is not holding head speed',
@@ -128,12 +128,13 @@ export const battery = {
   title: 'Pack in use',
   cellCount_one: '{{count}} cell',
   cellCount_other: '{{count}} cells',
-  detectedCells: 'Cells detected',
+  detectedCells: 'Cells: automatic',
   capacity: '{{capacity}} mAh',
   levels: { min: 'Empty', warning: 'Land', full: 'Charged', max: 'Highest' },
   volts: '{{value}} V',
-  caption: 'Volts for the whole pack, and for each cell below.',
-  cellCaption: 'Volts for each cell. Set the cell count to see the whole pack.',
+  caption: 'The levels that you have set, for the whole pack and for each cell.',
+  cellCaption:
+    'The levels that you have set, for each cell. Enter the cell count to see them for the whole pack.',
   unordered: 'These voltages are out of order. They should rise from empty to highest.',
   profiles: {
     label: 'Saved pack',

@@ -1,8 +1,10 @@
 export const prepare = {
   title: 'Prepared',
   start: 'Prepare changes',
-  startHint: 'Edit now, and confirm when you next connect',
+  startHint: 'Edit now, confirm when you connect',
   finish: 'Done',
+  kept_one: '{{count}} change kept for the next connection',
+  kept_other: '{{count}} changes kept for the next connection',
   preparing: 'Preparing changes',
   preparingMessage: 'Kept on this phone until you connect and confirm.',
   readAt: 'Read {{moment}}',

@@ -12,7 +12,7 @@ export const session = {
   editsKept: 'Your unsaved changes are kept.',
   checkingArmed: 'Checking that the model is disarmed…',
   review: 'Review — read-only',
-  reviewReadAt: 'Last read {{moment}}. Connect to edit.',
+  reviewReadAt: 'Last read {{moment}}',
   reviewUnread: 'No settings have been read yet. Connect to read them.',
   dismissWarning: 'I have done this',
   interruptedSave: {

@@ -77,7 +77,7 @@ export function FilterChartCard() {
           domain: [0, MAX_FREQUENCY_HZ],
           formatTick: (tick) => (tick === MAX_FREQUENCY_HZ ? `${tick} Hz` : String(tick)),
         }}
-        yAxis={{ domain: [0, 100], ticks: [0, 50, 100], formatTick: (tick) => `${tick}%` }}
+        yAxis={{ domain: [0, 100], ticks: [0, 50, 100], formatTick: (tick) => `${tick} %` }}
       >
         {(scales) => (
           <>

@@ -64,6 +64,12 @@ function PresetCard() {
           onChange={selectPreset}
         />
       )}
+      {setting.edit && (
+        <Text color="textSecondary">
+          {getOptionLabel(def, Number(savedValue))} →{' '}
+          <Text variant="button">{setting.valueText}</Text>
+        </Text>
+      )}
       <Text variant="caption" color="textSecondary">
         {descriptions[getOptionName(def, value) ?? '']}
         {!isReadOnly && !overwritesNotches && ` ${t('filters.overwriteNote')}`}

@@ -15,7 +15,7 @@ const PERCENT_PER_WIRE_UNIT = 0.5;
 const POINT_RADIUS = 4;
 const SELECTED_POINT_RADIUS = 7;
 /** The width that `ChartFrame` gives to the labels of the throttle axis. */
-const AXIS_WIDTH = 32;
+const AXIS_WIDTH = 39;
 
 interface BypassCurveChartProps {
   /** In wire units. */
@@ -49,7 +49,7 @@ export function BypassCurveChart({
           yAxis={{
             domain: [0, 100],
             ticks: [0, 25, 50, 75, 100],
-            formatTick: (tick) => `${tick}%`,
+            formatTick: (tick) => `${tick} %`,
           }}
         >
           {(scales) => (

@@ -1,5 +1,6 @@
-import { range } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
+import { listPresetNotches } from '../../filters/rpmNotches';
 import { getHeaderNumbers, type LogHeader } from '../decoder/logHeader';
 import type { Axis } from '../flight';
 import type { RotorLine } from './peakNames';
@@ -14,31 +15,14 @@ const MOTOR_SOURCE = 10;
 const TAIL_SOURCE_BASE = 20;
 const MAX_NOTCH_HARMONIC = 8;
 
-const listMainSources = (count: number) => range(1, count + 1).map((n) => MOTOR_SOURCE + n);
-const listTailSources = (count: number) => range(1, count + 1).map((n) => TAIL_SOURCE_BASE + n);
-
 /** Rotorflight 2.2 reports firmware 4.5. */
 function hasOriginalPresets({ firmwareVersion }: LogHeader): boolean {
   return /^4\.[0-5]\./.test(firmwareVersion);
 }
 
 export function listPresetSources(header: LogHeader, preset: Preset, axis: Axis): number[] {
-  const isOriginal = hasOriginalPresets(header);
-  switch (preset) {
-    case 1: {
-      const hasFourthHarmonic = !isOriginal && axis !== 'yaw';
-      const extraSources = hasFourthHarmonic ? [MOTOR_SOURCE + 4] : [];
-      return [...listMainSources(2), ...extraSources, ...listTailSources(1)];
-    }
-    case 2:
-      return [...listMainSources(4), ...listTailSources(2), ...(isOriginal ? [] : [MOTOR_SOURCE])];
-    case 3:
-      return [
-        ...listMainSources(axis === 'yaw' ? 4 : 6),
-        ...listTailSources(isOriginal && axis === 'pitch' ? 1 : 2),
-        MOTOR_SOURCE,
-      ];
-  }
+  const apiVersion = hasOriginalPresets(header) ? '12.8' : '12.9';
+  return uniq(listPresetNotches(preset, axis, apiVersion).map(({ source }) => source));
 }
 
 /** The notches of the flight. Firmware before 2.2 has one table for all axes. */
