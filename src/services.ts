@@ -1,8 +1,10 @@
 import type { ApiVersion } from './domain/apiVersion';
 import type { BackupContent } from './domain/backup/backup';
+import type { BladeAxis } from './domain/bench/holdTarget';
 import type { NamedByteSource } from './domain/byteSource';
 import type { Clock, Unsubscribe } from './domain/clock';
 import type { DeviceRole } from './domain/hardware';
+import type { Gesture } from './domain/wizard/checks/liveCheck';
 import type { FcLink } from './link/fcLink';
 import type { SqlConnection } from './storage/database';
 import type { FileStore } from './storage/fileStore';
@@ -19,12 +21,24 @@ export interface SimulationState {
   readonly isControllerEmpty: boolean;
 }
 
+/** What a builder would see or measure on the simulated helicopter. */
+export interface AirframeReadings {
+  /** Positive is climb, roll right, nose down and, for the tail, nose left. */
+  readonly bladeDegrees: Readonly<Record<BladeAxis, number>>;
+  /** From square, by servo; positive is up. */
+  readonly armDegrees: readonly number[];
+  readonly servoCentresUs: readonly number[];
+}
+
 /** What the "Demo controls" sheet can do to simulated hardware. */
 export interface SimulationControls {
   /** Returns the same object until the state changes. */
   getState(): SimulationState;
   updateState(changes: Partial<Omit<SimulationState, 'bankSwitchPositionCount'>>): void;
   subscribe(listener: () => void): Unsubscribe;
+  /** A stick, a switch or a tilt returns to rest after a few seconds. */
+  performGesture(gesture: Gesture): void;
+  readAirframe(): AirframeReadings;
   /** Returns an image of the version after the board's. */
   createSampleFirmware(): NamedByteSource;
 }

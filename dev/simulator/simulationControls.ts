@@ -1,6 +1,9 @@
 import { isEqual } from 'es-toolkit';
 
-import type { SimulationControls, SimulationState } from '../../src/services';
+import type { AirframeReadings, SimulationControls, SimulationState } from '../../src/services';
+import { getServoPulsesUs } from './controller/mixer';
+import { GESTURES } from './gestures';
+import { getBladeAngles, getServoArmAngles } from './helicopter/airframe';
 import { BANK_SWITCH_POSITION_COUNT } from './helicopter/transmitter';
 import { createSampleFirmware } from './receiver/sampleFirmware';
 import type { SimulatedHelicopter } from './simulatedHelicopter';
@@ -35,6 +38,15 @@ function applyState(helicopter: SimulatedHelicopter, changes: Partial<Simulation
   helicopter.setInRange(next.isInRange);
 }
 
+function readAirframe({ airframe, controller }: SimulatedHelicopter): AirframeReadings {
+  const pulsesUs = getServoPulsesUs(controller.state);
+  return {
+    bladeDegrees: getBladeAngles(airframe, pulsesUs),
+    armDegrees: getServoArmAngles(airframe, pulsesUs),
+    servoCentresUs: airframe.servos.map(({ centreUs }) => centreUs),
+  };
+}
+
 export function createSimulationControls(helicopter: SimulatedHelicopter): SimulationControls {
   let state = readState(helicopter);
   return {
@@ -45,6 +57,8 @@ export function createSimulationControls(helicopter: SimulatedHelicopter): Simul
     },
     updateState: (changes) => applyState(helicopter, changes),
     createSampleFirmware: () => createSampleFirmware(helicopter.receiver.board.firmwareVersion),
+    performGesture: (gesture) => GESTURES[gesture](helicopter),
+    readAirframe: () => readAirframe(helicopter),
     subscribe(listener) {
       helicopter.events.on('change', listener);
       return () => helicopter.events.off('change', listener);

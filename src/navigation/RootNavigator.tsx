@@ -23,6 +23,7 @@ import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsPageScreen } from '../screens/settingsPage/SettingsPageScreen';
 import { SetupCheckScreen } from '../screens/setupCheck/SetupCheckScreen';
 import { TracesScreen } from '../screens/traces/TracesScreen';
+import { WizardScreen } from '../screens/wizard/WizardScreen';
 import { useAppState } from '../state/useAppState';
 import { useWorkspace } from '../state/useWorkspace';
 import { closeWorkspace } from '../state/workspace';
@@ -67,6 +68,7 @@ export function RootNavigator() {
         <RootStack.Screen name="Vibration" component={VibrationScreen} />
         <RootStack.Screen name="Traces" component={TracesScreen} />
         <RootStack.Screen name="Prepared" component={PreparedScreen} />
+        <RootStack.Screen name="Wizard" component={WizardScreen} />
         <RootStack.Screen name="Backups" component={BackupsScreen} />
         <RootStack.Screen name="Restore" component={RestoreScreen} />
         <RootStack.Screen name="Compare" component={CompareScreen} />

@@ -44,6 +44,7 @@ export type RootRoutes = {
   Vibration: { readonly logId: string };
   Traces: { readonly logId: string } | undefined;
   Prepared: undefined;
+  Wizard: undefined;
   Backups: undefined;
   Restore: { readonly source: RestoreSource };
   Compare: undefined;

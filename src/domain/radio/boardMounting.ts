@@ -18,7 +18,7 @@ export interface BoardMounting {
   readonly top: Direction;
 }
 
-const DIRECTION_VECTORS: Readonly<Record<Direction, Vector>> = {
+export const DIRECTION_VECTORS: Readonly<Record<Direction, Vector>> = {
   forward: [1, 0, 0],
   right: [0, -1, 0],
   backward: [-1, 0, 0],
@@ -30,7 +30,7 @@ const DIRECTION_VECTORS: Readonly<Record<Direction, Vector>> = {
 const RIGHT_ANGLES = [0, 90, 180, 270];
 
 /** Ordered so that a mounting gets the conventional angles: no pitch if possible. */
-const SQUARE_ALIGNMENTS: readonly BoardAlignment[] = [0, 90, 270].flatMap((pitch) =>
+export const SQUARE_ALIGNMENTS: readonly BoardAlignment[] = [0, 90, 270].flatMap((pitch) =>
   RIGHT_ANGLES.flatMap((roll) => RIGHT_ANGLES.map((yaw) => ({ roll, pitch, yaw }))),
 );
 

@@ -44,6 +44,7 @@ import { copyBank } from './copyBank';
 import { ratesPage } from './ratesPage';
 import { saveFlow } from './saveFlow';
 import { settingsPage } from './settingsPage';
+import { wizard } from './wizard';
 
 export const english = {
   bench,
@@ -98,4 +99,5 @@ export const english = {
   receiver,
   switches,
   telemetry,
+  wizard,
 } as const;

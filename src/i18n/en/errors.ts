@@ -4,6 +4,7 @@ import { firmwareErrors } from './firmware';
 import { applyErrors, linkErrors } from './linkErrors';
 import { logErrors } from './logErrors';
 import { mspErrors } from './mspErrors';
+import { wizardErrors } from './wizard';
 
 /** One entry per `CodedError` code: what happened, and what to do next. */
 export const errors = {
@@ -16,4 +17,5 @@ export const errors = {
   ...firmwareErrors,
   ...benchErrors,
   ...backupErrors,
+  ...wizardErrors,
 } as const;

@@ -5,6 +5,7 @@ import type { PageId } from '../../domain/settings/settingDef';
 import { i18n } from '../../i18n/i18n';
 import { getPageTitle } from '../../i18n/settingText';
 import type { RootRoutes } from '../../navigation/routes';
+import { useWizardSummary } from '../wizard/useWizardSummary';
 import { useBackupSummary } from './useBackupSummary';
 import { useBlackBoxSummary, useTracesSummary } from './useFlightSummaries';
 import { useFirmwareSummary } from './useFirmwareSummary';
@@ -101,6 +102,14 @@ export const HOME_SECTIONS: readonly HomeSection[] = [
       {
         ...definePageTile('orientation', 'rotate-3d-variant'),
         getTitle: () => i18n.t('home.tileTitles.orientation'),
+      },
+      {
+        id: 'wizard',
+        icon: 'auto-fix',
+        requirement: 'connectedModel',
+        getTitle: () => i18n.t('wizard.title'),
+        useSummary: useWizardSummary,
+        openScreen: (navigation) => navigation.navigate('Wizard'),
       },
     ],
   },

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { RescueTimeline } from '../../components/charts/RescueTimeline';
 import { SettingGroups } from '../../components/settings/SettingGroups';
 import { SettingsPage } from '../../components/settings/SettingsPage';
 import { useSettingsPage } from '../../components/settings/settingsPageContext';
 import { useSetting } from '../../components/settings/useSetting';
 import type { SettingsPageParameters } from '../../navigation/routes';
-import { RescueTimeline } from './RescueTimeline';
 
 const OFF_MODE = 0;
 
@@ -23,7 +23,7 @@ function RescueOverview() {
   const { t } = useTranslation();
   const { bank } = useSettingsPage();
   const isOff = useSetting('rescue_mode')?.value === OFF_MODE;
-  if (!isOff) return <RescueTimeline />;
+  if (!isOff) return <RescueTimeline bank={bank} />;
   return (
     <Banner
       tone="warning"

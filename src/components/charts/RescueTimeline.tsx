@@ -1,14 +1,13 @@
 import { isEqual } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { G, Polygon } from 'react-native-svg';
-import { Card } from '../../components/Card';
-import { ChartFrame, type ChartScales } from '../../components/charts/ChartFrame';
-import { ChartLine } from '../../components/charts/ChartLine';
-import { Dot } from '../../components/Dot';
-import { useSettingsPage } from '../../components/settings/settingsPageContext';
-import { useSetting } from '../../components/settings/useSetting';
-import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Card } from '../Card';
+import { ChartFrame, type ChartScales } from './ChartFrame';
+import { ChartLine } from './ChartLine';
+import { Dot } from '../Dot';
+import { useSetting } from '../settings/useSetting';
+import { Row } from '../Stack';
+import { Text } from '../Text';
 import { holdsAltitude, listRescuePhases, type RescuePhase } from '../../domain/rescuePhases';
 import { useSavedValues } from '../../state/edits';
 import { useEditedValues } from '../../state/useEditedValues';
@@ -87,14 +86,13 @@ function PhaseRow({
 }
 
 /** Blade pitch over time, with the saved timeline as a dashed line while it differs. */
-export function RescueTimeline() {
+export function RescueTimeline({ bank }: { readonly bank: number }) {
   const { t } = useTranslation();
-  const { bank } = useSettingsPage();
   const phases = useEditedValues((values) => listRescuePhases(values, bank));
   const hasAltitudeHold = useEditedValues((values) => holdsAltitude(values, bank));
   const savedPhases = listRescuePhases(useSavedValues(), bank);
-  const hasFlip = useSetting('rescue_flip')?.value === 1;
-  const flipTimeText = useSetting('rescue_flip_time')?.valueText ?? '';
+  const hasFlip = useSetting('rescue_flip', bank)?.value === 1;
+  const flipTimeText = useSetting('rescue_flip_time', bank)?.valueText ?? '';
   if (phases.length === 0) return null;
 
   const endS = Math.max(

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HoldSafetyGate } from '../../components/hold/HoldSafetyGate';
+import { Text } from '../../components/Text';
+import type { Adjustment, AdjustmentId } from '../../domain/wizard/adjustment';
+import { AdjustmentStepper } from './AdjustmentStepper';
+import { HoldControls } from './HoldControls';
+import { QuestionFrame } from './QuestionFrame';
+import { SegmentGrid } from './SegmentGrid';
+import { TargetDrawing } from './TargetDrawing';
+import { useHeldTargets } from './useHeldTargets';
+import { useWizard, type QuestionProps } from './useWizard';
+
+const LEVEL_VIEWS: Partial<Record<AdjustmentId, 'rear' | 'side'>> = {
+  sideways: 'rear',
+  lengthways: 'side',
+};
+
+interface AdjustmentQuestionProps extends QuestionProps {
+  readonly adjustments: readonly Adjustment[];
+}
+
+/** Done once every position has been held. A changed limit is a new position. */
+export function AdjustmentQuestion({ adjustments, ...props }: AdjustmentQuestionProps) {
+  const { t } = useTranslation();
+  const { isDisabled } = useWizard();
+  const { wasHeld } = useHeldTargets();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const adjustment = adjustments.find(({ id }) => id === selectedId) ?? adjustments[0];
+  const isDone = adjustments.every(({ target }) => wasHeld(target));
+  if (!adjustment) return null;
+
+  const options = adjustments.map(({ id, target }) => ({
+    value: id,
+    label: t(`wizard.adjustment.names.${id}`),
+    icon: wasHeld(target) ? ('check' as const) : undefined,
+  }));
+  return (
+    <QuestionFrame
+      {...props}
+      status={isDone ? 'done' : 'open'}
+      drawing={<TargetDrawing target={adjustment.target} levelView={LEVEL_VIEWS[adjustment.id]} />}
+    >
+      <HoldSafetyGate>
+        {options.length > 1 && (
+          <SegmentGrid
+            label={t('wizard.adjustment.label')}
+            options={options}
+            value={adjustment.id}
+            isDisabled={isDisabled}
+            onChange={setSelectedId}
+          />
+        )}
+        <HoldControls target={adjustment.target} />
+        <AdjustmentStepper adjustment={adjustment} context={props.context} />
+        {!isDone && options.length > 1 && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('wizard.adjustment.holdEach')}
+          </Text>
+        )}
+      </HoldSafetyGate>
+    </QuestionFrame>
+  );
+}

@@ -1,0 +1,145 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CheckboxRow } from '../../components/CheckboxRow';
+import { ChoiceList, type Choice } from '../../components/ChoiceList';
+import { ListRow } from '../../components/ListRow';
+import { PickerSheet } from '../../components/settings/PickerSheet';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { getSettingDef } from '../../domain/settings/catalog';
+import { CONFIRMED, parseAnswer, type Field } from '../../domain/wizard/field';
+import { toOptionValue, type WizardContext } from '../../domain/wizard/wizardContext';
+import { i18n } from '../../i18n/i18n';
+import { getPortName } from '../../i18n/rowNames';
+import { getOptionLabel } from '../../i18n/settingValueText';
+import { SegmentGrid } from './SegmentGrid';
+
+interface ControlProps {
+  readonly label: string;
+  readonly value: string;
+  readonly isDisabled: boolean;
+  readonly onChange: (value: string) => void;
+}
+
+interface FieldControlProps extends Omit<ControlProps, 'label'> {
+  readonly field: Field;
+  readonly context: WizardContext;
+}
+
+type TypedField = Extract<Field, { kind: 'text' | 'number' }>;
+
+export function FieldControl({ field, context, ...props }: FieldControlProps) {
+  const { t } = useTranslation();
+  const label = t(`wizard.fields.labels.${field.id}`, { bankNumber: (field.bank ?? 0) + 1 });
+  const controlProps = { ...props, label };
+
+  switch (field.kind) {
+    case 'confirmation':
+      return (
+        <CheckboxRow
+          title={label}
+          isChecked={props.value === CONFIRMED}
+          isDisabled={props.isDisabled}
+          onChange={(isChecked) => props.onChange(isChecked ? CONFIRMED : '')}
+        />
+      );
+    case 'text':
+    case 'number':
+      return <TypedControl {...controlProps} field={field} />;
+    case 'choice': {
+      const options = field.options.map((value) => ({
+        value,
+        label: t(`wizard.fields.choices.${value}.label`),
+        description: t(`wizard.fields.choices.${value}.hint`),
+      }));
+      return <ChoiceList<string> {...controlProps} options={options} />;
+    }
+    case 'segments': {
+      const options = field.options.map((value) => {
+        const optionLabel = t(`wizard.fields.segments.${value}`);
+        return { value, label: optionLabel, accessibilityLabel: `${label}: ${optionLabel}` };
+      });
+      return (
+        <Stack gap="xs">
+          <Text variant="captionStrong" color="textSecondary">
+            {label}
+          </Text>
+          <SegmentGrid {...controlProps} options={options} />
+        </Stack>
+      );
+    }
+    case 'setting': {
+      const def = getSettingDef(context.apiVersion, field.key);
+      const options = field.options.map((value) => ({
+        value,
+        label: getOptionLabel(def, toOptionValue(context, field.key, value)),
+      }));
+      return <PickerControl {...controlProps} options={options} />;
+    }
+    case 'port': {
+      const options = field.options.map((value) => ({ value, label: getPortName(Number(value)) }));
+      return <PickerControl {...controlProps} options={options} />;
+    }
+  }
+}
+
+function describeRule(field: TypedField): string {
+  if (field.kind === 'text')
+    return i18n.t('wizard.fields.plainText', { maxLength: field.maxLength });
+  const { min, max, decimalCount } = field;
+  return i18n.t(`wizard.fields.${decimalCount > 0 ? 'decimalNumber' : 'wholeNumber'}`, {
+    min,
+    max,
+  });
+}
+
+function TypedControl({ field, ...props }: ControlProps & { readonly field: TypedField }) {
+  const { t } = useTranslation();
+  const { label, value, isDisabled, onChange } = props;
+  const isInvalid = value !== '' && parseAnswer(field, value) === null;
+  const numberProps = field.kind === 'number' && {
+    suffix: field.unit,
+    keyboardType: field.decimalCount > 0 ? ('decimal-pad' as const) : ('number-pad' as const),
+    hint: field.example
+      ? t('wizard.fields.example', { example: field.example, unit: field.unit })
+      : undefined,
+  };
+
+  return (
+    <TextField
+      {...numberProps}
+      label={label}
+      error={isInvalid ? describeRule(field) : null}
+      autoCorrect={false}
+      returnKeyType="done"
+      editable={!isDisabled}
+      value={value}
+      onChangeText={onChange}
+    />
+  );
+}
+
+function PickerControl(props: ControlProps & { readonly options: readonly Choice<string>[] }) {
+  const { t } = useTranslation();
+  const { label, options, value, isDisabled, onChange } = props;
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        title={label}
+        value={options.find((option) => option.value === value)?.label ?? t('wizard.fields.choose')}
+        isDisabled={isDisabled}
+        onPress={() => setIsOpen(true)}
+      />
+      <PickerSheet
+        isVisible={isOpen}
+        title={label}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,340 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeLink } from '../../dev/fakeLink';
+import type { Simulator } from '../../dev/simulator/simulator';
+import { systemClock } from '../../src/domain/clock';
+import { confirmBenchSafety, enterGaugeReading } from '../support/benchHold';
+import { advanceTime, pressControl, renderApp, waitForText, waitUntil } from '../support/renderApp';
+import { getGyroResponse, getStickResponse, listInaccurateAngles } from './expectations';
+import { AIRFRAME, chooseStepCount, observeMovement } from './workshop';
+
+const WHOLE_WIZARD_TIMEOUT_MS = 600_000;
+const GESTURE_END_MS = 3000;
+const ANSWER_LABELS = {
+  up: 'It went up',
+  down: 'It went down',
+  right: 'To the right',
+  left: 'To the left',
+  forward: 'Forward',
+  back: 'Backward',
+  follows: 'It follows',
+  differs: 'It does not',
+};
+
+let simulator: Simulator;
+
+async function openWizard() {
+  await pressControl('Connect to Red-700');
+  await pressControl('Wizard');
+}
+
+async function startWizard(options = {}) {
+  const hardware = createFakeLink({ clock: systemClock, ...options });
+  simulator = hardware.simulator;
+  const app = await renderApp({ hardware });
+  await openWizard();
+  await waitForText('Is the helicopter safe to work on?');
+  return app;
+}
+
+/** Presses Next, accepts the confirmations, and waits for the question whose title matches. */
+async function goOn(title: string | RegExp, ...confirmations: string[]) {
+  await pressControl('Next');
+  for (const confirmation of confirmations) await pressControl(confirmation);
+  await waitForText(title, 120_000);
+}
+
+async function tickEveryBox() {
+  screen.getAllByRole('checkbox').forEach((checkbox) => fireEvent.press(checkbox));
+  await advanceTime(0);
+}
+
+async function typeAnswers(textsByLabel: Record<string, string>) {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    fireEvent.changeText(screen.getByLabelText(new RegExp(`^${label}`)), text);
+    await advanceTime(0);
+  }
+}
+
+const choose = (label: string) => pressControl(label, 'radio');
+
+async function hold() {
+  await pressControl('Hold');
+  await waitForText('Holding');
+}
+
+async function performGestures(...labels: string[]) {
+  for (const label of labels) {
+    await pressControl(label);
+    await advanceTime(GESTURE_END_MS);
+  }
+}
+
+async function observeHold(questionId: string) {
+  await hold();
+  await choose(ANSWER_LABELS[observeMovement(simulator, questionId)]);
+  if (!screen.queryByText('That is the wrong way')) return;
+  await pressControl('Reverse it');
+  await waitUntil(() => screen.getByRole('button', { name: 'Previous question', disabled: false }));
+  await observeHold(questionId);
+}
+
+async function observeGestures(questionId: string, ...labels: string[]) {
+  await advanceTime(GESTURE_END_MS);
+  for (const label of labels) await pressControl(label);
+  await choose(ANSWER_LABELS[observeMovement(simulator, questionId)]);
+}
+
+async function squareArm(servoNumber: number, [negative, positive] = ['Down', 'Up']) {
+  await hold();
+  const target = { kind: 'servo', servoNumber, degrees: 0 } as const;
+  for (;;) {
+    const stepCount = chooseStepCount(simulator, { id: 'centre', target });
+    if (stepCount === 0) return;
+    const size = Math.abs(stepCount) > 1 ? 'large' : 'small';
+    await pressControl(`${stepCount < 0 ? negative : positive}, ${size} step`);
+    await waitUntil(() => screen.getByRole('button', { name: 'Next', disabled: false }));
+  }
+}
+
+async function calibrate(axis: 'collective' | 'roll' | 'tail') {
+  while (!screen.queryByText('Calibrated')) {
+    if (screen.queryByText('Save and measure again')) await pressControl('Save and measure again');
+    await enterGaugeReading(() => simulator.getBladeAngles()[axis]);
+  }
+}
+
+async function holdEach(...labels: string[]) {
+  for (const label of labels) {
+    await choose(label);
+    await hold();
+  }
+}
+
+async function completeFrame() {
+  await tickEveryBox();
+  await goOn('What are you building?');
+  await typeAnswers({ Name: 'First build', 'Length of one': '380' });
+  // The first save also gives the controller the telemetry sensors that a receiver needs.
+  await goOn('How is the flight controller mounted?', 'Done');
+  // The arrow really points right, which the next question has to discover.
+  await goOn('Does it feel each move correctly?');
+  await pressControl('It is in position');
+  await performGestures('Tip the nose down');
+  await pressControl('Correct the mounting');
+  await pressControl('Save and restart');
+  await pressControl('It is in position');
+  await performGestures('Tip the nose down', 'Roll it right', 'Turn the nose right');
+  await goOn('Teach it what level is');
+  await pressControl('Calibrate level');
+  await pressControl('Calibrate');
+  await advanceTime(10_000);
+  await goOn('Which swashplate does it have?');
+  await choose('120°');
+  await goOn('Which way does the rotor turn?');
+  await choose('Rotor direction: Clockwise');
+  await goOn('What works the tail?');
+  await choose('A servo');
+  await goOn('Which servos move the swashplate?');
+}
+
+async function completeServos() {
+  await choose('Standard digital');
+  await goOn('Which servo moves the tail?');
+  await choose('Narrow band');
+  await goOn('How do the swashplate servos move?');
+  await choose('An arm turns');
+  await goOn('Now plug the servos in', 'The servos are unplugged');
+  await tickEveryBox();
+  for (const servoNumber of [1, 2, 3]) {
+    await goOn(`Which way did servo ${servoNumber} move?`);
+    if (servoNumber === 1) await confirmBenchSafety();
+    await observeHold(`servoDirection.${servoNumber}`);
+  }
+  for (const servoNumber of [1, 2, 3]) {
+    await goOn(`Is the arm of servo ${servoNumber} square?`);
+    await squareArm(servoNumber);
+  }
+  await goOn('Is the tail servo’s arm square?');
+  await squareArm(4, ['Less', 'More']);
+  await goOn('Do you want to measure the servo throw?');
+  await goOn('Which way did the swashplate lean?');
+}
+
+async function completeSwash() {
+  await observeHold('rollDirection');
+  await goOn('Did it lean forward or back?');
+  await observeHold('pitchDirection');
+  await goOn('Fit the blades for measuring');
+  await tickEveryBox();
+  await goOn('Which way did the leading edges go?');
+  await observeHold('collectiveDirection');
+  await goOn(/^Is the swashplate level/);
+  await hold();
+  await goOn('What does the gauge read for collective?');
+  await calibrate('collective');
+  await goOn('What does the gauge read for cyclic?');
+  await calibrate('roll');
+  await goOn('How much blade pitch may it use?');
+  await goOn('Is collective free at both ends?');
+  await holdEach('Top', 'Bottom');
+  await goOn('Is cyclic free in every direction?');
+  await holdEach('Right', 'Left', 'Forward', 'Backward');
+  await goOn('Are the corners free too?');
+  await holdEach('Top, front right', 'Top, rear left', 'Bottom, front right', 'Bottom, rear left');
+  await goOn('Where do the tail’s leading edges point?');
+  await observeHold('tailDirection');
+  await goOn('Are the tail blades at 0°?');
+  await hold();
+  await goOn('What angle do the tail blades reach?');
+  await calibrate('tail');
+  await goOn('Where does the tail slider stop?');
+  await holdEach('Nose left', 'Nose right');
+  await goOn('Take the blades off again');
+}
+
+async function completeMotor() {
+  await tickEveryBox();
+  await goOn('Which signal does the ESC take?');
+  await choose('PWM');
+  await goOn('How does the controller learn the rpm?');
+  await choose('An rpm wire');
+  await goOn('How is it geared?');
+  await typeAnswers({
+    'Magnets in the motor': '10',
+    'Teeth on the motor': '21',
+    'Teeth on the main gear': '120',
+    'Teeth on the tail pulley': '20',
+    'Teeth on the pulley': '90',
+  });
+  await goOn('Does the ESC send telemetry?');
+  await goOn('Which battery does it fly on?');
+  await typeAnswers({ Cells: '6', Capacity: '1800' });
+  await goOn('What holds the head speed?');
+  await choose('The flight controller');
+  await goOn('How fast should the rotor turn?');
+  await typeAnswers({
+    'Head speed in bank 1': '2400',
+    'Head speed in bank 2': '2,700',
+    'Head speed in bank 3': '3000',
+  });
+  await goOn('Save the motor settings?');
+  await goOn('Does the controller accept them?', 'Save and restart');
+  await goOn('Does the controller hear your transmitter?');
+}
+
+async function moveSwitch(label: string) {
+  await pressControl('It is in position');
+  await performGestures(label);
+}
+
+async function completeReceiver() {
+  await performGestures('Turn the transmitter on');
+  await goOn('Move each control in turn');
+  await pressControl('It is in position');
+  await performGestures('Move aileron right', 'Move elevator forward', 'Move rudder right');
+  await performGestures('Move collective up', 'Open the throttle');
+  await goOn('Does throttle hold stop the motor?');
+  await goOn('Which switch arms it?');
+  await moveSwitch('Flick the arm switch');
+  await goOn('Do you have a switch for the banks?');
+  await choose('A three-position switch');
+  await goOn('Which switch changes the bank?');
+  await moveSwitch('Run through the bank switch');
+  await goOn('Does each position select its bank?');
+  await performGestures('Switch to bank 2', 'Switch to bank 3');
+  await goOn('Does it notice a lost signal?');
+  await performGestures('Turn the transmitter off', 'Turn the transmitter on');
+  await goOn('How do you want it to fly?');
+}
+
+async function completeRatesAndRescue() {
+  await choose('Bank 2: Sport');
+  await goOn('How much blade pitch at full stick?');
+  await goOn('Do you want a rescue switch?');
+  await choose('Use rescue: Yes');
+  await goOn('Which switch starts a rescue?');
+  await moveSwitch('Flick the rescue switch');
+  await goOn('This is what a rescue does');
+  await tickEveryBox();
+  await goOn('Record every flight?');
+}
+
+async function completeReview() {
+  await goOn('Does the swashplate follow the sticks?', 'Save and restart');
+  await observeGestures(
+    'swashSticks',
+    'Move aileron right',
+    'Move elevator forward',
+    'Move collective up',
+  );
+  await goOn(/on right rudder\?$/);
+  await observeGestures('tailStick', 'Move rudder right');
+  await goOn(/^Tip the nose down\./);
+  await observeGestures('pitchGyro', 'Tip the nose down');
+  await goOn(/^Roll it right\./);
+  await observeGestures('rollGyro', 'Roll it right');
+  await goOn(/^Swing the nose right\./);
+  await observeGestures('yawGyro', 'Turn the nose right');
+  for (const title of [/throttle range\?$/, /^Run the motor/, /without a signal\?$/]) {
+    await goOn(title);
+    await tickEveryBox();
+  }
+  await goOn('Is it ready to fly?');
+  await pressControl('Check and finish');
+  await waitForText('Ready to fly', 120_000);
+}
+
+test(
+  'a builder gets from an empty controller to a helicopter that is ready to fly',
+  async () => {
+    await startWizard({ isControllerEmpty: true, airframe: AIRFRAME });
+
+    await completeFrame();
+    await completeServos();
+    await completeSwash();
+    await completeMotor();
+    await completeReceiver();
+    await completeRatesAndRescue();
+    await completeReview();
+
+    expect(listInaccurateAngles(simulator)).toEqual([]);
+    expect(getStickResponse(simulator)).toEqual([1, 1, 1, 1]);
+    expect(getGyroResponse(simulator)).toEqual([-1, -1, -1]);
+  },
+  WHOLE_WIZARD_TIMEOUT_MS,
+);
+
+test('a configured model gets a warning, and needs a confirmation of its own', async () => {
+  await startWizard();
+
+  for (const name of [/blades are off/, /motor is unplugged/, /servos are unplugged/]) {
+    await pressControl(name, 'checkbox');
+  }
+
+  expect(screen.getByText('This helicopter is already set up')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+test('the question and a typed answer survive a restart of the app', async () => {
+  const { restartApp } = await startWizard({ isControllerEmpty: true });
+  await tickEveryBox();
+  await goOn('What are you building?');
+  await typeAnswers({ 'Length of one': '380' });
+
+  await restartApp();
+  await openWizard();
+
+  await waitForText('What are you building?');
+  expect(screen.getByLabelText('Length of one main blade')).toHaveDisplayValue('380');
+});
+
+test('arming locks the question', async () => {
+  await startWizard();
+  await tickEveryBox();
+
+  simulator.arm();
+
+  await waitForText('Model armed — disarm to edit');
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+  expect(screen.getByRole('checkbox', { name: 'The motor is unplugged' })).toBeDisabled();
+});
