@@ -23,7 +23,7 @@ export const servos = {
   trims: {
     open: 'Hold the swashplate level',
     hold: 'Hold level',
-    note: 'Holds everything at 0°. The swashplate follows a trim once you save it.',
+    note: 'Holds collective and cyclic at 0°. The swashplate follows a trim once you save it.',
   },
   type: {
     label: 'Servo {{number}} type',

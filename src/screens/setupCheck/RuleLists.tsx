@@ -18,17 +18,19 @@ export function UncheckedRules({ rules }: { readonly rules: readonly UncheckedRu
 
   return (
     <Card>
-      {rules.map((rule) => (
-        <Row key={rule.ruleId} accessible gap="md">
-          <Icon name="help-rhombus-outline" color="textSecondary" />
-          <Stack gap="xs" isFlexible>
-            <Text variant="bodyStrong">{t(`setupCheck.rules.${rule.ruleId}.name`)}</Text>
-            <Text variant="caption" color="textSecondary">
-              {describeReason(rule)}
-            </Text>
-          </Stack>
-        </Row>
-      ))}
+      <Stack gap="lg">
+        {rules.map((rule) => (
+          <Row key={rule.ruleId} accessible gap="md">
+            <Icon name="help-rhombus-outline" color="textSecondary" />
+            <Stack gap="xs" isFlexible>
+              <Text variant="bodyStrong">{t(`setupCheck.rules.${rule.ruleId}.name`)}</Text>
+              <Text variant="caption" color="textSecondary">
+                {describeReason(rule)}
+              </Text>
+            </Stack>
+          </Row>
+        ))}
+      </Stack>
     </Card>
   );
 }
