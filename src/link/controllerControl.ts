@@ -1,7 +1,6 @@
 import { waitForDuration } from '../domain/clock';
 import { CLEAR_SAFETY_RECORD } from '../domain/safetyRecord';
 import { MSP } from '../msp/commandIds';
-import { decodeBoardInfo } from '../msp/identity';
 import {
   decodeAttitude,
   decodeBatteryState,
@@ -123,10 +122,6 @@ export function createControllerCalls(runner: OperationRunner): ControllerCalls 
   return {
     restartController: () => runner.runOperation('pilot', restartController),
     calibrateAccelerometer: () => runner.runOperation('pilot', calibrateAccelerometer),
-    readBoardInfo: () =>
-      runner.runOperation('background', async ({ msp }) =>
-        decodeBoardInfo(await msp.sendRead(FIXED_READS.boardInfo)),
-      ),
     readPidLoopRateHz: () =>
       runner.runOperation('pilot', async ({ msp }) =>
         decodePidLoopRateHz(await msp.sendRead(FIXED_READS.status)),

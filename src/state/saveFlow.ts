@@ -1,6 +1,7 @@
 import { union, uniqBy } from 'es-toolkit';
 import { createStore } from 'zustand';
 import { isCentreTrim } from '../domain/bench/servoTypes';
+import { omitPresetNotches } from '../domain/filters/presetChanges';
 import { getCatalog } from '../domain/settings/catalog';
 import { formatAddressId, type SettingChange } from '../domain/settings/settingValues';
 import type { ChangeSource } from '../domain/history';
@@ -122,7 +123,9 @@ async function reportResult(
   onVerified: VerifiedListener,
 ): Promise<void> {
   getSaveFlowStore(openModel).setState({ progress: null });
-  if (isFullyVerified(result) && result.otherChanges.length === 0) onVerified(isRestart);
+  const changes = result.changeResults.map(({ change }) => change);
+  const sideEffects = omitPresetNotches(result.otherChanges, changes);
+  if (isFullyVerified(result) && sideEffects.length === 0) onVerified(isRestart);
   else await showPrompt(openModel, { kind: 'result', result, isRestart });
 }
 

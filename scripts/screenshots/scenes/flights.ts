@@ -130,7 +130,7 @@ export const scenes: Scene[] = [
       await openWholeFlight(page);
       await pressButton(page, /^\d+ peaks$/);
       await pressButton(page, 'Apply');
-      await waitForText(page, /Change applied|Also changed/i);
+      await waitForText(page, 'Change applied');
     },
   },
   {

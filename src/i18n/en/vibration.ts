@@ -120,6 +120,7 @@ export const vibration = {
   },
   suggestion: {
     limits: 'Kept within the safe limits, {{min}} to {{max}}',
+    replacesCustomNotches: 'This replaces your custom notches. Undo brings them back.',
     inspected: 'I have inspected the frame',
     apply: 'Apply',
     reject: 'Not now',

@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { SettingLabel } from '../../components/settings/SettingLabel';
 import { ValueReadout } from '../../components/settings/ValueReadout';
@@ -31,13 +31,15 @@ export function BoundedChangeRow({ change }: { readonly change: BoundedChange })
 
   return (
     <Stack accessible gap="xs">
-      <Row justify="space-between" isWrapping>
+      <Row isWrapping>
         <SettingLabel label={label} term={term} />
-        <ValueReadout
-          label={label}
-          oldValueText={formatValue(change.oldValue)}
-          valueText={formatValue(change.newValue)}
-        />
+        <View style={styles.readout}>
+          <ValueReadout
+            label={label}
+            oldValueText={formatValue(change.oldValue)}
+            valueText={formatValue(change.newValue)}
+          />
+        </View>
       </Row>
       {def.type !== 'bool' && (
         <>
@@ -93,3 +95,5 @@ function LimitBar({ change }: { readonly change: BoundedChange }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ readout: { flexGrow: 1 } });

@@ -43,15 +43,18 @@ export function FlightRow({ log, onPress, onPressOptions }: FlightRowProps) {
   const title = getFlightTitle(log);
   const { startTimeMs } = log.header;
   const percent = Math.floor(100 * (download?.progress?.fraction ?? 0));
-  const facts = [formatFlightDuration(log.durationMs), formatByteCount(log.sizeBytes)];
   const moment = startTimeMs === null ? null : formatMoment(startTimeMs, clock.getTimeMs());
+  const subtitleLines = [
+    [formatFlightDuration(log.durationMs), moment],
+    [formatByteCount(log.sizeBytes), t(`blackBox.row.${status}`, { percent })],
+  ].map((parts) => compact(parts).join(' · '));
 
   return (
     <ListRow
       icon={STATUS_ICONS[status]}
       iconColor={status === 'whole' ? 'success' : 'accent'}
       title={title}
-      subtitle={`${compact([...facts, moment]).join(' · ')}\n${t(`blackBox.row.${status}`, { percent })}`}
+      subtitle={subtitleLines.join('\n')}
       accessory={
         <IconButton
           icon="dots-vertical"

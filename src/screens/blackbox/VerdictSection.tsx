@@ -9,6 +9,7 @@ import { Section } from '../../components/Section';
 import { ChangeRows } from '../../components/settings/ChangeRows';
 import { Text } from '../../components/Text';
 import type { Verdict } from '../../domain/blackbox/vibration/verdict';
+import { replacesCustomNotches } from '../../domain/filters/presetChanges';
 import { describeVerdict, getVerdictTitle } from '../../i18n/verdictText';
 import { useSavedValues } from '../../state/edits';
 import { useOpenModel } from '../../state/useWorkspace';
@@ -50,6 +51,9 @@ function Suggestion({ actions }: { readonly actions: SuggestionActions }) {
         {verdict.changes.map((change) => (
           <BoundedChangeRow key={change.key} change={change} />
         ))}
+        {!isApplied && replacesCustomNotches(verdict.changes) && (
+          <Text variant="bodyStrong">{t('vibration.suggestion.replacesCustomNotches')}</Text>
+        )}
         {state === 'undone' && (
           <Text variant="caption" color="textSecondary" align="center">
             {t('vibration.suggestion.undoneNote')}

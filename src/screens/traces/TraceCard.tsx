@@ -85,6 +85,8 @@ function RecordedTraceCard(props: TraceCardProps) {
   );
   const range = useMemo(() => findRange(segments), [segments]);
   const formatValue = (value: number) => formatQuantity(value, channel === 'batteryV' ? 1 : 0);
+  const min = formatValue(range?.minimum ?? 0);
+  const max = formatValue(range?.maximum ?? 0);
   const cursorStyle = {
     left: getCursorFraction(timeline) * plotWidth,
     backgroundColor: colors.textSecondary,
@@ -95,8 +97,7 @@ function RecordedTraceCard(props: TraceCardProps) {
       <Row align="baseline" isWrapping>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="textSecondary" style={styles.range}>
-          {range &&
-            t('traces.range', { min: formatValue(range.minimum), max: formatValue(range.maximum) })}
+          {min !== max && t('traces.range', { min, max })}
         </Text>
         <Text variant="button" color={color} style={styles.value}>
           {cursorValue === null
