@@ -24,6 +24,8 @@ import { SettingsPageScreen } from '../screens/settingsPage/SettingsPageScreen';
 import { SetupCheckScreen } from '../screens/setupCheck/SetupCheckScreen';
 import { TracesScreen } from '../screens/traces/TracesScreen';
 import { WizardScreen } from '../screens/wizard/WizardScreen';
+import { SymptomScreen } from '../screens/tuning/SymptomScreen';
+import { TuningScreen } from '../screens/tuning/TuningScreen';
 import { useAppState } from '../state/useAppState';
 import { useWorkspace } from '../state/useWorkspace';
 import { closeWorkspace } from '../state/workspace';
@@ -69,6 +71,8 @@ export function RootNavigator() {
         <RootStack.Screen name="Traces" component={TracesScreen} />
         <RootStack.Screen name="Prepared" component={PreparedScreen} />
         <RootStack.Screen name="Wizard" component={WizardScreen} />
+        <RootStack.Screen name="Tuning" component={TuningScreen} />
+        <RootStack.Screen name="Symptom" component={SymptomScreen} />
         <RootStack.Screen name="Backups" component={BackupsScreen} />
         <RootStack.Screen name="Restore" component={RestoreScreen} />
         <RootStack.Screen name="Compare" component={CompareScreen} />

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { PageId } from '../domain/settings/settingDef';
 import type { SettingKey } from '../domain/settings/settingValues';
+import type { SymptomReport } from '../domain/tuning/tuningTrial';
 import type { RestoreSource } from '../state/backup/restoreSource';
 import type { ConnectTarget } from '../state/endpoint';
 
@@ -45,6 +46,8 @@ export type RootRoutes = {
   Traces: { readonly logId: string } | undefined;
   Prepared: undefined;
   Wizard: undefined;
+  Tuning: undefined;
+  Symptom: Pick<SymptomReport, 'symptomId'> & Partial<SymptomReport>;
   Backups: undefined;
   Restore: { readonly source: RestoreSource };
   Compare: undefined;

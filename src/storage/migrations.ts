@@ -4,11 +4,17 @@ import { BACKUP_SCHEMA } from './schema/backupSchema';
 import { LOG_SCHEMA } from './schema/logSchema';
 import { MODEL_SCHEMA } from './schema/modelSchema';
 import { SAFETY_SCHEMA } from './schema/safetySchema';
+import { TUNING_SCHEMA } from './schema/tuningSchema';
 import { WIZARD_SCHEMA } from './schema/wizardSchema';
 
-const INITIAL_SCHEMA = [MODEL_SCHEMA, BACKUP_SCHEMA, SAFETY_SCHEMA, LOG_SCHEMA, WIZARD_SCHEMA].join(
-  '',
-);
+const INITIAL_SCHEMA = [
+  MODEL_SCHEMA,
+  BACKUP_SCHEMA,
+  SAFETY_SCHEMA,
+  LOG_SCHEMA,
+  WIZARD_SCHEMA,
+  TUNING_SCHEMA,
+].join('');
 
 /** Entry n upgrades `user_version` n to n + 1. Released entries never change; append new ones. */
 const MIGRATIONS = [INITIAL_SCHEMA];

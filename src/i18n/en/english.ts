@@ -45,6 +45,8 @@ import { ratesPage } from './ratesPage';
 import { saveFlow } from './saveFlow';
 import { settingsPage } from './settingsPage';
 import { wizard } from './wizard';
+import { symptoms } from './symptoms';
+import { tuning } from './tuning';
 
 export const english = {
   bench,
@@ -100,4 +102,6 @@ export const english = {
   switches,
   telemetry,
   wizard,
+  symptoms,
+  tuning,
 } as const;

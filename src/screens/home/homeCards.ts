@@ -4,6 +4,7 @@ import { OverrideBanner } from '../../components/hold/OverrideBanner';
 import { PreparedCard } from '../prepare/PreparedCard';
 import { ReviewCards } from '../prepare/ReviewCards';
 import { SetupCheckCard } from '../setupCheck/SetupCheckCard';
+import { FollowUpCard } from '../tuning/FollowUp';
 import { NoControllerCard } from './NoControllerCard';
 
 interface HomeCard {
@@ -20,6 +21,7 @@ export const HOME_CARDS: readonly HomeCard[] = [
   { id: 'unfinishedRestore', requirement: 'model', Card: UnfinishedRestoreCard },
   { id: 'review', requirement: 'model', Card: ReviewCards },
   { id: 'prepared', requirement: 'model', Card: PreparedCard },
+  { id: 'followUp', requirement: 'model', Card: FollowUpCard },
   { id: 'setupCheck', requirement: 'model', Card: SetupCheckCard },
   { id: 'noController', requirement: 'board', Card: NoControllerCard },
 ];

@@ -10,6 +10,7 @@ import { useBackupSummary } from './useBackupSummary';
 import { useBlackBoxSummary, useTracesSummary } from './useFlightSummaries';
 import { useFirmwareSummary } from './useFirmwareSummary';
 import { usePageSummary } from './usePageSummary';
+import { useTuningSummary } from './useTuningSummary';
 
 export interface HomeTile {
   readonly id: string;
@@ -58,6 +59,15 @@ export const HOME_SECTIONS: readonly HomeSection[] = [
       definePageTile('rescue', 'lifebuoy'),
       definePageTile('filters', 'filter-outline'),
       { ...definePageTile('adjustments', 'knob'), minimumApiVersion: '12.9' },
+      {
+        id: 'tuning',
+        icon: 'stethoscope',
+        requirement: 'model',
+        getTitle: () => i18n.t('tuning.title'),
+        getKeywords: () => i18n.t('tuning.keywords'),
+        useSummary: useTuningSummary,
+        openScreen: (navigation) => navigation.navigate('Tuning'),
+      },
     ],
   },
   {

@@ -7,6 +7,7 @@ import { useSavedModels } from '../../state/savedModels';
 import { useWorkspace } from '../../state/useWorkspace';
 import { HOME_SECTIONS, type HomeTile } from '../home/homeTiles';
 import type { SearchScope } from './searchEntries';
+import { SYMPTOM_TILES } from './symptomTiles';
 
 /**
  * The model that results open in: the open one, or else the most recent one. A session without a
@@ -25,7 +26,7 @@ function createScope({ session, openModel }: Workspace, model: Model | undefined
     board: session !== null,
   };
   const [supportedTiles, unsupportedTiles] = partition(
-    HOME_SECTIONS.flatMap((section) => section.tiles),
+    [...HOME_SECTIONS.flatMap((section) => section.tiles), ...SYMPTOM_TILES],
     ({ minimumApiVersion }) =>
       !model || !minimumApiVersion || isApiVersionAtLeast(model.apiVersion, minimumApiVersion),
   );
