@@ -198,6 +198,15 @@ describe('ports', () => {
     expect(simulator.listWrites()).toEqual([]);
   });
 
+  test('refuses a channel map that puts two controls on one channel', async () => {
+    const { save, createChange, simulator } = await connectForSaving();
+
+    const result = await save([createChange('map.A', null, 1)]);
+
+    expect(result.error.code).toBe('invalidChannelMap');
+    expect(simulator.listWrites()).toEqual([]);
+  });
+
   test('refuses a combination that would reset every port', async () => {
     const { save, createChange, simulator } = await connectForSaving();
 

@@ -38,5 +38,6 @@ export const applyErrors = {
   cutsLink: 'This change would cut the app’s own link to the helicopter, so it was not saved.',
   invalidPorts:
     'The flight controller does not accept this combination of ports and would reset all of them. Nothing was saved.',
+  invalidChannelMap: 'Two controls would share one receiver channel, so nothing was saved.',
   storageFailed: 'The phone could not record the change first. Free some space and try again.',
 } as const;

@@ -11,7 +11,7 @@ import type { ApplyProgress, ApplyResult } from './applyResult';
 import { ChangeJournal } from './changeJournal';
 import { createUnappliedResult } from './changeResults';
 import { restartAndVerify } from './restartAndVerify';
-import { clampChanges, verifyPortRules } from './validateChanges';
+import { clampChanges, verifyChannelMap, verifyPortRules } from './validateChanges';
 import { writeChanges } from './writeChanges';
 
 export interface ApplyRequest {
@@ -58,6 +58,7 @@ async function runRequest(context: OperationContext, request: ApplyRequest): Pro
     const { values } = await runStorageTask(() => loadSettingValues(database, model.id));
     changes = clampChanges(request.changes, values, model.apiVersion, request.source);
     await verifyPortRules(link, changes);
+    await verifyChannelMap(link, changes);
     const keys = changes.map(({ key }) => key);
     keysAfterRestart = listKeysToWriteAfterRestart(keys, link.getMspContext());
   } catch (error) {

@@ -1,5 +1,6 @@
 import type { ApiVersion } from '../../domain/apiVersion';
 import type { ChangeSource } from '../../domain/history';
+import { CHANNEL_MAP_KEYS, getChannelMap, isPermutation } from '../../domain/radio/channelMap';
 import { getCatalog } from '../../domain/settings/catalog';
 import {
   findLinkCuttingChanges,
@@ -81,5 +82,15 @@ export async function verifyPortRules(
   const [problem] = findPortProblems(mergeChanges(values, changes));
   if (problem !== undefined) {
     throw new ApplyError('invalidPorts', `portId=${problem.portId} has problem=${problem.kind}`);
+  }
+}
+
+/** The firmware stores a map that puts two controls on one channel. Reads it only if it changes. */
+export async function verifyChannelMap(link: FcLink, changes: readonly SettingChange[]): Promise<void> {
+  if (!changes.some(({ key }) => CHANNEL_MAP_KEYS.includes(key))) return;
+  const values = await link.readSettings(CHANNEL_MAP_KEYS.map((key) => ({ key, bank: null })));
+  const map = getChannelMap(mergeChanges(values, changes));
+  if (!map || !isPermutation(map)) {
+    throw new ApplyError('invalidChannelMap', `map=[${map?.join() ?? ''}] is not a permutation`);
   }
 }

@@ -1,3 +1,4 @@
+import { FastTelemetryOffer } from '../../components/flights/FastTelemetryOffer';
 import { SettingGroups } from '../../components/settings/SettingGroups';
 import { SettingsPage } from '../../components/settings/SettingsPage';
 import type { SettingsPageParameters } from '../../navigation/routes';
@@ -8,6 +9,7 @@ const EDITORS = { telemetrySensors: SensorsEditor };
 export function TelemetryPage(parameters: SettingsPageParameters) {
   return (
     <SettingsPage {...parameters}>
+      <FastTelemetryOffer />
       <SettingGroups editors={EDITORS} isGroupShown={(id) => id === 'telemetrySensors'} />
       <SettingGroups isGroupShown={(id) => id !== 'telemetrySensors'} />
     </SettingsPage>
