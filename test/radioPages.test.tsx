@@ -91,7 +91,9 @@ describe('Adjustments', () => {
   });
 
   test('scenario 13: editing over the receiver never reads the whole table, and keeps the telemetry', async () => {
-    const { simulator } = await openPage('Adjustments');
+    const { simulator } = await renderConnectedApp();
+    await waitForText('Backed up today', 60_000);
+    await openSettingsPage('Adjustments');
     await pressControl('Add an adjustment');
     await pressControl('Roll firmness', 'radio');
     await pressControl('Increase Channel');

@@ -2,6 +2,7 @@ import {
   adjustmentTable,
   createMappedRow,
   getInitialLimits,
+  KNOB_CELLS,
   listFreeSlots,
 } from '../domain/radio/adjustments';
 import { listBankSwitchSlots, planBankSwitch, type BankSwitch } from '../domain/radio/bankSwitch';
@@ -50,7 +51,7 @@ export async function prepareAdjustment(
 
   const { value: functionId, min, max } = adjustmentFunction;
   const createValues = (limits: { min: number; max: number }) =>
-    adjustmentTable.createValues(slot, createMappedRow(functionId, auxChannel, limits));
+    adjustmentTable.createValues(slot, { ...createMappedRow(functionId, auxChannel, limits), ...KNOB_CELLS });
   if (!target) return createValues({ min, max });
 
   const currentValue = getNumber(openModel.valuesStore.getState().values, target.key, target.bank);

@@ -11,7 +11,6 @@ import type { Scene } from '../scene';
 /** Opens a tile of the receiver demo with the transmitter on. */
 async function openWithTransmitter(page: Page, tileTitle: string): Promise<void> {
   await startDemo(page);
-  await waitForText(page, 'Backed up today');
   await pressDemoControl(page, 'switch', 'Transmitter');
   await pressButton(page, tileTitle);
 }
@@ -88,6 +87,25 @@ export const scenes: Scene[] = [
     await pressButton(page, 'UART 3 function');
     await pressControl(page, 'radio', 'External logger');
   }),
+  defineScene('ports-refusal', async (page) => {
+    await openWithTransmitter(page, 'Ports');
+    await pressButton(page, 'USB function');
+  }, false),
+  defineScene('orientation-calibration', async (page) => {
+    await openLivePage(page, 'Orientation');
+    await pressButton(page, 'Calibrate level');
+  }, false),
+  defineScene('switches-empty', async (page) => {
+    await startDemo(page);
+    await pressDemoControl(page, 'switch', 'Empty controller');
+    await pressButton(page, 'Switches');
+    await waitForText(page, 'No arm switch');
+  }),
+  defineScene('live-status-disconnected', async (page) => {
+    await openLivePage(page, 'Live status');
+    await pressDemoControl(page, 'switch', 'In Bluetooth range');
+    await waitForText(page, 'Live readings paused');
+  }),
   defineScene('orientation', (page) => openLivePage(page, 'Orientation')),
   defineScene('orientation-edited', async (page) => {
     await openLivePage(page, 'Orientation');
@@ -97,6 +115,7 @@ export const scenes: Scene[] = [
   defineScene('live-status', (page) => openLivePage(page, 'Live status')),
   defineScene('live-status-blocked', async (page) => {
     await startDemo(page);
+    await pressDemoControl(page, 'switch', 'Empty controller');
     await pressButton(page, 'Live status');
     await waitForText(page, 'No signal from the transmitter');
   }),

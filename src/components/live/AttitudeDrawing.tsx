@@ -100,7 +100,8 @@ function DialFace({ hasHorizon, children }: DialFaceProps) {
     <View style={styles.dial}>
       <Svg width="100%" height="100%" viewBox="-50 -50 100 100">
         <Circle r={49} fill={colors.page} />
-        {hasHorizon && <Path d="M-49 0A49 49 0 0 0 49 0Z" fill={colors.divider} opacity={0.45} />}
+        {hasHorizon && <Path d="M-49 0A49 49 0 0 0 49 0Z" fill={colors.divider} />}
+<Circle r={49} fill="none" stroke={colors.divider} />
         <Path d="M0 -49V-44M0 49V44M-49 0H-44M49 0H44" stroke={colors.outline} strokeWidth={1.5} />
         {children}
       </Svg>

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { MIN_PULSE_US } from '../../domain/radio/channelRange';
+import { CENTRE_US, MIN_PULSE_US } from '../../domain/radio/channelRange';
 import { formatPulse } from '../../i18n/radioText';
 import type { ColorName } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -7,9 +7,7 @@ import { useTheme } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
-import { getPulseSpan } from './pulseScale';
-
-const CENTRE_US = 1500;
+import { getPulseOffset, getPulseSpan } from './pulseScale';
 
 /** By channel index after the channel map. The other channels are not self-centring sticks. */
 const STICK_COLORS: readonly ColorName[] = ['roll', 'pitch', 'yaw', 'collective'];
@@ -21,21 +19,20 @@ interface ChannelTrackProps {
   readonly channelIndex?: number;
 }
 
-export function ChannelTrack({ pulseUs, channelIndex }: ChannelTrackProps) {
+function ChannelTrack({ pulseUs, channelIndex }: ChannelTrackProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const stickColor = channelIndex === undefined ? undefined : STICK_COLORS[channelIndex];
+  const paint = { backgroundColor: colors[stickColor ?? 'accent'] };
+  const originUs = stickColor ? CENTRE_US : MIN_PULSE_US;
   return (
     <View aria-hidden style={styles.track}>
       <View style={styles.centreMark} />
       {pulseUs !== null && (
-        <View
-          style={[
-            styles.fill,
-            getPulseSpan(stickColor ? CENTRE_US : MIN_PULSE_US, pulseUs),
-            { backgroundColor: colors[stickColor ?? 'accent'] },
-          ]}
-        />
+        <>
+          <View style={[styles.fill, getPulseSpan(originUs, pulseUs), paint]} />
+          <View style={[styles.marker, { left: getPulseOffset(pulseUs) }, paint]} />
+        </>
       )}
     </View>
   );
@@ -61,14 +58,15 @@ export function ChannelBar({ label, ...trackProps }: ChannelBarProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { height: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.divider },
+  track: { height: spacing.xs, marginVertical: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.divider },
   centreMark: {
     position: 'absolute',
     left: '50%',
-    top: -2,
-    bottom: -2,
+    top: -spacing.xs,
+    bottom: -spacing.xs,
     width: 1,
     backgroundColor: colors.outline,
   },
-  fill: { position: 'absolute', top: 0, bottom: 0, minWidth: 2, borderRadius: radii.pill },
+  fill: { position: 'absolute', top: 0, bottom: 0, borderRadius: radii.pill },
+  marker: { position: 'absolute', top: -spacing.xs, width: spacing.md, height: spacing.md, marginLeft: -spacing.md / 2, borderRadius: radii.pill },
 }));

@@ -41,6 +41,9 @@ export type AdjustmentRow = typeof adjustmentTable.emptyRow;
 /** The value follows the channel from 1000 to 2000 µs. */
 export const MAPPED_CELLS = { step: 0, range1_start: -100, range1_end: 100 };
 
+/** A wide value range has a margin of only 5 µs, so this includes the usual ends of 988 and 2012 µs. */
+export const KNOB_CELLS = { step: 0, range1_start: -103, range1_end: 103 };
+
 /** The low position steps down and the high position steps up. */
 export const STEPPED_CELLS = {
   step: 1,

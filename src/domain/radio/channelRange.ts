@@ -1,4 +1,4 @@
-const CENTRE_US = 1500;
+export const CENTRE_US = 1500;
 const STEP_US = 5;
 
 /** The pulses that a channel range can cover. */
@@ -31,6 +31,10 @@ export interface SwitchChoice {
 
 export function convertStepToPulse(step: number): number {
   return CENTRE_US + STEP_US * step;
+}
+
+export function convertPulseToStep(pulseUs: number): number {
+  return Math.round((pulseUs - CENTRE_US) / STEP_US);
 }
 
 export function isPulseInRange(pulseUs: number, { start, end }: ChannelRange): boolean {

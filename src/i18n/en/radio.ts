@@ -18,8 +18,7 @@ export const radio = {
     waiting: 'Move the switch',
     range: 'Chosen range',
     position: 'Switch position',
-    caution:
-      'Keep throttle hold on: a switch that is already set up still does its job. You can also choose the channel with − and +.',
+    caution: 'Keep throttle hold on: a switch that is already set up still does its job.',
     confirm: 'Use this switch',
   },
   row: {

@@ -3,7 +3,7 @@ export const switches = {
   addArm: 'Add the arm switch',
   full: 'All 20 switches are in use',
   pickMode: 'What should it do?',
-  prompt: 'Move the switch, and leave it where this should be on.',
+  prompt: 'Move the switch to its “on” position.',
   follows: 'On whenever {{name}} is on',
   on: 'On',
   off: 'Off',
@@ -31,6 +31,7 @@ export const adjustments = {
   kind: 'How {{name}} changes',
   mapped: 'Follows a knob',
   stepped: 'In steps',
+  overridesSaved: 'The knob replaces the saved value, in every bank.',
   bankRows: 'The bank switch in detail',
   problems: {
     reversedLimits: 'The lowest value is above the highest. Correct them before you fly.',
@@ -55,7 +56,7 @@ export const adjustments = {
 
 export const receiver = {
   map: {
-    label: 'Channel order',
+    label: 'Where each control arrives',
     term: 'channel map',
     help: 'Which receiver channel carries each control. Move one stick at a time and check that only its own bar moves: right, forwards and up fill it to the right. The bars follow your choice before you save. Correct a wrong direction on the transmitter.',
     custom: 'Custom order',
@@ -68,6 +69,12 @@ export const receiver = {
       futaba: 'Futaba, Hitec',
       spektrum: 'Spektrum, Graupner, JR',
     },
+  },
+  throttle: {
+    check: 'With throttle hold on, the marker must be left of the band.',
+    band: '0 → 100 %',
+    automatic: 'Follow the stick travel (automatic)',
+    ends: 'No throttle at {{minUs}} µs, full throttle at {{maxUs}} µs',
   },
   failsafe: {
     description:
@@ -86,7 +93,7 @@ export const receiver = {
 } as const;
 
 export const telemetry = {
-  label: 'Readings sent',
+  label: 'Shown on the transmitter',
   term: 'telemetry sensors',
   help: 'The readings that the flight controller sends to the transmitter. They share one link, so fewer readings update faster. The standard telemetry mode sends only the readings that every radio knows; the rest need the Rotorflight mode.',
   usage: '{{used}} of {{total}} in use',
@@ -100,8 +107,7 @@ export const ports = {
   description: 'What is plugged into each socket. Changes take effect after a restart.',
   function: '{{port}} function',
   sharedWith: '{{port}} shared with',
-  noFunction: 'Nothing',
-  was: 'Was: {{functions}}',
+  noFunction: 'None',
   link: { certain: 'The app’s link', possible: 'May be the app’s link' },
   refusals: {
     linkPort: 'The app talks through this port, so changing it would cut the link.',
@@ -130,7 +136,7 @@ export const liveStatus = {
   armed: 'The model is armed',
   armingUnknown: 'Waiting for the flight controller',
   channels: 'Channels',
-  failsafePositions: 'No signal: these are the signal-loss positions.',
+  failsafePositions: 'No signal: these positions are not from the transmitter.',
   battery: {
     title: 'Battery',
     titleWithCells: 'Battery · {{cellCount}}S',

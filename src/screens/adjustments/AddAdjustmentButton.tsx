@@ -5,7 +5,7 @@ import { SwitchSheet } from '../../components/live/SwitchSheet';
 import { PickerSheet } from '../../components/settings/PickerSheet';
 import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
 import type { ApiVersion } from '../../domain/apiVersion';
-import { MAPPED_CELLS } from '../../domain/radio/adjustments';
+import { KNOB_CELLS } from '../../domain/radio/adjustments';
 import { findAdjustedSetting } from '../../domain/settings/adjustedSetting';
 import { listAdjustmentFunctions } from '../../domain/settings/identifiers/adjustmentFunctions';
 import { getOptionText } from '../../i18n/optionText';
@@ -14,7 +14,7 @@ import { prepareAdjustment } from '../../state/adjustmentEdits';
 import { useOpenModel } from '../../state/useWorkspace';
 import { usePreparedEdit } from './usePreparedEdit';
 
-const KNOB_BANDS = [{ start: MAPPED_CELLS.range1_start, end: MAPPED_CELLS.range1_end }];
+const KNOB_BANDS = [{ start: KNOB_CELLS.range1_start, end: KNOB_CELLS.range1_end }];
 
 /** A function needs a known setting to start from safe limits, unless it only selects a profile. */
 function listFunctionOptions(apiVersion: ApiVersion) {

@@ -9,16 +9,18 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { TableRowCard } from '../../components/settings/TableRowCard';
 import { useSetting } from '../../components/settings/useSetting';
 import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
+import { Text } from '../../components/Text';
 import {
   adjustmentTable,
   computeMappedValue,
   findAdjustmentProblem,
   getEnableRange,
-  MAPPED_CELLS,
+  KNOB_CELLS,
   STEPPED_CELLS,
   UNUSED_FUNCTION_ID,
   type AdjustmentRow,
 } from '../../domain/radio/adjustments';
+import { isBankFunction } from '../../domain/radio/bankSwitch';
 import { isPulseInRange } from '../../domain/radio/channelRange';
 import { ALWAYS_ENABLED_CHANNEL } from '../../domain/settings/identifiers/adjustmentFunctions';
 import type { SettingDef } from '../../domain/settings/settingDef';
@@ -110,9 +112,12 @@ export function AdjustmentCard({ slot }: { readonly slot: number }) {
         isDisabled={isLocked}
         onChange={(kind) => {
           const isChanged = (kind === 'mapped') !== (row.step === 0);
-          if (isChanged) editCells(kind === 'mapped' ? MAPPED_CELLS : STEPPED_CELLS);
+          if (isChanged) editCells(kind === 'mapped' ? KNOB_CELLS : STEPPED_CELLS);
         }}
       />
+      {row.step === 0 && !isBankFunction(row.function) && (
+        <Text variant="caption" color="textSecondary">{t('adjustments.overridesSaved')}</Text>
+      )}
       <SwitchSheet
         isVisible={isSelectingSwitch}
         title={name}

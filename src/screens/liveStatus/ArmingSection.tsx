@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { ArmingBlockers } from '../../components/live/ArmingBlockers';
 import { Section } from '../../components/Section';
-import {
-  listArmingDisableFlags,
-  type ArmingDisableFlag,
-} from '../../domain/settings/identifiers/armingDisableFlags';
+import { ARM_MODE_ID, isModeRowUsed, listModeRows, modeTable } from '../../domain/radio/modeRanges';
+import type { ArmingDisableFlag } from '../../domain/settings/identifiers/armingDisableFlags';
 import type { PageId } from '../../domain/settings/settingDef';
-import { liveStatusSource } from '../../state/liveData';
-import { useLiveSelection } from '../../state/useLiveData';
-import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
+import { useSavedValues } from '../../state/edits';
+import { useValuesRefresh } from '../../state/useValuesRefresh';
+import { useWriteLock } from '../../state/useWorkspace';
+import { useArmingFlags } from './useArmingFlags';
 
 /** The page that holds the remedy of a flag. */
 const REMEDY_PAGES: Partial<Record<ArmingDisableFlag, PageId>> = {
@@ -29,35 +28,53 @@ const REMEDY_PAGES: Partial<Record<ArmingDisableFlag, PageId>> = {
   ACC_CALIBRATION: 'orientation',
 };
 
+/** One key reads the whole table of switches. */
+const MODE_ADDRESSES = [{ key: modeTable.getKey(0, 'mode_id'), bank: null }];
+
+/** The controller has no flag for this. */
+function useIsArmSwitchMissing(): boolean {
+  const { status } = useValuesRefresh(MODE_ADDRESSES);
+  const hasArmSwitch = listModeRows(useSavedValues()).some(
+    ({ row }) => row.mode_id === ARM_MODE_ID && isModeRowUsed(row),
+  );
+  return status === 'confirmed' && !hasArmSwitch;
+}
+
 export function ArmingSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { apiVersion } = useOpenModel().model;
   const isArmed = useWriteLock() === 'armed';
-  const flagMask = useLiveSelection(
-    liveStatusSource,
-    ({ value }) => value?.status.armingDisableFlags ?? null,
-  );
+  const flags = useArmingFlags();
+  const isArmSwitchMissing = useIsArmSwitchMissing();
 
   function getAction(flag: ArmingDisableFlag) {
     const pageId = REMEDY_PAGES[flag];
     return pageId && (() => navigation.navigate('SettingsPage', { pageId }));
   }
 
-  return (
-    <Section title={t('liveStatus.arming')}>
-      {flagMask === null || isArmed ? (
+  if (isArmed || flags === null) {
+    return (
+      <Section title={t('liveStatus.arming')}>
         <ListRow
           icon={isArmed ? 'alert' : 'help-circle-outline'}
           iconColor={isArmed ? 'danger' : 'textSecondary'}
           title={t(isArmed ? 'liveStatus.armed' : 'liveStatus.armingUnknown')}
         />
-      ) : (
-        <ArmingBlockers
-          flags={listArmingDisableFlags(flagMask, apiVersion)}
-          getAction={getAction}
+      </Section>
+    );
+  }
+  return (
+    <Section title={t('liveStatus.arming')}>
+      {isArmSwitchMissing && (
+        <ListRow
+          icon="alert-outline"
+          iconColor="warning"
+          title={t('switches.noArm.title')}
+          subtitle={t('switches.noArm.message')}
+          onPress={() => navigation.navigate('SettingsPage', { pageId: 'switches' })}
         />
       )}
+      {(flags.length > 0 || !isArmSwitchMissing) && <ArmingBlockers flags={flags} getAction={getAction} />}
     </Section>
   );
 }

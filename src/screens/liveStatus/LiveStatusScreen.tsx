@@ -9,13 +9,13 @@ import { EmptyState } from '../../components/StateViews';
 import { Text } from '../../components/Text';
 import {
   hasRadioSignal,
-  listArmingDisableFlags,
 } from '../../domain/settings/identifiers/armingDisableFlags';
 import { liveStatusSource } from '../../state/liveData';
 import { useLiveData } from '../../state/useLiveData';
 import { useOpenModel } from '../../state/useWorkspace';
 import { ArmingSection } from './ArmingSection';
 import { BatteryCard } from './BatteryCard';
+import { useArmingFlags } from './useArmingFlags';
 
 export function LiveStatusScreen() {
   const { t } = useTranslation();
@@ -40,16 +40,13 @@ export function LiveStatusScreen() {
 
 function ChannelsSection() {
   const { t } = useTranslation();
-  const { apiVersion } = useOpenModel().model;
   const { value } = useLiveData(liveStatusSource);
-  const isInFailsafe =
-    value !== null &&
-    !hasRadioSignal(listArmingDisableFlags(value.status.armingDisableFlags, apiVersion));
+  const flags = useArmingFlags();
 
   return (
     <Section title={t('liveStatus.channels')}>
       <Card>
-        {isInFailsafe && (
+        {flags && !hasRadioSignal(flags) && (
           <Text variant="captionStrong" color="warning">
             {t('liveStatus.failsafePositions')}
           </Text>

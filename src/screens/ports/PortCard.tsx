@@ -4,12 +4,14 @@ import { Chip } from '../../components/Chip';
 import { Dot } from '../../components/Dot';
 import { SelectField } from '../../components/settings/SelectField';
 import { SettingAnchor } from '../../components/settings/SettingAnchor';
+import { useSettingsPage } from '../../components/settings/settingsPageContext';
 import { usePageEdits } from '../../components/settings/usePageEdits';
 import { useSetting } from '../../components/settings/useSetting';
 import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { BAUD_COLUMNS, getPortKey, listBaudColumns } from '../../domain/radio/portEdits';
+import { USB_PORT_ID } from '../../domain/settings/identifiers/serialPorts';
 import { listLinkPortIds } from '../../domain/settings/portRules';
 import { getPortName } from '../../i18n/rowNames';
 import { formatSettingValue, getOptionLabel } from '../../i18n/settingValueText';
@@ -22,6 +24,7 @@ export function PortCard({ portId }: { readonly portId: number }) {
   const { model } = useOpenModel();
   const { isReadOnly } = useSettingsEditor();
   const linkType = useSessionState((state) => state?.device.linkType ?? null);
+  const { targetKey } = useSettingsPage();
   const savedValues = useSavedValues();
   const settingKeys = ['function_mask', ...BAUD_COLUMNS].map((column) =>
     getPortKey(portId, column),
@@ -32,6 +35,9 @@ export function PortCard({ portId }: { readonly portId: number }) {
 
   const linkPortIds = linkType ? listLinkPortIds(savedValues, linkType) : [];
   const isLinkPort = linkPortIds.includes(portId);
+  // USB ignores its speeds. Search can still ask for any of them.
+  const usedColumns = portId === USB_PORT_ID ? [] : listBaudColumns(Number(setting.value), model.apiVersion);
+  const baudColumns = BAUD_COLUMNS.filter((column) => usedColumns.includes(column) || getPortKey(portId, column) === targetKey);
   const linkCertainty = linkPortIds.length === 1 ? 'certain' : 'possible';
 
   return (
@@ -51,7 +57,7 @@ export function PortCard({ portId }: { readonly portId: number }) {
         ) : (
           <PortFunctionFields portId={portId} setting={setting} />
         )}
-        {listBaudColumns(Number(setting.value), model.apiVersion).map((column) => (
+        {baudColumns.map((column) => (
           <BaudField
             key={column}
             portId={portId}
@@ -62,11 +68,6 @@ export function PortCard({ portId }: { readonly portId: number }) {
         {isLinkPort && (
           <Text variant="caption" color="textSecondary">
             {t('ports.refusals.linkPort')}
-          </Text>
-        )}
-        {setting.edit && (
-          <Text variant="caption" color="textSecondary">
-            {t('ports.was', { functions: formatSettingValue(setting.def, setting.savedValue) })}
           </Text>
         )}
       </Card>

@@ -7,6 +7,7 @@ import { splitFunctionMask } from '../../domain/radio/portEdits';
 import { listSerialFunctions } from '../../domain/settings/identifiers/serialPorts';
 import { getOptionText } from '../../i18n/optionText';
 import { getPortName } from '../../i18n/rowNames';
+import { formatSettingValue } from '../../i18n/settingValueText';
 import { findEditRefusal } from '../../state/editRefusal';
 import { useEditedValues } from '../../state/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
@@ -61,6 +62,7 @@ export function PortFunctionFields({ portId, setting }: PortFunctionFieldsProps)
         label={t('ports.function', { port: getPortName(portId) })}
         options={firstOptions}
         value={firstFunction}
+        oldValueText={setting.edit && formatSettingValue(setting.def, setting.savedValue)}
         placeholder={setting.valueText}
         isDisabled={setting.isLocked}
         onChange={(value) => value !== firstFunction && setting.setValue(value)}

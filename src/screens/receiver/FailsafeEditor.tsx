@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import {
   CONTROL_CHANNEL_COUNT,
   RX_CHANNEL_COUNT,
+  THROTTLE_CHANNEL,
 } from '../../domain/settings/identifiers/channels';
 import { getOptionName } from '../../domain/settings/valueConversion';
 import { getChannelName } from '../../i18n/rowNames';
@@ -21,16 +22,13 @@ import { radioInputSource } from '../../state/liveData';
 import { useLiveSelection } from '../../state/useLiveData';
 import { ChannelRow } from './ChannelRow';
 
-const THROTTLE_CHANNEL = 4;
-
-/** By the firmware's name of the mode. */
-const MODES = { a: 'automatic', h: 'hold', s: 'set' } as const;
-
 const getModeKey = (channel: number) => `rxfail.${channel}.mode`;
 const getValueKey = (channel: number) => `rxfail.${channel}.value`;
 
+/** `optionName` is the CLI's letter for the mode. */
 function getMode(optionName: string | undefined) {
-  return optionName === 'h' || optionName === 's' ? MODES[optionName] : MODES.a;
+  if (optionName === 'h') return 'hold';
+  return optionName === 's' ? 'set' : 'automatic';
 }
 
 export function FailsafeEditor({ group }: GroupEditorProps) {

@@ -6,8 +6,9 @@ import type { SettingsPageParameters } from '../../navigation/routes';
 import { radioInputSource } from '../../state/liveData';
 import { ChannelMapEditor } from './ChannelMapEditor';
 import { FailsafeEditor } from './FailsafeEditor';
+import { ThrottleRangeEditor } from './ThrottleRangeEditor';
 
-const EDITORS = { channelMap: ChannelMapEditor, channelFailsafe: FailsafeEditor };
+const EDITORS = { channelMap: ChannelMapEditor, throttleRange: ThrottleRangeEditor, channelFailsafe: FailsafeEditor };
 
 export function ReceiverPage(parameters: SettingsPageParameters) {
   useLivePolling(radioInputSource);

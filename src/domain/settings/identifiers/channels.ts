@@ -7,3 +7,6 @@ export const RX_CHANNEL_COUNT = 18;
 export const CONTROL_CHANNEL_COUNT = 5;
 
 export const AUX_CHANNEL_COUNT = RX_CHANNEL_COUNT - CONTROL_CHANNEL_COUNT;
+
+/** After the channel map. */
+export const THROTTLE_CHANNEL = 4;

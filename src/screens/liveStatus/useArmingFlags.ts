@@ -1,0 +1,22 @@
+import {
+  listArmingDisableFlags,
+  type ArmingDisableFlag,
+} from '../../domain/settings/identifiers/armingDisableFlags';
+import { liveStatusSource } from '../../state/liveData';
+import { useLiveSelection } from '../../state/useLiveData';
+import { useOpenModel, useSessionState } from '../../state/useWorkspace';
+
+/** Returns what blocks arming now, or null without a live reading. */
+export function useArmingFlags(): ArmingDisableFlag[] | null {
+  const { apiVersion } = useOpenModel().model;
+  const isTransmitterOff = useSessionState((state) => state?.device.transmitter === 'off');
+  const mask = useLiveSelection(
+    liveStatusSource,
+    ({ value }) => value?.status.armingDisableFlags ?? null,
+  );
+  if (mask === null) return null;
+
+  const flags = listArmingDisableFlags(mask, apiVersion);
+  // Until it first hears a transmitter, the receiver sends resting channels that pass for a signal.
+  return isTransmitterOff && !flags.includes('RX_FAILSAFE') ? ['RX_FAILSAFE', ...flags] : flags;
+}
