@@ -8,8 +8,7 @@ export function findEditRefusal(
   openModel: OpenModel,
   newValues: SettingValues,
 ): PortRefusal | null {
-  const linkType = openModel.session?.store.getState().device.linkType;
-  if (!linkType) return null;
+  const linkType = openModel.session?.store.getState().device.linkType ?? null;
   const savedValues = openModel.valuesStore.getState().values;
   return findPortRefusal(
     { savedValues, values: getDisplayedValues(openModel), linkType },

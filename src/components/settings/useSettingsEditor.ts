@@ -3,10 +3,13 @@ import { getSettingDef } from '../../domain/settings/catalog';
 import { resolveSettingDef } from '../../domain/settings/resolveSettingDef';
 import { parseAddressId, type SettingValues } from '../../domain/settings/settingValues';
 import { clampValue } from '../../domain/settings/valueConversion';
+import { i18n } from '../../i18n/i18n';
+import { findEditRefusal } from '../../state/editRefusal';
 import { getEditedValues, setEdits } from '../../state/edits';
 import { isEditable, type OpenModel } from '../../state/openModel';
 import { getSaveFlowStore } from '../../state/saveFlow';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
+import { showToast } from '../toast';
 
 function setClampedEdits(openModel: OpenModel, newValues: SettingValues): void {
   const { apiVersion } = openModel.model;
@@ -31,7 +34,10 @@ export function useSettingsEditor() {
   const isLocked = !openModel.isPreparing && (writeLock !== null || isSaving);
 
   function editValues(newValues: SettingValues): void {
-    if (!isLocked) setClampedEdits(openModel, newValues);
+    if (isLocked) return;
+    const refusal = findEditRefusal(openModel, newValues);
+    if (refusal) showToast(i18n.t(`ports.refusals.${refusal}`), 'warning');
+    else setClampedEdits(openModel, newValues);
   }
 
   return { isLocked, isReadOnly: !isEditable(openModel), editValues };

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import type { ApiVersion } from '../apiVersion';
 import type { LinkType } from '../hardware';
 import { listSerialFunctions, type SerialFunctionName } from '../settings/identifiers/serialPorts';
@@ -17,11 +18,22 @@ export interface PortEditContext {
   readonly savedValues: SettingValues;
   /** With the pending edits. */
   readonly values: SettingValues;
-  readonly linkType: LinkType;
+  /** Null without a connection. */
+  readonly linkType: LinkType | null;
 }
 
 export function getPortKey(portId: number, column: string): SettingKey {
   return `serial.${portId}.${column}`;
+}
+
+function findLinkRefusal(savedValues: SettingValues, newValues: SettingValues, linkType: LinkType): PortRefusal | null {
+  const [change] = findLinkCuttingChanges(savedValues, diffValues(savedValues, newValues), linkType);
+  if (!change) return null;
+  if (!change.key.startsWith('serial.')) return 'linkSetting';
+  const isLinkPort = listLinkPortIds(savedValues, linkType).some((portId) =>
+    change.key.startsWith(`serial.${portId}.`),
+  );
+  return isLinkPort ? 'linkPort' : 'secondReceiver';
 }
 
 /** Returns why `newValues` would cut the app's link or make the ports invalid, or null. */
@@ -30,16 +42,8 @@ export function findPortRefusal(
   newValues: SettingValues,
 ): PortRefusal | null {
   if (!Object.keys(newValues).some(isPortRuleKey)) return null;
-
-  const changes = diffValues(savedValues, newValues);
-  const [cuttingChange] = findLinkCuttingChanges(savedValues, changes, linkType);
-  if (cuttingChange) {
-    if (!cuttingChange.key.startsWith('serial.')) return 'linkSetting';
-    const isLinkPort = listLinkPortIds(savedValues, linkType).some((portId) =>
-      cuttingChange.key.startsWith(getPortKey(portId, '')),
-    );
-    return isLinkPort ? 'linkPort' : 'secondReceiver';
-  }
+  const linkRefusal = linkType && findLinkRefusal(savedValues, newValues, linkType);
+  if (linkRefusal) return linkRefusal;
 
   // A problem that exists already must not block the edits that repair it.
   const oldProblems = findPortProblems(values);
@@ -52,7 +56,7 @@ export function findPortRefusal(
 
 /** Returns the set bits of a function mask, each as a mask of its own. */
 export function splitFunctionMask(mask: number): number[] {
-  return Array.from({ length: 32 }, (_, bit) => 2 ** bit).filter((flag) => (mask & flag) !== 0);
+  return range(32).map((bit) => 2 ** bit).filter((flag) => (mask & flag) !== 0);
 }
 
 export const PORT_RULE_ADDRESSES = PORT_RULE_KEYS.map((key) => ({ key, bank: null }));

@@ -113,10 +113,10 @@ export const ports = {
     linkPort: 'The app talks through this port, so changing it would cut the link.',
     secondReceiver: 'A second receiver port could take over from the one that the app uses.',
     linkSetting:
-      'The app talks through the receiver, so this change would cut its link. Make it over a USB dongle.',
+      'This change would cut the app’s own link. Make it through a dongle on USB.',
     usbWithoutMsp: 'USB must keep the configurator link.',
     tooManyMspPorts: 'At most three ports can have the configurator link.',
-    invalidSharing: 'These two functions cannot share a port with this receiver type.',
+    invalidSharing: 'The flight controller cannot share one port in this way.',
   },
 } as const;
 

@@ -31,7 +31,7 @@ export function AddAdjustmentButton() {
   const openModel = useOpenModel();
   const { apiVersion } = openModel.model;
   const { isLocked, isReadOnly } = useSettingsEditor();
-  const { isPreparing, applyPreparedEdit } = usePreparedEdit();
+  const { isReading, canRead, applyPreparedEdit } = usePreparedEdit();
   const [isPickingFunction, setIsPickingFunction] = useState(false);
   const [functionId, setFunctionId] = useState<number | null>(null);
   const newFunction = listAdjustmentFunctions(apiVersion).find(({ value }) => value === functionId);
@@ -43,8 +43,8 @@ export function AddAdjustmentButton() {
         variant="secondary"
         icon="plus"
         label={t('adjustments.add')}
-        isBusy={isPreparing}
-        isDisabled={isLocked}
+        isBusy={isReading}
+        isDisabled={isLocked || !canRead}
         onPress={() => setIsPickingFunction(true)}
       />
       <PickerSheet

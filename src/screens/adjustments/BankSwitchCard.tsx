@@ -26,7 +26,7 @@ export function BankSwitchCard({ settingKeys }: { readonly settingKeys: readonly
   const { t } = useTranslation();
   const openModel = useOpenModel();
   const { isLocked, isReadOnly } = useSettingsEditor();
-  const { isPreparing, applyPreparedEdit } = usePreparedEdit();
+  const { isReading, canRead, applyPreparedEdit } = usePreparedEdit();
   const row = useEditedValues(findBankSwitchRow);
   const hasBankRows = useEditedValues((values) => listBankSlots(values).length > 0);
   const isModified = usePageEdits(settingKeys, (edits) => edits.length > 0);
@@ -59,8 +59,8 @@ export function BankSwitchCard({ settingKeys }: { readonly settingKeys: readonly
           variant="secondary"
           icon="gesture-tap"
           label={t(`adjustments.bankSwitch.${hasBankRows ? 'change' : 'setUp'}`)}
-          isBusy={isPreparing}
-          isDisabled={isLocked}
+          isBusy={isReading}
+          isDisabled={isLocked || !canRead}
           onPress={() => setBankCount(Math.min(row?.max ?? USUAL_BANK_COUNT, maxBankCount))}
         />
       )}

@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
 import { showErrorToast, showToast } from '../../components/toast';
 import type { SettingValues } from '../../domain/settings/settingValues';
+import { useWriteLock } from '../../state/useWorkspace';
 
 /** Makes edits that need a read from the controller first. */
 export function usePreparedEdit() {
   const { t } = useTranslation();
   const { editValues } = useSettingsEditor();
-  const [isPreparing, setIsPreparing] = useState(false);
+  const canRead = useWriteLock() === null;
+  const [isReading, setIsReading] = useState(false);
 
   async function applyPreparedEdit(preparation: Promise<SettingValues | null>): Promise<void> {
-    setIsPreparing(true);
+    setIsReading(true);
     try {
       const newValues = await preparation;
       if (newValues) editValues(newValues);
@@ -19,9 +21,9 @@ export function usePreparedEdit() {
     } catch (error) {
       showErrorToast(error);
     } finally {
-      setIsPreparing(false);
+      setIsReading(false);
     }
   }
 
-  return { isPreparing, applyPreparedEdit };
+  return { isReading, canRead, applyPreparedEdit };
 }
