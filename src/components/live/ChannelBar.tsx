@@ -4,7 +4,7 @@ import { formatPulse } from '../../i18n/radioText';
 import type { ColorName } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/theme';
-import { radii, spacing } from '../../theme/tokens';
+import { opacities, radii, spacing } from '../../theme/tokens';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { getPulseOffset, getPulseSpan } from './pulseScale';
@@ -58,7 +58,7 @@ export function ChannelBar({ label, ...trackProps }: ChannelBarProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { height: spacing.xs, marginVertical: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.divider },
+  track: { height: spacing.sm, marginVertical: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.divider },
   centreMark: {
     position: 'absolute',
     left: '50%',
@@ -67,6 +67,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: 1,
     backgroundColor: colors.outline,
   },
-  fill: { position: 'absolute', top: 0, bottom: 0, borderRadius: radii.pill },
-  marker: { position: 'absolute', top: -spacing.xs, width: spacing.md, height: spacing.md, marginLeft: -spacing.md / 2, borderRadius: radii.pill },
+  fill: { position: 'absolute', top: 0, bottom: 0, opacity: opacities.disabled, borderRadius: radii.pill },
+  marker: { position: 'absolute', top: -spacing.xs, bottom: -spacing.xs, width: spacing.xs, marginLeft: -spacing.xs / 2, borderRadius: radii.pill },
 }));

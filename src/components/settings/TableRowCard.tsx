@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SettingKey, SettingValues } from '../../domain/settings/settingValues';
 import { useOpenModel } from '../../state/useWorkspace';
 import { spacing } from '../../theme/tokens';
+import { useIsCompact } from '../../theme/useIsCompact';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Dot } from '../Dot';
@@ -39,6 +40,7 @@ interface TableRowCardProps {
 export function TableRowCard(props: TableRowCardProps) {
   const { title, subtitle, settingKeys, detailKeys, state } = props;
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { valuesStore } = useOpenModel();
   const { targetKey } = useSettingsPage();
   const { editValues, isLocked, isReadOnly } = useSettingsEditor();
@@ -66,7 +68,7 @@ export function TableRowCard(props: TableRowCardProps) {
               {isRemoved ? t('radio.row.removed') : subtitle}
             </Text>
           </View>
-          {!isRemoved && props.status}
+          {!isRemoved && !isCompact && props.status}
           {!isReadOnly && (
             <IconButton
               icon={isRemoved ? 'undo' : 'trash-can-outline'}
@@ -78,6 +80,7 @@ export function TableRowCard(props: TableRowCardProps) {
             />
           )}
         </Row>
+        {!isRemoved && isCompact && <Row>{props.status}</Row>}
         {!isRemoved && props.children}
         {warning && (
           <Text role="alert" variant="captionStrong" color="warning">

@@ -4,7 +4,7 @@ import {
   type SettingValues,
 } from '../settings/settingValues';
 
-export type TableRow<Column extends string> = Readonly<Record<Column, number>>;
+type TableRow<Column extends string> = Readonly<Record<Column, number>>;
 
 /** Accessors for a table of settings with keys such as `aux.3.mode_id`. */
 export function defineSettingTable<Column extends string>(

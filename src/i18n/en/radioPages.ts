@@ -42,7 +42,7 @@ export const adjustments = {
     label: 'Bank switch',
     term: 'profile selection',
     help: 'One switch that selects the PID bank and the rate bank together. The PID bank also holds the head speed and rescue. It is stored as two adjustments.',
-    summary: '{{channel}} selects PID and rate banks 1 to {{lastBank}}.',
+    summary: '{{channel}} selects PID and rate banks 1–{{lastBank}}.',
     none: 'No switch selects the banks, so the model always flies on one.',
     custom: 'The banks are selected in a custom way. See the details below.',
     setUp: 'Set up a bank switch',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dot } from '../../components/Dot';
 import { Row, Stack } from '../../components/Stack';
+import { spacing } from '../../theme/tokens';
 import { useIsCompact } from '../../theme/useIsCompact';
 
 interface ChannelRowProps {
@@ -16,7 +17,7 @@ export function ChannelRow({ isModified, bar, field }: ChannelRowProps) {
   const isCompact = useIsCompact();
   const Layout = isCompact ? Stack : Row;
   return (
-    <Layout gap={isCompact ? 'sm' : 'md'}>
+    <Layout gap={isCompact ? 'xs' : 'md'} style={isCompact && { marginTop: spacing.sm }}>
       <Row isFlexible={!isCompact}>
         {isModified && <Dot label={t('settingsPage.row.modified')} />}
         <Stack isFlexible>{bar}</Stack>
