@@ -1,5 +1,9 @@
 import { waitForDuration } from '../domain/clock';
 import { CLEAR_SAFETY_RECORD } from '../domain/safetyRecord';
+import {
+  hasRadioSignal,
+  listArmingDisableFlags,
+} from '../domain/settings/identifiers/armingDisableFlags';
 import { MSP } from '../msp/commandIds';
 import {
   decodeAttitude,
@@ -20,7 +24,7 @@ import {
   verifyDisarmed,
 } from './controllerSession';
 import { FIXED_READS } from './fixedReads';
-import type { ControllerCalls, LiveStatus } from './hardwareCalls';
+import type { ControllerCalls, LiveStatus, RadioInput } from './hardwareCalls';
 import { isLinkError, LinkError } from './linkError';
 
 const POLL_INTERVAL_MS = 500;
@@ -118,6 +122,18 @@ async function readLiveStatus({ msp }: ControllerSession): Promise<LiveStatus> {
   };
 }
 
+async function readRadioInput({ board, msp }: ControllerSession): Promise<RadioInput> {
+  const { channels, receiverChannels } = FIXED_READS;
+  const { results, status } = await readWithStatus(msp, [channels, receiverChannels]);
+  const flags = listArmingDisableFlags(status.armingDisableFlags, msp.apiVersion);
+  return {
+    // Until it first hears a transmitter, the receiver sends resting channels that pass for a signal.
+    hasSignal: board.device.transmitter !== 'off' && hasRadioSignal(flags),
+    channelsUs: decodeChannels(getReply(results, channels)),
+    receiverChannelsUs: decodeReceiverChannels(getReply(results, receiverChannels)),
+  };
+}
+
 export function createControllerCalls(runner: OperationRunner): ControllerCalls {
   return {
     restartController: () => runner.runOperation('pilot', restartController),
@@ -127,13 +143,6 @@ export function createControllerCalls(runner: OperationRunner): ControllerCalls 
         decodePidLoopRateHz(await msp.sendRead(FIXED_READS.status)),
       ),
     readLiveStatus: () => runner.runOperation('background', readLiveStatus),
-    readChannels: () =>
-      runner.runOperation('background', async ({ msp }) =>
-        decodeChannels(await msp.sendRead(FIXED_READS.channels)),
-      ),
-    readReceiverChannels: () =>
-      runner.runOperation('background', async ({ msp }) =>
-        decodeReceiverChannels(await msp.sendRead(FIXED_READS.receiverChannels)),
-      ),
+    readRadioInput: () => runner.runOperation('background', readRadioInput),
   };
 }

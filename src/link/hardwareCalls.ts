@@ -52,6 +52,15 @@ export interface LiveStatus {
   readonly motorRpms: readonly number[];
 }
 
+export interface RadioInput {
+  /** Without a signal, `channelsUs` holds failsafe or resting positions. */
+  readonly hasSignal: boolean;
+  /** In the order of `LiveStatus.channelsUs`. */
+  readonly channelsUs: readonly number[];
+  /** In the receiver's order, before the channel map. */
+  readonly receiverChannelsUs: readonly number[];
+}
+
 export interface ControllerCalls {
   /** Restarts the controller and resolves once it answers again. Unstored writes are lost. */
   restartController(): Promise<void>;
@@ -60,10 +69,7 @@ export interface ControllerCalls {
   readLiveStatus(): Promise<LiveStatus>;
   /** Measured over one cycle, so it varies slightly between reads. */
   readPidLoopRateHz(): Promise<number>;
-  /** MSP_RC: in the order of `LiveStatus.channelsUs`. */
-  readChannels(): Promise<number[]>;
-  /** MSP_RX_CHANNELS: in the receiver's order, before the channel map. */
-  readReceiverChannels(): Promise<number[]>;
+  readRadioInput(): Promise<RadioInput>;
 }
 
 export interface FlashReadOptions {

@@ -1,9 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
 import { waitForDuration, type Clock, type Unsubscribe } from '../domain/clock';
-import {
-  hasRadioSignal,
-  listArmingDisableFlags,
-} from '../domain/settings/identifiers/armingDisableFlags';
 import type { FcLink } from '../link/fcLink';
 
 /** The pause after each reading, in which the status poll and other background work get the link. */
@@ -70,11 +66,6 @@ function defineLiveSource<Value>(readValue: (link: FcLink) => Promise<Value>): L
 
 export const liveStatusSource = defineLiveSource((link) => link.controller.readLiveStatus());
 
-export const radioInputSource = defineLiveSource(async (link) => {
-  const { status, channelsUs } = await link.controller.readLiveStatus();
-  const flags = listArmingDisableFlags(status.armingDisableFlags, link.getMspContext().apiVersion);
-  const receiverChannelsUs = await link.controller.readReceiverChannels();
-  return { hasSignal: hasRadioSignal(flags), channelsUs, receiverChannelsUs };
-});
+export const radioInputSource = defineLiveSource((link) => link.controller.readRadioInput());
 
 export const boardChannelsSource = defineLiveSource((link) => link.board.readBoardChannels());
