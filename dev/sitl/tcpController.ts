@@ -42,10 +42,13 @@ export class TcpController implements MspEndpoint {
   private readonly mutex = new Mutex();
   private socket: Socket | null = null;
   private isClosed = false;
+  private isCliOpen = false;
 
   constructor(private readonly port: number) {}
 
   async handleRequest(id: number, payload: Uint8Array): Promise<MspReply> {
+    // A board sends no MSP while the CLI is open: the frame would become part of the next command.
+    if (this.isCliOpen) return 'silence';
     const frame = await this.exchange(encodeFrame(id, payload), isFrameComplete, REPLY_TIMEOUT_MS);
     if (!frame) return 'silence';
     if (frame[2] === ERROR_DIRECTION) return 'error';
@@ -63,10 +66,14 @@ export class TcpController implements MspEndpoint {
       );
       return output?.toString() ?? '';
     };
+    this.isCliOpen = true;
     void runLine('#');
     return {
       runCommand: (command) => runLine(`${command}\n`),
-      close: (shouldSave) => void runLine(shouldSave ? 'save\n' : 'exit\n'),
+      close: (shouldSave) => {
+        this.isCliOpen = false;
+        void runLine(shouldSave ? 'save\n' : 'exit\n');
+      },
     };
   }
 

@@ -1,3 +1,4 @@
+import { BUS_SERVO_NUMBERS } from '../settings/identifiers/servos';
 import type { SettingKey } from '../settings/settingValues';
 
 /**
@@ -7,4 +8,8 @@ import type { SettingKey } from '../settings/settingValues';
 export function getRowId(key: SettingKey): string {
   if (key.startsWith('feature.')) return key;
   return key.replace(/(\.\w+|\[\d+\])$/, '');
+}
+
+export function isBusServoKey(key: SettingKey): boolean {
+  return key.startsWith('servo.') && BUS_SERVO_NUMBERS.includes(Number(key.split('.')[1]));
 }

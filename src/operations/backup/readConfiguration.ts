@@ -1,7 +1,6 @@
 import { pickBy } from 'es-toolkit';
 import { EMPTY_CLI_CONTENT, type BackupContent, type BackupGap } from '../../domain/backup/backup';
-import { getRowId } from '../../domain/backup/settingRows';
-import { BUS_SERVO_NUMBERS } from '../../domain/settings/identifiers/servos';
+import { isBusServoKey } from '../../domain/backup/settingRows';
 import type { SettingValues } from '../../domain/settings/settingValues';
 import type { FcLink } from '../../link/fcLink';
 import type { ReadOptions } from '../../link/settingCalls';
@@ -14,8 +13,6 @@ export interface ConfigurationReadOptions extends ReadOptions {
   /** USB only. Restarts the controller. */
   readonly includesCli?: boolean;
 }
-
-const BUS_SERVO_ROW_IDS = BUS_SERVO_NUMBERS.map((servoNumber) => `servo.${servoNumber}`);
 
 /** The share of the progress that the MSP read takes when the CLI and a restart follow it. */
 const MSP_PROGRESS_SHARE = 0.3;
@@ -34,7 +31,7 @@ async function addCliContent(link: FcLink, content: BackupContent): Promise<Back
   const dump = await runInCli(link, { shouldSave: false }, () => readCliDump(link));
   // The MSP read omits bus servos that have no port.
   const busServoValues = pickBy(dump.values, (_value, addressId) =>
-    BUS_SERVO_ROW_IDS.includes(getRowId(addressId)),
+    isBusServoKey(addressId),
   ) as SettingValues;
   return {
     ...content,

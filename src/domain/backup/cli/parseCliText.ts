@@ -3,6 +3,7 @@ import { API_VERSIONS, type ApiVersion } from '../../apiVersion';
 import { getDefaultValues } from '../../settings/catalog';
 import type { SettingValues } from '../../settings/settingValues';
 import { BACKUP_GAPS, type BackupContent, type BackupGap } from '../backup';
+import { isBusServoKey } from '../settingRows';
 import { CliInterpreter } from './cliInterpreter';
 import { readCliScript, type CliScript } from './cliScript';
 import { getImpliedCliSettings, getImpliedLegacyValues, getImpliedValues } from './diffDefaults';
@@ -26,10 +27,11 @@ function listGaps(script: CliScript, isDiff: boolean): BackupGap[] {
   );
 }
 
-/** A dump prints every value, except the mixer rules that are unused. */
-function getUnusedMixerRules(apiVersion: ApiVersion): SettingValues {
-  return pickBy(getDefaultValues(apiVersion), (_value, addressId) =>
-    addressId.startsWith('mixer_rule.'),
+/** A dump prints every value, except unused mixer rules and unused bus servos. */
+function getUnusedRows(apiVersion: ApiVersion): SettingValues {
+  return pickBy(
+    getDefaultValues(apiVersion),
+    (_value, addressId) => addressId.startsWith('mixer_rule.') || isBusServoKey(addressId),
   ) as SettingValues;
 }
 
@@ -37,7 +39,7 @@ function getUnlistedValues(script: CliScript, isDiff: boolean, gaps: BackupGap[]
   const { apiVersion } = script;
   if (apiVersion === undefined) return isDiff ? getImpliedLegacyValues() : {};
   if (isDiff) return getImpliedValues(apiVersion);
-  return gaps.includes('unlistedSettings') ? {} : getUnusedMixerRules(apiVersion);
+  return gaps.includes('unlistedSettings') ? {} : getUnusedRows(apiVersion);
 }
 
 /** Parses the text of `diff all`, `dump all` or a preset. */
