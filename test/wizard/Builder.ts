@@ -20,7 +20,12 @@ import { calibrateLevel } from '../../src/state/levelCalibration';
 import { saveChanges } from '../../src/state/saveChanges';
 import { getSaveFlowStore, type SavePrompt } from '../../src/state/saveFlow';
 import { finishWizard } from '../../src/state/wizard/finishWizard';
-import { completeQuestion, saveCorrection, setAnswer } from '../../src/state/wizard/wizardActions';
+import {
+  completeQuestion,
+  saveCorrection,
+  saveReversal,
+  setAnswer,
+} from '../../src/state/wizard/wizardActions';
 import {
   getProgress,
   getWizardContext,
@@ -143,7 +148,7 @@ export class Builder {
 
     if (isRepeat || !remedy.values)
       throw new Error(`Wrong at questionId=${this.progress.questionId}`);
-    await run(saveCorrection(openModel, remedy.values));
+    await run(saveReversal(openModel, remedy.values));
     await this.observe(true);
   }
 

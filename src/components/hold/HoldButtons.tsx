@@ -8,10 +8,12 @@ interface HoldButtonsProps {
   readonly target: HoldTarget;
   /** Replaces "Hold". */
   readonly holdLabel?: string;
+  /** Release stays available. */
+  readonly isHoldDisabled?: boolean;
 }
 
 /** Hold and Release, for a `Toolbar` or a wrapping `Row`. The hold ends when they unmount. */
-export function HoldButtons({ target, holdLabel }: HoldButtonsProps) {
+export function HoldButtons({ target, holdLabel, isHoldDisabled = false }: HoldButtonsProps) {
   const { t } = useTranslation();
   const hold = useBenchHold();
   const isTargetHeld = isEqual(hold.target, target);
@@ -23,7 +25,7 @@ export function HoldButtons({ target, holdLabel }: HoldButtonsProps) {
         variant={isTargetHeld ? 'secondary' : 'primary'}
         label={holdLabel ?? t('bench.hold')}
         isBusy={hold.status === 'sending'}
-        isDisabled={!hold.canHold}
+        isDisabled={isHoldDisabled || !hold.canHold}
         onPress={() => void hold.startHold(target)}
       />
       <Button

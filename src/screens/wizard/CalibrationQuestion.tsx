@@ -1,7 +1,12 @@
-import { useState } from 'react';
+import { isEqual, pick } from 'es-toolkit';
+import { useEffect, useState } from 'react';
 import { Calibration } from '../../components/hold/Calibration';
 import { useHoldState } from '../../components/hold/useBenchHold';
+import { showErrorToast } from '../../components/toast';
 import type { CalibrationKind } from '../../domain/bench/calibration';
+import { BENCH_KEYS } from '../../domain/bench/holdTarget';
+import { useOpenModel } from '../../state/useWorkspace';
+import { returnToQuestion } from '../../state/wizard/wizardActions';
 import { DemoGauge } from './DemoBench';
 import { QuestionFrame } from './QuestionFrame';
 import type { QuestionProps } from './useWizard';
@@ -12,6 +17,17 @@ export function CalibrationQuestion({
 }: QuestionProps & { readonly kind: CalibrationKind }) {
   const [isCalibrated, setIsCalibrated] = useState(false);
   const isHolding = useHoldState().status === 'holding';
+  const openModel = useOpenModel();
+  const questionId = props.question.id;
+  const mixerValues = pick(props.context.values, BENCH_KEYS);
+  const [initialMixerValues] = useState(mixerValues);
+  const hasMixerChanged = !isEqual(mixerValues, initialMixerValues);
+
+  // The calibration saves by itself, and a new rate moves the limits that later questions check.
+  useEffect(() => {
+    if (hasMixerChanged) returnToQuestion(openModel, questionId).catch(showErrorToast);
+  }, [hasMixerChanged, openModel, questionId]);
+
   return (
     <QuestionFrame {...props} status={isCalibrated ? 'done' : 'open'}>
       <Calibration kind={kind} source="wizard" onCalibrated={() => setIsCalibrated(true)} />

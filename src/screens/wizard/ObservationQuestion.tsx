@@ -8,9 +8,8 @@ import { showToast } from '../../components/toast';
 import type { SettingValues } from '../../domain/settings/settingValues';
 import type { ObservationId, ObservationTask } from '../../domain/wizard/question';
 import { getQuestion } from '../../domain/wizard/sequence';
-import { getBenchHold } from '../../state/benchHold';
 import type { OpenModel } from '../../state/openModel';
-import { returnToQuestion, saveCorrection } from '../../state/wizard/wizardActions';
+import { returnToQuestion, saveReversal } from '../../state/wizard/wizardActions';
 import { DemoGauge, DemoGestureButton } from './DemoBench';
 import { HoldControls } from './HoldControls';
 import { getExpectedTarget, ObservationDrawing } from './ObservationDrawing';
@@ -52,12 +51,10 @@ export function ObservationQuestion({
   const statusIfAnswered = isWrong ? 'failed' : 'done';
 
   async function reverseMovement(openModel: OpenModel, values: SettingValues) {
-    // Reversing during the hold would throw the servo to the other side.
-    await getBenchHold(openModel).releaseHold();
     // Even a save that fails can have taken effect, so the movement must be observed again.
     setAnswer(null);
     forgetHolds();
-    if (await saveCorrection(openModel, values)) showToast(t('wizard.observation.reverseSaved'));
+    if (await saveReversal(openModel, values)) showToast(t('wizard.observation.reverseSaved'));
   }
 
   const answerControl = (

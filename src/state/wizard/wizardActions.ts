@@ -6,6 +6,7 @@ import { findNextQuestion, findPreviousQuestion, getQuestion } from '../../domai
 import type { Answers } from '../../domain/wizard/wizardContext';
 import { backUpNow } from '../backup/backupActions';
 import { getBackupStore } from '../backup/backupStore';
+import { getBenchHold } from '../benchHold';
 import type { OpenModel } from '../openModel';
 import { createWriteLockError } from '../saveChanges';
 import { getWriteLock } from '../sessionState';
@@ -76,6 +77,15 @@ export async function completeQuestion(openModel: OpenModel, taskValues: Setting
 /** Saves a correction or a trim, and stays on the question. */
 export async function saveCorrection(openModel: OpenModel, values: SettingValues) {
   const isSaved = await runWizardAction(openModel, () => saveWizardValues(openModel, () => values));
+  return isSaved === true;
+}
+
+/** Releases first, because reversing a held servo would throw it to the other side. */
+export async function saveReversal(openModel: OpenModel, values: SettingValues) {
+  const isSaved = await runWizardAction(openModel, async () => {
+    const isReleased = await getBenchHold(openModel).releaseHold();
+    return isReleased && saveWizardValues(openModel, () => values);
+  });
   return isSaved === true;
 }
 
