@@ -1,5 +1,5 @@
 import base64 from 'react-native-base64';
-import type { BleManager, Subscription } from 'react-native-ble-plx';
+import type { BleManager, ScanOptions, Subscription } from 'react-native-ble-plx';
 import type { Unsubscribe } from '../domain/clock';
 import type {
   Advertisement,
@@ -19,6 +19,12 @@ const PREFERRED_MTU = 517;
 const DEFAULT_MTU = 23;
 const ATT_HEADER_BYTES = 3;
 const UNKNOWN_RSSI_DBM = -100;
+
+/**
+ * A board stays listed only while its advertisements keep arriving. By default iOS reports each
+ * board once, and Android listens for 0.5 s in every 5 s. Scan mode 2 is `ScanMode.LowLatency`.
+ */
+const SCAN_OPTIONS: ScanOptions = { allowDuplicates: true, scanMode: 2 };
 
 /** The adapter's other states are transient, and another state follows them. */
 const BLUETOOTH_STATES: Readonly<Partial<Record<string, BluetoothState>>> = {
@@ -98,7 +104,7 @@ function createScanner(getManager: () => BleManagerCalls): BleTransport['scan'] 
   const ignoreFailure = () => undefined;
 
   const startScan = () =>
-    getManager().startDeviceScan([SERVICE_UUID], { allowDuplicates: true }, (_error, device) => {
+    getManager().startDeviceScan([SERVICE_UUID], SCAN_OPTIONS, (_error, device) => {
       if (device === null) return;
       const advertisement = {
         deviceId: device.id,

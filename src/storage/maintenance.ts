@@ -16,6 +16,7 @@ export async function deleteAllRows(database: Database): Promise<void> {
     await transaction.executeScript('PRAGMA defer_foreign_keys = ON');
     for (const { name } of tables) await transaction.executeScript(`DELETE FROM "${name}"`);
   });
-  // Until then the deleted content remains in the file's free pages.
-  await database.executeScript('VACUUM');
+  // VACUUM drops the free pages, which still hold the deleted content. It needs temporary storage,
+  // and SQLite finds no temporary directory on some Android versions.
+  await database.executeScript('PRAGMA temp_store = MEMORY; VACUUM');
 }
