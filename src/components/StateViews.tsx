@@ -70,7 +70,7 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
 
 export function LoadingState({ message }: { readonly message: string }) {
   return (
-    <View accessible aria-busy style={styles.container}>
+    <View accessible aria-busy testID="loading-state" style={styles.container}>
       <Spinner size="large" />
       <Text color="textSecondary" align="center" style={styles.action}>
         {message}

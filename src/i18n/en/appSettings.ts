@@ -8,7 +8,7 @@ export const appSettings = {
     accent: 'Accent colour',
     accents: { orange: 'Orange', blue: 'Blue', green: 'Green', violet: 'Violet', pink: 'Pink' },
     haptics: 'Haptics',
-    hapticsHint: 'A tap when a hold is sent or a save verifies',
+    hapticsHint: 'A tap for each hold and save',
   },
   data: {
     title: 'Your data',
@@ -26,17 +26,30 @@ export const appSettings = {
   privacy: {
     title: 'Privacy',
     points: [
-      { lead: 'Nothing is collected', text: 'There are no accounts, adverts, analytics or tracking.' },
-      { lead: 'Everything stays on this phone', text: 'Your data is left out of cloud backups too. To move phones, export your backups first.' },
-      { lead: 'No internet', text: 'The only network use is a firmware update, sent to your receiver over its local WiFi.' },
-      { lead: 'You choose what to share', text: 'A backup or diagnostics file leaves the phone only when you share it.' },
+      {
+        lead: 'Nothing is collected',
+        text: 'There are no accounts, adverts, analytics or tracking.',
+      },
+      {
+        lead: 'Everything stays on this phone',
+        text: 'Your data is left out of cloud backups too. To move phones, export your backups first.',
+      },
+      {
+        lead: 'No internet',
+        text: 'The only network use is a firmware update, sent to your receiver over its local WiFi.',
+      },
+      {
+        lead: 'You choose what to share',
+        text: 'A backup or diagnostics file leaves the phone only when you share it.',
+      },
     ],
   },
   support: {
     title: 'Support',
     helpHint: 'Getting connected, safety, troubleshooting',
     diagnostics: 'Share diagnostics',
-    diagnosticsHint: 'Recent requests and replies, which include settings and the board’s WiFi name',
+    diagnosticsHint:
+      'Recent requests and replies, which include settings and the board’s WiFi name',
     noDiagnostics: 'Nothing to share yet. Try connecting to a board first.',
   },
   about: {

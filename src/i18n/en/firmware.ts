@@ -1,9 +1,11 @@
 export const firmware = {
   title: 'Firmware update',
+  screenTitle: 'Firmware',
   installed: 'Installed',
   newVersion: 'New',
   unknownVersion: 'Unknown version',
-  scope: 'This updates the board itself. Rotorflight and your helicopter’s settings stay as they are.',
+  scope:
+    'This updates the board itself. Rotorflight and your helicopter’s settings stay as they are.',
   update: 'Update',
   refused: 'Update not started',
   file: {
@@ -34,7 +36,7 @@ export const firmware = {
     },
     confirmTransmitter: 'My transmitter is switched off',
     disarmed: 'Model disarmed',
-    isDisarmed: 'The motor cannot start',
+    isDisarmed: 'The board reports no armed model',
     isArmed: 'The model is armed. Disarm it.',
     offline: 'Unknown until the board reconnects',
   },
@@ -68,11 +70,12 @@ export const firmware = {
   openWifiSettings: 'Open settings',
   sent: '{{sent}} of {{total}}',
   elapsed: '{{total}} · {{time}} elapsed',
-  keepOpen: 'Keep the app open, the board powered and the transmitter off.',
+  keepOpen: 'Keep the app open and the board powered.',
   cannotLeave: 'An update is running. Wait for it, or cancel it.',
   result: {
     updated: 'Firmware updated',
-    updatedMessage: 'The board restarted and reports {{version}}.',
+    updatedMessage: 'The board has restarted and is ready to use.',
+    confirmedVersion: 'Version confirmed by the board',
     unchanged: 'Update not installed',
     previousKept: 'The previous firmware is still in place',
     unconfirmed: 'Update not confirmed',

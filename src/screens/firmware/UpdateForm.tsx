@@ -32,7 +32,7 @@ export function UpdateForm({ session, update }: UpdateFormProps) {
 
   return (
     <ModelScreen
-      title={t('firmware.title')}
+      title={t('firmware.screenTitle')}
       pinned={
         refusal !== null && (
           <Banner tone="danger" title={t('firmware.refused')} message={describeError(refusal)} />

@@ -50,11 +50,11 @@ interface UpdateProgressViewProps {
 export function UpdateProgressView({ session, update, image, progress }: UpdateProgressViewProps) {
   const { t } = useTranslation();
   const startTimeMs = useStore(update.store, (state) => state.transferStartTimeMs);
-  const activeIndex = STEPS.indexOf(STEP_BY_STAGE[progress.stage]);
+  const activeStep = STEP_BY_STAGE[progress.stage];
 
   return (
     <ModelScreen
-      title={t('firmware.title')}
+      title={t('firmware.screenTitle')}
       hasSearch={false}
       toolbar={
         <Toolbar>
@@ -72,13 +72,15 @@ export function UpdateProgressView({ session, update, image, progress }: UpdateP
       <Checklist
         items={STEPS.map((step, index) => ({
           label: t(`firmware.steps.${step}`),
-          status: getStepStatus(index, activeIndex),
+          status: getStepStatus(index, STEPS.indexOf(activeStep)),
         }))}
       />
       <BoardCard session={session} image={image} />
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('firmware.keepOpen')}
-      </Text>
+      {activeStep !== 'prepare' && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('firmware.keepOpen')}
+        </Text>
+      )}
     </ModelScreen>
   );
 }
