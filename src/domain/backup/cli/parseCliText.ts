@@ -27,11 +27,12 @@ function listGaps(script: CliScript, isDiff: boolean): BackupGap[] {
   );
 }
 
-/** A dump prints every value, except unused mixer rules and unused bus servos. */
-function getUnusedRows(apiVersion: ApiVersion): SettingValues {
+/** A dump prints every value, except the mixer rules, failsafe pulses and bus servos not in use. */
+function getUnusedValues(apiVersion: ApiVersion): SettingValues {
   return pickBy(
     getDefaultValues(apiVersion),
-    (_value, addressId) => addressId.startsWith('mixer_rule.') || isBusServoKey(addressId),
+    (_value, addressId) =>
+      /^(mixer_rule\.|rxfail\.\d+\.value$)/.test(addressId) || isBusServoKey(addressId),
   ) as SettingValues;
 }
 
@@ -39,7 +40,7 @@ function getUnlistedValues(script: CliScript, isDiff: boolean, gaps: BackupGap[]
   const { apiVersion } = script;
   if (apiVersion === undefined) return isDiff ? getImpliedLegacyValues() : {};
   if (isDiff) return getImpliedValues(apiVersion);
-  return gaps.includes('unlistedSettings') ? {} : getUnusedRows(apiVersion);
+  return gaps.includes('unlistedSettings') ? {} : getUnusedValues(apiVersion);
 }
 
 /** Parses the text of `diff all`, `dump all` or a preset. */
