@@ -30,12 +30,13 @@ export function AddAdjustmentButton() {
   const { t } = useTranslation();
   const openModel = useOpenModel();
   const { apiVersion } = openModel.model;
-  const { isLocked, isReadOnly } = useSettingsEditor();
+  const { isLocked } = useSettingsEditor();
   const { isReading, canRead, applyPreparedEdit } = usePreparedEdit();
   const [isPickingFunction, setIsPickingFunction] = useState(false);
   const [functionId, setFunctionId] = useState<number | null>(null);
   const newFunction = listAdjustmentFunctions(apiVersion).find(({ value }) => value === functionId);
-  if (isReadOnly) return null;
+  // A free slot must be read from the controller first.
+  if (!openModel.session) return null;
 
   return (
     <>

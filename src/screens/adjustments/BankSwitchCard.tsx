@@ -25,7 +25,7 @@ const USUAL_BANK_COUNT = 3;
 export function BankSwitchCard({ settingKeys }: { readonly settingKeys: readonly SettingKey[] }) {
   const { t } = useTranslation();
   const openModel = useOpenModel();
-  const { isLocked, isReadOnly } = useSettingsEditor();
+  const { isLocked } = useSettingsEditor();
   const { isReading, canRead, applyPreparedEdit } = usePreparedEdit();
   const row = useEditedValues(findBankSwitchRow);
   const hasBankRows = useEditedValues((values) => listBankSlots(values).length > 0);
@@ -54,7 +54,7 @@ export function BankSwitchCard({ settingKeys }: { readonly settingKeys: readonly
       {row && (
         <AuxRangeBar label={title} auxChannel={row.adjust_channel} bands={listBankBands(row)} />
       )}
-      {!isReadOnly && (
+      {openModel.session && (
         <Button
           variant="secondary"
           icon="gesture-tap"
