@@ -1,3 +1,4 @@
+import { areBanksUnconfirmed } from '../domain/safetyRecord';
 import { MSP } from '../msp/commandIds';
 import type { ControllerSession } from './controllerSession';
 import { hasArmingFlag, verifyDisarmed } from './controllerSession';
@@ -29,11 +30,11 @@ export async function blockArming(session: ControllerSession): Promise<void> {
 /** Clears the app's own block, once the banks and overrides are confirmed restored. */
 export async function unblockArming(session: ControllerSession): Promise<void> {
   const { msp, safety } = session;
-  const { isArmingBlocked, isOverrideHeld, bankSelection, unconfirmedBanks } = safety.record;
+  const { isArmingBlocked, isOverrideHeld } = safety.record;
   if (!isArmingBlocked) return;
 
   await verifyDisarmed(session);
-  const isRestored = !isOverrideHeld && bankSelection === null && unconfirmedBanks === null;
+  const isRestored = !isOverrideHeld && !areBanksUnconfirmed(safety.record);
   if (isRestored && hasArmingFlag(session, 'MSP')) {
     await sendArmingDisabled(session, false);
     await msp.readPlainStatus();

@@ -6,7 +6,9 @@ import type { BankKind, BankPair } from '../domain/settings/settingValues';
 import { MSP } from '../msp/commandIds';
 import { decodeChannels } from '../msp/liveData';
 import type { ReadResult } from '../msp/requests';
+import { readBankSwitchMapping } from './bankSwitchReader';
 import { getReply } from './batchedReads';
+import { hasBankGuard } from './boardState';
 import type { ControllerSession } from './controllerSession';
 import { hasArmingFlag, readVerified } from './controllerSession';
 import { FIXED_READS } from './fixedReads';
@@ -64,38 +66,68 @@ export function hasSwitchMoved(earlierUs: readonly number[], laterUs: readonly n
   );
 }
 
-/** A bank that the app did not select was chosen by the switch or a restart, and stays. */
+/** A bank that the app did not select was chosen by the switch or a restart. */
+function isSelectedByApp({ possibleBanks }: BankSelection, banks: BankPair, kind: BankKind) {
+  return possibleBanks.some((possible) => possible[kind] === banks[kind]);
+}
+
 function getReturnBanks(selection: BankSelection, activeBanks: BankPair): BankPair {
   const getReturnBank = (kind: BankKind) =>
-    selection.possibleBanks.some((banks) => banks[kind] === activeBanks[kind])
-      ? selection.pilotBanks[kind]
-      : activeBanks[kind];
+    isSelectedByApp(selection, activeBanks, kind) ? selection.pilotBanks[kind] : activeBanks[kind];
   return { pid: getReturnBank('pid'), rate: getReturnBank('rate') };
 }
 
-/** Ends the recorded selection, if there is one. The record stays unless a status confirms it. */
+/**
+ * An idle receiver notes the active banks at its first select request, and returns to them later.
+ * If the transmitter went off during a selection, or the board ignores `homeBanks`, those are the
+ * app's own banks.
+ */
+async function readBoardReturnBanks(session: ControllerSession): Promise<BankPair | null> {
+  const { board } = session;
+  const isIdleReceiver = board.device.role === 'receiver' && (await isTransmitterKnownOff(session));
+  return isIdleReceiver ? board.readReturnBanks() : null;
+}
+
+/**
+ * Ends the recorded selection, if there is one. The record stays unless a status confirms it.
+ * `knowsHomeBanks` says that the board has honoured `homeBanks` in every select request.
+ */
 export async function returnToPilotBanks(
   session: ControllerSession,
   bankGuard: BankGuard,
+  knowsHomeBanks = false,
 ): Promise<void> {
-  const { safety } = session;
+  const { board, safety } = session;
   const selection = safety.record.bankSelection;
   if (selection === null) return;
 
-  const stateBefore = await readSwitchState(session);
-  const returnBanks = getReturnBanks(selection, stateBefore.activeBanks);
-  await sendBankSelection(session, stateBefore.activeBanks, returnBanks, bankGuard);
-  const stateAfter = await readSwitchState(session);
+  const before = await readSwitchState(session);
+  const returnBanks = getReturnBanks(selection, before.activeBanks);
+  await sendBankSelection(session, before.activeBanks, returnBanks, bankGuard);
+  const after = await readSwitchState(session);
 
-  const hasMoved = [stateBefore, stateAfter].some(({ auxChannelsUs }) =>
-    hasSwitchMoved(selection.auxChannelsUs, auxChannelsUs),
+  const isSwitchInControl = BANK_KINDS.every(
+    (kind) => !isSelectedByApp(selection, before.activeBanks, kind),
   );
-  if (hasMoved) {
-    await safety.recordOutcome({ bankSelection: null, unconfirmedBanks: stateAfter.activeBanks });
-  } else if (isEqual(stateAfter.activeBanks, returnBanks)) {
-    await safety.recordOutcome({ bankSelection: null });
-  } else {
+  const mayHaveOverriddenSwitch =
+    !isSwitchInControl &&
+    [before, after].some((state) => hasSwitchMoved(selection.auxChannelsUs, state.auxChannelsUs));
+  if (!mayHaveOverriddenSwitch && !isSwitchInControl && !isEqual(after.activeBanks, returnBanks)) {
     throw new LinkError('bankChanged', `The return to ${JSON.stringify(returnBanks)} failed`);
+  }
+
+  const boardBanks = knowsHomeBanks ? null : await readBoardReturnBanks(session);
+  if (boardBanks !== null && !isEqual(boardBanks, after.activeBanks)) {
+    // Only a board with the bank guard can be told the right banks after its own return.
+    if (hasBankGuard(board.device.firmwareVersion)) safety.awaitBoardReturn();
+    const possibleBanks = [after.activeBanks, boardBanks];
+    await safety.recordOutcome({
+      bankSelection: { ...selection, pilotBanks: returnBanks, possibleBanks },
+    });
+  } else if (mayHaveOverriddenSwitch) {
+    await safety.recordOutcome({ bankSelection: null, unconfirmedBanks: after.activeBanks });
+  } else {
+    await safety.recordOutcome({ bankSelection: null });
   }
 }
 
@@ -103,7 +135,6 @@ export async function returnToPilotBanks(
 export async function recoverBankSelection(session: ControllerSession): Promise<void> {
   const selection = session.safety.record.bankSelection;
   if (selection === null) return;
-
   // Without `homeBanks` an idle receiver, and with `isWalk` a dongle, would later restore the banks
   // that are selected now.
   const isIdleReceiver =
@@ -112,4 +143,23 @@ export async function recoverBankSelection(session: ControllerSession): Promise<
     session,
     isIdleReceiver ? { isWalk: true, homeBanks: selection.pilotBanks } : { isWalk: false },
   );
+}
+
+/** Resolves unconfirmed banks by selecting those that the switch shows, where the app can tell. */
+export async function followBankSwitch(session: ControllerSession): Promise<void> {
+  const { safety } = session;
+  if (safety.record.unconfirmedBanks === null || safety.record.bankSelection !== null) return;
+  const getSwitchBanks = await readBankSwitchMapping(session);
+  if (getSwitchBanks === null) return;
+
+  const { activeBanks, auxChannelsUs } = await readSwitchState(session);
+  // Without a signal the channels hold their failsafe values.
+  const switchBanks = hasArmingFlag(session, 'RX_FAILSAFE') ? null : getSwitchBanks(auxChannelsUs);
+  if (switchBanks === null) return;
+  const pilotBanks = { ...activeBanks, ...switchBanks };
+  await safety.recordIntent({
+    unconfirmedBanks: null,
+    bankSelection: { pilotBanks, possibleBanks: [activeBanks, pilotBanks], auxChannelsUs },
+  });
+  await recoverBankSelection(session);
 }

@@ -1,6 +1,7 @@
+import { bytesToHex } from '@noble/hashes/utils';
 import { isEqual } from 'es-toolkit';
 import { waitForDuration } from '../domain/clock';
-import type { BankSelection } from '../domain/safetyRecord';
+import type { BankSelection, UncheckedWrite } from '../domain/safetyRecord';
 import type { BankPair } from '../domain/settings/settingValues';
 import { MSP } from '../msp/commandIds';
 import type { ReadRequest, WriteRequest } from '../msp/requests';
@@ -8,6 +9,7 @@ import { blockArming, unblockArming } from './armingBlock';
 import {
   BANK_KINDS,
   decodeAuxChannels,
+  followBankSwitch,
   hasSwitchMoved,
   isTransmitterKnownOff,
   readSwitchState,
@@ -21,14 +23,13 @@ import { hasBankGuard } from './boardState';
 import type { ControllerSession } from './controllerSession';
 import { assertSafeToStore } from './controllerSession';
 import { FIXED_READS } from './fixedReads';
-import { LinkError } from './linkError';
+import { isLinkError, LinkError } from './linkError';
 import type { BankGuard } from './mspClient';
 import type { RequestPriority } from './settingCalls';
+import { checkInterruptedWrite } from './uncheckedWrite';
 
 /** After a store the controller evaluates the bank switch again. */
 const SWITCH_SETTLE_MS = 300;
-/** A board returns to the switch's banks 5 s after the last MSP request. */
-const BOARD_RETURN_DELAY_MS = 6000;
 
 /**
  * Owns the controller's bank selection. The selected bank is the one that flies, so another bank is
@@ -38,6 +39,7 @@ export class BankTransaction {
   /** The banks that the next status must report. */
   private expectedBanks: BankPair;
   private bankGuard: BankGuard = { isWalk: true };
+  private hasBegunSelection = false;
   private hasBankWrite = false;
   private auxChannelsUs: readonly number[] = [];
 
@@ -55,7 +57,7 @@ export class BankTransaction {
     this.assertBanksExist(targetBanks);
 
     const { safety } = this.session;
-    if (safety.record.bankSelection !== null) await this.recheckTransmitter();
+    if (safety.record.bankSelection !== null) await this.verifyOpenSelection();
     const selection = safety.record.bankSelection ?? (await this.beginSelection());
     const possibleBanks = [this.expectedBanks, targetBanks];
     await safety.recordIntent({ bankSelection: { ...selection, possibleBanks } });
@@ -73,6 +75,22 @@ export class BankTransaction {
     return readResults;
   }
 
+  /** What `checkInterruptedWrite` needs if no read follows the write. Null for a global message. */
+  describeWrite({ bankKind, keys, payload }: WriteRequest): UncheckedWrite | null {
+    if (bankKind === null) return null;
+    const { board, safety } = this.session;
+    const canBoardSelect =
+      board.device.role === 'dongle' && hasBankGuard(board.device.firmwareVersion);
+    return {
+      bankKind,
+      bank: this.expectedBanks[bankKind],
+      pilotBank: (safety.record.bankSelection?.pilotBanks ?? this.expectedBanks)[bankKind],
+      keys,
+      payloadHex: bytesToHex(payload),
+      auxChannelsUs: canBoardSelect ? this.auxChannelsUs : null,
+    };
+  }
+
   /** The board verifies the bank first. The caller must read before and after. */
   async writeMessage(write: WriteRequest): Promise<void> {
     this.hasBankWrite ||= write.bankKind !== null;
@@ -84,7 +102,7 @@ export class BankTransaction {
   /** A store makes the selected banks the boot banks, so it returns to the pilot's first. */
   async storeSettings(): Promise<void> {
     const { msp, safety } = this.session;
-    await returnToPilotBanks(this.session, this.bankGuard);
+    await returnToPilotBanks(this.session, this.bankGuard, this.isGuardedByReceiver);
     assertSafeToStore(this.session);
     const request = { id: MSP.EEPROM_WRITE, payload: new Uint8Array() };
     await msp.sendWrite(request, { bankGuard: { isWalk: true } });
@@ -101,8 +119,19 @@ export class BankTransaction {
   }
 
   async end(): Promise<void> {
-    await returnToPilotBanks(this.session, this.bankGuard);
-    await unblockArming(this.session);
+    const { session } = this;
+    try {
+      if (this.hasBegunSelection) {
+        await returnToPilotBanks(session, this.bankGuard, this.isGuardedByReceiver);
+      }
+    } catch (error) {
+      // A receiver refuses a return with `homeBanks` once the switch has moved.
+      if (!isLinkError(error, 'bankChanged')) throw error;
+      await recoverBankSelection(session);
+    }
+    await checkInterruptedWrite(session);
+    await followBankSwitch(session);
+    await unblockArming(session);
   }
 
   private async beginSelection(): Promise<BankSelection> {
@@ -117,27 +146,30 @@ export class BankTransaction {
     }
     const { auxChannelsUs } = await readSwitchState(this.session);
     this.assertExpectedBanks();
+    this.hasBegunSelection = true;
     return { pilotBanks, possibleBanks: [], auxChannelsUs };
   }
 
-  /**
-   * If the switch moves just before a write, a dongle selects the meant bank again by itself. No
-   * status shows that, so the banks are unconfirmed until the store or the dongle's own return.
-   */
   private async checkDongleSelection(auxChannelsUs: readonly number[]): Promise<void> {
-    const { clock, msp, safety } = this.session;
+    const { msp, safety } = this.session;
     const hasMoved = hasSwitchMoved(this.auxChannelsUs, auxChannelsUs);
     this.auxChannelsUs = auxChannelsUs;
-    if (!hasMoved || !this.hasBankWrite) return;
-    safety.boardReturnTimeMs = clock.getTimeMs() + BOARD_RETURN_DELAY_MS;
-    await safety.recordOutcome({ unconfirmedBanks: msp.status.activeBanks });
+    if (hasMoved && this.hasBankWrite) await safety.recordDongleSelection(msp.status.activeBanks);
   }
 
-  /** A receiver with the bank guard makes this check itself, for a request with `homeBanks`. */
-  private async recheckTransmitter(): Promise<void> {
+  /** True if the board refuses a selection with the transmitter on, and returns to the right banks. */
+  private get isGuardedByReceiver(): boolean {
     const { role, firmwareVersion } = this.session.board.device;
+    const hasHomeBanks = this.bankGuard.homeBanks !== undefined;
+    return role === 'receiver' && hasHomeBanks && hasBankGuard(firmwareVersion);
+  }
+
+  private async verifyOpenSelection(): Promise<void> {
+    if (!this.hasBegunSelection) {
+      throw new LinkError('bankChanged', 'An earlier bank selection has not ended');
+    }
     const isArmingBlocked = this.bankGuard.homeBanks === undefined;
-    if (isArmingBlocked || (role === 'receiver' && hasBankGuard(firmwareVersion))) return;
+    if (isArmingBlocked || this.isGuardedByReceiver) return;
     if (!(await isTransmitterKnownOff(this.session))) {
       throw new LinkError('transmitterOn', 'The transmitter came on during a bank transaction');
     }
@@ -172,6 +204,7 @@ export async function runBankTransaction<Result>(
   task: (transaction: BankTransaction) => Promise<Result>,
 ): Promise<Result> {
   await recoverBankSelection(session);
+  await checkInterruptedWrite(session);
   await session.msp.readPlainStatus();
   session.msp.assertDisarmed();
 

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { Clock } from '../domain/clock';
 import type { DeviceStatus } from '../domain/hardware';
+import type { BankPair } from '../domain/settings/settingValues';
 import { boardStateSchema, createDeviceStatus } from './boardState';
 import type { BoardResponse } from './framing';
 import { LinkError } from './linkError';
@@ -45,6 +46,13 @@ export class BoardClient {
     } catch (error) {
       throw new LinkError('invalidResponse', `Invalid JSON from ${path}: ${String(error)}`);
     }
+  }
+
+  /** The banks that the board will select once MSP has been idle for 5 s; null if none. */
+  async readReturnBanks(): Promise<BankPair | null> {
+    const durationMs = estimateBluetoothMs(STATE_BYTES);
+    const { fcinfo } = await this.readJson('/api/state.json', boardStateSchema, durationMs);
+    return fcinfo.bank_hold ? { pid: fcinfo.bank_switch_pid, rate: fcinfo.bank_switch_rate } : null;
   }
 
   async readDeviceStatus(): Promise<DeviceStatus> {

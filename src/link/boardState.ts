@@ -22,7 +22,12 @@ export const boardStateSchema = z.object({
   dongle: z.boolean().default(false),
   fc_armed: z.boolean().default(false),
   fc_link: z.enum(['usb', 'uart', 'crsf', 'none']),
-  fcinfo: z.object({ telem_speed_live: z.string().default('unknown') }),
+  fcinfo: z.object({
+    telem_speed_live: z.string().default('unknown'),
+    bank_hold: z.boolean().default(false),
+    bank_switch_pid: z.number().default(-1),
+    bank_switch_rate: z.number().default(-1),
+  }),
 });
 
 type BoardState = z.infer<typeof boardStateSchema>;

@@ -51,6 +51,7 @@ export async function readVerified(
 ): Promise<readonly ReadResult[]> {
   const { results } = await readWithStatus(session.msp, [FIXED_READS.uid, ...reads]);
   assertControllerUid(results, session.identity.uid);
+  session.msp.confirmUid();
   return results;
 }
 

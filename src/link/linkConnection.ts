@@ -9,7 +9,7 @@ import {
   sendCliLeave,
   verifyCliCanOpen,
 } from './cliAccess';
-import type { ControllerSession, OperationRunner } from './controllerSession';
+import { readVerified, type ControllerSession, type OperationRunner } from './controllerSession';
 import type { DiagnosticLog } from './diagnosticLog';
 import type { LinkEmitter } from './eventPublisher';
 import { EventPublisher, getPilotStatus } from './eventPublisher';
@@ -75,7 +75,7 @@ export class LinkConnection implements OperationRunner {
     const { clock, emitter } = this.options;
     const msp = new MspClient(this.board, (isArmed) => this.publisher.publishArmedState(isArmed));
     const { identity, overrides } = await identifyController(msp);
-    const safety = new SafetyTracker(identity.uid);
+    const safety = new SafetyTracker(identity.uid, clock);
     await safety.attachStore(safetyStore);
     const reportOverrides: ControllerSession['reportOverrides'] = (newOverrides) =>
       void emitter.emit('overrides', newOverrides);
@@ -123,9 +123,10 @@ export class LinkConnection implements OperationRunner {
   }
 
   runOperation<Result>(priority: RequestPriority, operation: Operation<Result>): Promise<Result> {
-    return this.runWithSession(priority, (session) => {
+    return this.runWithSession(priority, async (session) => {
       this.assertTrafficAllowed();
       if (this.isCliOpen) throw new LinkError('cliOpen', 'The CLI blocks MSP until it is left');
+      await this.verifyStaleUid(session);
       return operation(session);
     });
   }
@@ -177,10 +178,24 @@ export class LinkConnection implements OperationRunner {
     });
   }
 
+  /** A dongle with its own power stays connected while its cable moves to another helicopter. */
+  private async verifyStaleUid(session: ControllerSession): Promise<void> {
+    if (this.board.device.role !== 'dongle' || !session.msp.isUidStale) return;
+    try {
+      await readVerified(session);
+    } catch (error) {
+      if (isLinkError(error, 'wrongController')) this.channel.drop();
+      throw error;
+    }
+  }
+
   private publishState(session: ControllerSession): void {
     if (this.channel.isOpen) {
       this.publisher.publishDevice(this.board.device);
       this.publisher.publishStatus(getPilotStatus(session));
+    } else {
+      // The drop can fall between a hold's last reply and the end of its operation.
+      session.safety.isHoldRunning = false;
     }
     this.publisher.publishWarnings(session.safety.getWarnings());
   }
@@ -188,7 +203,7 @@ export class LinkConnection implements OperationRunner {
   private async runPoll(isFullPoll: boolean): Promise<void> {
     if (this.options.isTrafficPaused() || this.isCliOpen) return;
     if (isFullPoll) await this.readDeviceStatus('background');
-    if (this.controllerSession === null) return;
+    if (this.controllerSession === null || this.session.safety.isAwaitingBoardReturn) return;
     try {
       await this.runOperation('background', (session) => pollController(session, isFullPoll));
     } catch (error) {
@@ -212,10 +227,7 @@ export class LinkConnection implements OperationRunner {
     this.poller.setEnabled(false);
     if (!this.isEstablished) return;
     this.isEstablished = false;
-    if (this.controllerSession !== null) {
-      this.controllerSession.safety.isHoldRunning = false;
-      this.publishState(this.controllerSession);
-    }
+    if (this.controllerSession !== null) this.publishState(this.controllerSession);
     this.options.emitter.emit('disconnected');
   }
 }

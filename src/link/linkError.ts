@@ -11,6 +11,7 @@ export type LinkErrorCode =
   | 'controllerSilent'
   | 'notRotorflight'
   | 'firmwareTooOld'
+  | 'boardTooOld'
   | 'wrongController'
   // Refusals of the board or the controller
   | 'armed'

@@ -22,6 +22,8 @@ import { retryWhileBusy } from './retryWhileBusy';
 /** The board can add a status read, a telemetry read or a store to a write. */
 const WRITE_EXCHANGE_COUNT = 3;
 const SET_SERIAL_CONFIG_ID = 55;
+/** Moving a dongle's cable to another controller takes longer than this. */
+const MAX_SILENCE_MS = 3000;
 const HEX_PATTERN = /^(?:[0-9a-f]{2})*$/i;
 
 /** The board's `walk` and `home` parameters. */
@@ -59,6 +61,8 @@ export class MspClient {
   /** The controller may still answer these ids, and the board matches replies by id only. */
   private readonly unansweredIds = new Set<number>();
   private isPortWriteAfterStatus = false;
+  private latestReplyTimeMs: number | null = null;
+  private hasSilenceSinceUid = false;
 
   constructor(
     private readonly board: BoardClient,
@@ -82,6 +86,16 @@ export class MspClient {
   get status(): ControllerStatus {
     if (this.latestStatus === null) throw new LinkError('armedStateUnknown', 'No status was read');
     return this.latestStatus;
+  }
+
+  /** True if the controller has been out of contact since `confirmUid`. */
+  get isUidStale(): boolean {
+    const silenceMs = this.board.clock.getTimeMs() - (this.latestReplyTimeMs ?? Infinity);
+    return this.hasSilenceSinceUid || silenceMs > MAX_SILENCE_MS;
+  }
+
+  confirmUid(): void {
+    this.hasSilenceSinceUid = false;
   }
 
   /** Locks writes until the next status reports disarmed. */
@@ -160,6 +174,8 @@ export class MspClient {
         throw new LinkError('invalidResponse', `The reply to ${path} is not hexadecimal`);
       }
       this.unansweredIds.clear();
+      this.hasSilenceSinceUid = this.isUidStale;
+      this.latestReplyTimeMs = this.board.clock.getTimeMs();
       return hexToBytes(body);
     } catch (error) {
       this.recordFailure(id, error);

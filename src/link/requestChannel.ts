@@ -130,6 +130,9 @@ export class RequestChannel {
     if (response === null) {
       throw new LinkError('disconnected', `The connection ended during ${requestText}`);
     }
+    if (response.requestId === null) {
+      throw new LinkError('boardTooOld', `The response to ${requestText} has no request id`);
+    }
     return response;
   }
 
@@ -153,8 +156,12 @@ export class RequestChannel {
 
   private handleNotification(bytes: Uint8Array): void {
     const response = this.assembler.addNotification(bytes);
-    if (response !== null && response.requestId === this.pendingRequest?.requestId) {
-      this.pendingRequest.settle(response);
+    const { pendingRequest } = this;
+    if (response === null || pendingRequest === null) return;
+    // A connection's first response cannot belong to an earlier request, so it needs no id.
+    const isFirstWithoutId = pendingRequest.requestId === 1 && response.requestId === null;
+    if (response.requestId === pendingRequest.requestId || isFirstWithoutId) {
+      pendingRequest.settle(response);
     }
   }
 }

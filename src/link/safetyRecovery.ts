@@ -1,10 +1,11 @@
 import { isEqual } from 'es-toolkit';
 import type { SafetyRecord } from '../domain/safetyRecord';
 import { unblockArming } from './armingBlock';
-import { recoverBankSelection } from './bankSelection';
+import { followBankSwitch, recoverBankSelection } from './bankSelection';
 import type { ControllerSession } from './controllerSession';
 import type { SafetyCalls } from './hardwareCalls';
 import { releaseOverrides } from './overrideControl';
+import { checkInterruptedWrite } from './uncheckedWrite';
 
 type DismissibleWarning = Parameters<SafetyCalls['dismissWarning']>[0];
 
@@ -19,6 +20,8 @@ export async function restoreSafeState(session: ControllerSession): Promise<void
   const { safety } = session;
   if (safety.record.isOverrideHeld && !safety.isHoldRunning) await releaseOverrides(session);
   await recoverBankSelection(session);
+  await checkInterruptedWrite(session);
+  await followBankSwitch(session);
   if (!safety.isHoldRunning) await unblockArming(session);
 }
 

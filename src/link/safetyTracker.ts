@@ -1,6 +1,15 @@
+import type { Clock } from '../domain/clock';
 import { CodedError } from '../domain/codedError';
 import type { SafetyRecord, SafetyRecordStore, SafetyWarning } from '../domain/safetyRecord';
-import { CLEAR_SAFETY_RECORD, getSafetyWarnings } from '../domain/safetyRecord';
+import type { BankPair } from '../domain/settings/settingValues';
+import {
+  areBanksUnconfirmed,
+  CLEAR_SAFETY_RECORD,
+  getSafetyWarnings,
+} from '../domain/safetyRecord';
+
+/** A board returns to the switch's banks 5 s after the last MSP request. */
+const BOARD_RETURN_DELAY_MS = 6000;
 
 /** The link's store until the app provides a persistent one. */
 export function createMemorySafetyStore(): SafetyRecordStore {
@@ -19,15 +28,36 @@ export function createMemorySafetyStore(): SafetyRecordStore {
 export class SafetyTracker {
   /** A confirmed hold of this connection, which accounts for its override and arming block. */
   isHoldRunning = false;
-  /** Until this time polling sends no MSP, which would postpone the board's own bank return. */
-  boardReturnTimeMs = 0;
+  private boardReturnTimeMs = 0;
   private currentRecord = CLEAR_SAFETY_RECORD;
   private store = createMemorySafetyStore();
 
-  constructor(private readonly controllerUid: string) {}
+  constructor(
+    private readonly controllerUid: string,
+    private readonly clock: Clock,
+  ) {}
 
   get record(): SafetyRecord {
     return this.currentRecord;
+  }
+
+  /** While this is true polling sends no MSP, which would postpone the board's own bank return. */
+  get isAwaitingBoardReturn(): boolean {
+    const isDue = this.clock.getTimeMs() < this.boardReturnTimeMs;
+    return isDue && areBanksUnconfirmed(this.currentRecord) && !this.isHoldRunning;
+  }
+
+  awaitBoardReturn(): void {
+    this.boardReturnTimeMs = this.clock.getTimeMs() + BOARD_RETURN_DELAY_MS;
+  }
+
+  /**
+   * If the switch moves just before a write, a dongle selects the intended bank again by itself. No
+   * status shows that, so the banks are unconfirmed until the store or the dongle's own return.
+   */
+  async recordDongleSelection(activeBanks: BankPair): Promise<void> {
+    this.awaitBoardReturn();
+    await this.recordOutcome({ unconfirmedBanks: activeBanks });
   }
 
   async attachStore(store: SafetyRecordStore): Promise<void> {

@@ -117,7 +117,10 @@ class WriteSequence {
     const addressIds = listAddressIds(write);
 
     msp.assertDisarmed();
-    if (!hasUnstoredWrites) await safety.recordIntent({ hasUnstoredWrites: true });
+    const uncheckedWrite = this.transaction.describeWrite(write);
+    if (!hasUnstoredWrites || uncheckedWrite) {
+      await safety.recordIntent({ hasUnstoredWrites: true, uncheckedWrite });
+    }
     report.newValues = omit(newValues, addressIds);
     report.sentAddressIds = [...sentAddressIds, ...addressIds];
     try {
@@ -159,25 +162,28 @@ class WriteSequence {
       if (!isAccepted || bankKind === null || msp.status.activeBanks[bankKind] === bank)
         throw error;
       if (!isLinkError(error, 'bankChanged')) throw error;
-      await safety.recordOutcome({ hasWrongBankWrite: true });
+      await safety.recordOutcome({ hasWrongBankWrite: true, uncheckedWrite: null });
       throw new LinkError(
         'wrongBankWritten',
         `The bank changed during id=${write.id}, bank=${bank}`,
       );
     }
+    if (safety.record.uncheckedWrite) await safety.recordOutcome({ uncheckedWrite: null });
     msp.assertDisarmed();
   }
 
   /** The firmware corrects values on storing, so the earlier read-back no longer counts. */
-  private async readBackAfterStore({ activeGroup, otherGroups }: WritePlan): Promise<void> {
+  private async readBackAfterStore(plan: WritePlan): Promise<void> {
+    const { activeGroup, otherGroups, correctsOnSelection } = plan;
     const { context } = this.session.msp;
     const planGroupReads = (group: WriteGroup) => planVerifyReads(listGroupKeys(group), context);
     this.report.newValues = {};
 
     const firstRead = await this.transaction.readMessagesAfterStore(planGroupReads(activeGroup));
     this.recordValues(firstRead);
-    const isActiveGroupRead = isGroupActive(activeGroup, firstRead.status.activeBanks);
-    for (const group of isActiveGroupRead ? otherGroups : [activeGroup, ...otherGroups]) {
+    const isActiveGroupRead =
+      !correctsOnSelection && isGroupActive(activeGroup, firstRead.status.activeBanks);
+    for (const group of isActiveGroupRead ? otherGroups : [...otherGroups, activeGroup]) {
       await this.transaction.selectBanks(group.banks);
       this.recordValues(await this.transaction.readMessages(planGroupReads(group)));
     }

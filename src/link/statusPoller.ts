@@ -27,9 +27,7 @@ export async function pollController(
   session: ControllerSession,
   isFullPoll: boolean,
 ): Promise<void> {
-  const { clock, msp, safety } = session;
-  const isBoardReturnDue = clock.getTimeMs() < safety.boardReturnTimeMs;
-  if (isBoardReturnDue && safety.record.unconfirmedBanks !== null && !safety.isHoldRunning) return;
+  const { msp, safety } = session;
   try {
     await (isFullPoll ? readVerified(session) : msp.readPlainStatus());
   } catch (error) {

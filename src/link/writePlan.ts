@@ -1,8 +1,12 @@
-import type { BankPair, SettingValues } from '../domain/settings/settingValues';
-import { formatAddressId } from '../domain/settings/settingValues';
+import {
+  formatAddressId,
+  type BankPair,
+  type SettingAddress,
+  type SettingValues,
+} from '../domain/settings/settingValues';
 import type { MspContext, ReadRequest, ReadResult, WriteRequest } from '../msp/requests';
 import { decodeReplies, encodeWrites, planReadsForWrite } from '../msp/settingsCodec';
-import { listSideEffectKeys } from '../msp/sideEffects';
+import { listCorrectedBankAddresses, listSideEffectKeys } from '../msp/sideEffects';
 import type { BankGroup } from './bankGroups';
 import { getBankKind, groupByBanks, isAddressAvailable, listGroupKeys } from './bankGroups';
 import type { BankTransaction } from './bankTransaction';
@@ -28,6 +32,8 @@ export interface WritePlan {
   readonly activeGroup: WriteGroup;
   readonly otherGroups: readonly WriteGroup[];
   readonly oldValues: SettingValues;
+  /** The firmware can correct a bank's values when that bank is next selected. */
+  readonly correctsOnSelection: boolean;
 }
 
 /** Returns the reads of the written messages, and of the global ones that the firmware links. */
@@ -62,7 +68,10 @@ export async function prepareWritePlan(
 ): Promise<WritePlan> {
   const { context, status } = session.msp;
   assertTargetsAvailable(targets, context, status.bankCounts);
-  const { activeGroup, otherGroups } = groupByBanks(targets, context, status.activeBanks);
+  const keys = targets.map(({ key }) => key);
+  const correctedAddresses = listCorrectedBankAddresses(keys, context, status.bankCounts);
+  const addresses = [...targets, ...correctedAddresses];
+  const { activeGroup, otherGroups } = groupByBanks(addresses, context, status.activeBanks);
 
   const isReceiver = session.board.device.role === 'receiver';
   const activeKeys = [...listGroupKeys(activeGroup), ...(isReceiver ? TELEMETRY_KEYS : [])];
@@ -90,15 +99,17 @@ export async function prepareWritePlan(
     ),
     otherGroups: otherWriteGroups,
     oldValues,
+    correctsOnSelection: correctedAddresses.length > 0,
   };
 }
 
 function encodeGroup(
-  group: BankGroup<SettingTarget>,
+  group: BankGroup<SettingTarget | SettingAddress>,
   results: readonly ReadResult[],
   context: MspContext,
 ): WriteGroup {
-  const newValues = Object.fromEntries(group.addresses.map(({ key, newValue }) => [key, newValue]));
+  const targets = group.addresses.filter((address) => 'newValue' in address);
+  const newValues = Object.fromEntries(targets.map(({ key, newValue }) => [key, newValue]));
   const writes = encodeWrites(newValues, results, context)
     .filter(({ payload, oldPayload }) => payload.join() !== oldPayload.join())
     .map((write) => ({

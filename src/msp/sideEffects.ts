@@ -1,4 +1,6 @@
-import type { SettingKey } from '../domain/settings/settingValues';
+import { range } from 'es-toolkit';
+import { isApiVersionAtLeast } from '../domain/apiVersion';
+import type { BankPair, SettingAddress, SettingKey } from '../domain/settings/settingValues';
 import type { Message } from './message';
 import { filterConfigMessage, rpmNotchesMessage } from './messages/filters';
 import { governorConfigMessage, governorProfileMessage } from './messages/governor';
@@ -36,6 +38,18 @@ export function listSideEffectKeys(
   return getRecordIndex(context)
     .records.filter((record) => affectedMessages.includes(record.message))
     .flatMap((record) => record.keys);
+}
+
+/** From 12.9 the firmware corrects a governor profile whenever its bank is selected. */
+export function listCorrectedBankAddresses(
+  writtenKeys: readonly SettingKey[],
+  context: MspContext,
+  bankCounts: BankPair,
+): SettingAddress[] {
+  const isAffected =
+    isApiVersionAtLeast(context.apiVersion, '12.9') &&
+    writtenKeys.some((key) => key === 'gov_mode' || key === 'gov_handover_throttle');
+  return range(isAffected ? bankCounts.pid : 0).map((bank) => ({ key: 'gov_max_throttle', bank }));
 }
 
 /**

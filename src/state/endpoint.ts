@@ -40,6 +40,12 @@ export async function connectEndpoint(
   return link.connect(deviceId, onStep);
 }
 
+/** Disconnects, after any connect that is under way, and frees a demo's storage. */
+export async function closeEndpoint({ kind, hardware, storage }: Endpoint): Promise<void> {
+  await hardware.link.disconnect();
+  if (kind === 'demo') await storage.database.closeDatabase();
+}
+
 /** Remembers the board, and returns the model of its controller if it has one. */
 export async function registerConnection(
   { storage, kind }: Endpoint,

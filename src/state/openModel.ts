@@ -1,21 +1,24 @@
-import { mapValues } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 import type { Model } from '../domain/model';
 import type { SafetyWarning } from '../domain/safetyRecord';
-import type { SettingValues } from '../domain/settings/settingValues';
+import { listOutdatedChanges } from '../domain/settings/outdatedChanges';
+import type { PendingEdit } from '../domain/settings/pendingEdit';
+import { formatAddressId, type SettingValues } from '../domain/settings/settingValues';
 import { LinkError } from '../link/linkError';
 import type { InterruptedSave } from '../operations/applyChanges/applyResult';
+import { archiveEdits } from '../operations/archiveEdits';
 import type {
   ModelContext,
   OperationContext,
   StorageContext,
 } from '../operations/operationContext';
+import { replacePendingEdits } from '../storage/pendingEditRepository';
 import {
   loadSettingValues,
   saveSettingValues,
   type StoredValues,
 } from '../storage/settingValueRepository';
-import { createEditsStore, type EditsStore } from './editsStore';
+import { createEditsStore, removeEdits, type EditsStore } from './editsStore';
 import { createPreparedStore, type PreparedStore } from './preparedStore';
 import type { Session } from './session';
 
@@ -25,6 +28,8 @@ export interface OpenModelState {
   readonly safetyWarnings: readonly SafetyWarning[];
   /** The outcome of a save that a drop interrupted, until the pilot dismisses it. */
   readonly interruptedSave: InterruptedSave | null;
+  /** Edits whose meaning had changed were moved to a backup. True until the pilot dismisses it. */
+  readonly hasArchivedEdits: boolean;
 }
 
 /** The model on screen, with the storage that it lives in. */
@@ -58,6 +63,7 @@ export async function createOpenModel(
       name: model.name,
       safetyWarnings: [],
       interruptedSave: null,
+      hasArchivedEdits: false,
     })),
     valuesStore: createStore(() => storedValues),
     editsStore: await createEditsStore(context),
@@ -66,12 +72,31 @@ export async function createOpenModel(
   };
 }
 
+async function archiveOutdatedEdits(openModel: OpenModel, outdatedEdits: PendingEdit[]) {
+  const { database, model, store, valuesStore, editsStore } = openModel;
+  await archiveEdits(openModel, outdatedEdits, valuesStore.getState().values);
+  // The stored edits must be gone before the values that would give them their new meaning arrive.
+  const addressIds = outdatedEdits.map(formatAddressId);
+  const keptEdits = Object.values(editsStore.getState().edits).filter(
+    (edit) => !addressIds.includes(formatAddressId(edit)),
+  );
+  await replacePendingEdits(database, model.id, keptEdits);
+  removeEdits(editsStore, addressIds);
+  store.setState({ hasArchivedEdits: true });
+}
+
 async function recordValues(openModel: OpenModel, values: SettingValues): Promise<void> {
+  const { valuesStore, editsStore } = openModel;
+  const edits = Object.values(editsStore.getState().edits);
+  const outdatedEdits = listOutdatedChanges(edits, valuesStore.getState().values, values);
+  if (outdatedEdits.length > 0) await archiveOutdatedEdits(openModel, outdatedEdits);
+
   const readAtMs = Math.round(openModel.clock.getTimeMs());
-  openModel.valuesStore.setState((state) => ({
-    values: { ...state.values, ...values },
-    readTimesMs: { ...state.readTimesMs, ...mapValues(values, () => readAtMs) },
-  }));
+  valuesStore.setState((state) => {
+    const readTimesMs = { ...state.readTimesMs };
+    for (const addressId of Object.keys(values)) readTimesMs[addressId] = readAtMs;
+    return { values: { ...state.values, ...values }, readTimesMs };
+  });
   await saveSettingValues(openModel.database, openModel.model.id, values, readAtMs);
 }
 

@@ -58,7 +58,9 @@ export async function saveChanges(
 
   const settledEdits = result.changeResults.flatMap(({ state, actualValue }, index) => {
     const edit = edits[index];
-    return edit ? [{ edit, state, actualValue }] : [];
+    // The write's fresh read can show that an edit is outdated, which archives it.
+    const isPending = edit && formatAddressId(edit) in editsStore.getState().edits;
+    return isPending ? [{ edit, state, actualValue }] : [];
   });
   putEdits(
     editsStore,

@@ -182,12 +182,13 @@ export function runSaveFlow(
 ): Promise<ApplyResult | null> {
   return runExclusive(openModel, async () => {
     if (request.changes.length === 0) return null;
+    const { values: baseValues } = openModel.valuesStore.getState();
     if (!(await confirmWrite(openModel, request))) return null;
 
     const onProgress = (progress: ApplyProgress) =>
       getSaveFlowStore(openModel).setState({ progress });
     onProgress({ stage: 'writing', fraction: 0 });
-    const result = await saveChanges(openModel, { ...request, onProgress });
+    const result = await saveChanges(openModel, { ...request, baseValues, onProgress });
     recordPendingRestart(openModel, result);
     await reportResult(openModel, { result, isRestart: false }, onVerified);
 

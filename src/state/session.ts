@@ -8,7 +8,7 @@ import {
   waitForRetryInterval,
 } from '../operations/reconnect';
 import type { Hardware } from '../services';
-import { connectEndpoint, type Endpoint } from './endpoint';
+import { closeEndpoint, connectEndpoint, type Endpoint } from './endpoint';
 import type { SessionState } from './sessionState';
 
 const STATUS_RETRY_MS = 1000;
@@ -44,6 +44,7 @@ export class Session {
   private readonly clock: Clock;
   private readonly controllerUid: string | undefined;
   private isAttemptRunning = false;
+  private isOtherControllerConnected = false;
   private dropCount = 0;
 
   constructor(
@@ -69,10 +70,15 @@ export class Session {
       this.link.subscribe('status', ({ isArmed }) => this.setArmed(isArmed)),
       this.link.subscribe('bank', (activeBanks) => this.store.setState({ activeBanks })),
       this.link.subscribe('device', (device) => this.store.setState({ device })),
-      this.link.subscribe('safety', options.onSafetyWarnings),
+      this.link.subscribe('safety', (warnings) => {
+        if (!this.isOtherControllerConnected) options.onSafetyWarnings(warnings);
+      }),
       this.link.subscribe('disconnected', () => this.handleDrop()),
       options.foregroundStore.subscribe((state) => this.handleForeground(state.isInForeground)),
     ];
+    // The link outlives its sessions, and the app can have left the foreground during the connect.
+    this.link.setPollingEnabled(this.isInForeground());
+    if (!this.isInForeground()) this.expireDisarmedState();
   }
 
   /** Starts 60 s of reconnection attempts. */
@@ -85,11 +91,13 @@ export class Session {
   }
 
   async close(): Promise<void> {
+    // A second disconnect could end the next session's connection.
+    if (this.isClosed) return;
     this.isClosed = true;
     this.reconnection?.abort();
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.store.setState({ connectionState: 'disconnected' });
-    await this.link.disconnect();
+    await closeEndpoint(this.options.endpoint);
   }
 
   private isConnected(): boolean {
@@ -191,10 +199,12 @@ export class Session {
     const connection = await connectEndpoint(this.options.endpoint);
     const { dropCount } = this;
     try {
+      this.assertOpen();
       this.verifyController(connection);
       this.store.setState(getHardwareState(connection));
       await this.options.prepareConnection(connection);
-      if (this.isClosed || this.dropCount !== dropCount) {
+      this.assertOpen();
+      if (this.dropCount !== dropCount) {
         throw new LinkError('disconnected', 'The connection ended while it was being prepared');
       }
     } catch (error) {
@@ -211,9 +221,15 @@ export class Session {
     this.options.onReconnected();
   }
 
+  private assertOpen(): void {
+    if (this.isClosed)
+      throw new LinkError('cancelled', 'The session was closed while it reconnected');
+  }
+
   private verifyController({ controller }: Connection): void {
     const uid = controller?.identity.uid;
-    if (uid === this.controllerUid) return;
+    this.isOtherControllerConnected = uid !== this.controllerUid;
+    if (!this.isOtherControllerConnected) return;
     throw new LinkError(
       'wrongController',
       `Expected controller uid=${this.controllerUid ?? 'none'}, found uid=${uid ?? 'none'}`,

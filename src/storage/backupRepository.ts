@@ -66,7 +66,7 @@ export function listBackups(database: SqlExecutor, modelId: string, page: PageRa
 export function listForeignBackups(database: SqlExecutor, modelId: string, page: PageRange) {
   return querySummaries(
     database,
-    `WHERE model_id != ? OR kind = 'imported'
+    `WHERE (model_id != ? AND kind != 'unsavedEdits') OR kind = 'imported'
      ORDER BY row_number() OVER (PARTITION BY controller_uid, model_name ${NEWEST_FIRST}),
        created_at_ms DESC, rowid DESC
      LIMIT ? OFFSET ?`,
@@ -82,11 +82,12 @@ export function listAutomaticBackupsSince(database: SqlExecutor, modelId: string
   );
 }
 
-/** Imported files do not count: they are not a record of this model's controller. */
+/** Imported files and unsaved edits do not count: they are no record of this model's controller. */
 export async function findLatestWholeBackup(database: SqlExecutor, modelId: string) {
   const [summary] = await querySummaries(
     database,
-    `WHERE model_id = ? AND kind != 'imported' AND instr(gaps_json, '"otherBanks"') = 0
+    `WHERE model_id = ? AND kind NOT IN ('imported', 'unsavedEdits')
+       AND instr(gaps_json, '"otherBanks"') = 0
      ${NEWEST_FIRST} LIMIT 1`,
     [modelId],
   );

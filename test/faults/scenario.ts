@@ -128,6 +128,7 @@ const actionArbitrary = fc.oneof(
   weigh(4, createKind('hold', { output: fc.constantFrom('swash', 'tail', 'servo') })),
   weigh(1, createKind('changeElsewhere', { bank: bankArbitrary })),
   weigh(1, createKind('followWarnings')),
+  weigh(2, createKind('updateFirmware', { hasUploadRoute: fc.boolean() })),
   weigh(9, concurrentActionArbitrary),
 );
 

@@ -1,10 +1,17 @@
 import { waitForDuration } from '../../src/domain/clock';
+import { getFirmwareUpdate } from '../../src/state/firmwareUpdate';
 import { getWriteLock } from '../../src/state/sessionState';
 import { closeWorkspace, connectWorkspace } from '../../src/state/workspace';
 import type { Environment } from './environment';
+import { Invariant } from './violation';
 
 const RECONNECT_WAIT_MS = 20_000;
 const RECONNECT_CHECK_INTERVAL_MS = 250;
+const UPDATE_WAIT_MS = 45_000;
+const FIRMWARE_IMAGE = {
+  version: 'RXV2-0.9.940',
+  bytes: Buffer.from('\xe9 RXV2-0.9.940 '.padEnd(35_000), 'latin1'),
+};
 const RATES_TYPES = { betaflight: 1, actual: 4 };
 
 function leaveModel(environment: Environment): void {
@@ -72,11 +79,33 @@ async function changeElsewhere(environment: Environment, { bank }): Promise<void
   controller.writtenChanges.delete(`rates_type@${bank}`);
 }
 
+/** The update waits for WiFi or a connection until the pilot cancels it. */
+async function updateFirmware(environment: Environment, { hasUploadRoute }): Promise<void> {
+  const { phone, openModel, simulator } = environment;
+  if (!openModel) return;
+  simulator.receiver.updater.hasUploadRoute = hasUploadRoute;
+  const update = getFirmwareUpdate(phone.app, openModel.session);
+  update.store.setState({ image: FIRMWARE_IMAGE });
+  update.confirmTransmitterOff(!simulator.transmitter.isOn);
+  const cancelTimer = openModel.clock.setTimer(() => update.cancelUpdate(), UPDATE_WAIT_MS);
+  await update.startUpdate().finally(cancelTimer);
+
+  const { result } = update.store.getState();
+  const { firmwareVersion } = simulator.receiver.board;
+  if (result?.outcome === 'updated' && firmwareVersion !== FIRMWARE_IMAGE.version) {
+    environment.report(
+      Invariant.verifiedIsStored,
+      `Updated, but the board runs ${firmwareVersion}`,
+    );
+  }
+}
+
 /** The actions that need no open model, by kind. */
 export const SESSION_ACTIONS = {
   disconnect,
   switchModel,
   followWarnings,
   changeElsewhere,
+  updateFirmware,
   event: async (environment: Environment, { event }) => environment.applyEvent(event),
 };

@@ -104,3 +104,15 @@ test.each([Number.NaN, 31, -31])('refuses to hold %d°', async (angleDegrees) =>
 
   expect(simulator.requests).toEqual([]);
 });
+
+test('a drop directly after the confirmation of a hold leaves a warning', async () => {
+  const { link, run, simulator, getWarnings } = await connectTestModel();
+  simulator.injectFault(
+    { kind: 'dropAfterReply' },
+    ({ msp }) => msp?.id === MSP_IDS.batch && simulator.getBladeAngles().collective > 4,
+  );
+
+  await run(link.hold(5));
+
+  expect(getWarnings()).toEqual(['overrideUnreleased']);
+});

@@ -5,11 +5,12 @@ import type { BankKind, BankPair } from '../../../src/domain/settings/settingVal
 import { getU8 } from '../bytes';
 import { Msp, RATE_BANK_FLAG } from '../messageIds';
 import { getReplyPayload } from '../mspEndpoint';
-import { isTransmitterLive, type Board } from './board';
+import { wasTransmitterHeardWithin, type Board } from './board';
 import { decodeStatusReading } from './controllerClient';
 import type { MspCall } from './mspCall';
 
 const BANK_KINDS = ['pid', 'rate'] as const;
+const TRANSMITTER_QUIET_MS = 3500;
 const RESTORE_DELAY_MS = 5000;
 const RESTORE_RETRY_DELAY_MS = 2000;
 const MAX_RESTORE_ATTEMPTS = 5;
@@ -74,10 +75,10 @@ export class BankGuard {
     if (call.isGuarded && writeKind) return this.prepareGuardedWrite(writeKind);
     if (call.isGuarded && call.id === Msp.store) {
       const reason = await this.checkDisarmed();
-      if (!reason && !isTransmitterLive(this.board)) await this.selectClientBanks(BANK_KINDS);
+      if (!reason && !this.isTransmitterLive()) await this.selectClientBanks(BANK_KINDS);
       return reason;
     }
-    if (this.board.role === 'receiver' && !isTransmitterLive(this.board)) {
+    if (this.board.role === 'receiver' && !this.isTransmitterLive()) {
       const kind = writeKind ?? BANKED_READS[call.id];
       if (kind) await this.selectClientBanks([kind]);
       if (call.id === Msp.store) await this.selectClientBanks(BANK_KINDS);
@@ -103,6 +104,10 @@ export class BankGuard {
     }
     if (call.id === Msp.reboot) this.knownBanks = {};
     this.scheduleRestore(RESTORE_DELAY_MS, 1);
+  }
+
+  private isTransmitterLive(): boolean {
+    return wasTransmitterHeardWithin(this.board, TRANSMITTER_QUIET_MS);
   }
 
   private async checkDisarmed(): Promise<string | undefined> {
@@ -140,14 +145,14 @@ export class BankGuard {
     if (this.clientBanks[kind] === undefined) return 'no bank has been selected';
     const reason = await this.checkDisarmed();
     if (reason) return reason;
-    if (!isTransmitterLive(this.board)) await this.selectClientBanks([kind]);
+    if (!this.isTransmitterLive()) await this.selectClientBanks([kind]);
     const isOnClientBank = this.knownBanks[kind] === this.clientBanks[kind];
     return isOnClientBank ? undefined : 'the flight controller is on another bank';
   }
 
   private async prepareSelection(call: MspCall): Promise<string | undefined> {
     const home = call.isGuarded ? call.home : undefined;
-    if (isTransmitterLive(this.board)) {
+    if (this.isTransmitterLive()) {
       if (!home) return undefined;
       const { kind, bank } = decodeSelection(call.payload);
       await this.checkDisarmed();

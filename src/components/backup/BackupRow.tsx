@@ -11,6 +11,7 @@ const KIND_ICONS: Record<BackupKind, IconName> = {
   manual: 'content-save-outline',
   beforeRestore: 'backup-restore',
   imported: 'file-import-outline',
+  unsavedEdits: 'pencil-outline',
 };
 
 interface BackupRowProps {

@@ -8,6 +8,7 @@ import type { Session } from '../../state/session';
 import { useWorkspace } from '../../state/useWorkspace';
 import { spacing } from '../../theme/tokens';
 import { Banner, type BannerProps } from '../Banner';
+import { ArchivedEditsBanner } from './ArchivedEditsBanner';
 import { InterruptedSaveBanner } from './InterruptedSaveBanner';
 import { SafetyBanners } from './SafetyBanners';
 
@@ -21,6 +22,7 @@ export function SessionBanners() {
       {openModel?.isPreparing && <PreparingBanner openModel={openModel} />}
       {openModel && <SafetyBanners openModel={openModel} bannerStyle={styles.banner} />}
       {openModel && <InterruptedSaveBanner openModel={openModel} style={styles.banner} />}
+      {openModel && <ArchivedEditsBanner openModel={openModel} style={styles.banner} />}
     </ScrollView>
   );
 }

@@ -56,7 +56,7 @@ export interface BackupContent extends CliContent {
   readonly values: SettingValues;
 }
 
-export type BackupKind = 'automatic' | 'manual' | 'beforeRestore' | 'imported';
+export type BackupKind = 'automatic' | 'manual' | 'beforeRestore' | 'imported' | 'unsavedEdits';
 
 /** What a list shows, without the values. */
 export interface BackupSummary extends Pick<

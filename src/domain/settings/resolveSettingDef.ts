@@ -1,12 +1,12 @@
 import { range } from 'es-toolkit';
 import type { ApiVersion } from '../apiVersion';
-import { RATE_AXES, RATES_TYPES } from '../rates/rateProfile';
+import { RATE_AXES, RATE_PROFILE_KEYS, RATES_TYPE_KEY, RATES_TYPES } from '../rates/rateProfile';
 import { findAdjustedSetting } from './adjustedSetting';
 import { countDecimals } from './definitions/settingSpec';
 import { listAdjustmentFunctions } from './identifiers/adjustmentFunctions';
 import { getRateScale, type RateKeySuffix } from './rateScales';
 import type { SettingDef } from './settingDef';
-import { getNumber, type SettingValues } from './settingValues';
+import { getNumber, type SettingKey, type SettingValues } from './settingValues';
 
 const RATE_KEY_SUFFIXES: readonly RateKeySuffix[] = ['rc_rate', 'srate', 'expo'];
 const TAIL_TRAVEL_KEYS = ['mixer_input.SY.min', 'mixer_input.SY.max', 'tail_center_trim'];
@@ -36,6 +36,15 @@ export function resolveSettingDef(
     return tailMode === VARIABLE_PITCH_TAIL_MODE ? def : rescaleDef(def, 0.1, '%');
   }
   return resolveAdjustmentDef(def, values, apiVersion);
+}
+
+/** Returns the key, in the same bank, whose value decides what the value of `key` means. */
+export function getUnitKey(key: SettingKey): SettingKey | undefined {
+  if (key === RATES_TYPE_KEY || RATE_PROFILE_KEYS.includes(key)) return RATES_TYPE_KEY;
+  if (key === 'yaw_precomp_cutoff') return 'pid_mode';
+  if (TAIL_TRAVEL_KEYS.includes(key)) return 'tail_rotor_mode';
+  const rowPath = ADJUSTMENT_VALUE_PATTERN.exec(key)?.[1];
+  return rowPath && `${rowPath}.function`;
 }
 
 function resolveRateDef(

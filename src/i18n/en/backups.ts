@@ -15,6 +15,7 @@ export const backups = {
     manual: 'Manual backup',
     beforeRestore: 'Before a restore',
     imported: 'Imported file',
+    unsavedEdits: 'Unsaved edits',
   },
   details: '{{moment}} · Firmware {{version}}',
   from: 'From {{name}}',

@@ -9,6 +9,8 @@ export const linkErrors = {
     'The receiver is connected, but the flight controller does not answer. Check its power and wiring.',
   notRotorflight: 'This flight controller does not run Rotorflight.',
   firmwareTooOld: 'Firmware 2.2 or later required',
+  boardTooOld:
+    'The receiver’s firmware is too old for Swashlink. Update it to 0.9.932 or later from its own web page, then connect again.',
   wrongController: 'A different helicopter answered. Nothing was changed. Connect again.',
   armed: 'Model armed — disarm to edit',
   armedStateUnknown: 'The app cannot tell whether the model is armed. Disarm it and try again.',
@@ -35,6 +37,8 @@ export const linkErrors = {
 
 export const applyErrors = {
   invalidValue: 'A value is not valid for this helicopter, so nothing was saved.',
+  changedElsewhere:
+    'The helicopter’s setup was changed elsewhere, and these numbers would now mean something else. Nothing was saved. Check the page again.',
   cutsLink: 'This change would cut the app’s own link to the helicopter, so it was not saved.',
   invalidPorts:
     'The flight controller does not accept this combination of ports and would reset all of them. Nothing was saved.',

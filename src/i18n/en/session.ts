@@ -15,6 +15,11 @@ export const session = {
   reviewReadAt: 'Last read {{moment}}',
   reviewUnread: 'No settings have been read yet. Connect to read them.',
   dismissWarning: 'I have done this',
+  archivedEdits: {
+    title: 'Unsaved edits moved to Backups',
+    message:
+      'The firmware or a setting that they depend on has changed, so they would now mean something else. Restore “Unsaved edits” to check and apply them.',
+  },
   interruptedSave: {
     title: 'A save was interrupted',
     message_one: '{{activeCount}} of {{count}} change confirmed active.',

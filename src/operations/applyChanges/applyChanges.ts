@@ -1,7 +1,10 @@
-import { keyBy, partition, uniqBy } from 'es-toolkit';
+import { differenceBy, keyBy, partition, uniqBy } from 'es-toolkit';
 import type { ChangeSource } from '../../domain/history';
-import type { SettingChange } from '../../domain/settings/settingValues';
-import { formatAddressId } from '../../domain/settings/settingValues';
+import {
+  formatAddressId,
+  type SettingChange,
+  type SettingValues,
+} from '../../domain/settings/settingValues';
 import type { FcLink } from '../../link/fcLink';
 import { listKeysToWriteAfterRestart } from '../../msp/sideEffects';
 import { loadSettingValues } from '../../storage/settingValueRepository';
@@ -17,6 +20,8 @@ import { writeChanges } from './writeChanges';
 export interface ApplyRequest {
   readonly changes: readonly SettingChange[];
   readonly source: ChangeSource;
+  /** The controller's values under which the changes were made. The default is the latest read. */
+  readonly baseValues?: SettingValues;
   /** Restarts the controller if a change needs it, and verifies again. Servos can then move. */
   readonly shouldRestart?: boolean;
   readonly onProgress?: (progress: ApplyProgress) => void;
@@ -54,9 +59,12 @@ async function runRequest(context: OperationContext, request: ApplyRequest): Pro
 
   let changes: SettingChange[];
   let keysAfterRestart: string[];
+  let baseValues: SettingValues;
   try {
-    const { values } = await runStorageTask(() => loadSettingValues(database, model.id));
-    changes = clampChanges(request.changes, values, model.apiVersion, request.source);
+    baseValues =
+      request.baseValues ??
+      (await runStorageTask(() => loadSettingValues(database, model.id))).values;
+    changes = clampChanges(request.changes, baseValues, model.apiVersion, request.source);
     await verifyPortRules(link, changes);
     await verifyChannelMap(link, changes);
     const keys = changes.map(({ key }) => key);
@@ -65,7 +73,7 @@ async function runRequest(context: OperationContext, request: ApplyRequest): Pro
     return createUnappliedResult(request.changes, expectCodedError(error));
   }
 
-  const journal = new ChangeJournal(context, request.source);
+  const journal = new ChangeJournal(context, request.source, baseValues);
   if (request.shouldRestart) {
     return writeWithRestart(context, journal, changes, keysAfterRestart, request.onProgress);
   }
@@ -123,7 +131,11 @@ function mergeResults(earlier: ApplyResult, later: ApplyResult): ApplyResult {
     changeResults: earlier.changeResults.map(
       (result) => laterResults[formatAddressId(result.change)] ?? result,
     ),
-    otherChanges: uniqBy([...later.otherChanges, ...earlier.otherChanges], formatAddressId),
+    otherChanges: differenceBy(
+      uniqBy([...later.otherChanges, ...earlier.otherChanges], formatAddressId),
+      earlier.changeResults.map(({ change }) => change),
+      formatAddressId,
+    ),
     values: { ...earlier.values, ...later.values },
     needsRestart: earlier.needsRestart || later.needsRestart,
     historyEntryId: later.historyEntryId ?? earlier.historyEntryId,

@@ -1,8 +1,12 @@
 import { bytesToHex } from '@noble/hashes/utils';
 import { uniqBy } from 'es-toolkit';
 import type { ChangeSource } from '../../domain/history';
-import type { SettingChange, SettingValues } from '../../domain/settings/settingValues';
-import { formatAddressId } from '../../domain/settings/settingValues';
+import {
+  formatAddressId,
+  mergeChanges,
+  type SettingChange,
+  type SettingValues,
+} from '../../domain/settings/settingValues';
 import type { PayloadWrite, WriteReport } from '../../link/settingCalls';
 import { TELEMETRY_KEYS } from '../../link/telemetryDefaults';
 import type { SqlExecutor } from '../../storage/database';
@@ -61,6 +65,8 @@ export class ChangeJournal {
   constructor(
     private readonly context: ModelContext,
     readonly source: ChangeSource,
+    /** The values under which the changes were made. */
+    readonly baseValues: SettingValues,
   ) {
     this.journal = {
       id: context.createId(),
@@ -120,8 +126,10 @@ export class ChangeJournal {
     });
   }
 
+  /** An address that changes twice keeps its first old value and its last new value. */
   private withHistoryChanges(changes: readonly SettingChange[]): SettingChange[] {
-    return uniqBy([...this.historyChanges, ...changes], formatAddressId);
+    const allChanges = uniqBy([...this.historyChanges, ...changes], formatAddressId);
+    return listEffectiveChanges(allChanges, mergeChanges({}, changes));
   }
 
   private runTransaction(task: (transaction: SqlExecutor) => Promise<void>): Promise<void> {

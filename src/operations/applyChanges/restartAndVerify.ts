@@ -1,4 +1,5 @@
 import type { SettingChange } from '../../domain/settings/settingValues';
+import { listCorrectedBankAddresses } from '../../msp/sideEffects';
 import { loadSettingValues } from '../../storage/settingValueRepository';
 import type { OperationContext } from '../operationContext';
 import { expectCodedError, runStorageTask } from './applyError';
@@ -17,7 +18,13 @@ export async function restartAndVerify(
     await link.controller.restartController();
     needsRestart = false;
 
-    const values = await link.readSettings(changes);
+    const keys = changes.map(({ key }) => key);
+    const correctedAddresses = listCorrectedBankAddresses(
+      keys,
+      link.getMspContext(),
+      model.bankCounts,
+    );
+    const values = await link.readSettings([...changes, ...correctedAddresses]);
     await runStorageTask(() => context.recordValues(values));
     return {
       changeResults: changes.map((change) => compareStoredValue(change, values)),

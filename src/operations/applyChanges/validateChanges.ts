@@ -2,6 +2,7 @@ import type { ApiVersion } from '../../domain/apiVersion';
 import type { ChangeSource } from '../../domain/history';
 import { CHANNEL_MAP_KEYS, getChannelMap, isPermutation } from '../../domain/radio/channelMap';
 import { getCatalog } from '../../domain/settings/catalog';
+import { listOutdatedChanges } from '../../domain/settings/outdatedChanges';
 import {
   findLinkCuttingChanges,
   findPortProblems,
@@ -50,6 +51,16 @@ export function clampChanges(
       : resolveSettingDef(def, changedValues, bank, apiVersion);
     return { ...change, newValue: clampValue(resolvedDef, newValue) };
   });
+}
+
+export function assertSameMeaning(
+  changes: readonly SettingChange[],
+  baseValues: SettingValues,
+  freshValues: SettingValues,
+): void {
+  const [change] = listOutdatedChanges(changes, baseValues, freshValues);
+  if (change === undefined) return;
+  throw new ApplyError('changedElsewhere', `The unit of ${formatAddressId(change)} has changed`);
 }
 
 /** A limit can depend on a value, such as the rates type, that has changed since it was read. */

@@ -4,7 +4,7 @@ import { expectCodedError, runStorageTask } from './applyError';
 import type { ApplyResult } from './applyResult';
 import type { ChangeJournal } from './changeJournal';
 import { getChangeResult, isRestartNeeded, listOtherChanges } from './changeResults';
-import { assertWithinLimits } from './validateChanges';
+import { assertSameMeaning, assertWithinLimits } from './validateChanges';
 
 export interface WriteOutcome {
   readonly result: ApplyResult;
@@ -24,6 +24,7 @@ export async function writeChanges(
     expectedUid: controllerUid,
     onProgress,
     async onPrepared(oldValues, writes) {
+      assertSameMeaning(changes, journal.baseValues, oldValues);
       assertWithinLimits(changes, oldValues, apiVersion, journal.source);
       await journal.recordIntent(changes, oldValues, writes);
     },

@@ -36,6 +36,8 @@ export class ControllerMonitor {
   private readonly laterValues = new Set<string>();
   private readonly unreportedCorrections = new Set<string>();
   private readonly pilotBankHistory: BankPair[] = [];
+  /** The firmware stores by itself on disarming, which the app cannot prevent. */
+  private readonly flownBanks: BankPair[] = [];
   private hasInterruptedSave = false;
   private hasWrongBankWrite = false;
   private runtime: unknown;
@@ -65,6 +67,7 @@ export class ControllerMonitor {
     this.runtime = runtime;
     this.observePilotBanks(hasRestarted);
     if (hasRestarted) this.hasWrongBankWrite = false;
+    if (runtime.isArmed) this.flownBanks.push(ram.activeBanks);
 
     this.flash.update(flash);
     const { changes, reservedBytes } = this.ram.update(ram);
@@ -106,7 +109,9 @@ export class ControllerMonitor {
       requireWarning(Invariant.pilotBanks, fact, 'bankUnconfirmed');
     }
     const isPilotBank = (kind: 'pid' | 'rate') =>
-      this.pilotBankHistory.some((banks) => banks[kind] === flash.activeBanks[kind]);
+      [...this.pilotBankHistory, ...this.flownBanks].some(
+        (banks) => banks[kind] === flash.activeBanks[kind],
+      );
     if (!isPilotBank('pid') || !isPilotBank('rate')) {
       const fact = `bootBanks=${JSON.stringify(flash.activeBanks)}`;
       requireWarning(Invariant.pilotBanks, fact, 'bankUnconfirmed');

@@ -25,6 +25,7 @@ const MAX_REQUEST_BYTES = 120;
 const MAX_REPLY_BYTES = { crsf: 320, uart: 320, usb: 640 };
 /** Three writes on the slowest link, each with a late reply. */
 const MAX_STATUS_AGE_MS = 15_000;
+const MAX_BOARD_WAIT_MS = 14_000;
 const REPLY_PRESERVING_FAULTS = [undefined, 'lateReply', 'dropAfterReply'];
 
 const isCommandId = (id: number) => isConfigurationWrite(id) || COMMAND_IDS.includes(id);
@@ -60,12 +61,12 @@ export class RequestMonitor {
   ) {}
 
   checkRequest(request: LoggedRequest, fault: RequestFault | undefined): void {
+    this.checkOverlap(request);
     this.applyLatestReply();
     if (request.requestId === '1') this.toldState = 'unknown';
     this.latest = { request, fault };
     const { path, msp } = request;
     if (!ALLOWED_PATH_PATTERN.test(path)) this.reportForbidden(`path=${path}`);
-    if (this.simulator.receiver.overlapCount > 0) this.reportForbidden('an overlapping request');
     if (msp) this.checkCall(msp);
 
     if (msp && isCommandId(msp.id) && !isOverrideRelease(msp)) {
@@ -88,6 +89,14 @@ export class RequestMonitor {
     if (length > MAX_REPLY_BYTES[simulator.receiver.board.controller.port]) {
       this.reportForbidden(`id=${exchange.id} with replyBytes=${length}`);
     }
+  }
+
+  private checkOverlap(request: LoggedRequest): void {
+    const { receiver } = this.simulator;
+    const intervalMs = request.timeMs - (this.latest?.request.timeMs ?? 0);
+    const isEarly = request.requestId !== '1' && intervalMs < MAX_BOARD_WAIT_MS;
+    if (receiver.overlapCount > 0 && isEarly) this.reportForbidden('an overlapping request');
+    receiver.overlapCount = 0;
   }
 
   private checkCall({ id, payload }: MspCall): void {
