@@ -71,6 +71,14 @@ function isSelectedByApp({ possibleBanks }: BankSelection, banks: BankPair, kind
   return possibleBanks.some((possible) => possible[kind] === banks[kind]);
 }
 
+/** The pilot's earlier bank proves nothing, because the board returns to it by itself. */
+function isSelectedBySwitch(selection: BankSelection, banks: BankPair): boolean {
+  return BANK_KINDS.every(
+    (kind) =>
+      !isSelectedByApp(selection, banks, kind) && banks[kind] !== selection.pilotBanks[kind],
+  );
+}
+
 function getReturnBanks(selection: BankSelection, activeBanks: BankPair): BankPair {
   const getReturnBank = (kind: BankKind) =>
     isSelectedByApp(selection, activeBanks, kind) ? selection.pilotBanks[kind] : activeBanks[kind];
@@ -106,9 +114,7 @@ export async function returnToPilotBanks(
   await sendBankSelection(session, before.activeBanks, returnBanks, bankGuard);
   const after = await readSwitchState(session);
 
-  const isSwitchInControl = BANK_KINDS.every(
-    (kind) => !isSelectedByApp(selection, before.activeBanks, kind),
-  );
+  const isSwitchInControl = isSelectedBySwitch(selection, before.activeBanks);
   const mayHaveOverriddenSwitch =
     !isSwitchInControl &&
     [before, after].some((state) => hasSwitchMoved(selection.auxChannelsUs, state.auxChannelsUs));
