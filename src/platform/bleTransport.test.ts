@@ -21,6 +21,7 @@ function createScriptedTransport(permission = 'granted') {
   const observePermissionGrant = jest.fn(() => jest.fn());
   const transport = createBleTransport({
     observePermissionGrant,
+    scanOptions: {},
     getManager: () => manager,
     requestPermission: async () => permission,
   });

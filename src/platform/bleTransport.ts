@@ -20,12 +20,6 @@ const DEFAULT_MTU = 23;
 const ATT_HEADER_BYTES = 3;
 const UNKNOWN_RSSI_DBM = -100;
 
-/**
- * A board stays listed only while its advertisements keep arriving. By default iOS reports each
- * board once, and Android listens for 0.5 s in every 5 s. Scan mode 2 is `ScanMode.LowLatency`.
- */
-const SCAN_OPTIONS: ScanOptions = { allowDuplicates: true, scanMode: 2 };
-
 /** The adapter's other states are transient, and another state follows them. */
 const BLUETOOTH_STATES: Readonly<Partial<Record<string, BluetoothState>>> = {
   PoweredOn: 'ready',
@@ -52,6 +46,7 @@ export type BleManagerCalls = Pick<
 interface TransportOptions {
   /** Called on first use: on iOS, creating the manager shows the permission prompt. */
   readonly getManager: () => BleManagerCalls;
+  readonly scanOptions: ScanOptions;
   readonly requestPermission: () => Promise<BluetoothPermission>;
   /** Reports that the user has granted a refused permission in the phone's settings. */
   readonly observePermissionGrant: (listener: () => void) => Unsubscribe;
@@ -85,10 +80,12 @@ function observeState(
   }
 
   void requestPermission().then((permission) => {
-    if (permission === 'granted') return observeAdapter();
-    if (!isObserving) return;
-    listener(permission);
-    stopObservingGrant = observePermissionGrant(observeAdapter);
+    if (permission === 'granted') {
+      observeAdapter();
+    } else if (isObserving) {
+      listener(permission);
+      stopObservingGrant = observePermissionGrant(observeAdapter);
+    }
   });
   return () => {
     isObserving = false;
@@ -98,13 +95,13 @@ function observeState(
 }
 
 /** The manager runs one scan at a time, so all listeners share it. */
-function createScanner(getManager: () => BleManagerCalls): BleTransport['scan'] {
+function createScanner({ getManager, scanOptions }: TransportOptions): BleTransport['scan'] {
   const listeners = new Set<(advertisement: Advertisement) => void>();
   // A scan fails when Bluetooth is off or not permitted, which `observeState` reports.
   const ignoreFailure = () => undefined;
 
   const startScan = () =>
-    getManager().startDeviceScan([SERVICE_UUID], SCAN_OPTIONS, (_error, device) => {
+    getManager().startDeviceScan([SERVICE_UUID], scanOptions, (_error, device) => {
       if (device === null) return;
       const advertisement = {
         deviceId: device.id,
@@ -189,7 +186,7 @@ async function connectDevice(
 export function createBleTransport(options: TransportOptions): BleTransport {
   return {
     observeState: (listener) => observeState(options, listener),
-    scan: createScanner(options.getManager),
+    scan: createScanner(options),
     connect: (deviceId, listener) => connectDevice(options.getManager(), deviceId, listener),
   };
 }

@@ -1,10 +1,13 @@
 import { once } from 'es-toolkit';
 import { PermissionsAndroid, Platform } from 'react-native';
-import { BleManager } from 'react-native-ble-plx';
+import { BleManager, ScanMode } from 'react-native-ble-plx';
 import type { Unsubscribe } from '../domain/clock';
 import type { BleTransport } from '../link/bleTransport';
 import { createBleTransport } from './bleTransport';
-import { hasAndroidBluetoothPermission, requestAndroidBluetoothPermission } from './bluetoothPermission';
+import {
+  hasAndroidBluetoothPermission,
+  requestAndroidBluetoothPermission,
+} from './bluetoothPermission';
 import { observeForeground } from './phoneFeatures';
 
 /** Android sends no event for a grant, so it is checked on each return from another app. */
@@ -21,6 +24,9 @@ function observePermissionGrant(listener: () => void): Unsubscribe {
 export function createNativeBleTransport(): BleTransport {
   return createBleTransport({
     getManager: once(() => new BleManager()),
+    // A board stays listed only while its advertisements keep arriving. By default iOS reports each
+    // board once, and Android listens for 0.5 s in every 5 s.
+    scanOptions: { allowDuplicates: true, scanMode: ScanMode.LowLatency },
     requestPermission: () =>
       Platform.OS === 'android'
         ? requestAndroidBluetoothPermission(PermissionsAndroid, Platform.Version)

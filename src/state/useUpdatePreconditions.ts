@@ -15,7 +15,7 @@ export function useUpdatePreconditions(session: Session): UpdatePreconditions {
   const statusStore = openModel && getSetupCheckStore(openModel);
   const flagMask = useSyncExternalStore(
     statusStore?.subscribe ?? subscribeToNothing,
-    () => statusStore?.getState().status?.armingDisableFlags,
+    () => statusStore?.getState().liveFacts.status?.armingDisableFlags,
   );
   const controllerFlags =
     openModel && flagMask !== undefined
