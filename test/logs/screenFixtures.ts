@@ -7,7 +7,7 @@ import { pressControl, waitForText } from '../support/renderApp';
 import { createLogFile } from './logFixtures';
 
 /** A 40-second flight of a helicopter with these settings. */
-export function recordFlight(values) {
+function recordFlight(values) {
   const options = getLatestFlightOptions({ values, firmwareVersion: '4.6.0', cellCount: 12 });
   return createSyntheticLog(createFlightScript({ ...options, durationS: 40, droopTimeS: 25 }));
 }
