@@ -5,6 +5,7 @@ import {
   listArmingDisableFlags,
 } from '../domain/settings/identifiers/armingDisableFlags';
 import { MSP } from '../msp/commandIds';
+import { decodeBoardInfo } from '../msp/identity';
 import {
   decodeAttitude,
   decodeBatteryState,
@@ -138,6 +139,10 @@ export function createControllerCalls(runner: OperationRunner): ControllerCalls 
   return {
     restartController: () => runner.runOperation('pilot', restartController),
     calibrateAccelerometer: () => runner.runOperation('pilot', calibrateAccelerometer),
+    readBoardInfo: () =>
+      runner.runOperation('background', async ({ msp }) =>
+        decodeBoardInfo(await msp.sendRead(FIXED_READS.boardInfo)),
+      ),
     readPidLoopRateHz: () =>
       runner.runOperation('pilot', async ({ msp }) =>
         decodePidLoopRateHz(await msp.sendRead(FIXED_READS.status)),

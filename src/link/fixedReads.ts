@@ -7,6 +7,7 @@ export const FIXED_READS = {
   apiVersion: createReadRequest(MSP.API_VERSION, 3),
   variant: createReadRequest(MSP.FC_VARIANT, 4),
   firmwareVersion: createReadRequest(MSP.FC_VERSION, 3),
+  boardInfo: createReadRequest(MSP.BOARD_INFO, 160),
   name: createReadRequest(MSP.NAME, 16),
   uid: createReadRequest(MSP.UID, 12),
   status: createReadRequest(MSP.STATUS, STATUS_REPLY_SIZE),

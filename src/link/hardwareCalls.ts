@@ -1,5 +1,6 @@
 import type { ControllerStatus } from '../domain/hardware';
 import type { SafetyRecordStore } from '../domain/safetyRecord';
+import type { BoardInfo } from '../msp/identity';
 import type { FlashSummary } from '../msp/logStorage';
 import type { RequestPriority } from './settingCalls';
 
@@ -66,6 +67,7 @@ export interface ControllerCalls {
   restartController(): Promise<void>;
   /** The firmware stores every setting when the calibration ends. */
   calibrateAccelerometer(): Promise<void>;
+  readBoardInfo(): Promise<BoardInfo>;
   readLiveStatus(): Promise<LiveStatus>;
   /** Measured over one cycle, so it varies slightly between reads. */
   readPidLoopRateHz(): Promise<number>;

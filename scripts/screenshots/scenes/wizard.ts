@@ -161,6 +161,7 @@ async function goToNextQuestion(page: Page, title: string) {
 
 async function openWizard(page: Page, { isControllerEmpty }: { isControllerEmpty: boolean }) {
   await startDemo(page);
+  await waitForText(page, 'Backed up today');
   if (isControllerEmpty) await pressDemoControl(page, 'switch', 'Empty controller');
   await pressButton(page, 'Wizard');
   await waitForText(page, 'Is the helicopter safe to work on?');

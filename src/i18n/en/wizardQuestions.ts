@@ -238,7 +238,7 @@ export const wizardQuestions = {
   },
   swashSticks: {
     title: 'Does the swashplate follow the sticks?',
-    body: 'With the transmitter on: right stick leans it right, forward leans it forward, and collective up raises the leading edge of each blade grip. Nothing binds as you circle the stick.',
+    body: 'With the transmitter on: aileron right leans it right, elevator forward leans it forward, and collective up raises the leading edge of each blade grip. Nothing binds as you circle the stick.',
   },
   tailStick: {
     title: 'Where do the tail’s leading edges go on right rudder?',

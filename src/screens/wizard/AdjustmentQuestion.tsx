@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HoldSafetyGate } from '../../components/hold/HoldSafetyGate';
@@ -30,10 +31,11 @@ export function AdjustmentQuestion({ adjustments, ...props }: AdjustmentQuestion
   const isDone = adjustments.every(({ target }) => wasHeld(target));
   if (!adjustment) return null;
 
+  const hasSeveralTargets = adjustments.some(({ target }) => !isEqual(target, adjustment.target));
   const options = adjustments.map(({ id, target }) => ({
     value: id,
     label: t(`wizard.adjustment.names.${id}`),
-    icon: wasHeld(target) ? ('check' as const) : undefined,
+    icon: hasSeveralTargets && wasHeld(target) ? ('check' as const) : undefined,
   }));
   return (
     <QuestionFrame
@@ -53,7 +55,7 @@ export function AdjustmentQuestion({ adjustments, ...props }: AdjustmentQuestion
         )}
         <HoldControls target={adjustment.target} />
         <AdjustmentStepper adjustment={adjustment} context={props.context} />
-        {!isDone && options.length > 1 && (
+        {!isDone && hasSeveralTargets && (
           <Text variant="caption" color="textSecondary" align="center">
             {t('wizard.adjustment.holdEach')}
           </Text>

@@ -45,6 +45,9 @@ function Reading({ question, context, reading }: QuestionProps & ReadingProps) {
     case 'radioLink':
     case 'sticks':
       return <ReceiverChannels context={context} reading={reading} />;
+    case 'swashSticks':
+    case 'tailStick':
+      return <Channels indexes={range(THROTTLE_CHANNEL_INDEX)} reading={reading} />;
     case 'throttleHold':
     case 'failsafe':
       return <Channels indexes={[THROTTLE_CHANNEL_INDEX]} reading={reading} />;

@@ -1,17 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
 import { HoldSafetyGate } from '../../components/hold/HoldSafetyGate';
 import type { IconName } from '../../components/Icon';
+import { useLivePolling } from '../../components/live/useLivePolling';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { showToast } from '../../components/toast';
 import type { SettingValues } from '../../domain/settings/settingValues';
 import type { ObservationId, ObservationTask } from '../../domain/wizard/question';
 import { getQuestion } from '../../domain/wizard/sequence';
+import { liveStatusSource } from '../../state/liveData';
 import type { OpenModel } from '../../state/openModel';
 import { returnToQuestion, saveReversal } from '../../state/wizard/wizardActions';
 import { DemoGauge, DemoGestureButton } from './DemoBench';
 import { HoldControls } from './HoldControls';
+import { LiveReadings } from './LiveReadings';
 import { getExpectedTarget, ObservationDrawing } from './ObservationDrawing';
 import { QuestionFrame } from './QuestionFrame';
 import { useHeldTargets } from './useHeldTargets';
@@ -48,7 +52,7 @@ export function ObservationQuestion({
   const [answer, setAnswer] = useState<ObservationId | null>(null);
   const { cause, remedy, expected, opposite } = task;
   const isWrong = answer === opposite;
-  const statusIfAnswered = isWrong ? 'failed' : 'done';
+  const verdict = 'values' in remedy ? 'reversed' : 'unsafe';
 
   async function reverseMovement(openModel: OpenModel, values: SettingValues) {
     // Even a save that fails can have taken effect, so the movement must be observed again.
@@ -56,6 +60,20 @@ export function ObservationQuestion({
     forgetHolds();
     if (await saveReversal(openModel, values)) showToast(t('wizard.observation.reverseSaved'));
   }
+
+  /** After a wrong movement, the remedy takes the place of Next. */
+  const remedyProps =
+    'values' in remedy
+      ? {
+          nextLabel: t('wizard.observation.reverse'),
+          onNext: () => startAction((openModel) => reverseMovement(openModel, remedy.values)),
+        }
+      : {
+          nextLabel: t('wizard.observation.goBack', {
+            stepNumber: getQuestion(remedy.questionId).stepNumber,
+          }),
+          onNext: () => startAction((openModel) => returnToQuestion(openModel, remedy.questionId)),
+        };
 
   const answerControl = (
     <SegmentedControl
@@ -74,7 +92,8 @@ export function ObservationQuestion({
   return (
     <QuestionFrame
       {...props}
-      status={answer ? statusIfAnswered : 'open'}
+      {...(isWrong && remedyProps)}
+      status={answer ? 'done' : 'open'}
       drawing={<ObservationDrawing {...props} task={task} />}
     >
       {'target' in cause ? (
@@ -91,34 +110,24 @@ export function ObservationQuestion({
           {answerControl}
         </>
       )}
-      {isWrong && 'values' in remedy && (
+      {isWrong && (
         <Banner
-          tone="warning"
-          title={t('wizard.observation.reversed.title')}
-          message={t('wizard.observation.reversed.message')}
-          action={{
-            label: t('wizard.observation.reverse'),
-            onPress: () => startAction((openModel) => reverseMovement(openModel, remedy.values)),
-          }}
+          tone={verdict === 'reversed' ? 'warning' : 'danger'}
+          title={t(`wizard.observation.${verdict}.title`)}
+          message={t(`wizard.observation.${verdict}.message`)}
         />
       )}
-      {isWrong && 'questionId' in remedy && <ReturnBanner questionId={remedy.questionId} />}
+      {'gestures' in cause && <GestureReadings {...props} />}
     </QuestionFrame>
   );
 }
 
-function ReturnBanner({ questionId }: { readonly questionId: string }) {
-  const { t } = useTranslation();
-  const { startAction } = useWizard();
+/** What the controller senses of the builder's gesture. */
+function GestureReadings(props: QuestionProps) {
+  useLivePolling(liveStatusSource);
   return (
-    <Banner
-      tone="danger"
-      title={t('wizard.observation.unsafe.title')}
-      message={t('wizard.observation.unsafe.message')}
-      action={{
-        label: t('wizard.observation.goBack', { stepNumber: getQuestion(questionId).stepNumber }),
-        onPress: () => startAction((openModel) => returnToQuestion(openModel, questionId)),
-      }}
-    />
+    <Card>
+      <LiveReadings {...props} />
+    </Card>
   );
 }
