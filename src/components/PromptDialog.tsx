@@ -15,7 +15,11 @@ interface PromptFormProps {
   readonly maxLength?: number;
   readonly keyboardType?: KeyboardTypeOptions;
   readonly submitLabel?: string;
-  /** Returns the error text for the trimmed input, or null. Empty input is always rejected. */
+  /** Accepts empty input. */
+  readonly isOptional?: boolean;
+  /** Wraps long text. The return key still submits. */
+  readonly isMultiline?: boolean;
+  /** Returns the error text for the trimmed input, or null. */
   readonly validate?: (text: string) => string | null;
   /** Receives the trimmed input. A thrown error is shown beside the field, which keeps its text. */
   readonly onSubmit: (text: string) => void | Promise<void>;
@@ -39,6 +43,8 @@ export function PromptDialog({ isVisible, title, ...formProps }: PromptDialogPro
 function PromptForm({
   initialValue,
   submitLabel,
+  isOptional = false,
+  isMultiline = false,
   validate,
   onSubmit,
   onCancel,
@@ -55,7 +61,8 @@ function PromptForm({
 
   async function submitText() {
     const trimmedText = text.trim();
-    const validationError = trimmedText === '' ? t('controls.required') : validate?.(trimmedText);
+    const isMissing = trimmedText === '' && !isOptional;
+    const validationError = isMissing ? t('controls.required') : validate?.(trimmedText);
     if (validationError) {
       setErrorText(validationError);
       return;
@@ -71,7 +78,9 @@ function PromptForm({
     <>
       <TextField
         autoFocus
-        selectTextOnFocus
+        selectTextOnFocus={!isMultiline}
+        multiline={isMultiline}
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
         value={text}
         error={errorText}

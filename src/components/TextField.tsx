@@ -50,7 +50,7 @@ export function TextField({
           selectionColor={colors.accent}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.input}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
           {...inputProps}
         />
         {suffix !== undefined && <Text color="textSecondary">{suffix}</Text>}
@@ -95,5 +95,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  multiline: { minHeight: 2 * sizes.button, paddingVertical: spacing.md, textAlignVertical: 'top' },
   accessory: { marginRight: -spacing.sm },
 }));

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+import { EMPTY_FLIGHT_NOTE, type FlightNote } from '../domain/blackbox/flightNote';
 import type { StoredLog } from '../domain/blackbox/storedLog';
 import { i18n } from './i18n';
 
@@ -7,6 +9,11 @@ export function getFlightTitle({ flightNumber }: Pick<StoredLog, 'flightNumber'>
   return flightNumber === null
     ? i18n.t('flights.unnumberedTitle')
     : i18n.t('flights.title', { number: flightNumber });
+}
+
+/** Returns "Good flight · No wind", or an empty string. */
+export function describeFlightNote({ isGood, text }: FlightNote = EMPTY_FLIGHT_NOTE): string {
+  return compact([isGood && i18n.t('flightTune.good'), text]).join(' · ');
 }
 
 /** Returns "1,950" or "−38.5". */

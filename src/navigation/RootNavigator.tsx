@@ -13,6 +13,8 @@ import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { CopyBankScreen } from '../screens/copyBank/CopyBankScreen';
 import { DemoPickerScreen } from '../screens/demo/DemoPickerScreen';
 import { FirmwareUpdateScreen } from '../screens/firmware/FirmwareUpdateScreen';
+import { FlightComparisonScreen } from '../screens/flightCompare/FlightComparisonScreen';
+import { FlightTuneScreen } from '../screens/flightCompare/FlightTuneScreen';
 import { FrontScreen } from '../screens/front/FrontScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { ChannelMonitorScreen } from '../screens/liveStatus/ChannelMonitorScreen';
@@ -22,6 +24,7 @@ import { RestoreScreen } from '../screens/restore/RestoreScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsPageScreen } from '../screens/settingsPage/SettingsPageScreen';
 import { SetupCheckScreen } from '../screens/setupCheck/SetupCheckScreen';
+import { StickResponseScreen } from '../screens/stickResponse/StickResponseScreen';
 import { TracesScreen } from '../screens/traces/TracesScreen';
 import { WizardScreen } from '../screens/wizard/WizardScreen';
 import { SymptomScreen } from '../screens/tuning/SymptomScreen';
@@ -69,6 +72,9 @@ export function RootNavigator() {
         <RootStack.Screen name="BlackBox" component={BlackBoxScreen} />
         <RootStack.Screen name="Vibration" component={VibrationScreen} />
         <RootStack.Screen name="Traces" component={TracesScreen} />
+        <RootStack.Screen name="StickResponse" component={StickResponseScreen} />
+        <RootStack.Screen name="FlightComparison" component={FlightComparisonScreen} />
+        <RootStack.Screen name="FlightTune" component={FlightTuneScreen} />
         <RootStack.Screen name="Prepared" component={PreparedScreen} />
         <RootStack.Screen name="Wizard" component={WizardScreen} />
         <RootStack.Screen name="Tuning" component={TuningScreen} />

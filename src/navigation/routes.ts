@@ -44,6 +44,10 @@ export type RootRoutes = {
   BlackBox: undefined;
   Vibration: { readonly logId: string };
   Traces: { readonly logId: string } | undefined;
+  StickResponse: { readonly logId: string };
+  /** Starts with this flight and its neighbour. */
+  FlightComparison: { readonly logId: string };
+  FlightTune: { readonly logId: string };
   Prepared: undefined;
   Wizard: undefined;
   Tuning: undefined;

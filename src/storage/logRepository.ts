@@ -91,7 +91,7 @@ export function assignFlightNumber(database: SqlExecutor, logId: string): Promis
 
 /**
  * Records the whole content of the flash, by log id. Forgets the logs that are now neither on the
- * flash nor on the phone, and numbers the new ones.
+ * flash nor on the phone, unless they have a note, and numbers the new ones.
  */
 export function saveFlashAddresses(
   database: Database,
@@ -111,7 +111,8 @@ export function saveFlashAddresses(
     }
     await transaction.executeStatement(
       `DELETE FROM logs
-       WHERE model_id = ? AND last_flash_address IS NULL AND downloaded_ranges_json = '[]'`,
+       WHERE model_id = ? AND last_flash_address IS NULL AND downloaded_ranges_json = '[]'
+         AND id NOT IN (SELECT log_id FROM flight_notes)`,
       [modelId],
     );
     const unnumberedLogs = await transaction.queryRows<{ id: string }>(

@@ -1,6 +1,4 @@
 import type { Page } from 'playwright-core';
-import { createDemoFlash } from '../../../dev/simulator/flightLogs/demoFlash';
-import { Simulator } from '../../../dev/simulator/simulator';
 import {
   connectBoard,
   getControl,
@@ -10,27 +8,9 @@ import {
   startDemo,
   waitForText,
 } from '../../../e2e/support/actions';
-import { VirtualClock } from '../../../dev/fakes/virtualClock';
 import type { SettingValues } from '../../../src/domain/settings/settingValues';
+import { createDemoLogFile, importFile, openFlightList } from '../flightSteps';
 import type { Scene } from '../scene';
-
-function createDemoLogFile(overrides: SettingValues = {}): Buffer {
-  const values = { ...new Simulator(new VirtualClock()).getStoredValues(), ...overrides };
-  const flash = createDemoFlash({ values, firmwareVersion: '4.6.0', cellCount: 12 });
-  return Buffer.from(flash.readRange(0, flash.usedBytes));
-}
-
-async function openFlightList(page: Page) {
-  await startDemo(page, 'Bench dongle');
-  await pressButton(page, 'Black box');
-  await waitForText(page, 'Flight 2');
-}
-
-async function importFile(page: Page, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Import');
-  await (await chooser).setFiles({ name: 'log.bbl', mimeType: 'application/octet-stream', buffer });
-}
 
 async function openWholeFlight(page: Page, overrides?: SettingValues) {
   await openFlightList(page);

@@ -39,6 +39,14 @@ export function DownloadCard({ log }: { readonly log: StoredLog }) {
 
   if (download) return <RunningDownload download={download} />;
   if (isWhollyDownloaded(log)) return null;
+  if (!isOnController(log) && !hasDownloadedBytes(log)) {
+    return (
+      <Banner
+        title={t('flights.download.settingsOnly')}
+        message={t('flights.download.settingsOnlyMessage')}
+      />
+    );
+  }
   if (!isOnController(log) || linkType === null) {
     const title = hasDownloadedBytes(log) ? 'incomplete' : 'offers.start.title';
     const reason = isOnController(log) ? 'needsConnection' : 'erased';

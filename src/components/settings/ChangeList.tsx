@@ -24,10 +24,11 @@ interface ChangeListProps {
   readonly apiVersion: ApiVersion;
   /** The model's other values, which give units to some settings; before or after the changes. */
   readonly values: SettingValues;
+  readonly isBankHidden?: boolean;
 }
 
 /** Label, bank and old → new for each change, in one card per page. */
-export function ChangeList({ changes, apiVersion, values }: ChangeListProps) {
+export function ChangeList({ changes, apiVersion, values, isBankHidden }: ChangeListProps) {
   const context = useMemo(
     () => ({
       apiVersion,
@@ -54,6 +55,7 @@ export function ChangeList({ changes, apiVersion, values }: ChangeListProps) {
             <ChangeRows
               changes={pageChanges}
               context={context}
+              isBankHidden={isBankHidden}
               initialCount={INITIAL_CHANGE_COUNT}
             />
           </Card>

@@ -6,7 +6,8 @@ export const blackBox = {
     flights_other: '{{count}} flights',
     downloading: 'Downloading {{percent}}%',
   },
-  keywords: 'vibration spectrum noise log flight download import erase flash filter suggestion',
+  keywords:
+    'vibration spectrum noise log flight download import erase flash filter suggestion compare flights stick response delay overshoot note good tune',
   loading: 'Loading your flights…',
   empty: {
     title: 'No flights yet',
@@ -49,6 +50,7 @@ export const blackBox = {
   },
   row: {
     notDownloaded: 'On the controller',
+    settingsOnly: 'Only its settings are kept',
     partial: 'Partly on your phone',
     whole: 'On your phone',
     waiting: 'Waiting to download',

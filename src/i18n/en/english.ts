@@ -13,6 +13,7 @@ import { traces } from './traces';
 import { vibration } from './vibration';
 import { failure } from './failure';
 import { firmware } from './firmware';
+import { flightCompare, flightTune } from './flightCompare';
 import { flights } from './flights';
 import { front } from './front';
 import { help } from './help';
@@ -45,6 +46,7 @@ import { ratesPage } from './ratesPage';
 import { saveFlow } from './saveFlow';
 import { settingsPage } from './settingsPage';
 import { wizard } from './wizard';
+import { stickResponse } from './stickResponse';
 import { symptoms } from './symptoms';
 import { tuning } from './tuning';
 
@@ -67,6 +69,9 @@ export const english = {
   blackBox,
   vibration,
   traces,
+  stickResponse,
+  flightCompare,
+  flightTune,
   front,
   home,
   safetyWarnings,

@@ -45,6 +45,8 @@ export const flights = {
       'Faster: connect the board to the flight controller by USB, or copy the log with a computer and import it.',
     incomplete: 'This log is incomplete',
     needsConnection: 'Connect to the model to download the rest.',
+    settingsOnly: 'Only this flight’s settings are kept',
+    settingsOnlyMessage: 'Its log is no longer on the flight controller.',
     erased: 'The rest is no longer on the flight controller.',
   },
   fastTelemetry: {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Button } from '../../components/Button';
 import { LogGate } from '../../components/flights/LogGate';
+import { ListRow } from '../../components/ListRow';
 import { ModelScreen } from '../../components/ModelScreen';
 import { screenContentStyle } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
@@ -57,6 +58,16 @@ function FlightList({ logs }: { readonly logs: readonly StoredLog[] }) {
       <FlatList
         data={logs}
         contentContainerStyle={screenContentStyle}
+        ListHeaderComponent={
+          latestLog && logs.length > 1 ? (
+            <ListRow
+              icon="compare-horizontal"
+              title={t('flightCompare.title')}
+              subtitle={t('flightCompare.summary')}
+              onPress={() => openFlight(latestLog, 'FlightComparison')}
+            />
+          ) : null
+        }
         renderItem={({ item: log }) => (
           <FlightRow
             log={log}

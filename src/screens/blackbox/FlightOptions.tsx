@@ -15,6 +15,7 @@ import { formatFlightDuration, getFlightTitle } from '../../i18n/flightText';
 import { removeLog, shareLog } from '../../state/logs/logActions';
 import { useServices } from '../../state/useAppState';
 import { useOpenModel } from '../../state/useWorkspace';
+import { FlightLinks } from './FlightLinks';
 import type { FlightRouteName } from './useOpenFlight';
 
 interface FlightOptionsProps {
@@ -78,6 +79,7 @@ export function FlightOptions({ log, onOpen, onClose }: FlightOptionsProps) {
           title={t('traces.title')}
           onPress={() => openView('Traces')}
         />
+        <FlightLinks onOpen={openView} />
         <ListRow
           icon="share-variant-outline"
           title={t('blackBox.options.share')}
@@ -86,7 +88,7 @@ export function FlightOptions({ log, onOpen, onClose }: FlightOptionsProps) {
           isDisabled={!isWhole}
           onPress={shareFile}
         />
-        {hasDownloadedBytes(log) && (
+        {(hasDownloadedBytes(log) || !isOnController(log)) && (
           <ListRow
             icon="delete-outline"
             iconColor="danger"

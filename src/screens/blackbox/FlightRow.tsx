@@ -1,20 +1,28 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '../../components/Icon';
+import { Icon, type IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import {
   hasDownloadedBytes,
+  isOnController,
   isWhollyDownloaded,
   type StoredLog,
 } from '../../domain/blackbox/storedLog';
-import { formatByteCount, formatFlightDuration, getFlightTitle } from '../../i18n/flightText';
+import {
+  describeFlightNote,
+  formatByteCount,
+  formatFlightDuration,
+  getFlightTitle,
+} from '../../i18n/flightText';
 import { formatMoment } from '../../i18n/formatMoment';
+import { useFlightNote } from '../../state/logs/flightNotes';
 import { type ActiveDownload, useLogState } from '../../state/logs/logStore';
 import { useServices } from '../../state/useAppState';
 
 const STATUS_ICONS = {
   notDownloaded: 'tray-arrow-down',
+  settingsOnly: 'tune-variant',
   partial: 'circle-half-full',
   whole: 'check-circle',
   waiting: 'progress-clock',
@@ -30,7 +38,8 @@ interface FlightRowProps {
 function getStatus(log: StoredLog, download: ActiveDownload | null): keyof typeof STATUS_ICONS {
   if (download) return download.progress ? 'downloading' : 'waiting';
   if (isWhollyDownloaded(log)) return 'whole';
-  return hasDownloadedBytes(log) ? 'partial' : 'notDownloaded';
+  if (hasDownloadedBytes(log)) return 'partial';
+  return isOnController(log) ? 'notDownloaded' : 'settingsOnly';
 }
 
 export function FlightRow({ log, onPress, onPressOptions }: FlightRowProps) {
@@ -39,6 +48,7 @@ export function FlightRow({ log, onPress, onPressOptions }: FlightRowProps) {
   const download = useLogState((state) =>
     state.download?.logId === log.id ? state.download : null,
   );
+  const note = useFlightNote(log.id);
   const status = getStatus(log, download);
   const title = getFlightTitle(log);
   const { startTimeMs } = log.header;
@@ -54,7 +64,8 @@ export function FlightRow({ log, onPress, onPressOptions }: FlightRowProps) {
       icon={STATUS_ICONS[status]}
       iconColor={status === 'whole' ? 'success' : 'accent'}
       title={title}
-      subtitle={subtitleLines.join('\n')}
+      subtitle={compact([...subtitleLines, describeFlightNote(note)]).join('\n')}
+      trailing={note.isGood && <Icon name="star" color="warning" />}
       accessory={
         <IconButton
           icon="dots-vertical"

@@ -1,30 +1,24 @@
-import { scaleLinear } from 'd3-scale';
 import { partition } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChartFrame, type ChartScales } from '../../components/charts/ChartFrame';
 import { ChartLabel } from '../../components/charts/ChartLabel';
 import { ChartLine } from '../../components/charts/ChartLine';
+import {
+  createAmplitudeAxis,
+  createFrequencyAxis,
+  listSpectrumPoints,
+  type SpectrumPoint,
+} from '../../components/flights/spectrumPlot';
 import type { Axis } from '../../domain/blackbox/flight';
 import type { NamedPeak } from '../../domain/blackbox/vibration/peakNames';
-import type { PowerSpectrum } from '../../domain/blackbox/vibration/peaks';
-import {
-  getMinPeakHz,
-  type Spectrum,
-  toAmplitudes,
-} from '../../domain/blackbox/vibration/spectrum';
+import type { Spectrum } from '../../domain/blackbox/vibration/spectrum';
 import { getPeakName } from '../../i18n/verdictText';
 import { spacing } from '../../theme/tokens';
 import { layOutLabels } from './labelLayout';
 
 const CHART_HEIGHT = 190;
-/** Leaves room for a label above the tallest peak. */
-const HEADROOM_RATIO = 1.25;
-const MIN_RANGE_DPS = 2;
 const MAX_LABEL_COUNT = 6;
-const X_TICK_COUNT = 5;
-
-type SpectrumPoint = readonly [frequencyHz: number, amplitudeDps: number];
 
 interface SpectrumChartProps {
   readonly spectrum: Spectrum;
@@ -32,15 +26,6 @@ interface SpectrumChartProps {
   /** The axis's peaks, largest first. */
   readonly peaks: readonly NamedPeak[];
   readonly highlightedHz: number | null;
-}
-
-/** Leaves out the lowest frequencies, where the flight's own motion would dwarf every peak. */
-function listPoints(spectrum: Spectrum, signal: PowerSpectrum | null): SpectrumPoint[] {
-  const minHz = getMinPeakHz(spectrum.headSpeedRpm);
-  return Array.from(signal ? toAmplitudes(signal) : [], (amplitude, bin): SpectrumPoint => [
-    bin * spectrum.binWidthHz,
-    amplitude,
-  ]).filter(([frequencyHz]) => frequencyHz >= minHz);
 }
 
 function findTip(points: readonly SpectrumPoint[], peakHz: number, binWidthHz: number): number {
@@ -51,15 +36,12 @@ function findTip(points: readonly SpectrumPoint[], peakHz: number, binWidthHz: n
 export function SpectrumChart({ spectrum, axis, peaks, highlightedHz }: SpectrumChartProps) {
   const { t } = useTranslation();
   const { raw, filtered } = spectrum.axes[axis];
-  const rawPoints = useMemo(() => listPoints(spectrum, raw), [spectrum, raw]);
-  const filteredPoints = useMemo(() => listPoints(spectrum, filtered), [spectrum, filtered]);
+  const rawPoints = useMemo(() => listSpectrumPoints(spectrum, raw), [spectrum, raw]);
+  const filteredPoints = useMemo(
+    () => listSpectrumPoints(spectrum, filtered),
+    [spectrum, filtered],
+  );
   const allPoints = [...rawPoints, ...filteredPoints];
-  const maxDps = Math.max(MIN_RANGE_DPS, ...allPoints.map(([, amplitude]) => amplitude));
-  const maxHz = spectrum.sampleRateHz / 2;
-  const frequencyTicks = scaleLinear()
-    .domain([0, maxHz])
-    .ticks(X_TICK_COUNT)
-    .filter((tick) => tick < 0.9 * maxHz);
 
   const isHighlighted = ({ frequencyHz }: NamedPeak) =>
     highlightedHz !== null && Math.abs(frequencyHz - highlightedHz) <= spectrum.binWidthHz;
@@ -97,12 +79,8 @@ export function SpectrumChart({ spectrum, axis, peaks, highlightedHz }: Spectrum
     <ChartFrame
       label={t('vibration.chart.label', { axis: t(`flights.axes.${axis}`) })}
       height={CHART_HEIGHT}
-      xAxis={{
-        domain: [0, maxHz],
-        ticks: [...frequencyTicks, maxHz],
-        formatTick: (tick) => (tick === maxHz ? t('vibration.chart.frequencyUnit') : String(tick)),
-      }}
-      yAxis={{ domain: [0, HEADROOM_RATIO * maxDps] }}
+      xAxis={createFrequencyAxis(spectrum.sampleRateHz / 2)}
+      yAxis={createAmplitudeAxis(allPoints)}
     >
       {(scales) => {
         const project = (points: readonly SpectrumPoint[]) =>

@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ChartLegend, type LegendItem } from '../../components/charts/ChartLegend';
+import { AxisSelector } from '../../components/flights/AxisSelector';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { EmptyState } from '../../components/StateViews';
-import { AXES, type Axis } from '../../domain/blackbox/flight';
+import type { Axis } from '../../domain/blackbox/flight';
 import type { NamedPeak } from '../../domain/blackbox/vibration/peakNames';
 import type { Spectrum } from '../../domain/blackbox/vibration/spectrum';
 import type { Verdict } from '../../domain/blackbox/vibration/verdict';
@@ -49,12 +50,7 @@ export function SpectrumPanel({ spectra, peaks, verdict }: SpectrumPanelProps) {
 
   return (
     <>
-      <SegmentedControl
-        label={t('vibration.axis')}
-        options={AXES.map((value) => ({ value, label: t(`flights.axes.${value}`) }))}
-        value={axis}
-        onChange={setSelectedAxis}
-      />
+      <AxisSelector axis={axis} onChange={setSelectedAxis} />
       <Card>
         {spectra.length > 1 && (
           <SegmentedControl

@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { DownloadCard } from '../../components/flights/DownloadCard';
+import { FlightGate } from '../../components/flights/FlightGate';
 import { FlightHeading } from '../../components/flights/FlightHeading';
-import { LogGate } from '../../components/flights/LogGate';
+import { OtherModelWarning } from '../../components/flights/OtherModelWarning';
 import { ModelScreen } from '../../components/ModelScreen';
-import { EmptyState, ErrorState, LoadingState } from '../../components/StateViews';
+import { Section } from '../../components/Section';
+import { ErrorState, LoadingState } from '../../components/StateViews';
 import { hasDownloadedBytes, type StoredLog } from '../../domain/blackbox/storedLog';
 import { describeError } from '../../i18n/describeError';
 import { formatQuantity } from '../../i18n/flightText';
 import type { ScreenProps } from '../../navigation/routes';
-import { useSavedValue } from '../../state/edits';
+import { FlightLinks } from './FlightLinks';
 import { SpectrumPanel } from './SpectrumPanel';
 import { SuggestionToolbar } from './SuggestionToolbar';
 import { useDiagnosis } from './useDiagnosis';
@@ -20,18 +22,11 @@ import { VerdictSection } from './VerdictSection';
 
 export function VibrationScreen({ route }: ScreenProps<'Vibration'>) {
   const { t } = useTranslation();
-
-  function renderFlight(logs: readonly StoredLog[]) {
-    const log = logs.find(({ id }) => id === route.params.logId);
-    if (log) return <FlightVibration key={log.id} log={log} />;
-    return (
-      <ModelScreen title={t('blackBox.title')} backLabel={t('flights.list')}>
-        <EmptyState icon="waveform" title={t('flights.gone')} />
-      </ModelScreen>
-    );
-  }
-
-  return <LogGate title={t('blackBox.title')}>{renderFlight}</LogGate>;
+  return (
+    <FlightGate title={t('blackBox.title')} logId={route.params.logId}>
+      {(log) => <FlightVibration log={log} />}
+    </FlightGate>
+  );
 }
 
 function FlightVibration({ log }: { readonly log: StoredLog }) {
@@ -65,7 +60,7 @@ function FlightVibration({ log }: { readonly log: StoredLog }) {
           onPress={() => navigation.navigate('Traces', { logId: log.id })}
         />
       </FlightHeading>
-      <OtherModelWarning log={log} />
+      <OtherModelWarning log={log} messageKey="vibration.otherModel" />
       {isOpening && <LoadingState message={t('flights.loading')} />}
       {analysis.failure && (
         <ErrorState message={describeError(analysis.failure.error)} onRetry={analysis.retry} />
@@ -83,15 +78,9 @@ function FlightVibration({ log }: { readonly log: StoredLog }) {
       )}
       {finding && <VerdictSection finding={finding} actions={actions} />}
       <DownloadCard log={log} />
+      <Section title={t('flightTune.more')}>
+        <FlightLinks onOpen={(routeName) => navigation.navigate(routeName, { logId: log.id })} />
+      </Section>
     </ModelScreen>
   );
-}
-
-/** An imported file can come from any helicopter. */
-function OtherModelWarning({ log }: { readonly log: StoredLog }) {
-  const { t } = useTranslation();
-  const controllerName = useSavedValue({ key: 'name', bank: null });
-  const name = log.header.craftName;
-  if (!name || controllerName === undefined || name === controllerName) return null;
-  return <Banner tone="warning" message={t('vibration.otherModel', { name })} />;
 }

@@ -1,8 +1,9 @@
 import { once } from 'es-toolkit';
 import { useCallback } from 'react';
 import { countBytes } from '../../domain/blackbox/byteRanges';
-import type { Flight } from '../../domain/blackbox/flight';
+import type { Axis, Flight } from '../../domain/blackbox/flight';
 import { LogError } from '../../domain/blackbox/logError';
+import { analyzeAllAxes, type AxisResponse } from '../../domain/blackbox/response/stickResponse';
 import type { StoredLog } from '../../domain/blackbox/storedLog';
 import { createTimeSlicer } from '../../domain/blackbox/timeSlicer';
 import { type FlightSummary, summarizeFlight } from '../../domain/blackbox/traces/flightSummary';
@@ -29,6 +30,7 @@ export interface FlightData {
   loadVibration(): Promise<VibrationAnalysis>;
   loadTraces(): Promise<Traces>;
   loadSummary(): Promise<FlightSummary>;
+  loadResponses(): Promise<Record<Axis, AxisResponse>>;
 }
 
 const getFlightCache = defineModelState(() => new Map<string, FlightData>());
@@ -42,6 +44,7 @@ function createFlightData(openModel: OpenModel, log: StoredLog): FlightData {
     loadVibration: once(async () => analyzeVibration(openModel, log, await loadFlight())),
     loadTraces: once(async () => buildTraces(await loadFlight(), createTimeSlicer(clock))),
     loadSummary: once(async () => summarizeFlight(await loadFlight(), createTimeSlicer(clock))),
+    loadResponses: once(async () => analyzeAllAxes(await loadFlight(), createTimeSlicer(clock))),
   };
 }
 

@@ -2,8 +2,10 @@ import { useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { DownloadProgress } from '../../domain/blackbox/download/downloadProgress';
 import type { TransferMeasurement } from '../../domain/blackbox/download/downloadTime';
+import type { FlightNote } from '../../domain/blackbox/flightNote';
 import type { StoredLog } from '../../domain/blackbox/storedLog';
 import type { FlashSummary } from '../../msp/logStorage';
+import { listFlightNotes } from '../../storage/flightNoteRepository';
 import { listStoredLogs } from '../../storage/logRepository';
 import { defineModelState, type OpenModel } from '../openModel';
 import { useOpenModel } from '../useWorkspace';
@@ -17,6 +19,8 @@ export interface ActiveDownload {
 interface LogState {
   /** Newest first; null until loaded. */
   readonly logs: readonly StoredLog[] | null;
+  /** By log id. */
+  readonly notes: Readonly<Record<string, FlightNote>>;
   readonly loadFailure: { readonly error: unknown } | null;
   /** Null until read in this connection. */
   readonly flashSummary: FlashSummary | null;
@@ -32,6 +36,7 @@ interface LogState {
 export const getLogStore = defineModelState(() =>
   createStore<LogState>(() => ({
     logs: null,
+    notes: {},
     loadFailure: null,
     flashSummary: null,
     searchStatus: 'idle',
@@ -47,8 +52,9 @@ export const getLogStore = defineModelState(() =>
 export async function reloadLogs(openModel: OpenModel): Promise<void> {
   const store = getLogStore(openModel);
   try {
+    const notes = await listFlightNotes(openModel.database, openModel.model.id);
     const logs = await listStoredLogs(openModel.database, openModel.model.id);
-    store.setState({ logs, loadFailure: null });
+    store.setState({ logs, notes, loadFailure: null });
   } catch (error) {
     store.setState({ loadFailure: { error } });
   }

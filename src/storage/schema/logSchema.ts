@@ -13,6 +13,12 @@ export const LOG_SCHEMA = `
     UNIQUE (model_id, identity)
   ) STRICT;
 
+  CREATE TABLE flight_notes (
+    log_id TEXT PRIMARY KEY REFERENCES logs ON DELETE CASCADE,
+    text TEXT NOT NULL,
+    is_good INTEGER NOT NULL
+  ) STRICT;
+
   CREATE TABLE filter_suggestions (
     log_id TEXT PRIMARY KEY REFERENCES logs ON DELETE CASCADE,
     verdict_json TEXT NOT NULL,

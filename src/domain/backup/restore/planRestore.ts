@@ -45,7 +45,7 @@ function getOrigin({ source, current, isReplacement }: RestoreInput): BackupOrig
 }
 
 /** An RPM filter preset fills the notch tables itself, and its content differs between versions. */
-function omitDerivedValues(values: SettingValues): SettingValues {
+export function omitDerivedValues(values: SettingValues): SettingValues {
   if ((values.gyro_rpm_notch_preset ?? 0) === 0) return values;
   return omitBy(values, (_value, addressId) =>
     RPM_NOTCH_TABLE_KEY.test(addressId),

@@ -173,3 +173,14 @@ export async function analyzeStickResponse(
   const reading = classifyResponse(step, tracking.trackingErrorPercent);
   return { reading, step, windowCount, ...tracking };
 }
+
+export async function analyzeAllAxes(
+  flight: Flight,
+  yieldIfDue: YieldIfDue,
+): Promise<Record<Axis, AxisResponse>> {
+  return {
+    roll: await analyzeStickResponse(flight, 'roll', yieldIfDue),
+    pitch: await analyzeStickResponse(flight, 'pitch', yieldIfDue),
+    yaw: await analyzeStickResponse(flight, 'yaw', yieldIfDue),
+  };
+}

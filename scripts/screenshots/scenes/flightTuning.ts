@@ -1,0 +1,181 @@
+import type { Page } from 'playwright-core';
+import { createSyntheticLog } from '../../../dev/simulator/flightLogs/syntheticLog';
+import {
+  connectBoard,
+  getControl,
+  pressButton,
+  pressControl,
+  pressDemoControl,
+  startDemo,
+  waitForText,
+} from '../../../e2e/support/actions';
+import { createDemoLogFile, importFile, openFlightList } from '../flightSteps';
+import type { Scene } from '../scene';
+
+/** A log from firmware 2.2 in which the sticks never move. */
+function createStillLogFile(): Buffer {
+  const log = createSyntheticLog({
+    sampleRateHz: 500,
+    durationS: 16,
+    startTimeUs: 0,
+    headerLines: { 'Firmware revision': 'Rotorflight 4.5.1 (test)', rollPID: '45,90,0,100,0' },
+    events: [],
+    fieldNames: ['setpoint[0]', 'gyroADC[0]'],
+    getFrame: () => [0, 0],
+  });
+  return Buffer.from(log.readRange(0, log.usedBytes));
+}
+
+async function openFlightLink(page: Page, flightNumber: number, linkName: RegExp) {
+  await pressButton(page, `Options for Flight ${flightNumber}`);
+  await pressButton(page, linkName);
+}
+
+async function importFlights(page: Page, file: Buffer) {
+  await openFlightList(page);
+  await waitForText(page, 'Flight 1');
+  await importFile(page, file);
+  await waitForText(page, /^Imported /);
+}
+
+async function openTune(page: Page) {
+  await openFlightList(page);
+  await openFlightLink(page, 1, /^Note and tune/);
+}
+
+async function typeNote(page: Page) {
+  await openTune(page);
+  await pressControl(page, 'switch', 'Mark as good');
+  await pressButton(page, /^Add a note/);
+  await getControl(page, 'textbox', 'Note').fill('Calm evening, new blades. Crisp rolls.');
+}
+
+async function openReviewList(page: Page) {
+  await connectBoard(page, 'Red-700');
+  await waitForText(page, 'Backed up today');
+  await pressButton(page, 'Black box');
+  await waitForText(page, 'Flight 1');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Disconnect');
+  await pressButton(page, 'Options for Red 700');
+  await pressButton(page, 'Review');
+  await pressButton(page, 'Black box');
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'flight-compare-downloading',
+    async open(page) {
+      await openFlightList(page);
+      await pressButton(page, /^Compare flights/);
+      await waitForText(page, 'Downloading steady flight');
+    },
+  },
+  {
+    name: 'flight-compare-partial',
+    isFullPage: true,
+    async open(page) {
+      await startDemo(page);
+      await pressButton(page, 'Black box');
+      await pressButton(page, /^Compare flights/);
+      await waitForText(page, 'Log of Flight 1');
+      await waitForText(page, 'Download whole log');
+    },
+  },
+  {
+    name: 'flight-compare-whole',
+    isFullPage: true,
+    async open(page) {
+      await importFlights(page, createDemoLogFile());
+      await pressButton(page, /^Compare flights/);
+      await waitForText(page, 'Head speed hold');
+    },
+  },
+  {
+    name: 'flight-compare-other-firmware',
+    isFullPage: true,
+    async open(page) {
+      await importFlights(page, createStillLogFile());
+      await pressButton(page, /^Compare flights/);
+      await waitForText(page, 'Download whole log');
+    },
+  },
+  {
+    name: 'flight-compare-review',
+    async open(page) {
+      await openReviewList(page);
+      await pressButton(page, /^Compare flights/);
+      await waitForText(page, 'Side by side');
+    },
+  },
+  { name: 'flight-note-editing', open: typeNote },
+  {
+    name: 'flight-note-listed',
+    async open(page) {
+      await typeNote(page);
+      await pressButton(page, 'Save');
+      await pressButton(page, 'Back');
+      await waitForText(page, /Good flight/);
+    },
+  },
+  { name: 'flight-tune-banks', open: openTune },
+  {
+    name: 'flight-tune-armed',
+    async open(page) {
+      await openTune(page);
+      await pressDemoControl(page, 'switch', 'Arm switch');
+      await waitForText(page, /Model armed/);
+    },
+  },
+  {
+    name: 'flight-tune-restore',
+    async open(page) {
+      await openTune(page);
+      await pressButton(page, 'Go back to this tune');
+      await waitForText(page, 'The tune of Flight 1');
+    },
+  },
+  {
+    name: 'flight-tune-refused',
+    async open(page) {
+      await importFlights(page, createStillLogFile());
+      await openFlightLink(page, 3, /^Note and tune/);
+      await waitForText(page, 'This tune can’t be restored');
+    },
+  },
+  {
+    name: 'stick-response-overshoots',
+    isFullPage: true,
+    async open(page) {
+      await openFlightList(page);
+      await openFlightLink(page, 1, /^Stick response/);
+      await waitForText(page, 'Download whole log');
+    },
+  },
+  {
+    name: 'stick-response-good',
+    async open(page) {
+      await importFlights(page, createDemoLogFile());
+      await pressButton(page, 'Latest flight');
+      await pressButton(page, /^Stick response/);
+      await pressControl(page, 'radio', 'Yaw');
+      await waitForText(page, 'Tracking error');
+    },
+  },
+  {
+    name: 'stick-response-still',
+    async open(page) {
+      await importFlights(page, createStillLogFile());
+      await openFlightLink(page, 3, /^Stick response/);
+      await waitForText(page, 'Too little stick movement');
+    },
+  },
+  {
+    name: 'stick-response-review',
+    async open(page) {
+      await openReviewList(page);
+      await openFlightLink(page, 1, /^Stick response/);
+      await waitForText(page, 'No reading yet');
+    },
+  },
+];

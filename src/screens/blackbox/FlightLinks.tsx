@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import type { FlightRouteName } from './useOpenFlight';
+
+/** The rows that lead from a flight to its stick response, comparison and tune. */
+export function FlightLinks({ onOpen }: { readonly onOpen: (routeName: FlightRouteName) => void }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ListRow
+        icon="gamepad-outline"
+        title={t('stickResponse.title')}
+        subtitle={t('stickResponse.summary')}
+        onPress={() => onOpen('StickResponse')}
+      />
+      <ListRow
+        icon="compare-horizontal"
+        title={t('flightCompare.title')}
+        subtitle={t('flightCompare.summary')}
+        onPress={() => onOpen('FlightComparison')}
+      />
+      <ListRow
+        icon="star-outline"
+        title={t('flightTune.link')}
+        subtitle={t('flightTune.summary')}
+        onPress={() => onOpen('FlightTune')}
+      />
+    </>
+  );
+}

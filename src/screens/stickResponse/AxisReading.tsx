@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { ChartLegend } from '../../components/charts/ChartLegend';
+import { StepResponseChart } from '../../components/flights/StepResponseChart';
+import { ListRow } from '../../components/ListRow';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import type { Axis } from '../../domain/blackbox/flight';
+import type { AxisResponse } from '../../domain/blackbox/response/stickResponse';
+import { findResponseSymptom } from '../../domain/tuning/responseSymptom';
+import { formatResponseFigure, RESPONSE_FIGURES } from '../../i18n/responseText';
+
+interface AxisReadingProps {
+  readonly axis: Axis;
+  readonly response: Exclude<AxisResponse, { reading: 'tooLittleData' }>;
+}
+
+export function AxisReading({ axis, response }: AxisReadingProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { reading, step } = response;
+  const symptom = findResponseSymptom(reading, axis);
+
+  return (
+    <>
+      <Banner
+        tone={reading === 'good' ? 'success' : 'warning'}
+        title={t(`stickResponse.readings.${reading}.title`, { axis: t(`flights.axes.${axis}`) })}
+        message={t(`stickResponse.readings.${reading}.message`)}
+      />
+      {symptom && (
+        <ListRow
+          icon="stethoscope"
+          title={t(`symptoms.${symptom.symptomId}.title`)}
+          subtitle={t('stickResponse.symptomHint')}
+          onPress={() => navigation.navigate('Symptom', symptom)}
+        />
+      )}
+      <Card>
+        <Text role="heading" variant="label">
+          {t('stickResponse.chart.title')}
+        </Text>
+        <StepResponseChart axis={axis} curves={[{ step, color: axis }]} />
+        <ChartLegend
+          items={[
+            { label: t('stickResponse.chart.demand'), color: 'text', isDashed: true },
+            { label: t('stickResponse.chart.response'), color: axis },
+          ]}
+        />
+      </Card>
+      <Card>
+        {RESPONSE_FIGURES.map((figure) => (
+          <Row key={figure} accessible gap="md">
+            <Stack isFlexible gap="xs">
+              <Text variant="label">{t(`stickResponse.figures.${figure}.label`)}</Text>
+              <Text variant="caption" color="textSecondary">
+                {t(`stickResponse.figures.${figure}.help`)}
+              </Text>
+            </Stack>
+            <Text variant="value">{formatResponseFigure(response, figure)}</Text>
+          </Row>
+        ))}
+      </Card>
+    </>
+  );
+}
