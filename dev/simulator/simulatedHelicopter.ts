@@ -77,6 +77,7 @@ export class SimulatedHelicopter {
       name: role === 'simInterface' ? 'Sim-Interface' : helicopter.boardName,
       macAddress: helicopter.macAddress,
       mtu: options.mtu,
+      onRestart: () => this.sendChannelsToController(),
       getTransmitterChannels: () => this.getTransmitterChannels(),
       controller: {
         handleRequest: (...request) => this.forwardRequest(...request),

@@ -35,21 +35,23 @@ export function groupByBanks<Address extends SettingAddress>(
   context: MspContext,
   activeBanks: BankPair,
 ): { activeGroup: BankGroup<Address>; otherGroups: BankGroup<Address>[] } {
+  const { readRecordByKey } = getRecordIndex(context);
+  const getKind = (key: string) => readRecordByKey.get(key)?.bankKind;
   const listOtherBanks = (kind: BankKind) =>
-    uniq(
-      addresses.filter(({ key }) => getBankKind(key, context) === kind).map(({ bank }) => bank),
-    ).filter((bank) => bank !== activeBanks[kind]);
+    uniq(addresses.filter(({ key }) => getKind(key) === kind).map(({ bank }) => bank)).filter(
+      (bank) => bank !== activeBanks[kind],
+    );
   const otherBanks = { pid: listOtherBanks('pid'), rate: listOtherBanks('rate') };
 
   const addressesByGroupIndex = groupBy(addresses, ({ key, bank }) => {
-    const kind = getBankKind(key, context);
+    const kind = getKind(key);
     return kind ? otherBanks[kind].indexOf(bank) : -1;
   });
   const createGroup = (groupIndex: number): BankGroup<Address> => {
     const groupAddresses = addressesByGroupIndex[groupIndex] ?? [];
     const banks: Partial<Record<BankKind, number>> = {};
     for (const { key, bank } of groupAddresses) {
-      const kind = getBankKind(key, context);
+      const kind = getKind(key);
       if (kind && bank !== null) banks[kind] = bank;
     }
     return { banks, addresses: groupAddresses };

@@ -68,12 +68,12 @@ export class ReceiverLink implements FcLink {
   };
 
   readonly safety: SafetyCalls = {
-    recoverSafetyState: (store) =>
-      this.runner.runOperation('pilot', async (session) => {
-        this.safetyStore = store;
-        await session.safety.attachStore(store);
-        await restoreSafeState(session);
-      }),
+    recoverSafetyState: async (store) => {
+      this.safetyStore = store;
+      // An operation publishes the warnings when it ends, and they must show during the recovery.
+      await this.runner.runOperation('pilot', ({ safety }) => safety.attachStore(store));
+      await this.runner.runOperation('pilot', restoreSafeState);
+    },
     dismissWarning: (warning) =>
       this.runner.runOperation('pilot', (session) => dismissWarning(session, warning)),
   };

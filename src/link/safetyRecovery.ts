@@ -18,6 +18,7 @@ const DISMISSALS: Record<DismissibleWarning, Partial<SafetyRecord>> = {
 /** Undoes what the safety record lists and no running hold accounts for. Sends nothing otherwise. */
 export async function restoreSafeState(session: ControllerSession): Promise<void> {
   const { safety } = session;
+  await safety.storeRecord();
   if (safety.record.isOverrideHeld && !safety.isHoldRunning) await releaseOverrides(session);
   await recoverBankSelection(session);
   await checkInterruptedWrite(session);

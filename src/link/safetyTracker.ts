@@ -30,6 +30,7 @@ export class SafetyTracker {
   isHoldRunning = false;
   private boardReturnTimeMs = 0;
   private currentRecord = CLEAR_SAFETY_RECORD;
+  private isRecordStored = true;
   private store = createMemorySafetyStore();
 
   constructor(
@@ -84,6 +85,16 @@ export class SafetyTracker {
   /** If the record cannot be stored, the stored intent remains and warns after an app restart. */
   async recordOutcome(changes: Partial<SafetyRecord>): Promise<void> {
     this.currentRecord = { ...this.currentRecord, ...changes };
-    await this.store.saveRecord(this.controllerUid, this.currentRecord).catch(() => undefined);
+    this.isRecordStored = false;
+    await this.storeRecord();
+  }
+
+  /** Sends nothing to the store if it is up to date. A failure leaves it to the next call. */
+  async storeRecord(): Promise<void> {
+    if (this.isRecordStored) return;
+    this.isRecordStored = await this.store.saveRecord(this.controllerUid, this.currentRecord).then(
+      () => true,
+      () => false,
+    );
   }
 }

@@ -21,6 +21,7 @@ import type { ReadOptions, RequestPriority, SettingsSnapshot } from './settingCa
 
 /** Matches a row's fields other than its function, and captures the row's path. */
 const ADJUSTMENT_DETAIL_PATTERN = /^(adjfunc\.\d+)\.(?!function$)/;
+const SERVO_KEY_PATTERN = /^servo\.(\d+)\./;
 
 /** One read call. It holds the operation lock only for one request or one run of banks at a time. */
 export class SettingReader {
@@ -69,8 +70,10 @@ export class SettingReader {
   private listAllAddresses(): SettingAddress[] {
     const { context, status } = this.msp;
     const unusedServoNumbers = hasBusServos(status.servoCount) ? [] : BUS_SERVO_NUMBERS;
+    const isUnusedServoKey = (key: string) =>
+      unusedServoNumbers.includes(Number(SERVO_KEY_PATTERN.exec(key)?.[1]));
     return [...getRecordIndex(context).readRecordByKey]
-      .filter(([key]) => !unusedServoNumbers.some((number) => key.startsWith(`servo.${number}.`)))
+      .filter(([key]) => !isUnusedServoKey(key))
       .flatMap(([key, { bankKind }]): SettingAddress[] =>
         bankKind === null
           ? [{ key, bank: null }]

@@ -134,6 +134,8 @@ export class Environment {
     previousController.restart(0);
     previousMonitor.observeChanges('firmware');
     if (this.setup.wiring.role === 'receiver') return simulator.powerCycle();
+    // A dongle gives up a pending bank return once its controller stays silent.
+    simulator.receiver.bankGuard.reset();
     simulator.controller.restart(CABLE_CHANGE_MS);
     simulator.updateTransmitter({});
   }

@@ -11,7 +11,9 @@ const { values: options } = parseArgs({
     runs: { type: 'string', default: '1000' },
     /** Stops at the first violation. */
     bail: { type: 'boolean', default: false },
-    /** Shrinks each failing scenario, and prints it with every request and event. */
+    /** Reduces each failing scenario to a small one. */
+    shrink: { type: 'boolean', default: false },
+    /** Prints each failing scenario with every request and event. */
     explain: { type: 'boolean', default: false },
   },
 });
@@ -34,7 +36,7 @@ async function runSeeds(firstSeed: number, maxRunCount: number): Promise<void> {
   let violationCount = 0;
   while (runCount < maxRunCount && !(options.bail && violationCount > 0)) {
     const seed = firstSeed + runCount++;
-    const parameters = { seed, numRuns: 1, unbiased: true, endOnFailure: !options.explain };
+    const parameters = { seed, numRuns: 1, unbiased: true, endOnFailure: !options.shrink };
     const { failed, errorInstance, counterexample } = await fc.check(property, parameters);
     if (!failed) continue;
     violationCount += 1;

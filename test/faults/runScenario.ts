@@ -106,6 +106,7 @@ async function checkInvariants(environment: Environment): Promise<void> {
   }
   for (const [uid, { controller, storage }] of environment.monitors) {
     controller.observeChanges('firmware');
+    controller.setRequestedChanges([]);
     controller.checkState(await getShownWarnings(environment, uid));
     await storage.checkState(openModel?.model.controllerUid === uid ? openModel : null);
   }

@@ -121,3 +121,19 @@ test('no bank is selected if the safety record cannot be stored', async () => {
   await expect(reading).rejects.toMatchObject({ code: 'storageFailed' });
   expect(simulator.listRequests(MSP_IDS.selectBank)).toEqual([]);
 });
+
+test('a record that could not be cleared on the phone is cleared by a later poll', async () => {
+  const { link, run, clock, simulator, context } = await connectTestModel({
+    isPollingEnabled: true,
+  });
+  const { database, model } = context;
+  const isReturn = ({ msp }) => msp?.id === MSP_IDS.selectBank && msp.payload[0] === 0;
+  simulator.onNextRequest(isReturn, () => void database.executeScript('PRAGMA query_only = ON'));
+  await run(link.readSetting('roll_p_gain', 3));
+
+  await database.executeScript('PRAGMA query_only = OFF');
+  await clock.advanceBy(5000);
+
+  const record = await createSafetyRecordRepository(database).loadRecord(model.controllerUid);
+  expect(getSafetyWarnings(record)).toEqual([]);
+});

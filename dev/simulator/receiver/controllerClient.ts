@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import { waitForDuration, type Clock } from '../../../src/domain/clock';
 import type { LinkType } from '../../../src/domain/hardware';
 import type { BankPair } from '../../../src/domain/settings/settingValues';
@@ -54,6 +56,7 @@ export class ControllerClient {
   /** Shortens log downloads in the demos. At 1 they take as long as on hardware. */
   flashReadSpeedup = 1;
 
+  private bootCount = 0;
   private lastReplyTimeMs = -Infinity;
   private silenceStartTimeMs: number | null = -Infinity;
 
@@ -63,6 +66,12 @@ export class ControllerClient {
     readonly port: ControllerPort | null,
     private readonly endpoint: MspEndpoint | null,
   ) {}
+
+  /** A restart of the board ends the exchanges that are under way, and with them their routes. */
+  reset(): void {
+    this.bootCount++;
+    this.status = null;
+  }
 
   getLinkType(): LinkType {
     if (this.port === 'uart' || this.port === 'usb') return this.port;
@@ -96,8 +105,9 @@ export class ControllerClient {
 
   /** An exchange that the board makes between the client's requests: it takes no modelled time. */
   async sendInBackground(id: number, payload: Uint8Array = EMPTY_BYTES): Promise<MspReply> {
-    const { endpoint, port } = this;
+    const { endpoint, port, bootCount } = this;
     const reply = port && endpoint ? await endpoint.handleRequest(id, payload, port) : 'silence';
+    if (bootCount !== this.bootCount) return new Promise(noop);
     if (reply === 'silence') {
       this.silenceStartTimeMs ??= this.clock.getTimeMs();
       return reply;
@@ -111,9 +121,10 @@ export class ControllerClient {
 
   /** An exchange that the client waits for. */
   async send(id: number, payload: Uint8Array = EMPTY_BYTES): Promise<MspReply> {
+    const { bootCount } = this;
     const reply = await this.sendInBackground(id, payload);
     await waitForDuration(this.clock, this.getDurationMs(id, payload, reply) / this.getSpeedup(id));
-    return reply;
+    return bootCount === this.bootCount ? reply : new Promise(noop);
   }
 
   async readStatus(): Promise<BoardStatusReading | undefined> {

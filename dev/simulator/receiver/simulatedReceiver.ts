@@ -34,6 +34,7 @@ export interface ReceiverOptions {
   readonly macAddress?: string;
   readonly rssiDbm?: number;
   readonly mtu?: number;
+  readonly onRestart?: () => void;
   readonly getTransmitterChannels?: () => readonly number[] | null;
 }
 
@@ -168,7 +169,8 @@ export class SimulatedReceiver {
     this.updater.bootInstalledImage();
     board.bootTimeMs = board.clock.getTimeMs();
     board.transmitterOffTimeMs = null;
-    board.controller.status = null;
+    board.controller.reset();
+    this.options.onRestart?.();
     this.isRadioOn = durationMs === 0;
     if (!this.isRadioOn) this.scheduleRadioChange(true, durationMs);
     this.dropConnection();

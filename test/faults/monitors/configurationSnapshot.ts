@@ -63,14 +63,21 @@ function isSettingByte(configuration: Configuration, message: Message, offset: n
 
 /** A copy of a controller's RAM or flash, which reports what has changed since its last update. */
 export class ConfigurationSnapshot {
-  readonly values: Record<string, number | string> = {};
-  private readonly payloads: Buffer[] = [];
+  readonly initialValues: SettingValues;
+  /** Inherits the values that have not changed. */
+  readonly values: Record<string, number | string>;
+  private readonly payloads: Buffer[];
 
   constructor(configuration: Configuration) {
-    for (const message of configuration.listPayloads()) {
-      this.payloads.push(Buffer.from(message.payload));
-      Object.assign(this.values, getMessageValues(configuration, message));
+    const messages = configuration.listPayloads();
+    this.payloads = messages.map(({ payload }) => Buffer.from(payload));
+    const cacheKey = `${configuration.apiVersion} ${Buffer.concat(this.payloads).toString('latin1')}`;
+    if (!valuesCache.has(cacheKey)) {
+      const messageValues = messages.map((message) => getMessageValues(configuration, message));
+      valuesCache.set(cacheKey, Object.assign({}, ...messageValues));
     }
+    this.initialValues = valuesCache.get(cacheKey);
+    this.values = Object.create(this.initialValues);
   }
 
   update(configuration: Configuration) {

@@ -26,21 +26,24 @@ export class ControllerMonitor {
   readonly ram: ConfigurationSnapshot;
   readonly flash: ConfigurationSnapshot;
   /** The changes of the running action, by address. */
-  readonly requestedChanges = new Map<string, SettingChange>();
+  requestedChanges = new Map<string, SettingChange>();
   /** The latest change that the app made to each address. */
   readonly writtenChanges = new Map<string, SettingChange>();
   /** From a press of Hold until whatever must end the hold. */
   isHoldPressed = false;
 
-  private readonly initialValues: Record<string, number | string>;
   private readonly laterValues = new Set<string>();
   private readonly unreportedCorrections = new Set<string>();
+  private readonly actionCorrections = new Map<string, SettingChange>();
   private readonly pilotBankHistory: BankPair[] = [];
   /** The firmware stores by itself on disarming, which the app cannot prevent. */
   private readonly flownBanks: BankPair[] = [];
+  /** The board and the app can still return to these, until a signal lets the switch decide. */
+  private banksBeforeRestart: BankPair | null = null;
   private hasInterruptedSave = false;
   private hasWrongBankWrite = false;
   private runtime: unknown;
+  private storedConfiguration: unknown;
 
   constructor(
     readonly controller: SimulatedController,
@@ -51,14 +54,16 @@ export class ControllerMonitor {
     this.uid = identity.uid;
     this.ram = new ConfigurationSnapshot(ram);
     this.flash = new ConfigurationSnapshot(flash);
-    this.initialValues = { ...this.ram.values };
     this.runtime = controller.state.runtime;
+    this.storedConfiguration = flash;
     this.pilotBankHistory.push(flash.activeBanks, ram.activeBanks);
     this.observeChanges('firmware');
   }
 
   hasHeldValue(addressId: string, value: number | string): boolean {
-    return this.initialValues[addressId] === value || this.laterValues.has(`${addressId}=${value}`);
+    return (
+      this.ram.initialValues[addressId] === value || this.laterValues.has(`${addressId}=${value}`)
+    );
   }
 
   observeChanges(cause: ChangeCause): void {
@@ -78,6 +83,12 @@ export class ControllerMonitor {
       const isReload = hasRestarted && change.newValue === this.flash.values[addressId];
       if (!isReload && cause !== 'otherTool') this.checkChange(change, cause);
     }
+  }
+
+  /** `changes` are what the pilot asks for now; none once the action has ended. */
+  setRequestedChanges(changes: readonly SettingChange[]): void {
+    this.actionCorrections.clear();
+    this.requestedChanges = new Map(changes.map((change) => [formatAddressId(change), change]));
   }
 
   /** `result` is null if the app was killed or the action failed without one. */
@@ -104,15 +115,11 @@ export class ControllerMonitor {
       this.report(invariant, `${fact} on uid=${this.uid} with warnings=[${warnings.join()}]`);
     };
     const pilotBanks = this.pilotBankHistory.at(-1);
-    if (!isEqual(ram.activeBanks, pilotBanks)) {
+    if (![pilotBanks, this.banksBeforeRestart].some((banks) => isEqual(ram.activeBanks, banks))) {
       const fact = `activeBanks=${JSON.stringify(ram.activeBanks)}, pilotBanks=${JSON.stringify(pilotBanks)}`;
       requireWarning(Invariant.pilotBanks, fact, 'bankUnconfirmed');
     }
-    const isPilotBank = (kind: 'pid' | 'rate') =>
-      [...this.pilotBankHistory, ...this.flownBanks].some(
-        (banks) => banks[kind] === flash.activeBanks[kind],
-      );
-    if (!isPilotBank('pid') || !isPilotBank('rate')) {
+    if (!this.hasPilotUsedBanks(flash.activeBanks)) {
       const fact = `bootBanks=${JSON.stringify(flash.activeBanks)}`;
       requireWarning(Invariant.pilotBanks, fact, 'bankUnconfirmed');
     }
@@ -139,11 +146,27 @@ export class ControllerMonitor {
     }
   }
 
-  /** With a signal the switch decides. Without one, the banks stay until a restart. */
+  private hasPilotUsedBanks({ pid, rate }: BankPair): boolean {
+    const usedBanks = [...this.pilotBankHistory, ...this.flownBanks];
+    return (
+      usedBanks.some((banks) => banks.pid === pid) && usedBanks.some((banks) => banks.rate === rate)
+    );
+  }
+
+  /**
+   * With a signal the switch decides. Without one the banks stay, until a restart or a store makes
+   * the switch apply again as soon as the signal returns.
+   */
   private observePilotBanks(hasRestarted: boolean): void {
     const { flash, runtime, receiverChannels } = this.controller.state;
-    let banks = hasRestarted ? flash.activeBanks : this.pilotBankHistory.at(-1);
+    const hasStored =
+      flash !== this.storedConfiguration && this.hasPilotUsedBanks(flash.activeBanks);
+    this.storedConfiguration = flash;
+    const isReset = hasRestarted || (hasStored && this.hasBankSwitch);
+    let banks = isReset ? flash.activeBanks : this.pilotBankHistory.at(-1);
+    if (hasRestarted) this.banksBeforeRestart ??= this.pilotBankHistory.at(-1);
     if (this.hasBankSwitch && receiverChannels) {
+      this.banksBeforeRestart = null;
       const position = Math.round((runtime.channels[BANK_SWITCH_CHANNEL_INDEX] - 1000) / 500);
       banks = { pid: position, rate: position };
     }
@@ -154,11 +177,14 @@ export class ControllerMonitor {
     const addressId = formatAddressId(change);
     const isRequested = this.requestedChanges.get(addressId)?.newValue === change.newValue;
     if (isRequested && cause !== 'firmware') {
-      this.writtenChanges.set(addressId, change);
+      // An undo goes back to the value before the firmware's correction in the same save.
+      const { oldValue } = this.actionCorrections.get(addressId) ?? change;
+      this.writtenChanges.set(addressId, { ...change, oldValue });
     } else if (cause === 'writeAcrossSwitchMove' && change.bank !== null) {
       this.hasWrongBankWrite = true;
     } else if (CORRECTED_KEY_PATTERN.test(change.key)) {
       this.unreportedCorrections.add(addressId);
+      if (this.requestedChanges.size > 0) this.actionCorrections.set(addressId, change);
     } else {
       this.reportChange(`changed ${addressId} from ${change.oldValue} to ${change.newValue}`);
     }

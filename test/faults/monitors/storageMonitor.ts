@@ -26,6 +26,7 @@ const WHOLE_BACKUP_IDS = [
 export class StorageMonitor {
   /** The edits that the pilot has made, and neither discarded nor seen stored. */
   readonly expectedEdits = new Map<string, { value: number; ratesType?: number | string }>();
+  private checkedValues: unknown;
   private readonly backups = new Map<string, Backup>();
 
   constructor(
@@ -42,7 +43,10 @@ export class StorageMonitor {
     await this.checkEdits(model.id, openModel);
     await this.checkUndoRecords(model.id);
     await this.checkLogs(model.id);
-    if (openModel) this.checkValues('The screen', openModel.valuesStore.getState().values);
+    const shownValues = openModel?.valuesStore.getState().values;
+    if (shownValues && shownValues !== this.checkedValues)
+      this.checkValues('The screen', shownValues);
+    this.checkedValues = shownValues;
   }
 
   /** A rate means something only under the rates type that the pilot saw when editing it. */
