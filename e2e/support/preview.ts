@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-import { chromium, type Browser, type Page } from 'playwright-core';
+import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
 import sirv from 'sirv';
 import which from 'which';
 
@@ -11,19 +11,15 @@ const EXPORT_DIRECTORY = path.resolve(__dirname, '../../dev/dist');
 const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const ACTION_TIMEOUT_MS = 45_000;
 
-export interface PageOptions {
-  readonly colorScheme: 'dark' | 'light';
-  readonly viewport: { readonly width: number; readonly height: number };
-}
-
-const DEFAULT_PAGE_OPTIONS: PageOptions = {
+const DEFAULT_PAGE_OPTIONS: BrowserContextOptions = {
   colorScheme: 'dark',
   viewport: { width: 390, height: 844 },
+  hasTouch: true,
 };
 
 export interface Preview {
   /** Runs `action` on a fresh install of the app. Rejects if the page reports an error. */
-  runInPage(action: (page: Page) => Promise<void>, options?: PageOptions): Promise<void>;
+  runInPage(action: (page: Page) => Promise<void>, options?: BrowserContextOptions): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -59,8 +55,8 @@ export async function startPreview(): Promise<Preview> {
   const { port } = server.address() as AddressInfo;
 
   return {
-    async runInPage(action, options = DEFAULT_PAGE_OPTIONS) {
-      const page = await browser.newPage({ ...options, deviceScaleFactor: 2, hasTouch: true });
+    async runInPage(action, options) {
+      const page = await browser.newPage({ ...DEFAULT_PAGE_OPTIONS, ...options });
       page.setDefaultTimeout(ACTION_TIMEOUT_MS);
       const pageErrors = collectPageErrors(page);
       try {

@@ -2,8 +2,9 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
-import type { Page } from 'playwright-core';
-import { startPreview, type PageOptions, type Preview } from '../../e2e/support/preview';
+import { Semaphore } from 'async-mutex';
+import type { Page, ViewportSize } from 'playwright-core';
+import { startPreview, type Preview } from '../../e2e/support/preview';
 import type { Scene } from './scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
@@ -13,8 +14,15 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 640 },
 ];
-const ANIMATION_DURATION_MS = 600;
-const USAGE = 'Usage: npm run screenshots -- [NAME_PREFIX…] [--theme dark|light] [--width 390|320]';
+const LAYOUT_DELAY_MS = 250;
+const CONCURRENT_PAGE_COUNT = 3;
+const USAGE =
+  'Usage: npm run screenshots -- [NAME_PREFIX…] [--theme dark|light] [--width 390|320] [--scale 1|2]';
+
+interface Variant {
+  readonly colorScheme: (typeof COLOR_SCHEMES)[number];
+  readonly viewport: ViewportSize;
+}
 
 async function loadScenes(): Promise<Scene[]> {
   const modules = await Promise.all(
@@ -26,7 +34,7 @@ async function loadScenes(): Promise<Scene[]> {
   return modules.flatMap(({ scenes }) => scenes);
 }
 
-function selectVariants(filter: { theme?: string; width?: string }): PageOptions[] {
+function selectVariants(filter: { theme?: string; width?: string }): Variant[] {
   return COLOR_SCHEMES.flatMap((colorScheme) =>
     VIEWPORTS.map((viewport) => ({ colorScheme, viewport })),
   )
@@ -34,7 +42,7 @@ function selectVariants(filter: { theme?: string; width?: string }): PageOptions
     .filter(({ viewport }) => !filter.width || Number(filter.width) === viewport.width);
 }
 
-async function extendViewport(page: Page, { width, height }: PageOptions['viewport']) {
+async function extendViewport(page: Page, { width, height }: ViewportSize) {
   const overflowHeight = await page.evaluate(() =>
     Math.max(
       0,
@@ -47,33 +55,64 @@ async function extendViewport(page: Page, { width, height }: PageOptions['viewpo
   await page.setViewportSize({ width, height: height + overflowHeight });
 }
 
-async function captureScene(preview: Preview, scene: Scene, variant: PageOptions) {
-  const baseName = `${scene.name}.${variant.colorScheme}.${variant.viewport.width}`;
+function getFilePath(scene: Scene, { colorScheme, viewport }: Variant): string {
+  return path.join(OUTPUT_DIRECTORY, `${scene.name}.${colorScheme}.${viewport.width}.png`);
+}
+
+async function captureVariant(page: Page, scene: Scene, variant: Variant) {
+  await page.emulateMedia({ colorScheme: variant.colorScheme });
+  await page.setViewportSize(variant.viewport);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  if (scene.isFullPage) {
+    await extendViewport(page, variant.viewport);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+  }
+  await page.screenshot({ path: getFilePath(scene, variant) });
+}
+
+/** Opens the scene once, and captures every variant from that state. */
+async function captureScene(page: Page, scene: Scene, variants: readonly Variant[]) {
   try {
-    await preview.runInPage(async (page) => {
-      try {
-        await scene.open(page);
-        // Removes the hover state that the last click left.
-        await page.mouse.move(0, 0);
-        if (scene.isFullPage) await extendViewport(page, variant.viewport);
-        await page.waitForTimeout(ANIMATION_DURATION_MS);
-      } finally {
-        await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${baseName}.png`) });
-      }
-    }, variant);
-    console.log(`screenshots/${baseName}.png`);
+    await scene.open(page);
   } catch (error) {
-    console.error(`FAILED screenshots/${baseName}.png\n${String(error)}`);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${scene.name}.failed.png`) });
+    throw error;
+  }
+  // Removes the hover state that the last click left.
+  await page.mouse.move(0, 0);
+  for (const variant of variants) await captureVariant(page, scene, variant);
+}
+
+async function runScene(
+  preview: Preview,
+  scene: Scene,
+  variants: readonly Variant[],
+  scale: number,
+) {
+  const pageOptions = {
+    ...variants[0],
+    deviceScaleFactor: scale,
+    reducedMotion: 'reduce',
+  } as const;
+  try {
+    await preview.runInPage((page) => captureScene(page, scene, variants), pageOptions);
+    console.log(scene.name);
+  } catch (error) {
+    console.error(`FAILED ${scene.name}\n${String(error)}`);
     process.exitCode = 1;
   }
 }
 
 async function captureScreenshots() {
-  const { values: filter, positionals: prefixes } = parseArgs({
+  const { values: options, positionals: prefixes } = parseArgs({
     allowPositionals: true,
-    options: { theme: { type: 'string' }, width: { type: 'string' } },
+    options: {
+      theme: { type: 'string' },
+      width: { type: 'string' },
+      scale: { type: 'string', default: '2' },
+    },
   });
-  const variants = selectVariants(filter);
+  const variants = selectVariants(options);
   const scenes = (await loadScenes()).filter(
     ({ name }) => prefixes.length === 0 || prefixes.some((prefix) => name.startsWith(prefix)),
   );
@@ -82,10 +121,13 @@ async function captureScreenshots() {
   }
 
   const preview = await startPreview();
+  const semaphore = new Semaphore(CONCURRENT_PAGE_COUNT);
   try {
-    for (const scene of scenes) {
-      await Promise.all(variants.map((variant) => captureScene(preview, scene, variant)));
-    }
+    await Promise.all(
+      scenes.map((scene) =>
+        semaphore.runExclusive(() => runScene(preview, scene, variants, Number(options.scale))),
+      ),
+    );
   } finally {
     await preview.close();
   }
