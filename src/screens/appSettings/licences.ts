@@ -74,7 +74,6 @@ export const LICENCES: readonly Licence[] = [
     terms:
       'Licensed under the Apache License, Version 2.0. You may obtain a copy of the License at https://www.apache.org/licenses/LICENSE-2.0',
     worksByHolder: {
-      'Kirollos Risk': ['fuse.js'],
       'Polidea and intent sp. z o.o.': ['react-native-ble-plx'],
       Pictogrammers: ['Material Design Icons'],
     },
