@@ -9,7 +9,7 @@ export type AdjustmentId =
   | ('topForward' | 'topBack' | 'bottomForward' | 'bottomBack');
 
 /** What a negative and a positive step do. */
-export type AdjustmentScale = 'downUp' | 'leftRight' | 'backForward' | 'lessMore';
+type AdjustmentScale = 'downUp' | 'leftRight' | 'backForward' | 'lessMore';
 
 /** A value that the builder steps, while a hold shows its effect. */
 export interface Adjustment {

@@ -17,7 +17,7 @@ export type FieldId =
   | ('receiverProtocol' | 'receiverPort' | 'isInverted' | 'isHalfDuplex' | 'bankSwitch')
   | ('flyingStyle' | 'bladePitch' | 'usesRescue' | 'rescueFlips');
 
-export type ConfirmationId =
+type ConfirmationId =
   | ('bladesOff' | 'motorUnplugged' | 'servosUnplugged' | 'overwrite' | 'servosPlugged')
   | ('gaugeMotorUnplugged' | 'bladesOn' | 'bladesOffAgain' | 'escTaught' | 'rescueUnderstood')
   | ('runBladesOff' | 'motorStill' | 'rotorTurns' | 'headSpeedAgrees' | 'tailMotorResponds')

@@ -10,7 +10,7 @@ import {
 } from '../radio/boardMounting';
 
 /** A direction as the controller sensed it, and the direction that it really was. */
-export interface SensedDirection {
+interface SensedDirection {
   readonly sensed: Vector;
   readonly actual: Direction;
 }

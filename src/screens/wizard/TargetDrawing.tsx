@@ -4,7 +4,7 @@ import { SwashTiltDrawing } from '../../components/illustrations/SwashTiltDrawin
 import { TailDrawing } from '../../components/illustrations/TailDrawing';
 import { MAX_HOLD_DEGREES, type HoldTarget } from '../../domain/bench/holdTarget';
 
-export const TASK_DRAWING_HEIGHT = 150;
+const TASK_DRAWING_HEIGHT = 150;
 
 interface TargetDrawingProps {
   readonly target: HoldTarget;

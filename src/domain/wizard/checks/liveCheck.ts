@@ -30,7 +30,7 @@ export interface LiveSample {
 /** The samples of one stage, oldest first. */
 export type Recording = readonly LiveSample[];
 
-export interface Failure {
+interface Failure {
   readonly failureId: FailureId;
   /** Values that remove the cause, where the samples show it. */
   readonly correction?: SettingValues;
@@ -62,7 +62,7 @@ export interface LiveCheck {
   readonly getValues?: (recordings: readonly Recording[]) => SettingValues;
 }
 
-export interface LiveCheckState {
+interface LiveCheckState {
   readonly passedRecordings: readonly Recording[];
   readonly recording: Recording;
   readonly failure: Failure | null;

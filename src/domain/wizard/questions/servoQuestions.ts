@@ -201,7 +201,7 @@ export const SERVO_QUESTIONS: readonly Question[] = [
   })),
 ];
 
-export function hasSafeServoPulses(context: WizardContext): boolean {
+function hasSafeServoPulses(context: WizardContext): boolean {
   return listDeclaredServos(context).every(({ servoNumber, typeId }) =>
     suitsType(context, servoNumber, typeId),
   );
