@@ -127,9 +127,9 @@ export async function returnToPilotBanks(
     // Only a board with the bank guard can be told the right banks after its own return.
     if (hasBankGuard(board.device.firmwareVersion)) safety.awaitBoardReturn();
     const possibleBanks = [after.activeBanks, boardBanks];
-    await safety.recordOutcome({
-      bankSelection: { ...selection, pilotBanks: returnBanks, possibleBanks },
-    });
+    // If the board's banks are the pilot's, the active ones come from a restart of the controller.
+    const pilotBanks = isEqual(boardBanks, selection.pilotBanks) ? boardBanks : returnBanks;
+    await safety.recordOutcome({ bankSelection: { ...selection, pilotBanks, possibleBanks } });
   } else if (mayHaveOverriddenSwitch) {
     await safety.recordOutcome({ bankSelection: null, unconfirmedBanks: after.activeBanks });
   } else {

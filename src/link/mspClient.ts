@@ -201,6 +201,7 @@ export class MspClient {
 
   private recordFailure(id: number, error: unknown): void {
     if (isLinkError(error, 'timeout')) this.unansweredIds.add(id);
+    if (isLinkError(error, 'timeout', 'controllerSilent')) this.hasSilenceSinceUid = true;
     if (isLinkError(error, 'armed')) this.recordArmedState(true);
     else this.resetArmedState();
   }

@@ -1,5 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils';
-import { uniqBy } from 'es-toolkit';
+import { differenceBy, uniqBy } from 'es-toolkit';
 import type { ChangeSource } from '../../domain/history';
 import {
   formatAddressId,
@@ -52,7 +52,18 @@ function listUndoableChanges(changes: readonly SettingChange[], report: WriteRep
   const otherChanges = listOtherChanges(changes, report.oldValues, report.newValues).filter(
     ({ key }) => !TELEMETRY_KEYS.includes(key),
   );
-  return [...listEffectiveChanges(sentChanges, report.newValues), ...otherChanges];
+  // Without the last read-back, an unsent change can have happened as the effect of a sent one.
+  const isInterrupted = !report.isReadBack && sentChanges.length > 0;
+  const unsentChanges = isInterrupted
+    ? differenceBy(changes, sentChanges, formatAddressId).map((change) =>
+        withOldValue(change, report.oldValues),
+      )
+    : [];
+  return [
+    ...listEffectiveChanges(sentChanges, report.newValues),
+    ...listEffectiveChanges(unsentChanges, {}),
+    ...otherChanges,
+  ];
 }
 
 /** The journal and the history entry of one operation, which can have several write sequences. */

@@ -37,9 +37,10 @@ export class ControllerMonitor {
   private readonly actionCorrections = new Map<string, SettingChange>();
   private readonly pilotBankHistory: BankPair[] = [];
   /** The firmware stores by itself on disarming, which the app cannot prevent. */
-  private readonly flownBanks: BankPair[] = [];
+  private readonly disarmBanks: BankPair[] = [];
   /** The board and the app can still return to these, until a signal lets the switch decide. */
   private banksBeforeRestart: BankPair | null = null;
+  private isDisarmStoreDue = false;
   private hasInterruptedSave = false;
   private hasWrongBankWrite = false;
   private runtime: unknown;
@@ -72,7 +73,8 @@ export class ControllerMonitor {
     this.runtime = runtime;
     this.observePilotBanks(hasRestarted);
     if (hasRestarted) this.hasWrongBankWrite = false;
-    if (runtime.isArmed) this.flownBanks.push(ram.activeBanks);
+    this.isDisarmStoreDue = (this.isDisarmStoreDue || runtime.isArmed) && runtime.isStorePending;
+    if (this.isDisarmStoreDue) this.disarmBanks.push(ram.activeBanks);
 
     this.flash.update(flash);
     const { changes, reservedBytes } = this.ram.update(ram);
@@ -147,7 +149,7 @@ export class ControllerMonitor {
   }
 
   private hasPilotUsedBanks({ pid, rate }: BankPair): boolean {
-    const usedBanks = [...this.pilotBankHistory, ...this.flownBanks];
+    const usedBanks = [...this.pilotBankHistory, ...this.disarmBanks];
     return (
       usedBanks.some((banks) => banks.pid === pid) && usedBanks.some((banks) => banks.rate === rate)
     );
