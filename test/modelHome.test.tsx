@@ -32,13 +32,13 @@ test('the header shows the name, the firmware version and the active bank', asyn
 
 test('the summaries follow the bank switch of the demo controls', async () => {
   await openModelHome({ values: { 'gov_headspeed@0': 1400, 'gov_headspeed@2': 2100 } });
-  await waitForText('1400 rpm');
+  await waitForText('1,400 rpm');
 
   await pressControl('Demo controls');
   await pressControl('Bank switch position 3', 'radio');
   await pressControl('Close');
 
-  expect(await waitForText('2100 rpm')).toBeOnTheScreen();
+  expect(await waitForText('2,100 rpm')).toBeOnTheScreen();
   expect(screen.getByText('Bank 3')).toBeOnTheScreen();
 });
 

@@ -40,7 +40,7 @@ test('the next connect offers the diff and writes nothing', async () => {
 
   await openOffer();
 
-  expect(screen.getByLabelText(/from 1550 rpm to 1600 rpm$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/from 1,550 rpm to 1,600 rpm$/)).toBeOnTheScreen();
   expect(simulator.getValue('gov_headspeed', 0)).toBe(1550);
 });
 
@@ -72,11 +72,11 @@ test('Review shows the value as read, and preparing again shows the prepared one
   await prepareHeadSpeed();
   await openReview();
   await pressControl('Governor');
-  expect(screen.getByLabelText('Bank 1: 1550 rpm')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Bank 1: 1,550 rpm')).toBeOnTheScreen();
 
   await pressControl('Prepare changes');
 
-  expect(screen.getByLabelText('Bank 1: 1600 rpm')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Bank 1: 1,600 rpm')).toBeOnTheScreen();
 });
 
 test('flags a value that has changed meanwhile', async () => {
@@ -86,7 +86,7 @@ test('flags a value that has changed meanwhile', async () => {
   await openOffer();
 
   expect(
-    screen.getByText('It was 1550 rpm when you prepared this, and is now 1700 rpm.'),
+    screen.getByText('It was 1,550 rpm when you prepared this, and is now 1,700 rpm.'),
   ).toBeOnTheScreen();
 });
 

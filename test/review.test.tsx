@@ -91,8 +91,8 @@ test('two models on one board each show their own values', async () => {
   await disconnectFromModel();
 
   for (const [modelName, headSpeedLabel] of [
-    ['Red 700', 'Bank 1: 1550 rpm'],
-    ['Trainer 380', 'Bank 1: 2900 rpm'],
+    ['Red 700', 'Bank 1: 1,550 rpm'],
+    ['Trainer 380', 'Bank 1: 2,900 rpm'],
   ]) {
     await openReview(modelName);
     await pressControl('Governor');

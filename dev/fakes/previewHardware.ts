@@ -1,8 +1,12 @@
 import type { Clock } from '../../src/domain/clock';
 import type { BluetoothState } from '../../src/link/bleTransport';
+import { MSP } from '../../src/msp/commandIds';
 import type { Hardware } from '../../src/services';
 import { createFakeLink, createSimulatedHardware } from '../fakeLink';
 import { createFlashContent } from '../simulator/controller/dataflash';
+
+const MSP_PID_TUNING = 112;
+const MSP_SET_RC_TUNING = 204;
 
 function createHardwareInState(clock: Clock, bluetoothState: BluetoothState): Hardware {
   const hardware = createFakeLink({ clock });
@@ -10,7 +14,7 @@ function createHardwareInState(clock: Clock, bluetoothState: BluetoothState): Ha
   return hardware;
 }
 
-/** The faults that occur before a connection, which the demo controls cannot reach. */
+/** The faults that the demo controls cannot cause. */
 const FAULTY_HARDWARE: Partial<Record<string, (clock: Clock) => Hardware>> = {
   bluetoothOff: (clock) => createHardwareInState(clock, 'off'),
   bluetoothDenied: (clock) => createHardwareInState(clock, 'denied'),
@@ -50,6 +54,20 @@ const FAULTY_HARDWARE: Partial<Record<string, (clock: Clock) => Hardware>> = {
   bluetoothUpdate(clock) {
     const hardware = createFakeLink({ clock });
     hardware.simulator.receiver.updater.hasUploadRoute = false;
+    return hardware;
+  },
+  unreadablePids(clock) {
+    const hardware = createFakeLink({ clock });
+    hardware.simulator.onRequest(({ msp }) =>
+      msp?.id === MSP.MULTIPLE_MSP && msp.payload.includes(MSP_PID_TUNING)
+        ? { kind: 'controllerTimeout' }
+        : undefined,
+    );
+    return hardware;
+  },
+  droppedRatesSave(clock) {
+    const hardware = createFakeLink({ clock });
+    hardware.simulator.injectFault({ kind: 'dropBeforeReply' }, MSP_SET_RC_TUNING);
     return hardware;
   },
   silentController(clock) {

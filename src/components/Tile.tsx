@@ -12,12 +12,22 @@ interface TileProps {
   readonly title: string;
   readonly summary: string;
   readonly icon: IconName;
+  /** A full-width tile with an accent outline. */
+  readonly isFeatured?: boolean;
   readonly hasUnsavedEdits?: boolean;
   readonly isDisabled?: boolean;
   readonly onPress?: () => void;
 }
 
-export function Tile({ title, summary, icon, hasUnsavedEdits, isDisabled, onPress }: TileProps) {
+export function Tile({
+  title,
+  summary,
+  icon,
+  isFeatured,
+  hasUnsavedEdits,
+  isDisabled,
+  onPress,
+}: TileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompact();
@@ -29,7 +39,11 @@ export function Tile({ title, summary, icon, hasUnsavedEdits, isDisabled, onPres
       aria-valuetext={description}
       isDisabled={isDisabled}
       onPress={onPress}
-      style={[styles.tile, isCompact && styles.compact, isDisabled && styles.disabled]}
+      style={[
+        styles.tile,
+        isFeatured ? styles.featured : isCompact && styles.compact,
+        isDisabled && styles.disabled,
+      ]}
     >
       <Icon name={icon} color={isDisabled ? 'outline' : 'accent'} />
       <View style={styles.texts}>
@@ -40,6 +54,7 @@ export function Tile({ title, summary, icon, hasUnsavedEdits, isDisabled, onPres
           {description}
         </Text>
       </View>
+      {isFeatured && <Icon name="chevron-right" color="accent" />}
       {hasUnsavedEdits && (
         <View style={styles.mark}>
           <Dot />
@@ -63,8 +78,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
+  featured: { paddingRight: spacing.md, borderColor: colors.accent },
   disabled: { borderColor: colors.divider, backgroundColor: colors.page },
   compact: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
-  texts: { flexShrink: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   mark: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 }));

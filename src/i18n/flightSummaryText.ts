@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { FlightExtremes, FlightSummary } from '../domain/blackbox/traces/flightSummary';
-import { formatFlightDuration, formatFlightTime, formatQuantity } from './flightText';
+import { formatFlightDuration, formatFlightTime } from './flightText';
+import { formatQuantity } from './formatQuantity';
 import { i18n } from './i18n';
 
 const MAX_STEADY_DEVIATION_PERCENT = 2;

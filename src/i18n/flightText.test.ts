@@ -1,5 +1,5 @@
 import { describeFlight } from './flightSummaryText';
-import { formatEstimate, formatFlightTime, formatQuantity } from './flightText';
+import { formatEstimate, formatFlightTime } from './flightText';
 import { describeVerdict, getPeakName } from './verdictText';
 
 const tailPeak = {
@@ -21,10 +21,6 @@ const summary = {
     rescueTimesMs: [],
   },
 };
-
-test('groups thousands and writes a true minus sign', () => {
-  expect(formatQuantity(-1950.44, 1)).toBe('−1,950.4');
-});
 
 test('carries a rounded second into the minutes', () => {
   expect(formatFlightTime(119_960, 1)).toBe('2:00.0');

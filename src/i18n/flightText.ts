@@ -1,9 +1,8 @@
 import { compact } from 'es-toolkit';
 import { EMPTY_FLIGHT_NOTE, type FlightNote } from '../domain/blackbox/flightNote';
 import type { StoredLog } from '../domain/blackbox/storedLog';
+import { formatQuantity } from './formatQuantity';
 import { i18n } from './i18n';
-
-const MINUS_SIGN = '−';
 
 export function getFlightTitle({ flightNumber }: Pick<StoredLog, 'flightNumber'>): string {
   return flightNumber === null
@@ -14,13 +13,6 @@ export function getFlightTitle({ flightNumber }: Pick<StoredLog, 'flightNumber'>
 /** Returns "Good flight · No wind", or an empty string. */
 export function describeFlightNote({ isGood, text }: FlightNote = EMPTY_FLIGHT_NOTE): string {
   return compact([isGood && i18n.t('flightTune.good'), text]).join(' · ');
-}
-
-/** Returns "1,950" or "−38.5". */
-export function formatQuantity(value: number, decimalCount = 0): string {
-  const magnitude = Math.abs(value).toFixed(decimalCount);
-  const sign = value < 0 && Number(magnitude) > 0 ? MINUS_SIGN : '';
-  return sign + magnitude.replace(/^\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
 /** Returns "48 s" or "4 min 12 s". */

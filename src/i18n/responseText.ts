@@ -1,5 +1,5 @@
 import type { AxisResponse } from '../domain/blackbox/response/stickResponse';
-import { formatQuantity } from './flightText';
+import { formatQuantity } from './formatQuantity';
 import { i18n } from './i18n';
 
 export const RESPONSE_FIGURES = ['delay', 'overshoot', 'trackingError'] as const;

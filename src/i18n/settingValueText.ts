@@ -5,11 +5,14 @@ import { getKeyPattern } from '../domain/settings/pages/keyPattern';
 import type { SettingDef } from '../domain/settings/settingDef';
 import type { SettingValue } from '../domain/settings/settingValues';
 import { getOptionName, toDisplayValue } from '../domain/settings/valueConversion';
+import { formatDecimal, formatQuantity } from './formatQuantity';
 import { i18n } from './i18n';
 import { findOptionListId } from './optionLists';
 import { getOptionText } from './optionText';
 
-const MINUS_SIGN = '−';
+/** Pulse widths and gains stay ungrouped, as a transmitter shows them. */
+const GROUPED_UNITS = ['rpm', 'mAh'];
+const UNSPACED_UNITS = ['', '°', '%'];
 const SERVO_REVERSED_BIT = 0;
 const SERVO_GEOMETRY_BIT = 1;
 
@@ -46,9 +49,8 @@ export function getOptionLabel(def: SettingDef, value: number): string {
 
 /** Returns a wire value in display units, without the unit. */
 export function formatSettingNumber(def: SettingDef, value: number): string {
-  const displayValue = toDisplayValue(def, value);
-  const magnitude = Math.abs(displayValue).toFixed(def.decimalCount);
-  return displayValue < 0 && Number(magnitude) > 0 ? MINUS_SIGN + magnitude : magnitude;
+  const format = GROUPED_UNITS.includes(def.unit) ? formatQuantity : formatDecimal;
+  return format(toDisplayValue(def, value), def.decimalCount);
 }
 
 /** Returns a wire value as the pilot reads it: `420 °/s`, `On` or `Electric governor`. */
@@ -61,6 +63,6 @@ export function formatSettingValue(def: SettingDef, value: SettingValue): string
   if (keyPattern === 'servo.*.flags') return formatServoFlags(value);
   if (keyPattern === 'serial.*.function_mask') return formatPortFunctions(value);
 
-  const separator = def.unit === '' || def.unit === '°' ? '' : ' ';
+  const separator = UNSPACED_UNITS.includes(def.unit) ? '' : ' ';
   return formatSettingNumber(def, value) + separator + def.unit;
 }

@@ -1,6 +1,6 @@
 import type { NamedPeak } from '../domain/blackbox/vibration/peakNames';
 import type { Verdict } from '../domain/blackbox/vibration/verdict';
-import { formatQuantity } from './flightText';
+import { formatQuantity } from './formatQuantity';
 import { i18n } from './i18n';
 
 /** Returns "Tail rotor", "Main ×2" or "Motor (alias)". */

@@ -35,11 +35,11 @@ describe('Governor', () => {
   test('marks a head speed as last read until all banks are read again', async () => {
     const { simulator } = await openPage('Governor');
     simulator.setValue('gov_headspeed', 2, 2050);
-    expect(screen.getByLabelText('Bank 3: 2000 rpm, as last read')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Bank 3: 2,000 rpm, as last read')).toBeOnTheScreen();
 
     await pressControl('Read all banks');
 
-    expect(await waitUntil(() => screen.getByLabelText('Bank 3: 2050 rpm'))).toBeOnTheScreen();
+    expect(await waitUntil(() => screen.getByLabelText('Bank 3: 2,050 rpm'))).toBeOnTheScreen();
   });
 
   test.each([

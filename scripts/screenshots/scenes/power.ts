@@ -168,6 +168,15 @@ export const scenes: Scene[] = [
   defineReviewScene('ports', 'Ports'),
   defineReviewScene('travel', 'Travel extents'),
   { name: 'prepare-page', open: prepareHeadSpeed },
+  {
+    name: 'prepare-offline',
+    async open(page) {
+      await prepareHeadSpeed(page);
+      await pressButton(page, 'Back');
+      await pressButton(page, /1 prepared change/);
+      await waitForText(page, 'For the next connection');
+    },
+  },
   { name: 'prepare-offer', open: prepareAndConnect },
   {
     name: 'prepare-conflict',

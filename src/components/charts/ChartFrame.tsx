@@ -50,9 +50,14 @@ function getTicks({ domain, ticks, formatTick = String }: ChartAxis): Tick[] {
   return values.map((value) => ({ value, text: formatTick(value) }));
 }
 
+/** A percent sign is nearly as wide as two digits. */
+function estimateTextWidth(text: string): number {
+  return (text.length + (text.includes('%') ? 1 : 0)) * CHARACTER_WIDTH;
+}
+
 function getGutterWidth(ticks: readonly Tick[]): number {
   if (ticks.length === 0) return spacing.xs;
-  return Math.max(...ticks.map(({ text }) => text.length)) * CHARACTER_WIDTH + LABEL_GAP;
+  return Math.max(...ticks.map(({ text }) => estimateTextWidth(text))) + LABEL_GAP;
 }
 
 /** Labels at the ends of the axis align inwards, so that they are not clipped. */

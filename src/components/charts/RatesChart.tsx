@@ -1,8 +1,12 @@
 import { isEqual, range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { computeAxisOutput } from '../../domain/rates/rateCurve';
 import { RATE_AXES, type RateAxis, type RateProfile } from '../../domain/rates/rateProfile';
 import { formatAxisOutput } from '../../i18n/rateText';
+import { spacing } from '../../theme/tokens';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
 import { ChartFrame, type ChartAxis, type ChartScales } from './ChartFrame';
 import { ChartLegend, type LegendItem } from './ChartLegend';
 import { ChartLine } from './ChartLine';
@@ -55,10 +59,11 @@ export function RatesChart({
       !isEqual(profile.axes[axis], referenceProfile.axes[axis]),
   );
 
-  const axisItems = RATE_AXES.map((axis): LegendItem => {
-    const output = formatAxisOutput(axis, computeAxisOutput(profile, axis, 1));
-    return { label: `${t(`ratesPage.axes.${axis}`)} ${output}`, color: axis };
-  });
+  const readouts = RATE_AXES.map((axis) => ({
+    axis,
+    name: t(`ratesPage.axes.${axis}`),
+    output: formatAxisOutput(axis, computeAxisOutput(profile, axis, 1)),
+  }));
   const referenceItem: LegendItem = {
     label: referenceLabel ?? t('ratesPage.chart.saved'),
     color: 'textSecondary',
@@ -71,10 +76,10 @@ export function RatesChart({
   ]);
 
   return (
-    <>
+    <Stack>
       <ChartFrame
         label={t('ratesPage.chart.label', {
-          values: axisItems.map(({ label }) => label).join(', '),
+          values: readouts.map(({ name, output }) => `${name} ${output}`).join(', '),
         })}
         height={160}
         xAxis={{
@@ -109,7 +114,24 @@ export function RatesChart({
           </>
         )}
       </ChartFrame>
-      <ChartLegend items={differingAxes.length > 0 ? [...axisItems, referenceItem] : axisItems} />
-    </>
+      <Row aria-hidden isWrapping justify="space-between">
+        {readouts.map(({ axis, name, output }) => (
+          <View key={axis}>
+            <ChartLegend items={[{ label: name, color: axis }]} />
+            <Text variant="bodyStrong">{output}</Text>
+          </View>
+        ))}
+      </Row>
+      {differingAxes.length > 0 && (
+        <View style={styles.referenceLegend}>
+          <ChartLegend items={[referenceItem]} />
+        </View>
+      )}
+    </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // The curves leave this corner free, and the sliders below must not move when the legend appears.
+  referenceLegend: { position: 'absolute', top: spacing.lg, left: spacing.xl + spacing.md },
+});

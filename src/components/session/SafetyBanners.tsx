@@ -33,7 +33,8 @@ export function SafetyBanners({ openModel, bannerStyle }: SafetyBannersProps) {
     <Banner
       key={warning}
       tone={warning === 'armingBlocked' ? 'warning' : 'danger'}
-      message={t(`safetyWarnings.${warning}`)}
+      title={t(`safetyWarnings.${warning}.title`)}
+      message={t(`safetyWarnings.${warning}.advice`)}
       action={getAction(warning)}
       style={bannerStyle}
     />

@@ -6,6 +6,7 @@ import { describeChange, type ChangeContext } from '../../i18n/describeChange';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../Button';
+import { Row } from '../Stack';
 import { Text } from '../Text';
 import { SettingLabel } from './SettingLabel';
 
@@ -68,14 +69,22 @@ function ChangeRow({ change, context, isBankHidden }: ChangeRowProps) {
       aria-label={t('settingsPage.changeList.change', { name, oldText, newText })}
       style={styles.row}
     >
-      <SettingLabel label={label} term={term} bankLabel={isBankHidden ? null : bankLabel} />
-      <Text color="textSecondary">
-        {oldText} → <Text variant="button">{newText}</Text>
-      </Text>
+      <SettingLabel label={label} term={term} />
+      <Row align="baseline">
+        <Text color="textSecondary" style={styles.values}>
+          {oldText} → <Text variant="button">{newText}</Text>
+        </Text>
+        {bankLabel && !isBankHidden && (
+          <Text variant="caption" color="textSecondary">
+            {bankLabel}
+          </Text>
+        )}
+      </Row>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+  values: { flex: 1 },
 }));

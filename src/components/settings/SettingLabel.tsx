@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../Text';
 
 interface SettingLabelProps {
@@ -8,23 +8,21 @@ interface SettingLabelProps {
   readonly bankLabel?: string | null;
 }
 
-/** A longer term can be wider than a narrow card, so it must be able to wrap. */
-const MAX_UNBROKEN_LENGTH = 24;
-
-function preventWrapping(text: string): string {
-  return text.length > MAX_UNBROKEN_LENGTH ? text : text.replaceAll(' ', '\u00a0');
-}
-
-/** "Effect (firmware term)". */
+/** "Effect (firmware term)". A term that does not fit moves to the next line as a whole. */
 export function SettingLabel({ label, term, bankLabel }: SettingLabelProps) {
   return (
-    <Text variant="label" style={styles.label}>
-      {label}{' '}
-      <Text variant="caption" color="textSecondary">
-        ({preventWrapping(term)}){bankLabel && ` · ${preventWrapping(bankLabel)}`}
+    <View accessible style={styles.container}>
+      <Text variant="label" style={styles.text}>
+        {label}{' '}
       </Text>
-    </Text>
+      <Text variant="caption" color="textSecondary" style={styles.text}>
+        ({term}){bankLabel && ` · ${bankLabel}`}
+      </Text>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ label: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  container: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  text: { maxWidth: '100%' },
+});

@@ -21,8 +21,9 @@ export const home = {
     tune: 'Tune',
     flights: 'Flights',
     setUp: 'Set up',
-    radio: 'Radio and power',
-    manage: 'Manage',
+    radio: 'Radio',
+    manage: 'Back up and compare',
+    board: 'Bluetooth board',
   },
   /** A tile's summary until its values have been read. */
   descriptions: {

@@ -72,7 +72,7 @@ export const receiver = {
   },
   throttle: {
     check: 'With throttle hold on, the marker must be left of the band.',
-    band: '0 → 100 %',
+    band: '0 → 100%',
     automatic: 'Follow the stick travel (automatic)',
     ends: 'No throttle at {{minUs}} µs, full throttle at {{maxUs}} µs',
   },
@@ -112,8 +112,7 @@ export const ports = {
   refusals: {
     linkPort: 'The app talks through this port, so changing it would cut the link.',
     secondReceiver: 'A second receiver port could take over from the one that the app uses.',
-    linkSetting:
-      'This change would cut the app’s own link. Make it through a dongle on USB.',
+    linkSetting: 'This change would cut the app’s own link. Make it through a dongle on USB.',
     usbWithoutMsp: 'USB must keep the configurator link.',
     tooManyMspPorts: 'At most three ports can have the configurator link.',
     invalidSharing: 'The flight controller cannot share one port in this way.',

@@ -53,7 +53,7 @@ export const ratesPage = {
     unsupported: 'Easy tuning needs Actual or Rotorflight rates',
     unsupportedMessage: 'Convert your curves to use it. You see the difference first.',
     convert: 'Convert to {{type}}',
-    percent: '{{value}} %',
+    percent: '{{value}}%',
     cyclicSpeed: {
       label: 'Flip and roll speed',
       term: 'cyclic rate',

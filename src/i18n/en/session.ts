@@ -7,7 +7,7 @@ export const session = {
     disconnected: 'Disconnected',
     review: 'Not connected',
   },
-  armedOffline: 'Bluetooth is off in flight, and comes back when you disarm.',
+  armedOffline: 'Bluetooth is off in flight, until you disarm.',
   reconnecting: 'Reconnecting…',
   editsKept: 'Your unsaved changes are kept.',
   checkingArmed: 'Checking that the model is disarmed…',

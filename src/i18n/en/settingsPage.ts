@@ -40,7 +40,7 @@ export const settingsPage = {
   },
   help: {
     range: 'Range',
-    cliName: 'Firmware name',
+    cliName: 'Command-line name',
   },
   entry: {
     value: 'New value',

@@ -102,7 +102,7 @@ export const symptoms = {
     title: 'Head speed sags',
     description: 'It drops, or jumps, in pitch pumps',
     mechanics:
-      'No setting helps once the throttle is at 100 %. Look at the throttle and the battery in Traces, and check the gear mesh.',
+      'No setting helps once the throttle is at 100%. Look at the throttle and the battery in Traces, and check the gear mesh.',
   },
   headSpeedHunts: {
     title: 'Head speed hunts',
@@ -111,7 +111,7 @@ export const symptoms = {
       'Check that the ESC’s own governor is off and that the RPM signal is steady. Two governors fight each other.',
   },
   noThrottleReserve: {
-    title: 'Throttle near 100 % in a hover',
+    title: 'Throttle near 100% in a hover',
     description: 'No power is left for climbs',
     mechanics:
       'A tired battery or too small a pinion leaves no reserve. Check the voltage under load in Traces.',

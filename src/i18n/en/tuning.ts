@@ -2,7 +2,7 @@ export const tuning = {
   title: 'Tune by symptom',
   shortTitle: 'Tune',
   keywords: 'problem fix diagnose troubleshoot',
-  tile: { ready: 'Say what it did', open: '1 change to fly' },
+  tile: { ready: 'Say how it flew, get one change', open: '1 change to fly' },
   introduction: 'What did the helicopter do? You get one small change to try on the next flight.',
   groups: {
     feel: 'Hover and feel',
@@ -88,7 +88,7 @@ export const tuning = {
     lessGovernorCorrection:
       'The governor overshoots each of its own corrections. A gentler one lets the head speed settle.',
     lessHeadSpeed:
-      'The governor needs 15 to 25 % of throttle to spare. A lower head speed frees it. Stay within the range in the kit’s manual.',
+      'The governor needs 15 to 25% of throttle to spare. A lower head speed frees it. Stay within the range in the kit’s manual.',
     moreRescueLift: 'A little more blade pitch holds the height while rescue waits for you.',
     shiftLevel:
       'This tilts what the controller takes as level, against the drift. It applies to every bank.',

@@ -162,7 +162,7 @@ export const wizardQuestions = {
   },
   headSpeeds: {
     title: 'How fast should the rotor turn?',
-    body: 'Take the speeds from the kit’s manual, and never exceed its limit or that of the blades. Each applies with the transmitter’s throttle at 100 %.',
+    body: 'Take the speeds from the kit’s manual, and never exceed its limit or that of the blades. Each applies with the transmitter’s throttle at 100%.',
   },
   motorSummary: {
     title: 'Save the motor settings?',

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { formatQuantity } from '../../i18n/formatQuantity';
 import {
   CELL_LEVELS,
   getActivePack,
@@ -37,7 +38,7 @@ export function PackCard() {
   const { cellCount, capacityMah, cellVoltages } = pack;
   const summaries = [
     cellCount > 0 ? t('battery.cellCount', { count: cellCount }) : t('battery.detectedCells'),
-    capacityMah > 0 && t('battery.capacity', { capacity: capacityMah }),
+    capacityMah > 0 && t('battery.capacity', { capacity: formatQuantity(capacityMah) }),
   ];
 
   return (

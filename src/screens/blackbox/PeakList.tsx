@@ -6,7 +6,7 @@ import { Chip } from '../../components/Chip';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { NamedPeak } from '../../domain/blackbox/vibration/peakNames';
-import { formatQuantity } from '../../i18n/flightText';
+import { formatQuantity } from '../../i18n/formatQuantity';
 import { getPeakName } from '../../i18n/verdictText';
 
 const MAX_PEAK_COUNT = 10;

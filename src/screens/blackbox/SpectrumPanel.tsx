@@ -9,7 +9,7 @@ import type { Axis } from '../../domain/blackbox/flight';
 import type { NamedPeak } from '../../domain/blackbox/vibration/peakNames';
 import type { Spectrum } from '../../domain/blackbox/vibration/spectrum';
 import type { Verdict } from '../../domain/blackbox/vibration/verdict';
-import { formatQuantity } from '../../i18n/flightText';
+import { formatQuantity } from '../../i18n/formatQuantity';
 import { PeakList } from './PeakList';
 import { SpectrumChart } from './SpectrumChart';
 

@@ -11,7 +11,7 @@ import { Section } from '../../components/Section';
 import { ErrorState, LoadingState } from '../../components/StateViews';
 import { hasDownloadedBytes, type StoredLog } from '../../domain/blackbox/storedLog';
 import { describeError } from '../../i18n/describeError';
-import { formatQuantity } from '../../i18n/flightText';
+import { formatQuantity } from '../../i18n/formatQuantity';
 import type { ScreenProps } from '../../navigation/routes';
 import { FlightLinks } from './FlightLinks';
 import { SpectrumPanel } from './SpectrumPanel';

@@ -14,6 +14,7 @@ import {
   type ResponsePoint,
 } from '../../domain/filters/filterResponse';
 import type { NotchAxis } from '../../domain/filters/rpmNotches';
+import { formatQuantity } from '../../i18n/formatQuantity';
 import { useSavedValues } from '../../state/edits';
 import { useEditedValues } from '../../state/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
@@ -77,7 +78,7 @@ export function FilterChartCard() {
           domain: [0, MAX_FREQUENCY_HZ],
           formatTick: (tick) => (tick === MAX_FREQUENCY_HZ ? `${tick} Hz` : String(tick)),
         }}
-        yAxis={{ domain: [0, 100], ticks: [0, 50, 100], formatTick: (tick) => `${tick} %` }}
+        yAxis={{ domain: [0, 100], ticks: [0, 50, 100], formatTick: (tick) => `${tick}%` }}
       >
         {(scales) => (
           <>
@@ -102,8 +103,8 @@ export function FilterChartCard() {
       <ChartLegend items={legendItems} />
       <Text variant="caption" color="textSecondary">
         {bank === null
-          ? t('filters.chart.atExampleSpeed', { rpm })
-          : t('filters.chart.atHeadSpeed', { number: bank + 1, rpm })}
+          ? t('filters.chart.atExampleSpeed', { rpm: formatQuantity(rpm) })
+          : t('filters.chart.atHeadSpeed', { number: bank + 1, rpm: formatQuantity(rpm) })}
         {tailRatio === undefined && ` ${t('filters.chart.tailOmitted')}`}
       </Text>
       <AxisSelector isOnCard axis={axis} onChange={setAxis} />

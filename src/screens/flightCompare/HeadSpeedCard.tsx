@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import type { FlightSummary } from '../../domain/blackbox/traces/flightSummary';
-import { formatQuantity } from '../../i18n/flightText';
+import { formatQuantity } from '../../i18n/formatQuantity';
 import { i18n } from '../../i18n/i18n';
 import { formatPercent } from '../../i18n/responseText';
 import { FigureTable } from './FigureTable';

@@ -14,7 +14,7 @@ import {
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import type { Axis } from '../../domain/blackbox/flight';
-import { formatQuantity } from '../../i18n/flightText';
+import { formatQuantity } from '../../i18n/formatQuantity';
 import { spacing } from '../../theme/tokens';
 import { type Figure, FigureTable } from './FigureTable';
 import type { FlightAnalysis } from './flightAnalysis';

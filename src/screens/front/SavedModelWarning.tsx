@@ -27,7 +27,7 @@ export function SavedModelWarning({ model }: { readonly model: Model }) {
     <Banner
       tone={warning === 'armingBlocked' ? 'warning' : 'danger'}
       title={t('front.models.warningTitle', { name: model.name })}
-      message={t(`safetyWarnings.${warning}`)}
+      message={`${t(`safetyWarnings.${warning}.title`)}. ${t(`safetyWarnings.${warning}.advice`)}`}
     />
   );
 }

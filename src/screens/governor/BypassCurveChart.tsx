@@ -37,7 +37,7 @@ export function BypassCurveChart({
 }: BypassCurveChartProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const percentTexts = points.map((point) => `${point * PERCENT_PER_WIRE_UNIT} %`);
+  const percentTexts = points.map((point) => `${point * PERCENT_PER_WIRE_UNIT}%`);
   const selectedStyle = { backgroundColor: applyOpacity(colors.accent, opacities.tint) };
 
   return (
@@ -49,7 +49,7 @@ export function BypassCurveChart({
           yAxis={{
             domain: [0, 100],
             ticks: [0, 25, 50, 75, 100],
-            formatTick: (tick) => `${tick} %`,
+            formatTick: (tick) => `${tick}%`,
           }}
         >
           {(scales) => (

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { showErrorToast } from '../../components/toast';
 import { getNumber, type SettingAddress } from '../../domain/settings/settingValues';
 import { formatMoment } from '../../i18n/formatMoment';
+import { formatQuantity } from '../../i18n/formatQuantity';
 import { useEditedValues } from '../../state/useEditedValues';
 import { useOldestReadTime } from '../../state/useOldestReadTime';
 import { refreshValues } from '../../state/useValuesRefresh';
@@ -113,7 +114,9 @@ function HeadSpeedBar({ bank, rpm, maxRpm, isSelected, isOutdated }: HeadSpeedBa
   const height = ((rpm ?? 0) / maxRpm) * MAX_BAR_HEIGHT;
   const labelKey = isOutdated && rpm !== undefined ? 'lastReadBar' : 'bar';
   const value =
-    rpm === undefined ? t('governor.headSpeeds.unread') : `${rpm} ${t('governor.headSpeeds.unit')}`;
+    rpm === undefined
+      ? t('governor.headSpeeds.unread')
+      : `${formatQuantity(rpm)} ${t('governor.headSpeeds.unit')}`;
 
   return (
     <Stack
@@ -124,7 +127,7 @@ function HeadSpeedBar({ bank, rpm, maxRpm, isSelected, isOutdated }: HeadSpeedBa
       align="center"
     >
       <Text variant="captionStrong" color={isOutdated ? 'textSecondary' : 'text'}>
-        {rpm ?? '—'}
+        {rpm === undefined ? '—' : formatQuantity(rpm)}
       </Text>
       <View
         style={[

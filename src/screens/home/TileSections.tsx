@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { chunk } from 'es-toolkit';
+import { chunk, partition } from 'es-toolkit';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -18,6 +18,11 @@ const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 const subscribeToNothing = () => () => undefined;
 
+function arrangeRows(tiles: readonly HomeTile[], columnCount: number): HomeTile[][] {
+  const [featuredTiles, otherTiles] = partition(tiles, ({ isFeatured = false }) => isFeatured);
+  return [...chunk(featuredTiles, 1), ...chunk(otherTiles, columnCount)];
+}
+
 export function TileSections() {
   const { t } = useTranslation();
   const { session, openModel } = useWorkspace();
@@ -27,7 +32,7 @@ export function TileSections() {
 
   return HOME_SECTIONS.filter(({ tiles }) => tiles.some(isApplicable)).map(({ id, tiles }) => (
     <Section key={id} title={t(`home.sections.${id}`)}>
-      {chunk(tiles.filter(isApplicable), columnCount).map((rowTiles) => (
+      {arrangeRows(tiles.filter(isApplicable), columnCount).map((rowTiles) => (
         <Row key={rowTiles[0]?.id} align="stretch">
           {rowTiles.map((tile) => (
             <Stack key={tile.id} isFlexible>
@@ -79,6 +84,7 @@ function EnabledTile({ tile }: { readonly tile: HomeTile }) {
       icon={tile.icon}
       title={tile.getTitle()}
       summary={summary}
+      isFeatured={tile.isFeatured}
       hasUnsavedEdits={hasUnsavedEdits}
       onPress={() => tile.openScreen(navigation)}
     />

@@ -21,6 +21,8 @@ export interface HomeTile {
    * - `board`: shown for every role; hidden in Review.
    */
   readonly requirement: 'model' | 'connectedModel' | 'board';
+  /** Takes a row of its own, above the other tiles of its section. */
+  readonly isFeatured?: boolean;
   readonly minimumApiVersion?: ApiVersion;
   /** The settings page whose unsaved edits mark the tile. */
   readonly pageId?: PageId;
@@ -33,7 +35,7 @@ export interface HomeTile {
 }
 
 interface HomeSection {
-  readonly id: 'tune' | 'flights' | 'setUp' | 'radio' | 'manage';
+  readonly id: 'tune' | 'flights' | 'setUp' | 'radio' | 'manage' | 'board';
   readonly tiles: readonly HomeTile[];
 }
 
@@ -49,25 +51,27 @@ function definePageTile(pageId: PageId, icon: IconName): HomeTile {
   };
 }
 
+/** The jobs of the flying field come first, then those of the bench. */
 export const HOME_SECTIONS: readonly HomeSection[] = [
   {
     id: 'tune',
     tiles: [
+      {
+        id: 'tuning',
+        icon: 'stethoscope',
+        requirement: 'model',
+        isFeatured: true,
+        getTitle: () => i18n.t('tuning.title'),
+        getKeywords: () => i18n.t('tuning.keywords'),
+        useSummary: useTuningSummary,
+        openScreen: (navigation) => navigation.navigate('Tuning'),
+      },
       definePageTile('rates', 'chart-bell-curve-cumulative'),
       definePageTile('pids', 'tune-vertical'),
       definePageTile('governor', 'speedometer'),
       definePageTile('rescue', 'lifebuoy'),
       definePageTile('filters', 'filter-outline'),
       { ...definePageTile('adjustments', 'knob'), minimumApiVersion: '12.9' },
-      {
-        id: 'tuning',
-        icon: 'stethoscope',
-        requirement: 'model',
-        getTitle: () => i18n.t('tuning.title'),
-        getKeywords: () => i18n.t('tuning.keywords'),
-        useSummary: useTuningSummary,
-        openScreen: (navigation) => navigation.navigate('Tuning'),
-      },
     ],
   },
   {
@@ -91,41 +95,6 @@ export const HOME_SECTIONS: readonly HomeSection[] = [
         useSummary: useTracesSummary,
         openScreen: (navigation) => navigation.navigate('Traces'),
       },
-      definePageTile('blackbox', 'record-circle-outline'),
-    ],
-  },
-  {
-    id: 'setUp',
-    tiles: [
-      definePageTile('servos', 'axis-arrow'),
-      definePageTile('travel', 'angle-acute'),
-      {
-        id: 'benchHold',
-        icon: 'hand-back-right-outline',
-        requirement: 'connectedModel',
-        getTitle: () => i18n.t('bench.title'),
-        useSummary: () => i18n.t('bench.tileSummary'),
-        openScreen: (navigation) => navigation.navigate('BenchHold'),
-      },
-      definePageTile('switches', 'toggle-switch-outline'),
-      definePageTile('motor', 'engine-outline'),
-      {
-        ...definePageTile('orientation', 'rotate-3d-variant'),
-        getTitle: () => i18n.t('home.tileTitles.orientation'),
-      },
-      {
-        id: 'wizard',
-        icon: 'auto-fix',
-        requirement: 'connectedModel',
-        getTitle: () => i18n.t('wizard.title'),
-        useSummary: useWizardSummary,
-        openScreen: (navigation) => navigation.navigate('Wizard'),
-      },
-    ],
-  },
-  {
-    id: 'radio',
-    tiles: [
       {
         id: 'liveStatus',
         icon: 'pulse',
@@ -134,21 +103,49 @@ export const HOME_SECTIONS: readonly HomeSection[] = [
         useSummary: () => i18n.t('liveStatus.tile'),
         openScreen: (navigation) => navigation.navigate('LiveStatus'),
       },
+      definePageTile('blackbox', 'record-circle-outline'),
+    ],
+  },
+  {
+    id: 'setUp',
+    tiles: [
       {
-        id: 'channelMonitor',
-        icon: 'gamepad-variant-outline',
-        requirement: 'board',
-        getTitle: () => i18n.t('liveStatus.monitor.title'),
-        useSummary: () => i18n.t('liveStatus.monitor.tile'),
-        openScreen: (navigation) => navigation.navigate('ChannelMonitor'),
+        id: 'wizard',
+        icon: 'auto-fix',
+        requirement: 'connectedModel',
+        getTitle: () => i18n.t('wizard.title'),
+        useSummary: useWizardSummary,
+        openScreen: (navigation) => navigation.navigate('Wizard'),
       },
+      {
+        id: 'benchHold',
+        icon: 'hand-back-right-outline',
+        requirement: 'connectedModel',
+        getTitle: () => i18n.t('bench.title'),
+        useSummary: () => i18n.t('bench.tileSummary'),
+        openScreen: (navigation) => navigation.navigate('BenchHold'),
+      },
+      definePageTile('servos', 'axis-arrow'),
+      definePageTile('travel', 'angle-acute'),
+      definePageTile('motor', 'engine-outline'),
+      definePageTile('battery', 'battery-high'),
+      {
+        ...definePageTile('orientation', 'rotate-3d-variant'),
+        getTitle: () => i18n.t('home.tileTitles.orientation'),
+      },
+      definePageTile('other', 'dots-horizontal-circle-outline'),
+    ],
+  },
+  {
+    id: 'radio',
+    tiles: [
       {
         ...definePageTile('receiver', 'antenna'),
         getTitle: () => i18n.t('home.tileTitles.receiver'),
       },
+      definePageTile('switches', 'toggle-switch-outline'),
       definePageTile('telemetry', 'broadcast'),
       definePageTile('ports', 'serial-port'),
-      definePageTile('battery', 'battery-high'),
     ],
   },
   {
@@ -170,6 +167,19 @@ export const HOME_SECTIONS: readonly HomeSection[] = [
         useSummary: () => i18n.t('compare.tile'),
         openScreen: (navigation) => navigation.navigate('Compare'),
       },
+    ],
+  },
+  {
+    id: 'board',
+    tiles: [
+      {
+        id: 'channelMonitor',
+        icon: 'gamepad-variant-outline',
+        requirement: 'board',
+        getTitle: () => i18n.t('liveStatus.monitor.title'),
+        useSummary: () => i18n.t('liveStatus.monitor.tile'),
+        openScreen: (navigation) => navigation.navigate('ChannelMonitor'),
+      },
       {
         id: 'firmware',
         icon: 'update',
@@ -178,7 +188,6 @@ export const HOME_SECTIONS: readonly HomeSection[] = [
         useSummary: useFirmwareSummary,
         openScreen: (navigation) => navigation.navigate('FirmwareUpdate'),
       },
-      definePageTile('other', 'dots-horizontal-circle-outline'),
     ],
   },
 ];

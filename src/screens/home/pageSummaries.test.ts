@@ -43,7 +43,7 @@ test.each([
 ] as const)('governor shows the head speed on API %s in mode %s', (apiVersion, mode) => {
   const values = { gov_mode: getOption('gov_mode', mode, apiVersion), 'gov_headspeed@1': 1950 };
 
-  expect(formatSummary('governor', values, apiVersion)).toBe('1950 rpm');
+  expect(formatSummary('governor', values, apiVersion)).toBe('1,950 rpm');
 });
 
 test('governor shows no head speed while it is off', () => {
@@ -91,5 +91,5 @@ test.each([
   ['12.9', { bat_profile: 1, battery_cell_count: 6, 'bat_capacity[1]': 5000 }],
   ['12.10', { bat_profile: 1, 'battery_cell_count[1]': 6, 'bat_capacity[1]': 5000 }],
 ] as const)('battery shows the selected pack on API %s', (apiVersion, values) => {
-  expect(formatSummary('battery', values, apiVersion)).toBe('6S · 5000 mAh');
+  expect(formatSummary('battery', values, apiVersion)).toBe('6S · 5,000 mAh');
 });

@@ -67,17 +67,6 @@ function EasySliders({ profiles: { saved, edited, isLocked, setProfile } }: Prof
 
   return (
     <Stack>
-      {EASY_SLIDERS.map((slider) => (
-        <EasySliderCard
-          key={slider}
-          slider={slider}
-          type={edited.type}
-          position={tuning.positions[slider]}
-          savedPosition={savedPositions[slider]}
-          isDisabled={isLocked}
-          onMove={(position) => applyTuning(moveEasySlider(base, tuning, slider, position))}
-        />
-      ))}
       <Section title={t('ratesPage.easy.styles.label')}>
         <SegmentedControl
           label={t('ratesPage.easy.styles.label')}
@@ -90,6 +79,17 @@ function EasySliders({ profiles: { saved, edited, isLocked, setProfile } }: Prof
           onChange={applyStyle}
         />
       </Section>
+      {EASY_SLIDERS.map((slider) => (
+        <EasySliderCard
+          key={slider}
+          slider={slider}
+          type={edited.type}
+          position={tuning.positions[slider]}
+          savedPosition={savedPositions[slider]}
+          isDisabled={isLocked}
+          onMove={(position) => applyTuning(moveEasySlider(base, tuning, slider, position))}
+        />
+      ))}
     </Stack>
   );
 }

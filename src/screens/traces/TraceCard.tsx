@@ -14,7 +14,7 @@ import {
   type Traces,
   type ValueRange,
 } from '../../domain/blackbox/traces/traces';
-import { formatQuantity } from '../../i18n/flightText';
+import { formatQuantity } from '../../i18n/formatQuantity';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useSaveFlow } from '../../components/settings/useSaveFlow';
-import { Stack } from '../../components/Stack';
+import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { showErrorToast } from '../../components/toast';
 import { formatAddressId, invertChange } from '../../domain/settings/settingValues';
@@ -114,16 +115,22 @@ function FollowUpActions({ trial, result }: FollowUpActionsProps) {
       {hasChangedSince && !isSaving && (
         <Text color="warning">{t('tuning.followUp.changedSince')}</Text>
       )}
-      {ACTIONS_BY_RESULT[result].map((actionId, index) => (
-        <Button
-          key={actionId}
-          variant={index === 0 ? 'primary' : 'secondary'}
-          label={t(`tuning.followUp.${actionId}`)}
-          isBusy={actionId === 'undo' && progress !== null}
-          isDisabled={actionId === 'undo' ? isLocked : isSaving}
-          onPress={() => void actions[actionId]().catch(showErrorToast)}
-        />
-      ))}
+      <Row isWrapping>
+        {ACTIONS_BY_RESULT[result].map((actionId, index) => (
+          <Button
+            key={actionId}
+            isFlexible
+            style={index === 0 && styles.recommended}
+            variant={index === 0 ? 'primary' : 'secondary'}
+            label={t(`tuning.followUp.${actionId}`)}
+            isBusy={actionId === 'undo' && progress !== null}
+            isDisabled={actionId === 'undo' ? isLocked : isSaving}
+            onPress={() => void actions[actionId]().catch(showErrorToast)}
+          />
+        ))}
+      </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({ recommended: { width: '100%' } });

@@ -14,7 +14,7 @@ export const governor = {
   gov_throttle_type: {
     label: 'What the throttle channel means',
     term: 'throttle type',
-    help: 'Normal runs at the bank’s head speed once the channel is past the handover point. Switch also scales the head speed by the channel, so 80 % asks for 80 % of it. Function selects idle, autorotation and run by thirds of the channel.',
+    help: 'Normal runs at the bank’s head speed once the channel is past the handover point. Switch also scales the head speed by the channel, so 80% asks for 80% of it. Function selects idle, autorotation and run by thirds of the channel.',
   },
   gov_handover_throttle: {
     label: 'Where speed holding begins',
@@ -27,7 +27,7 @@ export const governor = {
     label: 'Rotor speed at full throttle',
     term: 'full headspeed',
     alias: 'head speed',
-    help: 'The head speed this bank holds. On firmware 2.2, and with the Switch throttle type, a channel below 100 % asks for that share of it. Never exceed the limit of the kit or the blades. Lower it if a hover needs nearly full power.',
+    help: 'The head speed this bank holds. On firmware 2.2, and with the Switch throttle type, a channel below 100% asks for that share of it. Never exceed the limit of the kit or the blades. Lower it if a hover needs nearly full power.',
     lowEnd: 'Slower',
     highEnd: 'Faster',
   },

@@ -30,7 +30,7 @@ export const motor = {
   max_throttle: {
     label: 'Pulse at full power',
     term: 'max throttle',
-    help: 'The pulse for 100 % throttle. Match it to the ESC’s full point: too low wastes power, and too high leaves the governor a range that does nothing.',
+    help: 'The pulse for 100% throttle. Match it to the ESC’s full point: too low wastes power, and too high leaves the governor a range that does nothing.',
     lowEnd: 'Shorter',
     highEnd: 'Longer',
   },

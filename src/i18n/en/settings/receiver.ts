@@ -96,7 +96,7 @@ export const receiver = {
   rc_deflection: {
     label: 'Stick travel',
     term: 'RC deflection',
-    help: 'The channel change from centre to full stick. Lower it if the sticks never reach 100 %; raise it if they get there early.',
+    help: 'The channel change from centre to full stick. Lower it if the sticks never reach 100%; raise it if they get there early.',
     lowEnd: 'Shorter',
     highEnd: 'Longer',
   },
@@ -118,12 +118,12 @@ export const receiver = {
   rc_min_throttle: {
     label: 'Channel value for no throttle',
     term: 'RC min throttle',
-    help: 'The throttle channel value that counts as 0 %. Throttle hold must be at least 10 µs below it, or the model will not arm. On firmware 2.3 and later, 0 works it out from the stick travel.',
+    help: 'The throttle channel value that counts as 0%. Throttle hold must be at least 10 µs below it, or the model will not arm. On firmware 2.3 and later, 0 works it out from the stick travel.',
   },
   rc_max_throttle: {
     label: 'Channel value for full throttle',
     term: 'RC max throttle',
-    help: 'The throttle channel value that counts as 100 %. If your radio cannot reach it, neither can the head speed. On firmware 2.3 and later, 0 works it out from the stick travel.',
+    help: 'The throttle channel value that counts as 100%. If your radio cannot reach it, neither can the head speed. On firmware 2.3 and later, 0 works it out from the stick travel.',
   },
   rc_arm_throttle: {
     label: 'Highest throttle for arming',
@@ -145,14 +145,14 @@ export const receiver = {
   rssi_scale: {
     label: 'Signal strength scale',
     term: 'RSSI scale',
-    help: 'Scales the signal strength reading. Raise it if it stays short of 100 % with the radio close by.',
+    help: 'Scales the signal strength reading. Raise it if it stays short of 100% with the radio close by.',
     lowEnd: 'Lower',
     highEnd: 'Higher',
   },
   rssi_offset: {
     label: 'Signal strength shift',
     term: 'RSSI offset',
-    help: 'Shifts the signal strength reading. Lower it if it does not fall to 0 % with the radio off.',
+    help: 'Shifts the signal strength reading. Lower it if it does not fall to 0% with the radio off.',
     lowEnd: 'Lower',
     highEnd: 'Higher',
   },

@@ -14,7 +14,7 @@ export const rescue = {
   rescue_pull_up_collective: {
     label: 'Strength of the first pull',
     term: 'pull-up collective',
-    help: 'The blade pitch that stops the descent as the model levels; 100 % is 12°. Raise it if rescue loses too much height; lower it if the rotor bogs or the tail lets go.',
+    help: 'The blade pitch that stops the descent as the model levels; 100% is 12°. Raise it if rescue loses too much height; lower it if the rotor bogs or the tail lets go.',
     lowEnd: 'Gentler',
     highEnd: 'Harder',
   },
@@ -28,7 +28,7 @@ export const rescue = {
   rescue_climb_collective: {
     label: 'Strength of the climb',
     term: 'climb collective',
-    help: 'The blade pitch for gaining height once level; 100 % is 12°. Keep it clearly above what a hover needs. Lower it if the model shoots too high.',
+    help: 'The blade pitch for gaining height once level; 100% is 12°. Keep it clearly above what a hover needs. Lower it if the model shoots too high.',
     lowEnd: 'Gentler',
     highEnd: 'Harder',
   },
@@ -42,7 +42,7 @@ export const rescue = {
   rescue_hover_collective: {
     label: 'Lift while rescue waits',
     term: 'hover collective',
-    help: 'The blade pitch held after the climb, while the switch stays on; 100 % is 12°. Your collective stick adds a little. Raise it if the model sinks; a slow rise is safest.',
+    help: 'The blade pitch held after the climb, while the switch stays on; 100% is 12°. Your collective stick adds a little. Raise it if the model sinks; a slow rise is safest.',
     lowEnd: 'Sinks',
     highEnd: 'Rises',
   },
@@ -119,7 +119,7 @@ export const rescue = {
   rescue_max_collective: {
     label: 'Most pitch for holding height',
     term: 'rescue max collective',
-    help: 'The most blade pitch that the height hold may use; 100 % is 12°. Keep it well above a hover and below the point where the rotor bogs.',
+    help: 'The most blade pitch that the height hold may use; 100% is 12°. Keep it well above a hover and below the point where the rotor bogs.',
     lowEnd: 'Less',
     highEnd: 'More',
   },

@@ -145,14 +145,14 @@ export const servos = {
   mixer_rule_row_offset: {
     label: 'Mix {{row}} starting point',
     term: 'mixer rule offset',
-    help: 'A fixed amount added to this mix, where 100 % is one full throw. Use it to shift where the output rests.',
+    help: 'A fixed amount added to this mix, where 100% is one full throw. Use it to shift where the output rests.',
     lowEnd: 'Lower',
     highEnd: 'Higher',
   },
   mixer_rule_row_weight: {
     label: 'Mix {{row}} amount',
     term: 'mixer rule weight',
-    help: 'How much of the source reaches the output, where 100 % passes all of it. A negative value reverses the direction.',
+    help: 'How much of the source reaches the output, where 100% passes all of it. A negative value reverses the direction.',
     lowEnd: 'Reversed',
     highEnd: 'Forward',
   },

@@ -137,7 +137,7 @@ export const stickFeel = {
   cyclic_ring: {
     label: 'Speed limit in stick corners',
     term: 'cyclic ring',
-    help: 'Caps roll and flip speed together, as a share of the full-stick speed. At 100 % a diagonal is no faster than a straight input, which evens out piro flips. 0 removes the cap.',
+    help: 'Caps roll and flip speed together, as a share of the full-stick speed. At 100% a diagonal is no faster than a straight input, which evens out piro flips. 0 removes the cap.',
     lowEnd: 'Tighter',
     highEnd: 'Looser',
   },

@@ -54,7 +54,7 @@ export const travel = {
   swash_ring: {
     label: 'Round off the swash corners',
     term: 'swash ring',
-    help: 'At 100 % a diagonal tilt is no larger than a straight one. Lower values allow more in the corners, where the swashplate binds first.',
+    help: 'At 100% a diagonal tilt is no larger than a straight one. Lower values allow more in the corners, where the swashplate binds first.',
     lowEnd: 'Square',
     highEnd: 'Round',
   },
@@ -103,14 +103,14 @@ export const travel = {
   mixer_input_SY_rate: {
     label: 'Match tail angle to the gauge',
     term: 'yaw calibration',
-    help: 'Scales the tail until a commanded blade angle is the real one; a tail motor uses 100 %. Change its sign if right rudder pushes the nose left: a reversed tail spins the model at lift-off.',
+    help: 'Scales the tail until a commanded blade angle is the real one; a tail motor uses 100%. Change its sign if right rudder pushes the nose left: a reversed tail spins the model at lift-off.',
     lowEnd: 'Reversed',
     highEnd: 'Normal',
   },
   mixer_input_row_rate: {
     label: '{{row}} strength',
     term: 'mixer input rate',
-    help: 'Scales this input wherever the mixer uses it; a negative value reverses it. Leave it at 100 % unless every mix from it needs the same change.',
+    help: 'Scales this input wherever the mixer uses it; a negative value reverses it. Leave it at 100% unless every mix from it needs the same change.',
     lowEnd: 'Reversed',
     highEnd: 'Normal',
   },

@@ -1,0 +1,48 @@
+import type { Page } from 'playwright-core';
+import {
+  connectBoard,
+  pressButton,
+  reloadWithFault,
+  waitForText,
+} from '../../../e2e/support/actions';
+import type { Scene } from '../scene';
+
+async function openPageWithFault(page: Page, faultName: string, title: string) {
+  await reloadWithFault(page, faultName);
+  await connectBoard(page, 'Red-700');
+  await pressButton(page, title);
+}
+
+async function interruptSave(page: Page) {
+  await openPageWithFault(page, 'droppedRatesSave', 'Rates');
+  await waitForText(page, 'No changes');
+  await pressButton(page, 'Increase Roll speed at full stick');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Done');
+  await waitForText(page, 'A save was interrupted');
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'fault-page-loading',
+    async open(page) {
+      await openPageWithFault(page, 'slowBoard', 'Telemetry');
+      await page.getByTestId('loading-state').waitFor();
+    },
+  },
+  {
+    name: 'fault-page-read-error',
+    async open(page) {
+      await openPageWithFault(page, 'unreadablePids', 'PIDs');
+      await waitForText(page, 'Couldn’t read these settings');
+    },
+  },
+  { name: 'fault-interrupted-save', open: interruptSave },
+  {
+    name: 'fault-interrupted-save-details',
+    async open(page) {
+      await interruptSave(page);
+      await pressButton(page, 'Details');
+    },
+  },
+];
