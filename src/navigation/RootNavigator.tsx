@@ -35,6 +35,9 @@ import { closeWorkspace } from '../state/workspace';
 import { ModelTabs } from './ModelTabs';
 import { RootStack } from './routes';
 
+/** From iOS 26 the back swipe starts anywhere by default, where it competes with a slider drag. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** Renders a screen only while a model is open, and anew when its firmware version changes. */
 function OpenModelGuard({ children }: { readonly children: ReactNode }) {
   const model = useWorkspace().openModel?.model;
@@ -46,7 +49,7 @@ export function RootNavigator() {
   const app = useAppState();
 
   return (
-    <RootStack.Navigator screenOptions={{ headerShown: false }}>
+    <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
       <RootStack.Screen name="Front" component={FrontScreen} />
       <RootStack.Screen name="DemoPicker" component={DemoPickerScreen} />
       <RootStack.Screen name="Connect" component={ConnectScreen} />

@@ -9,7 +9,6 @@ import { describeError } from '../../i18n/describeError';
 import type { ScreenProps } from '../../navigation/routes';
 import { RestoreFlow } from '../../state/backup/restoreFlow';
 import type { RestoreSource } from '../../state/backup/restoreSource';
-import { useServices } from '../../state/useAppState';
 import { useOpenModel } from '../../state/useWorkspace';
 import { RestoreFrame } from './RestoreFrame';
 import { RestorePreviewView } from './RestorePreviewView';
@@ -30,7 +29,6 @@ interface RestoreStepsProps {
 
 function RestoreSteps({ source, onLeave }: RestoreStepsProps) {
   const { t } = useTranslation();
-  const services = useServices();
   const openModel = useOpenModel();
   const [flow] = useState(() => new RestoreFlow(openModel, source));
   const step = useStore(flow.store, (state) => state.step);
@@ -40,7 +38,6 @@ function RestoreSteps({ source, onLeave }: RestoreStepsProps) {
     void flow.readPreview();
     return () => flow.cancelRead();
   }, [flow]);
-  useEffect(() => (isWriting ? services.keepScreenAwake() : undefined), [isWriting, services]);
   usePreventRemove(isWriting, () => showToast(t('restore.stayHere'), 'info'));
 
   if (step.name === 'preview') {
