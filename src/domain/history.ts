@@ -1,4 +1,5 @@
 import type { ApiVersion } from './apiVersion';
+import type { CliChange } from './backup/restore/planCliRestore';
 import type { SettingChange } from './settings/settingValues';
 
 /** `external` is a change that was made outside the app. */
@@ -22,5 +23,7 @@ export interface HistoryEntry {
   /** The version that gives the wire values their meaning. */
   readonly apiVersion: ApiVersion;
   readonly changes: readonly SettingChange[];
+  /** What a restore wrote through the CLI. Such an entry has no `changes`, and no undo. */
+  readonly cli?: { readonly changes: readonly CliChange[]; readonly commands: readonly string[] };
   readonly createdAtMs: number;
 }

@@ -2,21 +2,28 @@ import type { HistoryEntry } from '../domain/history';
 import type { SettingChange } from '../domain/settings/settingValues';
 import type { SqlExecutor } from './database';
 
-type HistoryRow = Omit<HistoryEntry, 'changes'> & { changesJson: string };
+type HistoryRow = Omit<HistoryEntry, 'changes' | 'cli'> & {
+  changesJson: string;
+  cliJson: string | null;
+};
 
 const SELECT_ENTRIES = `
   SELECT id, model_id AS modelId, source, api_version AS apiVersion,
-    changes_json AS changesJson, created_at_ms AS createdAtMs
+    changes_json AS changesJson, cli_json AS cliJson, created_at_ms AS createdAtMs
   FROM history_entries`;
 
-function parseHistoryRow({ changesJson, ...columns }: HistoryRow): HistoryEntry {
-  return { ...columns, changes: JSON.parse(changesJson) as SettingChange[] };
+function parseHistoryRow({ changesJson, cliJson, ...columns }: HistoryRow): HistoryEntry {
+  return {
+    ...columns,
+    changes: JSON.parse(changesJson) as SettingChange[],
+    cli: cliJson === null ? undefined : (JSON.parse(cliJson) as HistoryEntry['cli']),
+  };
 }
 
 /** Saving an existing id again replaces its changes. */
 export function saveHistoryEntry(database: SqlExecutor, entry: HistoryEntry): Promise<void> {
   return database.executeStatement(
-    `INSERT INTO history_entries VALUES (?, ?, ?, ?, ?, ?)
+    `INSERT INTO history_entries VALUES (?, ?, ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET changes_json = excluded.changes_json`,
     [
       entry.id,
@@ -24,6 +31,7 @@ export function saveHistoryEntry(database: SqlExecutor, entry: HistoryEntry): Pr
       entry.source,
       entry.apiVersion,
       JSON.stringify(entry.changes),
+      entry.cli ? JSON.stringify(entry.cli) : null,
       entry.createdAtMs,
     ],
   );

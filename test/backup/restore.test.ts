@@ -161,6 +161,16 @@ describe('on USB', () => {
     });
     expect(simulator.getStoredBanks()).toEqual({ pid: 0, rate: 0 });
   });
+
+  test('a restored CLI-only setting appears in the history', async () => {
+    const { simulator, backup, restoreContent, loadHistory } = await backUpWithCli();
+    simulator.setCliSetting('gov_p_limit', 2, '44');
+
+    await restoreContent(backup, { includesCli: true });
+
+    const changes = [{ key: 'gov_p_limit', bank: 2, oldValue: '44', newValue: '33' }];
+    expect(await loadHistory()).toMatchObject([{ source: 'restore', cli: { changes } }]);
+  });
 });
 
 describe('an interrupted restore', () => {

@@ -20,6 +20,8 @@ export const history = {
   },
   externalMoment: 'Found {{moment}}',
   otherFirmware: 'Made on another firmware version, so it cannot be undone.',
+  commandLine:
+    'Written through the command line. To take it back, restore the backup made before this restore, over USB.',
   undo: 'Undo',
   alreadyUndone: 'These values are already back where they were',
   undoTitle: 'Undo this change?',

@@ -3,6 +3,7 @@ import { countCliChanges, listPlannedChanges } from '../../domain/backup/restore
 import type { RestorePlan } from '../../domain/backup/restore/planRestore';
 import { formatAddressId, mergeChanges } from '../../domain/settings/settingValues';
 import type { SettingChange } from '../../domain/settings/settingValues';
+import { saveHistoryEntry } from '../../storage/historyRepository';
 import {
   deleteUnfinishedRestore,
   findUnfinishedRestore,
@@ -63,6 +64,23 @@ async function recordRestore(context: OperationContext, request: RestoreRequest)
   return earlierRestore !== undefined;
 }
 
+/** `applyChanges` records the other settings in an entry of its own. */
+async function recordCliHistory(
+  context: OperationContext,
+  { restoredChanges: changes, restoredCommands: commands }: CliRestoreResult,
+): Promise<void> {
+  if (changes.length + commands.length === 0) return;
+  await saveHistoryEntry(context.database, {
+    id: context.createId(),
+    modelId: context.model.id,
+    source: 'restore',
+    apiVersion: context.model.apiVersion,
+    changes: [],
+    cli: { changes, commands },
+    createdAtMs: Math.round(context.clock.getTimeMs()),
+  });
+}
+
 /** The CLI goes first: its pins decide which servos and motors exist. */
 async function writePlan(
   context: OperationContext,
@@ -85,6 +103,7 @@ async function writePlan(
     );
     return { changeResults, otherChanges: [], cli, isUnfinished: true, hasWritten: true, error };
   }
+  await recordCliHistory(context, cli);
 
   const { changeResults, otherChanges, historyEntryId, needsRestart, error } = await applyChanges(
     context,

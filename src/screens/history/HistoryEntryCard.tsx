@@ -1,6 +1,7 @@
 import { upperFirst } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CliChangeRows } from '../../components/backup/CliChangeRows';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
@@ -45,7 +46,7 @@ export function HistoryEntryCard({
 }: HistoryEntryCardProps) {
   const { t } = useTranslation();
   const { model, clock } = useOpenModel();
-  const { source, apiVersion, changes } = entry;
+  const { source, apiVersion, changes, cli } = entry;
   const context = useMemo(
     () => ({ apiVersion, oldValues: unitValues, newValues: mergeChanges(unitValues, changes) }),
     [apiVersion, unitValues, changes],
@@ -53,7 +54,7 @@ export function HistoryEntryCard({
   const title = t(`history.sources.${source}`);
   const moment = formatMoment(entry.createdAtMs, clock.getTimeMs());
   const isExternal = source === 'external';
-  const canUndo = apiVersion === model.apiVersion;
+  const canUndo = !cli && apiVersion === model.apiVersion;
 
   return (
     <Card>
@@ -79,9 +80,10 @@ export function HistoryEntryCard({
         )}
       </Row>
       <ChangeRows changes={changes} context={context} initialCount={INITIAL_ROW_COUNT} />
+      {cli && <CliChangeRows {...cli} />}
       {!canUndo && (
         <Text variant="caption" color="textSecondary">
-          {t('history.otherFirmware')}
+          {t(cli ? 'history.commandLine' : 'history.otherFirmware')}
         </Text>
       )}
     </Card>

@@ -20,7 +20,7 @@ import type { RestoreFlow, RestorePreview } from '../../state/backup/restoreFlow
 import { isRecoverySource, type RestoreSource } from '../../state/backup/restoreSource';
 import { useSavedValues } from '../../state/edits';
 import { useSessionState, useWriteLock } from '../../state/useWorkspace';
-import { CliChangeRows } from './CliChangeRows';
+import { CliChangeRows } from '../../components/backup/CliChangeRows';
 import { CliOption } from './CliOption';
 import { GroupCard } from './GroupCard';
 import { PreviewHeader } from './PreviewHeader';

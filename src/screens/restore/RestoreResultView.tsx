@@ -12,7 +12,7 @@ import { countCliChanges, type RestorePlan } from '../../domain/backup/restore/p
 import { describeError } from '../../i18n/describeError';
 import type { RestoreResult } from '../../operations/backup/runRestore';
 import type { RestorePreview } from '../../state/backup/restoreFlow';
-import { CliChangeRows } from './CliChangeRows';
+import { CliChangeRows } from '../../components/backup/CliChangeRows';
 import { RestoreFrame } from './RestoreFrame';
 import { RestoreWarnings } from './RestoreWarnings';
 import { SkippedSettings } from './SkippedSettings';

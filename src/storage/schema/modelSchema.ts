@@ -52,6 +52,7 @@ export const MODEL_SCHEMA = `
     source TEXT NOT NULL,
     api_version TEXT NOT NULL,
     changes_json TEXT NOT NULL,
+    cli_json TEXT,
     created_at_ms INTEGER NOT NULL
   ) STRICT;
 

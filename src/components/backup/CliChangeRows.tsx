@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../components/Text';
+import { Text } from '../Text';
 import type { CliChange } from '../../domain/backup/restore/planCliRestore';
 import { formatAddressId } from '../../domain/settings/settingValues';
 
