@@ -16,7 +16,7 @@ async function renderWithSavedModel() {
   const hardware = await renderWithHelicopter();
   await pressControl('Connect to Red-700');
   await pressControl('Disconnect');
-  await waitForText('Firmware 2.3 · nearby');
+  await waitUntil(() => screen.getByRole('button', { name: 'Connect to Red-700' }));
   return hardware;
 }
 
@@ -52,6 +52,16 @@ describe('front screen', () => {
     expect(screen.getByRole('button', { name: 'Connect to Red-700' })).toHaveTextContent(
       /Receiver/,
     );
+  });
+
+  test('says when a nearby model was backed up', async () => {
+    await renderWithHelicopter();
+    await pressControl('Connect to Red-700');
+    await waitForText('Backed up today');
+
+    await pressControl('Disconnect');
+
+    expect(await waitForText('Firmware 2.3 · backed up today')).toBeOnTheScreen();
   });
 
   test('connects to a saved model that is nearby', async () => {

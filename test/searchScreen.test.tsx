@@ -55,7 +55,7 @@ describe('without a connection', () => {
     await waitForText(/Roll firmness/);
     await pressControl('Back');
     await pressControl('Disconnect');
-    await waitForText('Firmware 2.3 · nearby');
+    await waitForText('Your models');
     await searchFor('I-term relax');
 
     await pressControl(/Roll wind-up relief/);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, type ListRenderItem } from 'react-native';
 import { describeError } from '../../i18n/describeError';
-import type { PagedList } from '../../state/backup/useStoredData';
+import type { PagedList } from '../../state/useStoredData';
 import { screenContentStyle } from '../Screen';
 import { ErrorState, LoadingState } from '../StateViews';
 

@@ -6,6 +6,7 @@ export const front = {
     title: 'Your models',
     empty: 'No models yet — connect hardware or try a demo.',
     nearby: 'Firmware {{version}} · nearby',
+    backedUp: 'Firmware {{version}} · backed up {{day}}',
     lastSeen: 'Firmware {{version}} · last seen {{day}}',
     warningTitle: 'Check {{name}} before you fly',
     options: 'Options for {{name}}',

@@ -8,7 +8,7 @@ import { PointList } from '../../components/PointList';
 import { Section } from '../../components/Section';
 import { showErrorToast, showToast } from '../../components/toast';
 import { formatByteCount } from '../../i18n/flightText';
-import { useStoredData } from '../../state/backup/useStoredData';
+import { useStoredData } from '../../state/useStoredData';
 import { deleteAllData, measureStorage } from '../../state/phoneData';
 import { useAppState } from '../../state/useAppState';
 

@@ -9,12 +9,12 @@ import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { showErrorToast, showToast } from '../../components/toast';
 import type { Model } from '../../domain/model';
-import { formatDay } from '../../i18n/formatMoment';
 import { deleteSavedModel } from '../../state/savedModels';
 import { useAppState } from '../../state/useAppState';
 import type { NearbyDevice } from '../../state/useNearbyDevices';
 import { openReview } from '../../state/workspace';
 import { SavedModelWarning } from './SavedModelWarning';
+import { useModelSummary } from './useModelSummary';
 
 interface SavedModelRowProps {
   readonly model: Model;
@@ -28,11 +28,8 @@ export function SavedModelRow({ model, nearbyDevice, onConnect }: SavedModelRowP
   const app = useAppState();
   const navigation = useNavigation();
   const [overlay, setOverlay] = useState<'options' | 'rename' | 'delete' | null>(null);
-  const { name, firmwareVersion: version } = model;
-  const day = formatDay(model.lastConnectedMs, app.services.clock.getTimeMs());
-  const subtitle = nearbyDevice
-    ? t('front.models.nearby', { version })
-    : t('front.models.lastSeen', { version, day });
+  const subtitle = useModelSummary(model, nearbyDevice !== undefined);
+  const { name } = model;
 
   const closeOverlay = () => setOverlay(null);
 

@@ -5,7 +5,7 @@ import { ModelScreen } from '../../components/ModelScreen';
 import { EmptyState, ErrorState, LoadingState } from '../../components/StateViews';
 import { getQuestion } from '../../domain/wizard/sequence';
 import { describeError } from '../../i18n/describeError';
-import { useStoredData } from '../../state/backup/useStoredData';
+import { useStoredData } from '../../state/useStoredData';
 import { useSavedValues } from '../../state/edits';
 import { useOpenModel, useSessionState, useWriteLock } from '../../state/useWorkspace';
 import { getWizardStore, loadProgress, readController } from '../../state/wizard/wizardStore';

@@ -10,7 +10,7 @@ import { listHistoryEntries } from '../../storage/historyRepository';
 import { findUnfinishedRestore } from '../../storage/unfinishedRestoreRepository';
 import { useOpenModel } from '../useWorkspace';
 import { useBackupState } from './backupStore';
-import { usePagedList, useStoredData } from './useStoredData';
+import { usePagedList, useStoredData } from '../useStoredData';
 
 function useRevision(): number {
   return useBackupState((state) => state.revision);

@@ -9,7 +9,7 @@ import {
   saveFilterSuggestion,
 } from '../../storage/filterSuggestionRepository';
 import { findHistoryEntry } from '../../storage/historyRepository';
-import { useStoredData } from '../backup/useStoredData';
+import { useStoredData } from '../useStoredData';
 import { defineModelState, getOperationContext, type OpenModel } from '../openModel';
 import { useOpenModel } from '../useWorkspace';
 

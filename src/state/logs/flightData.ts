@@ -13,7 +13,7 @@ import {
   decodeStoredLog,
   type VibrationAnalysis,
 } from '../../operations/logs/analyzeLog';
-import { useStoredData } from '../backup/useStoredData';
+import { useStoredData } from '../useStoredData';
 import { defineModelState, type OpenModel } from '../openModel';
 import { useOpenModel } from '../useWorkspace';
 import { findLog, useLogState } from './logStore';

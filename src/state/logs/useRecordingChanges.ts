@@ -3,7 +3,7 @@ import { getRecordingChanges } from '../../domain/blackbox/recordingSettings';
 import type { Model } from '../../domain/model';
 import { listAddresses } from '../../domain/settings/catalog';
 import { type SettingAddress, type SettingChange } from '../../domain/settings/settingValues';
-import { useStoredData } from '../backup/useStoredData';
+import { useStoredData } from '../useStoredData';
 import { useSavedValues } from '../edits';
 import { getOperationContext } from '../openModel';
 import { useValuesRefresh } from '../useValuesRefresh';
