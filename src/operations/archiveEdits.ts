@@ -1,5 +1,5 @@
 import { pickBy } from 'es-toolkit';
-import { EMPTY_CLI_CONTENT } from '../domain/backup/backup';
+import { createModelContent } from '../domain/backup/backup';
 import type { ControllerIdentity } from '../domain/hardware';
 import { getUnitKey } from '../domain/settings/resolveSettingDef';
 import {
@@ -30,17 +30,12 @@ export async function archiveEdits(
   edits: readonly SettingChange[],
   baseValues: SettingValues,
 ): Promise<void> {
-  const { apiVersion, firmwareVersion, controllerUid, name: modelName } = context.model;
   const groupIds = new Set(edits.map(getGroupId));
   const values = pickBy(mergeChanges(baseValues, edits), (_value, addressId) =>
     groupIds.has(getGroupId(parseAddressId(addressId))),
   ) as SettingValues;
-  const identity = { apiVersion, firmwareVersion, controllerUid, modelName };
-  await storeBackup(
-    context,
-    { ...EMPTY_CLI_CONTENT, ...identity, gaps: ['unlistedSettings', 'cliSettings'], values },
-    { kind: 'unsavedEdits' },
-  );
+  const content = createModelContent(context.model, values, ['unlistedSettings']);
+  await storeBackup(context, content, { kind: 'unsavedEdits' });
 }
 
 /** Must precede `registerModel`, which deletes these edits. Returns true if there were any. */

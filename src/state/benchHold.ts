@@ -13,10 +13,15 @@ import type { Overrides } from '../link/hardwareCalls';
 import { LinkError } from '../link/linkError';
 import { sendHold } from '../operations/sendHold';
 import type { AppState } from './appState';
-import { defineModelState, getOperationContext, type OpenModel } from './openModel';
+import {
+  defineModelState,
+  getOperationContext,
+  type OpenModel,
+  getModelWriteLock,
+} from './openModel';
 import { createWriteLockError } from './saveChanges';
 import type { Session } from './session';
-import { getWriteLock, type SessionState } from './sessionState';
+import { type SessionState } from './sessionState';
 
 /** `automatic`: arming or a restart. `interrupted`: a drop or a failed request. */
 type HoldEndReason = 'request' | 'automatic' | 'background' | 'interrupted';
@@ -58,7 +63,8 @@ class BenchHold {
   }
 
   confirmSafety(): void {
-    if (this.getWriteLock() === null) this.store.setState({ isSafetyConfirmed: true });
+    if (getModelWriteLock(this.openModel) === null)
+      this.store.setState({ isSafetyConfirmed: true });
   }
 
   /** Resolves with true once the controller confirms; with false if another request replaced it. */
@@ -120,12 +126,8 @@ class BenchHold {
     this.store.setState({ hasReleasedLeftover: false });
   }
 
-  private getWriteLock() {
-    return getWriteLock(this.openModel.session?.store.getState() ?? null);
-  }
-
   private assertHoldAllowed(target: HoldTarget): void {
-    const writeLock = this.getWriteLock();
+    const writeLock = getModelWriteLock(this.openModel);
     if (writeLock) throw createWriteLockError(writeLock);
     if (!this.store.getState().isSafetyConfirmed) {
       throw new HoldError('holdUnconfirmedSafety', 'A hold requires isSafetyConfirmed=true');

@@ -1,8 +1,7 @@
 import { ALIGNMENT_KEYS } from '../domain/radio/boardMounting';
 import { listEdits } from './edits';
-import { getOperationContext, type OpenModel } from './openModel';
+import { getOperationContext, type OpenModel, getModelWriteLock } from './openModel';
 import { getSaveFlowStore, listChangesAwaitingRestart } from './saveFlow';
-import { getWriteLock } from './sessionState';
 import { refreshValues } from './useValuesRefresh';
 
 const TRIM_ADDRESSES = ['acc_trim_roll', 'acc_trim_pitch'].map((key) => ({ key, bank: null }));
@@ -10,9 +9,9 @@ const TRIM_ADDRESSES = ['acc_trim_roll', 'acc_trim_pitch'].map((key) => ({ key, 
 export type CalibrationBlocker = 'writeLock' | 'unstoredWrites' | 'alignmentPending';
 
 export function findCalibrationBlocker(openModel: OpenModel): CalibrationBlocker | null {
-  const { session, store, editsStore } = openModel;
+  const { store, editsStore } = openModel;
   const isSaving = getSaveFlowStore(openModel).getState().isRunning;
-  if (isSaving || getWriteLock(session?.store.getState() ?? null)) return 'writeLock';
+  if (isSaving || getModelWriteLock(openModel)) return 'writeLock';
 
   // The firmware stores its whole memory when the calibration ends.
   const { safetyWarnings } = store.getState();

@@ -21,6 +21,7 @@ import {
 import { createEditsStore, removeEdits, type EditsStore } from './editsStore';
 import { createPreparedStore, type PreparedStore } from './preparedStore';
 import type { Session } from './session';
+import { getWriteLock, type WriteLock } from './sessionState';
 
 export interface OpenModelState {
   /** The current name; `model.name` is the name at the time of opening. */
@@ -47,6 +48,10 @@ export interface OpenModel extends ModelContext {
 
 export function isEditable({ session, isPreparing }: OpenModel): boolean {
   return session !== null || isPreparing;
+}
+
+export function getModelWriteLock({ session }: OpenModel): WriteLock | null {
+  return getWriteLock(session?.store.getState() ?? null);
 }
 
 export async function createOpenModel(

@@ -3,9 +3,10 @@ import { formatAddressId, type SettingChange } from '../domain/settings/settingV
 import { LinkError, type LinkErrorCode } from '../link/linkError';
 import { applyChanges, type ApplyRequest } from '../operations/applyChanges/applyChanges';
 import type { ApplyResult } from '../operations/applyChanges/applyResult';
+import { createUnappliedResult } from '../operations/applyChanges/changeResults';
 import { putEdits, removeEdits, type EditsStore } from './editsStore';
-import { getOperationContext, type OpenModel } from './openModel';
-import { getWriteLock, type WriteLock } from './sessionState';
+import { getOperationContext, type OpenModel, getModelWriteLock } from './openModel';
+import type { WriteLock } from './sessionState';
 
 const LOCK_ERROR_CODES: Record<WriteLock, LinkErrorCode> = {
   review: 'disconnected',
@@ -17,17 +18,6 @@ const LOCK_ERROR_CODES: Record<WriteLock, LinkErrorCode> = {
 
 export function createWriteLockError(lock: WriteLock): LinkError {
   return new LinkError(LOCK_ERROR_CODES[lock], `Write refused: writeLock=${lock}`);
-}
-
-function createLockedResult(changes: readonly SettingChange[], lock: WriteLock): ApplyResult {
-  return {
-    changeResults: changes.map((change) => ({ change, state: 'dirty', actualValue: null })),
-    otherChanges: [],
-    values: {},
-    needsRestart: false,
-    historyEntryId: null,
-    error: createWriteLockError(lock),
-  };
 }
 
 /** Returns the pending edit that each change would save, if there is one. */
@@ -44,9 +34,9 @@ export async function saveChanges(
   openModel: OpenModel,
   request: ApplyRequest,
 ): Promise<ApplyResult> {
-  const { session, editsStore } = openModel;
-  const writeLock = getWriteLock(session?.store.getState() ?? null);
-  if (writeLock) return createLockedResult(request.changes, writeLock);
+  const { editsStore } = openModel;
+  const writeLock = getModelWriteLock(openModel);
+  if (writeLock) return createUnappliedResult(request.changes, createWriteLockError(writeLock));
 
   const edits = findEdits(editsStore, request.changes);
   const writingEdits = edits.flatMap((edit) =>

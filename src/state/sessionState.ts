@@ -16,6 +16,15 @@ export interface SessionState {
   readonly isUpdatingFirmware: boolean;
 }
 
+/** Unlike a write, a read does not wait until the armed state is known. */
+export function canReadController(state: SessionState | null): state is SessionState {
+  return (
+    state?.connectionState === 'connected' &&
+    state.armedState !== 'armed' &&
+    !state.isUpdatingFirmware
+  );
+}
+
 /** Why the open model cannot be changed now. */
 export type WriteLock = 'review' | 'armed' | 'updating' | 'disconnected' | 'armedStateUnknown';
 

@@ -1,11 +1,9 @@
-import { useSyncExternalStore } from 'react';
 import { CONTROL_CHANNEL_COUNT } from '../domain/settings/identifiers/channels';
 import { radioInputSource, type LiveSource, type LiveState } from './liveData';
+import { useOptionalStore } from './useOptionalStore';
 import { useWorkspace } from './useWorkspace';
 
 const STOPPED_STATE = { status: 'stopped', value: null } as const;
-
-const subscribeToNothing = () => () => undefined;
 
 /** Selects from a feed that the screen polls with `useLivePolling`. The result must be a stable value. */
 export function useLiveSelection<Value, Selection>(
@@ -14,9 +12,7 @@ export function useLiveSelection<Value, Selection>(
 ): Selection {
   const { session } = useWorkspace();
   const store = session && source(session.link).store;
-  return useSyncExternalStore(store?.subscribe ?? subscribeToNothing, () =>
-    select(store?.getState() ?? STOPPED_STATE),
-  );
+  return useOptionalStore(store, (state) => select(state ?? STOPPED_STATE));
 }
 
 export function useLiveData<Value>(source: LiveSource<Value>): LiveState<Value> {

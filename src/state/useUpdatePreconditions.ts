@@ -1,21 +1,19 @@
-import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { getPreconditions, type UpdatePreconditions } from '../domain/firmware/preconditions';
 import { listArmingDisableFlags } from '../domain/settings/identifiers/armingDisableFlags';
 import type { Session } from './session';
 import { getSetupCheckStore } from './setupCheck';
+import { useOptionalStore } from './useOptionalStore';
 import { useWorkspace } from './useWorkspace';
-
-const subscribeToNothing = () => () => undefined;
 
 /** Follows the polled state. The update itself reads the state again before it starts. */
 export function useUpdatePreconditions(session: Session): UpdatePreconditions {
   const { openModel } = useWorkspace();
   const { device, armedState } = useStore(session.store);
   const statusStore = openModel && getSetupCheckStore(openModel);
-  const flagMask = useSyncExternalStore(
-    statusStore?.subscribe ?? subscribeToNothing,
-    () => statusStore?.getState().liveFacts.status?.armingDisableFlags,
+  const flagMask = useOptionalStore(
+    statusStore,
+    (state) => state?.liveFacts.status?.armingDisableFlags,
   );
   const controllerFlags =
     openModel && flagMask !== undefined

@@ -8,6 +8,7 @@ import {
 } from '../domain/settings/settingValues';
 import type { ReadOptions } from '../link/settingCalls';
 import { getOperationContext, type OpenModel } from './openModel';
+import { canReadController } from './sessionState';
 import { useOpenModel, useSessionState } from './useWorkspace';
 
 export interface ValuesRefresh {
@@ -47,11 +48,7 @@ export async function refreshValues(
 export function useValuesRefresh(addresses: readonly SettingAddress[]): ValuesRefresh {
   const openModel = useOpenModel();
   const connectionCount = useSessionState((state) =>
-    state?.connectionState === 'connected' &&
-    state.armedState !== 'armed' &&
-    !state.isUpdatingFirmware
-      ? state.connectionCount
-      : null,
+    canReadController(state) ? state.connectionCount : null,
   );
   const [retryCount, setRetryCount] = useState(0);
   const [outcome, setOutcome] = useState<ReadOutcome | null>(null);

@@ -1,12 +1,11 @@
-import { createContext, use, useSyncExternalStore } from 'react';
+import { createContext, use } from 'react';
 import type { BankKind } from '../domain/settings/settingValues';
 import { EMPTY_WORKSPACE, type Workspace } from './appState';
 import type { OpenModel } from './openModel';
 import { getWriteLock, type SessionState, type WriteLock } from './sessionState';
+import { useOptionalStore } from './useOptionalStore';
 
 export const WorkspaceContext = createContext<Workspace>(EMPTY_WORKSPACE);
-
-const subscribeToNothing = () => () => undefined;
 
 export function useWorkspace(): Workspace {
   return use(WorkspaceContext);
@@ -23,10 +22,7 @@ export function useOpenModel(): OpenModel {
 export function useSessionState<Selection>(
   select: (state: SessionState | null) => Selection,
 ): Selection {
-  const store = useWorkspace().session?.store;
-  return useSyncExternalStore(store?.subscribe ?? subscribeToNothing, () =>
-    select(store?.getState() ?? null),
-  );
+  return useOptionalStore(useWorkspace().session?.store ?? null, select);
 }
 
 export function useWriteLock(): WriteLock | null {

@@ -1,19 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import type { LiveSource } from '../../state/liveData';
 import { getSaveFlowStore } from '../../state/saveFlow';
+import { canReadController } from '../../state/sessionState';
 import { useIsInForeground, useServices } from '../../state/useAppState';
+import { useOptionalStore } from '../../state/useOptionalStore';
 import { useSessionState, useWorkspace } from '../../state/useWorkspace';
-
-const subscribeToNothing = () => () => undefined;
 
 function useIsSaving(): boolean {
   const { openModel } = useWorkspace();
   const store = openModel && getSaveFlowStore(openModel);
-  return useSyncExternalStore(
-    store?.subscribe ?? subscribeToNothing,
-    () => store?.getState().isRunning ?? false,
-  );
+  return useOptionalStore(store, (state) => state?.isRunning ?? false);
 }
 
 /** Polls `source` while the calling screen is in view and the link has no save to make. */
@@ -23,12 +20,7 @@ export function useLivePolling<Value>(source: LiveSource<Value>): void {
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
   const isSaving = useIsSaving();
-  const isLinkAvailable = useSessionState(
-    (state) =>
-      state?.connectionState === 'connected' &&
-      state.armedState !== 'armed' &&
-      !state.isUpdatingFirmware,
-  );
+  const isLinkAvailable = useSessionState(canReadController);
   const isEnabled = isFocused && isInForeground && isLinkAvailable && !isSaving;
 
   useEffect(

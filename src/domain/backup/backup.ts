@@ -1,4 +1,5 @@
 import type { ApiVersion } from '../apiVersion';
+import type { Model } from '../model';
 import type { AddressId, BankPair, SettingValues } from '../settings/settingValues';
 
 export const MAX_BACKUP_NAME_LENGTH = 60;
@@ -73,6 +74,16 @@ export interface BackupSummary extends Pick<
 }
 
 export interface Backup extends BackupSummary, BackupContent {}
+
+/** Describes `values` of `model`'s controller, without the CLI's content. */
+export function createModelContent(
+  { apiVersion, firmwareVersion, controllerUid, name: modelName }: Model,
+  values: SettingValues,
+  gaps: readonly BackupGap[],
+): BackupContent {
+  const identity = { apiVersion, firmwareVersion, controllerUid, modelName };
+  return { ...EMPTY_CLI_CONTENT, ...identity, gaps: [...gaps, 'cliSettings'], values };
+}
 
 /** A partial backup lacks values that MSP reaches on every link. */
 export function isPartialBackup({ gaps }: Pick<BackupContent, 'gaps'>): boolean {

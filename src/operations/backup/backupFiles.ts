@@ -1,17 +1,15 @@
 import { format } from 'date-fns';
-import { deburr, kebabCase } from 'es-toolkit';
 import { MAX_BACKUP_NAME_LENGTH, type Backup } from '../../domain/backup/backup';
 import { formatBackupJson } from '../../domain/backup/backupJson';
 import { formatCliText } from '../../domain/backup/cli/formatCliText';
 import { parseBackupFile } from '../../domain/backup/parseBackupFile';
 import type { NamedByteSource } from '../../domain/byteSource';
+import { formatFileStem } from '../../domain/formatFileStem';
 import type { SharedFile } from '../../services';
 import type { ModelContext } from '../operationContext';
 import { storeBackup } from './takeBackup';
 
 export type ExportFormat = 'json' | 'diff' | 'dump';
-
-const MAX_FILE_STEM_LENGTH = 40;
 
 /** Adds the file to the model's backups. An invalid file changes nothing. */
 export async function importBackup(context: ModelContext, file: NamedByteSource): Promise<Backup> {
@@ -24,19 +22,15 @@ export async function importBackup(context: ModelContext, file: NamedByteSource)
   });
 }
 
-function formatFileStem({ modelName, createdAtMs }: Backup): string {
-  const safeName = kebabCase(deburr(modelName).replace(/[^A-Za-z0-9]/g, ' '));
-  const date = format(createdAtMs, 'yyyy-MM-dd-HHmm');
-  return `${safeName.slice(0, MAX_FILE_STEM_LENGTH) || 'backup'}-${date}`;
-}
-
 export function createBackupFile(backup: Backup, exportFormat: ExportFormat): SharedFile {
   const isJson = exportFormat === 'json';
   const text = isJson
     ? formatBackupJson(backup.name, backup.createdAtMs, backup)
     : formatCliText(backup, exportFormat);
+  const date = format(backup.createdAtMs, 'yyyy-MM-dd-HHmm');
+  const fileStem = `${formatFileStem(backup.modelName) || 'backup'}-${date}`;
   return {
-    name: `${formatFileStem(backup)}${isJson ? '.json' : `-${exportFormat}-all.txt`}`,
+    name: `${fileStem}${isJson ? '.json' : `-${exportFormat}-all.txt`}`,
     mimeType: isJson ? 'application/json' : 'text/plain',
     bytes: new TextEncoder().encode(text),
   };

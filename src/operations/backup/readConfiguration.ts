@@ -1,5 +1,5 @@
 import { pickBy } from 'es-toolkit';
-import { EMPTY_CLI_CONTENT, type BackupContent, type BackupGap } from '../../domain/backup/backup';
+import { type BackupContent, type BackupGap, createModelContent } from '../../domain/backup/backup';
 import { isBusServoKey } from '../../domain/backup/settingRows';
 import type { SettingValues } from '../../domain/settings/settingValues';
 import type { FcLink } from '../../link/fcLink';
@@ -63,16 +63,6 @@ export async function readConfiguration(
   const gaps: BackupGap[] = [];
   if (!snapshot.hasAllBanks) gaps.push('otherBanks');
   if (!('adjfunc.0.function' in values)) gaps.push('adjustments');
-  gaps.push('cliSettings');
-
-  const content = {
-    ...EMPTY_CLI_CONTENT,
-    apiVersion: model.apiVersion,
-    firmwareVersion: model.firmwareVersion,
-    controllerUid: model.controllerUid,
-    modelName: model.name,
-    gaps,
-    values,
-  };
+  const content = createModelContent(model, values, gaps);
   return includesCli ? addCliContent(link, content) : content;
 }

@@ -1,4 +1,3 @@
-import { deburr, kebabCase } from 'es-toolkit';
 import { mergeRanges } from '../../domain/blackbox/byteRanges';
 import { decodeFlight } from '../../domain/blackbox/decodeFlight';
 import { type FileLog, openLogFile } from '../../domain/blackbox/logFile';
@@ -10,6 +9,7 @@ import {
 } from '../../domain/blackbox/storedLog';
 import { createTimeSlicer, type YieldIfDue } from '../../domain/blackbox/timeSlicer';
 import type { ByteSource } from '../../domain/byteSource';
+import { formatFileStem } from '../../domain/formatFileStem';
 import type { SharedFile } from '../../services';
 import { getLogPath } from '../../storage/logFileStore';
 import {
@@ -24,7 +24,6 @@ import type { ModelContext, StorageContext } from '../operationContext';
 const COPY_CHUNK_BYTES = 262_144;
 /** On the flash, a log is padded to a page boundary. */
 const MAX_PADDING_BYTES = 2048;
-const MAX_FILE_STEM_LENGTH = 40;
 
 async function copyToFile(
   { files }: StorageContext,
@@ -91,8 +90,7 @@ export async function createLogFile(
   log: StoredLog,
   modelName: string,
 ): Promise<SharedFile> {
-  const safeName = kebabCase(deburr(modelName).replace(/[^A-Za-z0-9]/g, ' '));
-  const nameParts = [safeName.slice(0, MAX_FILE_STEM_LENGTH), 'flight', log.flightNumber];
+  const nameParts = [formatFileStem(modelName), 'flight', log.flightNumber];
   return {
     name: `${nameParts.filter(Boolean).join('-')}.bbl`,
     mimeType: 'application/octet-stream',

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { chunk, partition } from 'es-toolkit';
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Section } from '../../components/Section';
@@ -11,12 +10,11 @@ import { findSettingLocation } from '../../domain/settings/pages/settingLocation
 import type { PageId } from '../../domain/settings/settingDef';
 import { listEdits } from '../../state/edits';
 import { isEditable } from '../../state/openModel';
+import { useOptionalStore } from '../../state/useOptionalStore';
 import { useWorkspace } from '../../state/useWorkspace';
 import { HOME_SECTIONS, type HomeTile } from './homeTiles';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-
-const subscribeToNothing = () => () => undefined;
 
 function arrangeRows(tiles: readonly HomeTile[], columnCount: number): HomeTile[][] {
   const [featuredTiles, otherTiles] = partition(tiles, ({ isFeatured = false }) => isFeatured);
@@ -60,12 +58,10 @@ function useDisabledReason({ requirement, minimumApiVersion }: HomeTile): string
 
 function useHasUnsavedEdits(pageId: PageId | undefined): boolean {
   const { openModel } = useWorkspace();
-  const store = openModel && isEditable(openModel) ? openModel.editsStore : undefined;
-  return useSyncExternalStore(store?.subscribe ?? subscribeToNothing, () => {
-    if (!store || !pageId) return false;
-    return listEdits(store.getState()).some(
-      ({ key }) => findSettingLocation(key)?.pageId === pageId,
-    );
+  const store = openModel && isEditable(openModel) ? openModel.editsStore : null;
+  return useOptionalStore(store, (state) => {
+    if (!state || !pageId) return false;
+    return listEdits(state).some(({ key }) => findSettingLocation(key)?.pageId === pageId);
   });
 }
 

@@ -1,8 +1,9 @@
 import { range, uniq } from 'es-toolkit';
 import { HEAD_SPEED_MODES } from '../../domain/power/governor';
+import { ADJUSTMENT_FUNCTION_KEYS } from '../../domain/radio/adjustments';
+import { TELEMETRY_SLOT_KEYS } from '../../domain/radio/telemetrySlots';
 import { computeAxisOutput } from '../../domain/rates/rateCurve';
 import { getRateProfile, RATE_PROFILE_KEYS } from '../../domain/rates/rateProfile';
-import { ADJUSTMENT_COUNT } from '../../domain/settings/identifiers/adjustmentFunctions';
 import { MODE_RANGE_COUNT } from '../../domain/settings/identifiers/modes';
 import { SERIAL_PORT_IDS, USB_PORT_ID } from '../../domain/settings/identifiers/serialPorts';
 import type { PageId } from '../../domain/settings/settingDef';
@@ -17,9 +18,6 @@ interface PageSummary {
   readonly formatSummary: (reader: SummaryReader) => string | undefined;
 }
 
-const TELEMETRY_SLOT_COUNT = 40;
-const ADJUSTMENT_KEYS = range(ADJUSTMENT_COUNT).map((index) => `adjfunc.${index}.function`);
-const SENSOR_KEYS = range(TELEMETRY_SLOT_COUNT).map((index) => `telemetry_sensors[${index}]`);
 const PORT_KEYS = SERIAL_PORT_IDS.filter((id) => id !== USB_PORT_ID).map(
   (id) => `serial.${id}.function_mask`,
 );
@@ -112,7 +110,7 @@ function formatMotor(reader: SummaryReader) {
 
 function formatTelemetry(reader: SummaryReader) {
   if (reader.getNumber('feature.TELEMETRY') === 0) return i18n.t('home.summaries.off');
-  const count = reader.countNonZero(SENSOR_KEYS);
+  const count = reader.countNonZero(TELEMETRY_SLOT_KEYS);
   return count === undefined ? undefined : i18n.t('home.summaries.sensors', { count });
 }
 
@@ -148,14 +146,17 @@ export const PAGE_SUMMARIES: Partial<Record<PageId, PageSummary>> = {
   governor: { keys: ['gov_mode', 'gov_headspeed'], formatSummary: formatGovernor },
   rescue: { keys: ['rescue_mode'], formatSummary: formatRescue },
   filters: { keys: ['feature.RPM_FILTER'], formatSummary: formatFilters },
-  adjustments: summarizeUsage(ADJUSTMENT_KEYS),
+  adjustments: summarizeUsage(ADJUSTMENT_FUNCTION_KEYS),
   servos: summarizeValue('swash_type'),
   travel: { keys: ['mixer_input.SC.max'], formatSummary: formatTravel },
   switches: { keys: ['aux.0.mode_id'], formatSummary: formatSwitches },
   motor: { keys: ['main_rotor_gear_ratio[0]'], formatSummary: formatMotor },
   orientation: { keys: ['align_board_yaw'], formatSummary: formatOrientation },
   receiver: summarizeValue('serialrx_provider'),
-  telemetry: { keys: ['feature.TELEMETRY', ...SENSOR_KEYS], formatSummary: formatTelemetry },
+  telemetry: {
+    keys: ['feature.TELEMETRY', ...TELEMETRY_SLOT_KEYS],
+    formatSummary: formatTelemetry,
+  },
   // Every board has the USB port; it lacks some of the others.
   ports: { ...summarizeUsage(PORT_KEYS), keys: [`serial.${USB_PORT_ID}.function_mask`] },
   battery: { keys: ['bat_profile', ...BATTERY_PROFILE_KEYS], formatSummary: formatBattery },

@@ -1,5 +1,8 @@
 import type { ControllerStatus } from '../../domain/hardware';
-import { listArmingDisableFlags } from '../../domain/settings/identifiers/armingDisableFlags';
+import {
+  listArmingDisableFlags,
+  hasRadioSignal,
+} from '../../domain/settings/identifiers/armingDisableFlags';
 import { isLinkError } from '../../link/linkError';
 import { takeAutomaticBackup } from '../../operations/backup/takeBackup';
 import { defineModelState, getOperationContext, type OpenModel } from '../openModel';
@@ -47,8 +50,8 @@ class AutomaticBackup {
   /** A dongle cannot hear the transmitter, but the controller reports the loss of its signal. */
   private handleStatus({ armingDisableFlags }: ControllerStatus): void {
     const flags = listArmingDisableFlags(armingDisableFlags, this.openModel.model.apiVersion);
-    const hasNoSignal = flags.includes('RX_FAILSAFE') && !flags.includes('BOXFAILSAFE');
-    if (hasNoSignal && this.session.store.getState().device.role === 'dongle') this.requestRead();
+    const isDongle = this.session.store.getState().device.role === 'dongle';
+    if (isDongle && !hasRadioSignal(flags)) this.requestRead();
   }
 
   private startIfDue(): void {

@@ -1,4 +1,4 @@
-import { EMPTY_CLI_CONTENT } from '../../domain/backup/backup';
+import { createModelContent } from '../../domain/backup/backup';
 import type { BackupContent, BackupSummary } from '../../domain/backup/backup';
 import { BackupError } from '../../domain/backup/backupError';
 import type { SettingValues } from '../../domain/settings/settingValues';
@@ -33,14 +33,7 @@ export async function loadRestoreSource(
     return { content: backup, backup };
   }
   if (source.kind === 'values') {
-    const { apiVersion, firmwareVersion, controllerUid, name: modelName } = model;
-    const identity = { apiVersion, firmwareVersion, controllerUid, modelName };
-    const content: BackupContent = {
-      ...EMPTY_CLI_CONTENT,
-      ...identity,
-      gaps: ['unlistedSettings', 'cliSettings'],
-      values: source.values,
-    };
+    const content = createModelContent(model, source.values, ['unlistedSettings']);
     return { content, backup: null };
   }
   const restore = await findUnfinishedRestore(database, model.id);

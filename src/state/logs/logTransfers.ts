@@ -9,7 +9,12 @@ import type { Unsubscribe } from '../../domain/clock';
 import { isLinkError, LinkError } from '../../link/linkError';
 import { downloadLogRanges } from '../../operations/logs/downloadLog';
 import { LogSearch } from '../../operations/logs/logSearch';
-import { defineModelState, getOperationContext, type OpenModel } from '../openModel';
+import {
+  defineModelState,
+  getOperationContext,
+  type OpenModel,
+  getModelWriteLock,
+} from '../openModel';
 import { getWriteLock } from '../sessionState';
 import { findLog, getLogStore, reloadLogs } from './logStore';
 
@@ -101,7 +106,7 @@ class LogTransfers {
     this.abortController = new AbortController();
     const { signal } = this.abortController;
     void this.mutex.runExclusive(async () => {
-      if (signal.aborted || getWriteLock(this.openModel.session?.store.getState() ?? null)) return;
+      if (signal.aborted || getModelWriteLock(this.openModel)) return;
       if (this.request) await this.runDownload(this.request, signal);
       if (this.store.getState().searchStatus === 'running') await this.runSearch(signal);
     });
