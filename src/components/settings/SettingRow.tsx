@@ -4,16 +4,16 @@ import type { RowLayout } from '../../domain/settings/pages/groupLayout';
 import { findSettingLocation } from '../../domain/settings/pages/settingLocation';
 import type { SettingKey } from '../../domain/settings/settingValues';
 import { clampValue } from '../../domain/settings/valueConversion';
-import { formatSettingValue, getOptionLabel } from '../../i18n/settingValueText';
+import { formatSettingValue } from '../../i18n/settingValueText';
 import { isEditable } from '../../state/openModel';
 import { useOpenModel } from '../../state/useWorkspace';
 import { PromptDialog } from '../PromptDialog';
 import { Switch } from '../Switch';
 import { Text } from '../Text';
 import { NumberRow } from './NumberRow';
-import { PickerSheet } from './PickerSheet';
 import { SelectButton } from './SelectButton';
 import { SettingCard } from './SettingCard';
+import { SettingSelect } from './SettingSelect';
 import { useSetting, type Setting } from './useSetting';
 import { ValueReadout } from './ValueReadout';
 
@@ -47,7 +47,11 @@ export const SettingRow = memo(function SettingRow({
       return <NumberRow key={`${scale} ${unit}`} setting={setting} sliderRange={sliderRange} />;
     }
     case 'enum':
-      return <EnumRow setting={setting} />;
+      return (
+        <SettingCard setting={setting}>
+          <SettingSelect isLabelHidden setting={setting} />
+        </SettingCard>
+      );
     case 'bool':
       return <BoolRow setting={setting} />;
     case 'text':
@@ -70,31 +74,6 @@ function ReadOnlyRow({ setting }: RowProps) {
   }
   const readout = <ValueReadout label={text.label} valueText={valueText} />;
   return <SettingCard setting={setting} trailing={readout} />;
-}
-
-function EnumRow({ setting }: RowProps) {
-  const { def, text, isLocked } = setting;
-  const [isPicking, setIsPicking] = useState(false);
-  return (
-    <SettingCard setting={setting}>
-      <SelectButton
-        label={text.label}
-        valueText={setting.valueText}
-        oldValueText={getOldValueText(setting)}
-        isDisabled={isLocked}
-        onPress={() => setIsPicking(true)}
-      />
-      <PickerSheet
-        isVisible={isPicking && !isLocked}
-        title={text.label}
-        subtitle={text.term}
-        options={def.options.map(({ value }) => ({ value, label: getOptionLabel(def, value) }))}
-        value={Number(setting.value)}
-        onChange={setting.setValue}
-        onClose={() => setIsPicking(false)}
-      />
-    </SettingCard>
-  );
 }
 
 function BoolRow({ setting }: RowProps) {

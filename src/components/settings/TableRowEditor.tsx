@@ -5,8 +5,7 @@ import { parseTableKey } from '../../domain/settings/pages/keyPattern';
 import type { SettingKey } from '../../domain/settings/settingValues';
 import { Card } from '../Card';
 import { Text } from '../Text';
-import { PickerSheet } from './PickerSheet';
-import { SelectButton } from './SelectButton';
+import { SelectField } from './SelectField';
 import type { GroupEditorProps } from './SettingGroups';
 import { SettingRow } from './SettingRow';
 import { useSettingsPage } from './settingsPageContext';
@@ -37,7 +36,6 @@ export function TableRowEditor({
     const initialKey = keys.find((key) => key === targetKey);
     return initialKey ? getRowId(initialKey) : (editedRowIds[0] ?? getRowId(keys[0] ?? ''));
   });
-  const [isPicking, setIsPicking] = useState(false);
 
   const options = uniq(keys.map(getRowId)).map((value) => ({
     value,
@@ -49,21 +47,15 @@ export function TableRowEditor({
     <>
       <Card>
         <Text color="textSecondary">{description}</Text>
-        <SelectButton
+        <SelectField
+          isLabelHidden
           label={pickerLabel}
-          valueText={getRowLabel(rowId)}
+          options={options}
+          value={rowId}
           isDisabled={false}
-          onPress={() => setIsPicking(true)}
+          onChange={setRowId}
         />
       </Card>
-      <PickerSheet
-        isVisible={isPicking}
-        title={pickerLabel}
-        options={options}
-        value={rowId}
-        onChange={setRowId}
-        onClose={() => setIsPicking(false)}
-      />
       {keys
         .filter((key) => getRowId(key) === rowId)
         .map((key) => (

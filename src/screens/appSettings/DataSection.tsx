@@ -2,6 +2,7 @@ import { StackActions, useIsFocused, useNavigation } from '@react-navigation/nat
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Accordion } from '../../components/Accordion';
+import { DeleteRow } from '../../components/ActionRows';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { PointList } from '../../components/PointList';
@@ -20,7 +21,7 @@ export function DataSection() {
       <Accordion variant="card" icon="shield-lock-outline" title={t('appSettings.privacy.title')}>
         <PointList points={t('appSettings.privacy.points', { returnObjects: true })} />
       </Accordion>
-      <DeleteRow />
+      <DeleteAllDataRow />
     </Section>
   );
 }
@@ -49,7 +50,7 @@ function StorageRow() {
   );
 }
 
-function DeleteRow() {
+function DeleteAllDataRow() {
   const { t } = useTranslation();
   const app = useAppState();
   const navigation = useNavigation();
@@ -63,14 +64,7 @@ function DeleteRow() {
 
   return (
     <>
-      <ListRow
-        icon="delete-outline"
-        iconColor="danger"
-        title={t('appSettings.data.delete')}
-        titleColor="danger"
-        trailing={null}
-        onPress={() => setIsConfirming(true)}
-      />
+      <DeleteRow title={t('appSettings.data.delete')} onPress={() => setIsConfirming(true)} />
       <ConfirmDialog
         isDestructive
         isVisible={isConfirming}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeleteRow, RenameRow } from '../../components/ActionRows';
 import { BackupContents } from '../../components/backup/BackupContents';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
@@ -74,20 +75,8 @@ export function BackupSheet({ backup, onClose }: BackupSheetProps) {
             title={t('backups.export')}
             onPress={() => setOverlay('export')}
           />
-          <ListRow
-            icon="pencil-outline"
-            title={t('common.rename')}
-            trailing={null}
-            onPress={() => setOverlay('rename')}
-          />
-          <ListRow
-            icon="trash-can-outline"
-            iconColor="danger"
-            title={t('common.delete')}
-            titleColor="danger"
-            trailing={null}
-            onPress={() => setOverlay('delete')}
-          />
+          <RenameRow onPress={() => setOverlay('rename')} />
+          <DeleteRow onPress={() => setOverlay('delete')} />
         </Stack>
       </Sheet>
       {overlay === 'export' && <ExportSheet backup={backup} onClose={onClose} />}

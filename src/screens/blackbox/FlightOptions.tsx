@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeleteRow } from '../../components/ActionRows';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
@@ -89,14 +90,7 @@ export function FlightOptions({ log, onOpen, onClose }: FlightOptionsProps) {
           onPress={shareFile}
         />
         {(hasDownloadedBytes(log) || !isOnController(log)) && (
-          <ListRow
-            icon="delete-outline"
-            iconColor="danger"
-            titleColor="danger"
-            title={t('blackBox.options.delete')}
-            trailing={null}
-            onPress={() => setIsConfirming(true)}
-          />
+          <DeleteRow title={t('blackBox.options.delete')} onPress={() => setIsConfirming(true)} />
         )}
       </Stack>
     </Sheet>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeleteRow, RenameRow } from '../../components/ActionRows';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -79,20 +80,8 @@ export function SavedModelRow({ model, nearbyDevice, onConnect }: SavedModelRowP
             subtitle={t('front.models.reviewHint')}
             onPress={reviewModel}
           />
-          <ListRow
-            icon="pencil-outline"
-            title={t('common.rename')}
-            trailing={null}
-            onPress={() => setOverlay('rename')}
-          />
-          <ListRow
-            icon="trash-can-outline"
-            iconColor="danger"
-            title={t('common.delete')}
-            titleColor="danger"
-            trailing={null}
-            onPress={() => setOverlay('delete')}
-          />
+          <RenameRow onPress={() => setOverlay('rename')} />
+          <DeleteRow onPress={() => setOverlay('delete')} />
         </Stack>
       </Sheet>
       <RenameModelDialog

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Dot } from '../../components/Dot';
-import { SelectField } from '../../components/settings/SelectField';
 import { SettingAnchor } from '../../components/settings/SettingAnchor';
+import { SettingSelect } from '../../components/settings/SettingSelect';
 import { useSettingsPage } from '../../components/settings/settingsPageContext';
 import { usePageEdits } from '../../components/settings/usePageEdits';
 import { useSetting } from '../../components/settings/useSetting';
@@ -14,7 +14,6 @@ import { BAUD_COLUMNS, getPortKey, listBaudColumns } from '../../domain/radio/po
 import { USB_PORT_ID } from '../../domain/settings/identifiers/serialPorts';
 import { listLinkPortIds } from '../../domain/settings/portRules';
 import { getPortName } from '../../i18n/rowNames';
-import { formatSettingValue, getOptionLabel } from '../../i18n/settingValueText';
 import { useSavedValues } from '../../state/edits';
 import { useOpenModel, useSessionState } from '../../state/useWorkspace';
 import { PortFunctionFields } from './PortFunctionFields';
@@ -36,8 +35,11 @@ export function PortCard({ portId }: { readonly portId: number }) {
   const linkPortIds = linkType ? listLinkPortIds(savedValues, linkType) : [];
   const isLinkPort = linkPortIds.includes(portId);
   // USB ignores its speeds. Search can still ask for any of them.
-  const usedColumns = portId === USB_PORT_ID ? [] : listBaudColumns(Number(setting.value), model.apiVersion);
-  const baudColumns = BAUD_COLUMNS.filter((column) => usedColumns.includes(column) || getPortKey(portId, column) === targetKey);
+  const usedColumns =
+    portId === USB_PORT_ID ? [] : listBaudColumns(Number(setting.value), model.apiVersion);
+  const baudColumns = BAUD_COLUMNS.filter(
+    (column) => usedColumns.includes(column) || getPortKey(portId, column) === targetKey,
+  );
   const linkCertainty = linkPortIds.length === 1 ? 'certain' : 'possible';
 
   return (
@@ -84,17 +86,5 @@ interface BaudFieldProps {
 function BaudField({ portId, column, isFixed }: BaudFieldProps) {
   const setting = useSetting(getPortKey(portId, column));
   if (!setting) return null;
-  const { def, text, edit } = setting;
-  return (
-    <SelectField
-      label={text.label}
-      description={text.term}
-      options={def.options.map(({ value }) => ({ value, label: getOptionLabel(def, value) }))}
-      value={Number(setting.value)}
-      placeholder={setting.valueText}
-      oldValueText={edit && formatSettingValue(def, setting.savedValue)}
-      isDisabled={setting.isLocked || isFixed}
-      onChange={setting.setValue}
-    />
-  );
+  return <SettingSelect setting={setting} isDisabled={isFixed} />;
 }

@@ -126,7 +126,7 @@ function MixerRule({ ruleIndex, isExpanded, onExpansionChange }: MixerRuleProps)
       {!isReadOnly && (
         <Button
           variant="danger"
-          icon="delete-outline"
+          icon="trash-can-outline"
           label={t('servos.rules.remove', { number })}
           isDisabled={isLocked}
           onPress={() => editValues(unusedValues)}

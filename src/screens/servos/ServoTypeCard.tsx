@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { PickerSheet } from '../../components/settings/PickerSheet';
-import { SelectButton } from '../../components/settings/SelectButton';
+import { SelectField } from '../../components/settings/SelectField';
 import { SettingHeading } from '../../components/settings/SettingHeading';
 import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
 import { Text } from '../../components/Text';
@@ -18,7 +16,6 @@ import { useEditedValues } from '../../state/useEditedValues';
 export function ServoTypeCard({ servoNumber }: { readonly servoNumber: number }) {
   const { t } = useTranslation();
   const { editValues, isLocked, isReadOnly } = useSettingsEditor();
-  const [isPicking, setIsPicking] = useState(false);
   const typeId = useEditedValues((values) => findServoType(values, servoNumber));
   const savedTypeId = findServoType(useSavedValues(), servoNumber);
   const isModified = typeId !== savedTypeId;
@@ -37,27 +34,22 @@ export function ServoTypeCard({ servoNumber }: { readonly servoNumber: number })
       {isReadOnly ? (
         <Text variant="button">{getTypeLabel(typeId)}</Text>
       ) : (
-        <SelectButton
+        <SelectField
+          isLabelHidden
           label={label}
-          valueText={getTypeLabel(typeId)}
+          description={t('servos.type.hint')}
+          options={SERVO_TYPE_IDS.map((value) => ({
+            value,
+            label: getTypeLabel(value),
+            description: t(`servos.types.${value}.description`),
+          }))}
+          value={typeId}
+          placeholder={getTypeLabel(null)}
           oldValueText={isModified ? getTypeLabel(savedTypeId) : undefined}
           isDisabled={isLocked}
-          onPress={() => setIsPicking(true)}
+          onChange={(newTypeId) => editValues(getServoTypeValues(servoNumber, newTypeId))}
         />
       )}
-      <PickerSheet
-        isVisible={isPicking && !isLocked}
-        title={label}
-        subtitle={t('servos.type.hint')}
-        options={SERVO_TYPE_IDS.map((value) => ({
-          value,
-          label: getTypeLabel(value),
-          description: t(`servos.types.${value}.description`),
-        }))}
-        value={typeId}
-        onChange={(newTypeId) => editValues(getServoTypeValues(servoNumber, newTypeId))}
-        onClose={() => setIsPicking(false)}
-      />
     </Card>
   );
 }

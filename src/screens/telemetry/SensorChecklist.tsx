@@ -2,10 +2,9 @@ import { union } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckboxRow } from '../../components/CheckboxRow';
+import { FilteredOptions } from '../../components/settings/FilteredOptions';
 import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
 import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/toast';
 import {
   listSelectedSensors,
@@ -24,15 +23,14 @@ export function SensorChecklist() {
   const { apiVersion } = openModel.model;
   const { editValues } = useSettingsEditor();
   const selectedIds = useEditedValues(listSelectedSensors);
-  const [query, setQuery] = useState('');
   const [sensors] = useState(() => {
     const knownSensors = listTelemetrySensors(apiVersion).filter(({ name }) => name !== 'NONE');
     const knownIds = knownSensors.map(({ value }) => value);
-    return union(selectedIds, knownIds).map((id) => ({ id, name: getSensorName(id, apiVersion) }));
+    return union(selectedIds, knownIds).map((id) => ({
+      value: id,
+      label: getSensorName(id, apiVersion),
+    }));
   });
-  const matchingSensors = sensors.filter(({ name }) =>
-    name.toLowerCase().includes(query.trim().toLowerCase()),
-  );
 
   function setSensorSelected(sensorId: number, isSelected: boolean) {
     const values = getDisplayedValues(openModel);
@@ -44,32 +42,19 @@ export function SensorChecklist() {
   }
 
   return (
-    <>
-      <TextField
-        isLabelHidden
-        icon="magnify"
-        label={t('settingsPage.picker.filter')}
-        placeholder={t('settingsPage.picker.filter')}
-        autoCapitalize="none"
-        autoCorrect={false}
-        value={query}
-        onChangeText={setQuery}
-      />
-      <Stack>
-        {matchingSensors.map(({ id, name }) => (
-          <CheckboxRow
-            key={id}
-            title={name}
-            isChecked={selectedIds.includes(id)}
-            onChange={(isSelected) => setSensorSelected(id, isSelected)}
-          />
-        ))}
-      </Stack>
-      {matchingSensors.length === 0 && (
-        <Text color="textSecondary" align="center">
-          {t('settingsPage.picker.noMatch', { query })}
-        </Text>
+    <FilteredOptions options={sensors}>
+      {(matchingSensors) => (
+        <Stack>
+          {matchingSensors.map(({ value: id, label }) => (
+            <CheckboxRow
+              key={id}
+              title={label}
+              isChecked={selectedIds.includes(id)}
+              onChange={(isSelected) => setSensorSelected(id, isSelected)}
+            />
+          ))}
+        </Stack>
       )}
-    </>
+    </FilteredOptions>
   );
 }
