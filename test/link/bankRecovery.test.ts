@@ -137,3 +137,17 @@ test('a record that could not be cleared on the phone is cleared by a later poll
   const record = await createSafetyRecordRepository(database).loadRecord(model.controllerUid);
   expect(getSafetyWarnings(record)).toEqual([]);
 });
+
+test('a restart of the controller during a selection does not mix two banks', async () => {
+  const { link, run, clock, simulator } = await connectTestModel({
+    bankSwitchPosition: 1,
+    isPollingEnabled: true,
+  });
+  const isReturn = ({ msp }) => msp?.id === MSP_IDS.selectBank && msp.payload[0] === 1;
+  simulator.onNextRequest(isReturn, () => void simulator.controller.restart());
+  await run(link.readSetting('roll_p_gain', 0)).catch(() => undefined);
+
+  await clock.advanceBy(40_000);
+
+  expect(simulator.getActiveBanks()).toEqual({ pid: 1, rate: 1 });
+});

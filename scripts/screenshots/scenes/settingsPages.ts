@@ -12,7 +12,6 @@ import type { Scene } from '../scene';
 
 async function openPage(page: Page, title: string) {
   await startDemo(page);
-  // A demo control that interrupts the automatic backup adds a bank warning to the page.
   await waitForText(page, 'Backed up today');
   await pressButton(page, title);
   await waitForText(page, 'No changes');

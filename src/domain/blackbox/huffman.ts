@@ -1,3 +1,5 @@
+import { LogError } from './logError';
+
 /** The symbols of the firmware's flash compression by code length, as hexadecimal ranges. */
 const SYMBOL_RANGES_BY_BIT_COUNT: readonly (readonly [bitCount: number, ranges: string])[] = [
   [2, '00'],
@@ -71,7 +73,8 @@ export function decodeHuffman(payload: Uint8Array): Uint8Array {
     const entry = PREFIX_TABLE[(bits >> (MAX_CODE_BIT_COUNT - (bitOffset & 7))) & 0xfff] ?? 0;
     bitOffset += entry >> 8;
     if (entry === 0 || bitOffset > payload.length * 8) {
-      throw new RangeError(`Huffman stream ends at index=${index} of length=${decoded.length}`);
+      const message = `Huffman stream ends at index=${index} of length=${decoded.length}`;
+      throw new LogError('logUnreadable', message);
     }
     decoded[index] = entry;
   }

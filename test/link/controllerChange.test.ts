@@ -1,0 +1,15 @@
+import { TRAINER_380 } from '../../dev/simulator/helicopter/trainer380';
+import { connectFakeLink } from '../support/connectFakeLink';
+
+test("a dongle checks its controller's identity after a request without a reply", async () => {
+  const { link, run, simulator } = await connectFakeLink({ role: 'dongle' });
+  simulator.injectFault({ kind: 'controllerTimeout' });
+  await expect(run(link.readStatus())).rejects.toMatchObject({ code: 'timeout' });
+
+  simulator.controller = simulator.createController({
+    ...simulator.setup,
+    helicopter: TRAINER_380,
+  });
+
+  await expect(run(link.readStatus())).rejects.toMatchObject({ code: 'wrongController' });
+});
