@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { EMPTY_FLIGHT_NOTE, type FlightNote } from '../domain/blackbox/flightNote';
+import { EMPTY_FLIGHT_NOTE } from '../domain/blackbox/flightNote';
 import type { StoredLog } from '../domain/blackbox/storedLog';
 import { formatQuantity } from './formatQuantity';
 import { i18n } from './i18n';
@@ -11,7 +11,7 @@ export function getFlightTitle({ flightNumber }: Pick<StoredLog, 'flightNumber'>
 }
 
 /** Returns "Good flight · No wind", or an empty string. */
-export function describeFlightNote({ isGood, text }: FlightNote = EMPTY_FLIGHT_NOTE): string {
+export function describeFlightNote({ isGood, text } = EMPTY_FLIGHT_NOTE): string {
   return compact([isGood && i18n.t('flightTune.good'), text]).join(' · ');
 }
 

@@ -6,7 +6,6 @@ import {
   pressButton,
   pressControl,
   pressDemoControl,
-  startDemo,
   waitForText,
 } from '../../../e2e/support/actions';
 import { createDemoLogFile, importFile, openFlightList } from '../flightSteps';
@@ -52,7 +51,6 @@ async function typeNote(page: Page) {
 
 async function openReviewList(page: Page) {
   await connectBoard(page, 'Red-700');
-  await waitForText(page, 'Backed up today');
   await pressButton(page, 'Black box');
   await waitForText(page, 'Flight 1');
   await pressButton(page, 'Back');
@@ -75,8 +73,7 @@ export const scenes: Scene[] = [
     name: 'flight-compare-partial',
     isFullPage: true,
     async open(page) {
-      await startDemo(page);
-      await pressButton(page, 'Black box');
+      await openFlightList(page);
       await pressButton(page, /^Compare flights/);
       await waitForText(page, 'Log of Flight 1');
       await waitForText(page, 'Download whole log');

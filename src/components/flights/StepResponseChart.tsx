@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import type { Axis } from '../../domain/blackbox/flight';
 import type { StepResponse } from '../../domain/blackbox/response/stepResponse';
-import { formatPercent } from '../../i18n/responseText';
+import { formatQuantity } from '../../i18n/flightText';
 import type { ColorName } from '../../theme/colors';
+import { spacing } from '../../theme/tokens';
 import { ChartFrame } from '../charts/ChartFrame';
+import { ChartLabel } from '../charts/ChartLabel';
 import { ChartLine } from '../charts/ChartLine';
 
 const DURATION_MS = 500;
 const TIME_TICKS_MS = [0, 100, 200, 300, 400, DURATION_MS];
-const MIN_RANGE = 1.5;
+/** Leaves room for the unit above the 150 % line. */
+const MIN_RANGE = 1.65;
 
 export interface StepCurve {
   readonly step: StepResponse;
@@ -37,11 +40,14 @@ export function StepResponseChart({ axis, curves }: StepResponseChartProps) {
       }}
       yAxis={{
         domain: [Math.min(0, ...samples), Math.max(MIN_RANGE, ...samples)],
-        formatTick: (tick) => formatPercent(100 * tick),
+        formatTick: (tick) => formatQuantity(100 * tick),
       }}
     >
       {({ x, y, plot }) => (
         <>
+          <ChartLabel x={plot.left} y={plot.top + spacing.xs} anchor="start">
+            {t('stickResponse.chart.rateUnit')}
+          </ChartLabel>
           <ChartLine
             isDashed
             color="text"

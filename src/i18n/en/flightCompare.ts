@@ -28,7 +28,7 @@ export const flightCompare = {
   downloadOf: 'Log of {{title}}',
   sticks: {
     title: 'Stick tracking',
-    none: 'Neither flight gives a reading on this axis.',
+    none: 'No reading on this axis: too little stick movement, or too little of the logs.',
   },
   vibration: {
     title: 'Vibration',

@@ -9,6 +9,7 @@ export const stickResponse = {
     label: '{{axis}} rate during the half second after a sudden stick move',
     demand: 'What you asked for',
     response: 'What it did',
+    rateUnit: '% of the speed you asked for',
     timeUnit: 'ms',
   },
   milliseconds: '{{value}} ms',
@@ -18,7 +19,7 @@ export const stickResponse = {
     overshoot: { label: 'Overshoot', help: 'How far it goes past the speed it settles at' },
     trackingError: {
       label: 'Tracking error',
-      help: 'How far it strays from the stick, apart from the delay',
+      help: 'How far it strays, apart from the delay',
     },
   },
   readingLabel: 'Reading',

@@ -8,7 +8,7 @@ export function FlightLinks({ onOpen }: { readonly onOpen: (routeName: FlightRou
   return (
     <>
       <ListRow
-        icon="gamepad-outline"
+        icon="chart-bell-curve-cumulative"
         title={t('stickResponse.title')}
         subtitle={t('stickResponse.summary')}
         onPress={() => onOpen('StickResponse')}

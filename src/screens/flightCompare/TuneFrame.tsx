@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlightHeading } from '../../components/flights/FlightHeading';
 import { ModelScreen } from '../../components/ModelScreen';
 import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
 import type { StoredLog } from '../../domain/blackbox/storedLog';
 import { FlightNoteRows } from './FlightNoteRows';
 
@@ -19,7 +20,9 @@ export function TuneFrame({ log, toolbar, children }: TuneFrameProps) {
     <ModelScreen title={t('flightTune.title')} backLabel={t('common.back')} toolbar={toolbar}>
       <FlightHeading log={log} />
       <FlightNoteRows log={log} />
-      <Section title={t('flightTune.section')}>{children}</Section>
+      <Section title={t('flightTune.section')}>
+        <Stack gap="md">{children}</Stack>
+      </Section>
     </ModelScreen>
   );
 }

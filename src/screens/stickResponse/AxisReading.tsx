@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { ChartLegend } from '../../components/charts/ChartLegend';
 import { StepResponseChart } from '../../components/flights/StepResponseChart';
 import { ListRow } from '../../components/ListRow';
-import { Row, Stack } from '../../components/Stack';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { Axis } from '../../domain/blackbox/flight';
 import type { AxisResponse } from '../../domain/blackbox/response/stickResponse';
@@ -50,19 +50,17 @@ export function AxisReading({ axis, response }: AxisReadingProps) {
           ]}
         />
       </Card>
-      <Card>
+      <Stack>
         {RESPONSE_FIGURES.map((figure) => (
-          <Row key={figure} accessible gap="md">
-            <Stack isFlexible gap="xs">
-              <Text variant="label">{t(`stickResponse.figures.${figure}.label`)}</Text>
-              <Text variant="caption" color="textSecondary">
-                {t(`stickResponse.figures.${figure}.help`)}
-              </Text>
-            </Stack>
-            <Text variant="value">{formatResponseFigure(response, figure)}</Text>
-          </Row>
+          <ListRow
+            key={figure}
+            accessible
+            title={t(`stickResponse.figures.${figure}.label`)}
+            subtitle={t(`stickResponse.figures.${figure}.help`)}
+            trailing={<Text variant="value">{formatResponseFigure(response, figure)}</Text>}
+          />
         ))}
-      </Card>
+      </Stack>
     </>
   );
 }

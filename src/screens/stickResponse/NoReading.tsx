@@ -24,7 +24,7 @@ export function NoReading({ log, reason }: NoReadingProps) {
   return (
     <Card>
       <EmptyState
-        icon="gamepad-outline"
+        icon="chart-bell-curve-cumulative"
         title={t(`stickResponse.noReading.${cause}.title`)}
         message={t(`stickResponse.noReading.${cause}.message`)}
         action={cause === 'notRecorded' || cause === 'logRate' ? recordingAction : undefined}
