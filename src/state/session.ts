@@ -148,7 +148,10 @@ export class Session {
         this.setArmed(status.isArmed);
         return;
       } catch (error) {
-        if (isLinkError(error, 'armed')) return this.setArmed(true);
+        if (isLinkError(error, 'armed')) {
+          this.setArmed(true);
+          return;
+        }
         await waitForDuration(this.clock, STATUS_RETRY_MS);
       }
     }

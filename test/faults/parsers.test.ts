@@ -27,7 +27,7 @@ import { createBackupContent } from '../support/createBackupContent';
 import { openLogs, skipYield } from '../support/flightLogs';
 
 /** `FUZZ_RUNS=20000 npx jest test/faults/parsers` searches further, with a random seed. */
-const { FUZZ_RUNS } = process.env;
+const FUZZ_RUNS = process.env.FUZZ_RUNS;
 const PARAMETERS = FUZZ_RUNS ? { numRuns: Number(FUZZ_RUNS) } : { numRuns: 50, seed: 1 };
 const TIMEOUT_MS = 3_600_000;
 
