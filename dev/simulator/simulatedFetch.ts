@@ -8,7 +8,8 @@ const LATENCY_MS = 50;
 const BYTES_PER_MS = 200;
 
 function getBodyBytes(body: RequestInit['body']): Uint8Array {
-  if (ArrayBuffer.isView(body)) return new Uint8Array(body.buffer, body.byteOffset, body.byteLength);
+  if (ArrayBuffer.isView(body))
+    return new Uint8Array(body.buffer, body.byteOffset, body.byteLength);
   return body instanceof ArrayBuffer ? new Uint8Array(body) : new Uint8Array();
 }
 
@@ -49,7 +50,12 @@ export function createSimulatedFetch(
     const url = getUrl(input);
     const receiver = getReceiver();
     await waitForDuration(clock, LATENCY_MS);
-    const response = receiver && (await sendRequest(clock, receiver, url, init));
+    // A board that restarts during a request never answers it.
+    const abort = new Promise<undefined>((resolve) =>
+      init.signal?.addEventListener('abort', () => resolve(undefined)),
+    );
+    const response =
+      receiver && (await Promise.race([sendRequest(clock, receiver, url, init), abort]));
     if (!response) throw new TypeError(`Network request failed for url=${url}`);
     const headers = { 'Content-Type': response.contentType };
     return new Response(response.body, { status: response.status, headers });

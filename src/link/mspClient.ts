@@ -23,7 +23,7 @@ import { retryWhileBusy } from './retryWhileBusy';
 const WRITE_EXCHANGE_COUNT = 3;
 const SET_SERIAL_CONFIG_ID = 55;
 /** Moving a dongle's cable to another controller takes longer than this. */
-const MAX_SILENCE_MS = 3000;
+const MAX_SILENCE_MS = 2000;
 const HEX_PATTERN = /^(?:[0-9a-f]{2})*$/i;
 
 /** The board's `walk` and `home` parameters. */

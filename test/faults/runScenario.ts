@@ -6,7 +6,6 @@ import { getBackupStore } from '../../src/state/backup/backupStore';
 import { getBenchHold } from '../../src/state/benchHold';
 import { listEdits } from '../../src/state/edits';
 import { getLogStore } from '../../src/state/logs/logStore';
-import type { OpenModel } from '../../src/state/openModel';
 import { getSaveFlowStore } from '../../src/state/saveFlow';
 import { getWriteLock } from '../../src/state/sessionState';
 import { createSafetyRecordRepository } from '../../src/storage/safetyRecordRepository';
@@ -54,11 +53,13 @@ async function runActions(environment: Environment, { action, concurrent }: Step
 }
 
 /** Names what the screen shows as in progress. A transfer waits while writes are locked. */
-function findActivity(openModel: OpenModel | null): string | undefined {
+function findActivity({ openModel, simulator }: Environment): string | undefined {
   if (!openModel) return undefined;
   const { download, searchStatus } = getLogStore(openModel).getState();
   const isLocked = getWriteLock(openModel.session.store.getState()) !== null;
+  const { connectionState } = openModel.session.store.getState();
   const isRunningByName = {
+    recovery: connectionState === 'reconnecting' && simulator.receiver.isConnected(),
     backup: getBackupStore(openModel).getState().activity !== null,
     save: getSaveFlowStore(openModel).getState().isRunning,
     edit: listEdits(openModel.editsStore.getState()).some(({ state }) => state === 'writing'),
@@ -98,7 +99,7 @@ async function getShownWarnings({ openModel, phone }: Environment, uid: string) 
 }
 
 async function checkInvariants(environment: Environment): Promise<void> {
-  await waitUntil(environment, () => findActivity(environment.openModel));
+  await waitUntil(environment, () => findActivity(environment));
   const { openModel } = environment;
   // A hold that the app no longer shows needs a new press.
   if (!openModel || getBenchHold(openModel).store.getState().status !== 'holding') {

@@ -13,3 +13,16 @@ test("a dongle checks its controller's identity after a request without a reply"
 
   await expect(run(link.readStatus())).rejects.toMatchObject({ code: 'wrongController' });
 });
+
+test("a dongle checks its controller's identity after a slow reply", async () => {
+  const { link, run, simulator } = await connectFakeLink({ role: 'dongle' });
+  simulator.injectFault({ kind: 'lateReply', delayMs: 2700 });
+  await run(link.readStatus());
+
+  simulator.controller = simulator.createController({
+    ...simulator.setup,
+    helicopter: TRAINER_380,
+  });
+
+  await expect(run(link.readStatus())).rejects.toMatchObject({ code: 'wrongController' });
+});
