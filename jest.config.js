@@ -32,6 +32,7 @@ const createScreenProject = (platform) => ({
 
 module.exports = {
   projects: [logicProject, createScreenProject('ios'), createScreenProject('android')],
+  maxWorkers: '100%',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -9,8 +9,11 @@ const PAGE_READ_MS = 1500;
 const INNER_PAGE_PATHS = [
   [/^Setup check/],
   ['Servos & Swash', /^Bench hold/],
+  ['Rates', 'Copy this bank to another'],
+  ['Tune by symptom', /^Tail wags/],
   ['Compare', /^Trainer 380/],
-  ['Black box', /^Flight 2/],
+  ['Black box', /^Flight 2/, /^Stick response/],
+  ['Black box', /^Compare flights/],
 ];
 
 /** Stands in for every route to the network, as in airplane mode. */
@@ -88,7 +91,7 @@ describe.each([
     }
 
     expect(attemptRequest).not.toHaveBeenCalled();
-  });
+  }, 300_000);
 });
 
 test('acceptance check 12: in airplane mode, a demo updates its firmware', async () => {
