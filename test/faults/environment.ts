@@ -161,9 +161,10 @@ export class Environment {
 
   private observeExchange(simulator: Simulator, { id, payload }: ControllerExchange): void {
     const { controller, storage } = this.getMonitors(simulator.controller);
-    if (id === Msp.status || (id === Msp.batch && payload.includes(Msp.status))) {
-      this.hasSwitchMovedSinceStatus = false;
-    }
+    const isStatus = id === Msp.status || (id === Msp.batch && payload.includes(Msp.status));
+    // A board without the bank guard does not act on the banks of its own status reads.
+    const isCompared = !this.setup.lacksBankGuard || simulator.requests.at(-1)?.msp?.id === id;
+    if (isStatus && isCompared) this.hasSwitchMovedSinceStatus = false;
     if (isConfigurationWrite(id)) {
       const cause: ChangeCause = this.hasSwitchMovedSinceStatus ? 'writeAcrossSwitchMove' : 'write';
       controller.observeChanges(cause);

@@ -18,7 +18,7 @@ export const session = {
   archivedEdits: {
     title: 'Unsaved edits moved to Backups',
     message:
-      'The firmware or a setting that they depend on has changed, so they would now mean something else. Restore “Unsaved edits” to check and apply them.',
+      'The firmware or a related setting has changed. Restore “Unsaved edits” to check and apply them.',
   },
   interruptedSave: {
     title: 'A save was interrupted',
