@@ -43,7 +43,7 @@ test('a finding opens the row that fixes it, in its bank', async () => {
 
 test('with the transmitter on, other banks are not checked until the pilot asks', async () => {
   await renderConnectedApp({ values: RESCUE_OFF_IN_BANK_3, isTransmitterOn: true });
-  await pressControl(/^Setup check: not checked yet/);
+  await pressControl(/^Setup check: incomplete/);
   await waitForText('Not read yet: banks 2, 3', READ_TIMEOUT_MS);
 
   await pressControl('Check again');

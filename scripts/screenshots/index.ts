@@ -2,20 +2,19 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
-import { Semaphore } from 'async-mutex';
-import type { Page, ViewportSize } from 'playwright-core';
+import { range } from 'es-toolkit';
+import type { BrowserContextOptions, Page, ViewportSize } from 'playwright-core';
 import { startPreview, type Preview } from '../../e2e/support/preview';
 import type { Scene } from './scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const COLOR_SCHEMES = ['dark', 'light'] as const;
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 640 },
-];
+const WIDE_VIEWPORT = { width: 390, height: 844 };
+const VIEWPORTS = [WIDE_VIEWPORT, { width: 320, height: 640 }];
+const DEFAULT_VARIANT: Variant = { colorScheme: 'dark', viewport: WIDE_VIEWPORT };
 const LAYOUT_DELAY_MS = 250;
-const CONCURRENT_PAGE_COUNT = 3;
+const WORKER_COUNT = 3;
 const USAGE =
   'Usage: npm run screenshots -- [NAME_PREFIX…] [--theme dark|light] [--width 390|320] [--scale 1|2]';
 
@@ -53,53 +52,59 @@ async function extendViewport(page: Page, { width, height }: ViewportSize) {
     ),
   );
   await page.setViewportSize({ width, height: height + overflowHeight });
-}
-
-function getFilePath(scene: Scene, { colorScheme, viewport }: Variant): string {
-  return path.join(OUTPUT_DIRECTORY, `${scene.name}.${colorScheme}.${viewport.width}.png`);
-}
-
-async function captureVariant(page: Page, scene: Scene, variant: Variant) {
-  await page.emulateMedia({ colorScheme: variant.colorScheme });
-  await page.setViewportSize(variant.viewport);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-  if (scene.isFullPage) {
-    await extendViewport(page, variant.viewport);
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+async function applyVariant(page: Page, { colorScheme, viewport }: Variant) {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+async function captureVariants(
+  page: Page,
+  { name, isFullPage }: Pick<Scene, 'name' | 'isFullPage'>,
+  variants: readonly Variant[],
+) {
+  // Removes the hover state that the last click left.
+  await page.mouse.move(0, 0);
+  for (const variant of variants) {
+    const fileName = `${name}.${variant.colorScheme}.${variant.viewport.width}.png`;
+    await applyVariant(page, variant);
+    if (isFullPage) await extendViewport(page, variant.viewport);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
   }
-  await page.screenshot({ path: getFilePath(scene, variant) });
+  await applyVariant(page, DEFAULT_VARIANT);
 }
 
 /** Opens the scene once, and captures every variant from that state. */
 async function captureScene(page: Page, scene: Scene, variants: readonly Variant[]) {
   try {
-    await scene.open(page);
+    await scene.open(page, (name) => captureVariants(page, { name }, variants));
   } catch (error) {
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${scene.name}.failed.png`) });
     throw error;
   }
-  // Removes the hover state that the last click left.
-  await page.mouse.move(0, 0);
-  for (const variant of variants) await captureVariant(page, scene, variant);
+  await captureVariants(page, scene, variants);
 }
 
-async function runScene(
+/** Takes scenes from `queue`, which the other workers share, until it is empty. */
+async function runWorker(
   preview: Preview,
-  scene: Scene,
+  queue: Scene[],
   variants: readonly Variant[],
-  scale: number,
+  pageOptions: BrowserContextOptions,
 ) {
-  const pageOptions = {
-    ...variants[0],
-    deviceScaleFactor: scale,
-    reducedMotion: 'reduce',
-  } as const;
-  try {
-    await preview.runInPage((page) => captureScene(page, scene, variants), pageOptions);
-    console.log(scene.name);
-  } catch (error) {
-    console.error(`FAILED ${scene.name}\n${String(error)}`);
-    process.exitCode = 1;
+  const tab = await preview.openTab(pageOptions);
+  for (let scene = queue.shift(); scene; scene = queue.shift()) {
+    const action = (page: Page) => captureScene(page, scene, variants);
+    try {
+      await (scene.installsClock ? preview.runInPage(action, pageOptions) : tab.runAction(action));
+      console.log(scene.name);
+    } catch (error) {
+      console.error(`FAILED ${scene.name}\n${String(error)}`);
+      process.exitCode = 1;
+    }
   }
 }
 
@@ -121,12 +126,13 @@ async function captureScreenshots() {
   }
 
   const preview = await startPreview();
-  const semaphore = new Semaphore(CONCURRENT_PAGE_COUNT);
+  const pageOptions = {
+    deviceScaleFactor: Number(options.scale),
+    reducedMotion: 'reduce',
+  } as const;
   try {
     await Promise.all(
-      scenes.map((scene) =>
-        semaphore.runExclusive(() => runScene(preview, scene, variants, Number(options.scale))),
-      ),
+      range(WORKER_COUNT).map(() => runWorker(preview, scenes, variants, pageOptions)),
     );
   } finally {
     await preview.close();

@@ -11,7 +11,7 @@ import { TONE_COLORS, TONE_ICONS, type Tone } from './tone';
 import { Touchable } from './Touchable';
 
 /** A longer action label leaves too little width for the message beside it. */
-const MAX_INLINE_ACTION_LENGTH = 9;
+const MAX_INLINE_ACTION_LENGTH = 10;
 
 export interface BannerProps {
   readonly tone?: Tone;
@@ -25,7 +25,15 @@ export interface BannerProps {
 }
 
 /** A `danger` banner is filled with its colour; the other tones sit on a card. */
-export function Banner({ tone = 'info', title, message, icon, isBusy, action, style }: BannerProps) {
+export function Banner({
+  tone = 'info',
+  title,
+  message,
+  icon,
+  isBusy,
+  action,
+  style,
+}: BannerProps) {
   const { colors } = useTheme();
   const isCompact = useIsCompact();
   const isFilled = tone === 'danger';
@@ -42,7 +50,9 @@ export function Banner({ tone = 'info', title, message, icon, isBusy, action, st
   );
 
   return (
-    <View style={[styles.banner, { backgroundColor: isFilled ? colors.danger : colors.card }, style]}>
+    <View
+      style={[styles.banner, { backgroundColor: isFilled ? colors.danger : colors.card }, style]}
+    >
       <Row>
         <Row accessible role="alert" gap="md" isFlexible style={styles.content}>
           {isBusy ? (

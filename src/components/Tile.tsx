@@ -78,7 +78,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  featured: { paddingRight: spacing.md, borderColor: colors.accent },
+  featured: { gap: spacing.md, paddingRight: spacing.md, borderColor: colors.accent },
   disabled: { borderColor: colors.divider, backgroundColor: colors.page },
   compact: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
   texts: { flexGrow: 1, flexShrink: 1 },

@@ -1,6 +1,13 @@
 import type { Page } from 'playwright-core';
 import { createSampleImage } from '../../../dev/simulator/receiver/sampleFirmware';
-import { connectBoard, pressButton, pressDemoControl, reloadWithFault, startDemo, waitForText } from '../../../e2e/support/actions';
+import {
+  connectBoard,
+  pressButton,
+  pressDemoControl,
+  reloadWithFault,
+  startDemo,
+  waitForText,
+} from '../../../e2e/support/actions';
 import type { Scene } from '../scene';
 
 const RECONNECTION_DURATION_MS = 75_000;
@@ -22,7 +29,9 @@ async function pickFile(page: Page, name: string, bytes: Uint8Array): Promise<vo
   await pressButton(page, 'Firmware update');
   const chooser = page.waitForEvent('filechooser');
   await pressButton(page, /Choose a file/);
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
+  await (
+    await chooser
+  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
 }
 
 function defineUpdateScene(name: string, text: string | RegExp, faultName?: string): Scene {
@@ -92,6 +101,7 @@ export const scenes: Scene[] = [
   defineUpdateScene('interrupted', 'Update not installed', 'droppedUpload'),
   {
     name: 'firmware-unconfirmed',
+    installsClock: true,
     async open(page) {
       await page.clock.install();
       await startUpdate(page);

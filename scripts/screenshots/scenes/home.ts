@@ -1,4 +1,10 @@
-import { connectBoard, pressButton, pressDemoControl, startDemo, waitForText } from '../../../e2e/support/actions';
+import {
+  connectBoard,
+  pressButton,
+  pressDemoControl,
+  startDemo,
+  waitForText,
+} from '../../../e2e/support/actions';
 import type { Scene } from '../scene';
 
 /** The battery's summary is among the last to be read. */
@@ -41,6 +47,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'home-disconnected',
+    installsClock: true,
     async open(page) {
       await page.clock.install();
       await startDemo(page);

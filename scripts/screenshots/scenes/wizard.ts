@@ -1,4 +1,3 @@
-import path from 'node:path';
 import type { Page } from 'playwright-core';
 import {
   getControl,
@@ -8,9 +7,8 @@ import {
   startDemo,
   waitForText,
 } from '../../../e2e/support/actions';
-import type { Scene } from '../scene';
+import type { CaptureState, Scene } from '../scene';
 
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
 const GESTURE_END_MS = 2700;
 const SETTLE_MS = 400;
 
@@ -97,7 +95,7 @@ async function calibrate(page: Page, pattern: RegExp) {
   while (!(await page.getByText('Calibrated', { exact: true }).isVisible())) {
     await pressIfShown(page, 'Save and measure again');
     await hold(page);
-    await page.waitForTimeout(SETTLE_MS);
+    await page.clock.runFor(SETTLE_MS);
     const [, reading = ''] = pattern.exec(await page.getByText(pattern).last().innerText()) ?? [];
     await getControl(page, 'textbox', 'Gauge reading').fill(reading);
     await pressButton(page, 'Use this reading');
@@ -131,7 +129,7 @@ async function performTask(page: Page, title: string, capture: () => Promise<voi
   if (await pressIfShown(page, 'It is in position')) await capture();
   for (const gesture of findEntry(GESTURES, title) ?? []) {
     await pressButton(page, gesture);
-    await page.waitForTimeout(GESTURE_END_MS);
+    await page.clock.runFor(GESTURE_END_MS);
   }
 }
 
@@ -155,7 +153,7 @@ async function goToNextQuestion(page: Page, title: string) {
   await pressButton(page, 'Next');
   while ((await readTitle(page)) === title) {
     await pressIfShown(page, /^(Save and restart|The servos are unplugged|Done)$/);
-    await page.waitForTimeout(SETTLE_MS);
+    await page.clock.runFor(SETTLE_MS);
   }
 }
 
@@ -168,16 +166,11 @@ async function openWizard(page: Page, { isControllerEmpty }: { isControllerEmpty
 }
 
 /** Each question depends on all before it, so one walk saves a picture of every one. */
-async function walkThroughWizard(page: Page) {
-  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
-  const variant = `${isDark ? 'dark' : 'light'}.${page.viewportSize()?.width ?? 0}`;
+async function walkThroughWizard(page: Page, captureState: CaptureState) {
   let pictureCount = 0;
-  async function capture() {
-    await page.waitForTimeout(SETTLE_MS);
-    const name = `wizard-question-${String(++pictureCount).padStart(2, '0')}.${variant}.png`;
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, name) });
-  }
+  const capture = () => captureState(`wizard-question-${String(++pictureCount).padStart(2, '0')}`);
 
+  await page.clock.install();
   await openWizard(page, { isControllerEmpty: true });
   await page.getByText('This helicopter is already set up').waitFor({ state: 'hidden' });
   for (;;) {
@@ -207,5 +200,5 @@ export const scenes: Scene[] = [
       await waitForText(page, 'Model armed — disarm to edit');
     },
   },
-  { name: 'wizard-complete', isFullPage: true, open: walkThroughWizard },
+  { name: 'wizard-complete', isFullPage: true, installsClock: true, open: walkThroughWizard },
 ];

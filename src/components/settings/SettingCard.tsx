@@ -15,14 +15,15 @@ import type { Setting } from './useSetting';
 
 interface SettingCardProps {
   readonly setting: Setting;
-  /** Shown in the heading: the value or a switch. */
+  /** Shown in the heading: the value. */
   readonly trailing?: ReactNode;
+  readonly toggle?: ReactNode;
   /** The control. */
   readonly children?: ReactNode;
 }
 
 /** The frame of one setting's control: label, help, modified dot, mismatch and restart notes. */
-export function SettingCard({ setting, trailing, children }: SettingCardProps) {
+export function SettingCard({ setting, trailing, toggle, children }: SettingCardProps) {
   const { t } = useTranslation();
   const { def, savedDef, text, edit } = setting;
 
@@ -33,6 +34,7 @@ export function SettingCard({ setting, trailing, children }: SettingCardProps) {
           {...text}
           helpDetails={<SettingFacts def={def} />}
           isModified={edit !== undefined}
+          toggle={toggle}
         >
           {trailing}
         </SettingHeading>

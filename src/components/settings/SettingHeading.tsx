@@ -17,7 +17,9 @@ interface SettingHeadingProps {
   /** Shown in the help sheet, below `help`. */
   readonly helpDetails?: ReactNode;
   readonly isModified: boolean;
-  /** The value or a switch; moves below the label when the screen is narrow. */
+  /** A switch, which is narrow enough to stay beside the label. */
+  readonly toggle?: ReactNode;
+  /** The value; moves below the label when the screen is narrow. */
   readonly children?: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function SettingHeading({
   help,
   helpDetails,
   isModified,
+  toggle,
   children,
 }: SettingHeadingProps) {
   const { t } = useTranslation();
@@ -41,6 +44,7 @@ export function SettingHeading({
           {isModified && <Dot label={t('settingsPage.row.modified')} />}
           <SettingLabel label={label} term={term} />
         </Row>
+        {toggle}
         {!isCompact && children}
         <IconButton
           icon="help-circle-outline"
@@ -50,7 +54,7 @@ export function SettingHeading({
           style={styles.helpButton}
         />
       </Row>
-      {isCompact && children && <Row justify="flex-end">{children}</Row>}
+      {isCompact && children && <Row justify="center">{children}</Row>}
       <Sheet
         isVisible={isHelpVisible}
         title={label}

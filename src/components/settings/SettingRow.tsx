@@ -87,7 +87,7 @@ function BoolRow({ setting }: RowProps) {
     />
   );
   return (
-    <SettingCard setting={setting} trailing={toggle}>
+    <SettingCard setting={setting} toggle={toggle}>
       {oldValueText !== undefined && (
         <Text color="textSecondary">
           {oldValueText} → <Text variant="button">{setting.valueText}</Text>

@@ -42,7 +42,8 @@ export const armingFlags = {
   },
   ANGLE: {
     title: 'The model is not upright',
-    remedy: 'Stand it on its skids. If it is already, check the board’s mounting and calibrate level.',
+    remedy:
+      'Stand it on its skids. If it is already, check the board’s mounting and calibrate level.',
   },
   BOOT_GRACE_TIME: {
     title: 'The flight controller has just started',
@@ -103,7 +104,7 @@ export const armingFlags = {
   },
   ACC_CALIBRATION: {
     title: 'Level has not been calibrated',
-    remedy: 'Calibrate it once in Board orientation. Arming needs this even without rescue.',
+    remedy: 'Calibrate it once in Orientation. Arming needs this even without rescue.',
   },
   MOTOR_PROTOCOL: {
     title: 'No ESC signal type is chosen',

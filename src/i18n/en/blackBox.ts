@@ -27,7 +27,7 @@ export const blackBox = {
     sdCard: {
       title: 'This controller records to an SD card',
       message:
-        'A card can’t be read over Bluetooth. Copy a .BBL file from the card’s logs folder to your phone, then import it.',
+        'A card can’t be read over Bluetooth. Copy a .bbl file from the card’s logs folder to your phone, then import it.',
     },
     serial: {
       title: 'This controller records to an external logger',
@@ -79,7 +79,7 @@ export const blackBox = {
   recording: {
     section: 'Recording',
     settings: 'Recording settings',
-    settingsDetail: 'When and what the controller logs',
+    settingsDetail: 'When and what it records',
     problemTitle: 'The next flight won’t give a usable log',
     problemMessage: 'These changes make the controller record all that the analysis needs.',
     fix: 'Fix recording settings',

@@ -2,6 +2,7 @@ export const compare = {
   title: 'Compare',
   tile: 'With another model',
   choose: 'Compare {{name}} with',
+  chooseHint: 'Pick a backup to see the rate curves on one chart, and every setting that differs.',
   importFile: 'Import a file',
   empty: {
     title: 'Nothing to compare with yet',

@@ -23,7 +23,7 @@ const rules = {
   levelCalibration: {
     name: 'Level is calibrated',
     title: 'It will not arm until level is calibrated',
-    detail: 'Stand it still with the main shaft vertical, and calibrate in Board orientation.',
+    detail: 'Stand it still with the main shaft vertical, and calibrate in Orientation.',
   },
   servoRate: {
     name: 'Servo rates can be kept',
@@ -200,7 +200,7 @@ export const setupCheck = {
     findings_one: 'Setup check: {{count}} thing to look at',
     findings_other: 'Setup check: {{count}} things to look at',
     clear: 'Setup check: nothing found',
-    unread: 'Setup check: not checked yet',
+    unread: 'Setup check: incomplete',
     counts: '{{passedCount}} passed · {{uncheckedCount}} not checked',
   },
   verdicts: {

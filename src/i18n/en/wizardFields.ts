@@ -60,9 +60,9 @@ export const wizardFields = {
     rescueFlips: 'If it is inverted, turn upright before climbing',
   } satisfies Record<FieldId, string>,
   choices: {
-    standard: { label: 'Standard digital', hint: '1,520 µs centre, rated for 333 Hz' },
+    standard: { label: 'Standard digital', hint: '1520 µs centre, rated for 333 Hz' },
     narrowBand: { label: 'Narrow band', hint: '760 µs centre, 333 Hz or more' },
-    analogue: { label: 'Analogue, or below 333 Hz', hint: '1,520 µs centre, driven at 50 Hz' },
+    analogue: { label: 'Analogue, or below 333 Hz', hint: '1520 µs centre, driven at 50 Hz' },
     CP120: { label: '120°', hint: 'Evenly spaced. Nearly every kit' },
     CP135: { label: '135°', hint: 'The side servos sit further from servo 1' },
     CP140: { label: '140°', hint: 'Some competition models' },

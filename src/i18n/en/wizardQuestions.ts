@@ -258,7 +258,7 @@ export const wizardQuestions = {
   },
   escRange: {
     title: 'Does the ESC know the throttle range?',
-    body: 'The controller sends 1,000 µs for stop and 2,000 µs for full power. With the blades off, set that range as the ESC’s manual describes. If the controller governs, turn off the ESC’s own governor.',
+    body: 'The controller sends 1000 µs for stop and 2000 µs for full power. With the blades off, set that range as the ESC’s manual describes. If the controller governs, turn off the ESC’s own governor.',
   },
   motorRun: {
     title: 'Run the motor, with the blades off',

@@ -55,8 +55,12 @@ export function FlightRow({ log, onPress, onPressOptions }: FlightRowProps) {
   const percent = Math.floor(100 * (download?.progress?.fraction ?? 0));
   const moment = startTimeMs === null ? null : formatMoment(startTimeMs, clock.getTimeMs());
   const subtitleLines = [
-    [formatFlightDuration(log.durationMs), moment],
-    [formatByteCount(log.sizeBytes), t(`blackBox.row.${status}`, { percent })],
+    [moment],
+    [
+      formatFlightDuration(log.durationMs),
+      formatByteCount(log.sizeBytes),
+      t(`blackBox.row.${status}`, { percent }),
+    ],
   ].map((parts) => compact(parts).join(' · '));
 
   return (

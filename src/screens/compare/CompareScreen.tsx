@@ -45,7 +45,9 @@ export function CompareScreen({ navigation }: ScreenProps<'Compare'>) {
         list={backups}
         loadingMessage={t('backups.loading')}
         header={
-          backups.items?.length ? <Section title={t('compare.choose', { name })} /> : undefined
+          backups.items?.length ? (
+            <Section title={t('compare.choose', { name })} description={t('compare.chooseHint')} />
+          ) : undefined
         }
         emptyState={
           <EmptyState

@@ -82,6 +82,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  labelColumn: { flex: 3.5 },
+  labelColumn: { flex: 2.8 },
   valueColumn: { flex: 2 },
 }));
