@@ -105,7 +105,7 @@ export async function returnToPilotBanks(
   bankGuard: BankGuard,
   knowsHomeBanks = false,
 ): Promise<void> {
-  const { board, safety } = session;
+  const { board, msp, safety } = session;
   const selection = safety.record.bankSelection;
   if (selection === null) return;
 
@@ -113,6 +113,8 @@ export async function returnToPilotBanks(
   const returnBanks = getReturnBanks(selection, before.activeBanks);
   await sendBankSelection(session, before.activeBanks, returnBanks, bankGuard);
   const after = await readSwitchState(session);
+  // Until a plain status replaces it, a dongle selects the app's last bank again before a store.
+  if (!isEqual(before.activeBanks, selection.possibleBanks.at(-1))) await msp.readPlainStatus();
 
   const isSwitchInControl = isSelectedBySwitch(selection, before.activeBanks);
   const mayHaveOverriddenSwitch =

@@ -3,6 +3,7 @@ import { connectAppState } from '../support/connectAppState';
 import { connectForSaving, HARDWARE_SETUPS, MSP_IDS } from './linkFixtures';
 
 const SECOND_BANKS = { pid: 1, rate: 1 };
+const UID_ID = 160;
 const OLD_BOARD_VERSION = 'RXV2-0.9.931';
 const canReadSwitch = ({ apiVersion, linkType }) => apiVersion !== '12.8' || linkType === 'usb';
 
@@ -171,4 +172,18 @@ test('a board that echoes no request id is named as too old', async () => {
   simulator.receiver.board.firmwareVersion = 'RXV2-0.9.745';
 
   await expect(reconnect()).rejects.toMatchObject({ code: 'boardTooOld' });
+});
+
+test("a dongle does not store the app's bank as the boot bank after a move of the switch", async () => {
+  const { save, createChange, simulator } = await connectForSaving({
+    linkType: 'uart',
+    isTransmitterOn: true,
+  });
+  const isReturnRead = ({ msp }) =>
+    simulator.listWrites().length > 0 && msp?.id === MSP_IDS.batch && msp.payload.includes(UID_ID);
+  simulator.onNextRequest(isReturnRead, () => void simulator.moveBankSwitch(1));
+
+  await save([createChange('roll_p_gain', 3, 61)]);
+
+  expect(simulator.getStoredBanks()).toEqual(SECOND_BANKS);
 });

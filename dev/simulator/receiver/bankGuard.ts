@@ -188,6 +188,7 @@ export class BankGuard {
   }
 
   private async restoreBanks(attempt: number): Promise<void> {
+    if (this.isTransmitterLive()) this.hold = null;
     const { hold } = this;
     const { controller } = this.board;
     if (!hold) return;
