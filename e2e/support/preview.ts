@@ -42,8 +42,8 @@ function findBrowserPath(): string {
   throw new Error(`None of these commands is on PATH: ${BROWSER_COMMANDS.join(', ')}`);
 }
 
-export function launchBrowser(): Promise<Browser> {
-  return chromium.launch({ executablePath: findBrowserPath() });
+export function launchBrowser(browserArguments: string[] = []): Promise<Browser> {
+  return chromium.launch({ executablePath: findBrowserPath(), args: browserArguments });
 }
 
 function collectPageErrors(page: Page): string[] {
@@ -76,11 +76,11 @@ function createTab(page: Page, url: string): Tab {
 }
 
 /** Serves the exported preview on a free loopback port and starts Chromium. */
-export async function startPreview(): Promise<Preview> {
+export async function startPreview(browserArguments?: string[]): Promise<Preview> {
   if (!existsSync(EXPORT_DIRECTORY)) {
     throw new Error(`${EXPORT_DIRECTORY} does not exist; run "npm run export:preview"`);
   }
-  const browser = await launchBrowser();
+  const browser = await launchBrowser(browserArguments);
   const server = createServer(sirv(EXPORT_DIRECTORY, { maxAge: BUNDLE_CACHE_SECONDS })).listen(
     0,
     '127.0.0.1',

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { RATES_TYPES } from '../domain/rates/rateProfile';
 import { parseTableKey } from '../domain/settings/pages/keyPattern';
 import type { GroupId } from '../domain/settings/pages/pageLayouts';
@@ -10,6 +11,11 @@ import { getRowName } from './rowNames';
 
 type TextId = keyof typeof settings;
 
+interface TextRequest {
+  readonly textId: TextId;
+  readonly replace: Record<string, string>;
+}
+
 const RATE_CURVE_KEY = /^(roll|pitch|yaw|collective)_(rc_rate|srate)$/;
 
 function isTextId(textId: string): textId is TextId {
@@ -21,10 +27,15 @@ function formatTextId(keyOrPattern: string): string {
   return keyOrPattern.replace('*', 'row').replace(']', '').replace(/[.[]/g, '_');
 }
 
+/** i18next translates each field of an object separately, which is slow for a page of rows. */
+const translateText = memoize(
+  ({ textId, replace }: TextRequest): SettingText =>
+    i18n.t(`settings.${textId}`, { returnObjects: true, replace }),
+  { getCacheKey: (request) => JSON.stringify([i18n.language, request]) },
+);
+
 function findText(textId: string, replace: Record<string, string> = {}): SettingText | undefined {
-  return isTextId(textId)
-    ? i18n.t(`settings.${textId}`, { returnObjects: true, replace })
-    : undefined;
+  return isTextId(textId) ? translateText({ textId, replace }) : undefined;
 }
 
 /** Returns whether the label and the term of `key` differ between rates types. */

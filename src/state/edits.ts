@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useStore } from 'zustand';
 import type { PendingEdit } from '../domain/settings/pendingEdit';
 import {
@@ -21,7 +22,8 @@ export interface EditedValue extends SettingAddress {
  */
 export function setEdits(openModel: OpenModel, editedValues: readonly EditedValue[]): void {
   const { values } = openModel.valuesStore.getState();
-  const edits = new Map(Object.entries(openModel.editsStore.getState().edits));
+  const oldEdits = openModel.editsStore.getState().edits;
+  const edits = new Map(Object.entries(oldEdits));
 
   for (const { key, bank, value: newValue } of editedValues) {
     const addressId = formatAddressId({ key, bank });
@@ -30,7 +32,9 @@ export function setEdits(openModel: OpenModel, editedValues: readonly EditedValu
     if (newValue === oldValue) edits.delete(addressId);
     else edits.set(addressId, { key, bank, oldValue, newValue, state: 'dirty', actualValue: null });
   }
-  openModel.editsStore.setState({ edits: Object.fromEntries(edits) });
+  // A slow drag repeats a value many times.
+  const newEdits = Object.fromEntries(edits);
+  if (!isEqual(newEdits, oldEdits)) openModel.editsStore.setState({ edits: newEdits });
 }
 
 export function listEdits({ edits }: EditsState): PendingEdit[] {

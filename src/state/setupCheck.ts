@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 import { isApiVersionAtLeast } from '../domain/apiVersion';
@@ -50,10 +51,12 @@ export const getSetupCheckStore = defineModelState((openModel) => {
   return store;
 });
 
+/** Most polls repeat the status, and must not run the check again. */
 export function recordLiveFacts(openModel: OpenModel, facts: LiveFacts): void {
-  getSetupCheckStore(openModel).setState(({ liveFacts }) => ({
-    liveFacts: { ...liveFacts, ...facts },
-  }));
+  const store = getSetupCheckStore(openModel);
+  const oldFacts = store.getState().liveFacts;
+  const liveFacts = { ...oldFacts, ...facts };
+  if (!isEqual(liveFacts, oldFacts)) store.setState({ liveFacts });
 }
 
 function createSetupInput(model: Model, values: SettingValues, liveFacts: LiveFacts): SetupInput {

@@ -5,6 +5,9 @@ import type { PagedList } from '../../state/useStoredData';
 import { screenContentStyle } from '../Screen';
 import { ErrorState, LoadingState } from '../StateViews';
 
+/** The default of 21 keeps over a hundred rows mounted, and each reload renders them all. */
+const WINDOW_SCREEN_COUNT = 5;
+
 interface PagedListViewProps<Item> {
   readonly list: PagedList<Item>;
   readonly loadingMessage: string;
@@ -30,6 +33,7 @@ export function PagedListView<Item extends { readonly id: string }>({
       contentContainerStyle={screenContentStyle}
       ListHeaderComponent={header}
       ListEmptyComponent={items ? emptyState : <LoadingState message={loadingMessage} />}
+      windowSize={WINDOW_SCREEN_COUNT}
       onEndReached={loadMore}
     />
   );

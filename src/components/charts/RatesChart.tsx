@@ -1,4 +1,5 @@
 import { isEqual, range } from 'es-toolkit';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { computeAxisOutput } from '../../domain/rates/rateCurve';
@@ -45,7 +46,7 @@ function getPoints(profile: RateProfile, axis: RateAxis, { x, y, rightY }: Chart
 }
 
 /** The four stick curves from centre to full stick: °/s at the left, blade pitch at the right. */
-export function RatesChart({
+export const RatesChart = memo(function RatesChart({
   profile,
   referenceProfile = profile,
   referenceLabel,
@@ -129,7 +130,7 @@ export function RatesChart({
       )}
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The curves leave this corner free, and the sliders below must not move when the legend appears.

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { useDeferredValue, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PageGroup } from '../../domain/settings/pages/pageGroups';
 import type { GroupId } from '../../domain/settings/pages/pageLayouts';
@@ -10,6 +10,10 @@ import { SettingAnchor } from './SettingAnchor';
 import { SettingRow } from './SettingRow';
 import { useSettingsPage } from './settingsPageContext';
 import { usePageEdits } from './usePageEdits';
+
+/** About one screenful. */
+const INITIAL_GROUP_COUNT = 2;
+const INITIAL_ROW_COUNT = 3;
 
 export interface GroupEditorProps {
   readonly group: PageGroup;
@@ -24,6 +28,16 @@ interface SettingGroupsProps {
   readonly isSettingShown?: (key: SettingKey) => boolean;
 }
 
+/**
+ * Returns the first `initialCount` items on mount, and all of them in a later, interruptible
+ * render, so that a long page appears at once. A page that scrolls to a setting needs all at once.
+ */
+function useStagedItems<Item>(items: readonly Item[], initialCount: number): readonly Item[] {
+  const { targetKey } = useSettingsPage();
+  const isComplete = useDeferredValue(true, targetKey !== undefined);
+  return isComplete ? items : items.slice(0, initialCount);
+}
+
 /** The groups of the enclosing page, in the order of its layout. */
 export function SettingGroups({
   editors,
@@ -31,19 +45,23 @@ export function SettingGroups({
   isSettingShown = () => true,
 }: SettingGroupsProps) {
   const { groups, targetKey } = useSettingsPage();
-  return groups
+  const shownGroups = groups
     .filter((group) => isGroupShown(group.id))
     .map((group) => ({
       ...group,
       rows: group.rows.filter(({ key }) => key === targetKey || isSettingShown(key)),
     }))
-    .filter((group) => group.rows.length > 0)
-    .map((group) => <SettingGroup key={group.id} group={group} Editor={editors?.[group.id]} />);
+    .filter((group) => group.rows.length > 0);
+  return useStagedItems(shownGroups, INITIAL_GROUP_COUNT).map((group) => (
+    <SettingGroup key={group.id} group={group} Editor={editors?.[group.id]} />
+  ));
 }
 
 export function GroupRows({ group }: GroupEditorProps) {
   const { bank } = useSettingsPage();
-  return group.rows.map(({ key }) => <SettingRow key={`${key} ${bank}`} settingKey={key} />);
+  return useStagedItems(group.rows, INITIAL_ROW_COUNT).map(({ key }) => (
+    <SettingRow key={`${key} ${bank}`} settingKey={key} />
+  ));
 }
 
 interface SettingGroupProps extends GroupEditorProps {

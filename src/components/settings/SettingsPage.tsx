@@ -14,7 +14,7 @@ import { MissingValues, PageNotices } from './PageNotices';
 import { PrepareToolbar, ReviewToolbar } from './ReviewToolbar';
 import { SaveToolbar } from './SaveToolbar';
 import { SettingGroups } from './SettingGroups';
-import { SettingsPageContext } from './settingsPageContext';
+import { SettingsPageContext, UnconfirmedValuesContext } from './settingsPageContext';
 import { usePageValues, type PageValuesOptions } from './usePageValues';
 
 /** Leaves the group's heading, or part of the previous row, visible above the target. */
@@ -50,8 +50,8 @@ export function SettingsPage({
   const isReview = writeLock === 'review';
   const isUnconfirmed = !isReview && refresh.status !== 'confirmed';
   const pageState = useMemo(
-    () => ({ bank, groups, targetKey: settingKey, isUnconfirmed, scrollToView }),
-    [bank, groups, settingKey, isUnconfirmed, scrollToView],
+    () => ({ bank, groups, targetKey: settingKey, scrollToView }),
+    [bank, groups, settingKey, scrollToView],
   );
 
   const bankControls = bankKind && (
@@ -91,7 +91,9 @@ export function SettingsPage({
       {page.hasValues ? (
         <View ref={contentRef} style={styles.content}>
           <PageNotices refresh={refresh} />
-          <SettingsPageContext value={pageState}>{children}</SettingsPageContext>
+          <SettingsPageContext value={pageState}>
+            <UnconfirmedValuesContext value={isUnconfirmed}>{children}</UnconfirmedValuesContext>
+          </SettingsPageContext>
           {bankKind && !isReview && (
             <ListRow
               icon="content-copy"

@@ -1,9 +1,10 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { useOptionalSettingsPage } from './settingsPageContext';
+import { UnconfirmedValuesContext } from './settingsPageContext';
 
 interface ValueReadoutProps {
   readonly label: string;
@@ -17,7 +18,7 @@ interface ValueReadoutProps {
 /** A setting's value, dimmed until the controller has confirmed the page's cached values. */
 export function ValueReadout({ label, valueText, oldValueText, onPress }: ValueReadoutProps) {
   const { t } = useTranslation();
-  const isUnconfirmed = useOptionalSettingsPage()?.isUnconfirmed ?? false;
+  const isUnconfirmed = use(UnconfirmedValuesContext);
   const content = (
     <>
       {oldValueText !== undefined && (

@@ -10,12 +10,16 @@ export interface SettingsPageState {
   readonly groups: readonly PageGroup[];
   /** The setting that Search or a link asked for. */
   readonly targetKey: SettingKey | undefined;
-  /** The values on screen are from an earlier read, and a connected controller may hold others. */
-  readonly isUnconfirmed: boolean;
   readonly scrollToView: (view: View) => void;
 }
 
 export const SettingsPageContext = createContext<SettingsPageState | null>(null);
+
+/**
+ * True while the values on screen are from an earlier read, and a connected controller may hold
+ * others. It is separate from the page's state so that a confirmation renders only the readouts.
+ */
+export const UnconfirmedValuesContext = createContext(false);
 
 /** Null outside a settings page, which includes the page's own sheets and dialogs. */
 export function useOptionalSettingsPage(): SettingsPageState | null {

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { getCatalog } from '../../domain/settings/catalog';
 import { getPageGroups } from '../../domain/settings/pages/pageGroups';
-import { findSettingLocation } from '../../domain/settings/pages/settingLocation';
 import type { PageId } from '../../domain/settings/settingDef';
 import {
   formatAddressId,
@@ -38,10 +37,7 @@ export function usePageValues({
 }: PageValuesOptions) {
   const { model, valuesStore } = useOpenModel();
   const defs = useMemo(
-    () =>
-      [...getCatalog(model.apiVersion).values()].filter(
-        ({ key }) => findSettingLocation(key)?.pageId === pageId,
-      ),
+    () => [...getCatalog(model.apiVersion).values()].filter(({ page }) => page === pageId),
     [model.apiVersion, pageId],
   );
   const bankKind = defs.find((def) => def.bankKind)?.bankKind ?? null;

@@ -5,16 +5,17 @@ import { parseAddressId, type SettingValues } from '../../domain/settings/settin
 import { clampValue } from '../../domain/settings/valueConversion';
 import { i18n } from '../../i18n/i18n';
 import { findEditRefusal } from '../../state/editRefusal';
-import { getEditedValues, setEdits } from '../../state/edits';
+import { setEdits } from '../../state/edits';
 import { isEditable, type OpenModel } from '../../state/openModel';
 import { getSaveFlowStore } from '../../state/saveFlow';
+import { getDisplayedValues } from '../../state/useEditedValues';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { showToast } from '../toast';
 
 function setClampedEdits(openModel: OpenModel, newValues: SettingValues): void {
   const { apiVersion } = openModel.model;
   const savedValues = openModel.valuesStore.getState().values;
-  const values = { ...getEditedValues(openModel), ...newValues };
+  const values = { ...getDisplayedValues(openModel), ...newValues };
 
   const edits = Object.entries(newValues).map(([addressId, value]) => {
     const { key, bank } = parseAddressId(addressId);

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { pick, range } from 'es-toolkit';
 import type { ApiVersion } from '../apiVersion';
 import type { LinkType } from '../hardware';
 import { listSerialFunctions, type SerialFunctionName } from '../settings/identifiers/serialPorts';
@@ -7,6 +7,7 @@ import {
   findPortProblems,
   isPortRuleKey,
   listLinkPortIds,
+  PORT_PROBLEM_KEYS,
   PORT_RULE_KEYS,
   type PortProblem,
 } from '../settings/portRules';
@@ -26,8 +27,16 @@ export function getPortKey(portId: number, column: string): SettingKey {
   return `serial.${portId}.${column}`;
 }
 
-function findLinkRefusal(savedValues: SettingValues, newValues: SettingValues, linkType: LinkType): PortRefusal | null {
-  const [change] = findLinkCuttingChanges(savedValues, diffValues(savedValues, newValues), linkType);
+function findLinkRefusal(
+  savedValues: SettingValues,
+  newValues: SettingValues,
+  linkType: LinkType,
+): PortRefusal | null {
+  const [change] = findLinkCuttingChanges(
+    savedValues,
+    diffValues(savedValues, newValues),
+    linkType,
+  );
   if (!change) return null;
   if (!change.key.startsWith('serial.')) return 'linkSetting';
   const isLinkPort = listLinkPortIds(savedValues, linkType).some((portId) =>
@@ -51,12 +60,16 @@ export function findPortRefusal(
     !oldProblems.some(
       (old) => old.kind === kind && (kind === 'tooManyMspPorts' || old.portId === portId),
     );
-  return findPortProblems({ ...values, ...newValues }).find(isNew)?.kind ?? null;
+  // The Ports page asks about every option of every port, too often to copy all the values.
+  const portValues = { ...pick(values, PORT_PROBLEM_KEYS), ...newValues };
+  return findPortProblems(portValues).find(isNew)?.kind ?? null;
 }
 
 /** Returns the set bits of a function mask, each as a mask of its own. */
 export function splitFunctionMask(mask: number): number[] {
-  return range(32).map((bit) => 2 ** bit).filter((flag) => (mask & flag) !== 0);
+  return range(32)
+    .map((bit) => 2 ** bit)
+    .filter((flag) => (mask & flag) !== 0);
 }
 
 export const PORT_RULE_ADDRESSES = PORT_RULE_KEYS.map((key) => ({ key, bank: null }));

@@ -67,6 +67,12 @@ function isSharingValid(mask: number, provider: number): boolean {
   return (mask & ONE_WAY_TELEMETRY) !== 0 && ONE_WAY_PROVIDERS.includes(provider);
 }
 
+/** Every key that `findPortProblems` reads. */
+export const PORT_PROBLEM_KEYS: readonly SettingKey[] = [
+  'serialrx_provider',
+  ...SERIAL_PORT_IDS.map((portId) => `serial.${portId}.function_mask`),
+];
+
 /** With any of these, a store resets every port, including the receiver's. */
 export function findPortProblems(values: SettingValues): PortProblem[] {
   const provider = getNumber(values, 'serialrx_provider') ?? -1;

@@ -9,6 +9,7 @@ import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
+import { useLatestCallback } from '../../components/useLatestCallback';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNearbyDevices, type NearbyDevice } from '../../state/useNearbyDevices';
 import { BluetoothBanner } from './BluetoothBanner';
@@ -21,14 +22,35 @@ export function FrontScreen({ navigation }: ScreenProps<'Front'>) {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const bluetoothProblem = bluetoothState === 'ready' ? null : bluetoothState;
 
-  function connectDevice({ deviceId, name }: NearbyDevice) {
+  const connectDevice = useLatestCallback(({ deviceId, name }: NearbyDevice) => {
     setIsPickerVisible(false);
     navigation.navigate('Connect', { target: { kind: 'device', deviceId }, deviceName: name });
-  }
+  });
+
+  const header = (
+    <>
+      <Helicopter />
+      {bluetoothProblem && <BluetoothBanner state={bluetoothProblem} />}
+      <Section title={t('front.models.title')} />
+    </>
+  );
+  const nearbySection = !bluetoothProblem && (
+    <Section
+      title={t('front.nearby.title')}
+      trailing={
+        <Text variant="caption" color="textSecondary">
+          {t('front.nearby.scanning')}
+        </Text>
+      }
+    >
+      <NearbyDeviceList devices={devices} onConnect={connectDevice} />
+    </Section>
+  );
 
   return (
     <Screen
       variant="tab"
+      isScrollable={false}
       title={t('common.appName')}
       actions={
         <IconButton
@@ -55,23 +77,12 @@ export function FrontScreen({ navigation }: ScreenProps<'Front'>) {
         </Toolbar>
       }
     >
-      <Helicopter />
-      {bluetoothProblem && <BluetoothBanner state={bluetoothProblem} />}
-      <Section title={t('front.models.title')}>
-        <SavedModelList nearbyDevices={devices} onConnect={connectDevice} />
-      </Section>
-      {!bluetoothProblem && (
-        <Section
-          title={t('front.nearby.title')}
-          trailing={
-            <Text variant="caption" color="textSecondary">
-              {t('front.nearby.scanning')}
-            </Text>
-          }
-        >
-          <NearbyDeviceList devices={devices} onConnect={connectDevice} />
-        </Section>
-      )}
+      <SavedModelList
+        header={header}
+        footer={nearbySection}
+        nearbyDevices={devices}
+        onConnect={connectDevice}
+      />
       <Sheet
         isVisible={isPickerVisible}
         title={t('front.nearby.choose')}

@@ -1,6 +1,9 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { screenContentStyle } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useSavedModels } from '../../state/savedModels';
 import type { NearbyDevice } from '../../state/useNearbyDevices';
@@ -8,37 +11,63 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
 import { SavedModelRow } from './SavedModelRow';
 
+/** About one screenful. */
+const INITIAL_ROW_COUNT = 6;
+const WINDOW_SCREEN_COUNT = 3;
+
 interface SavedModelListProps {
+  readonly header: ReactNode;
+  readonly footer: ReactNode;
   readonly nearbyDevices: readonly NearbyDevice[];
   readonly onConnect: (device: NearbyDevice) => void;
 }
 
-export function SavedModelList({ nearbyDevices, onConnect }: SavedModelListProps) {
-  const { t } = useTranslation();
+/** The scrolling body of the front screen. */
+export function SavedModelList({ header, footer, nearbyDevices, onConnect }: SavedModelListProps) {
   const styles = useStyles();
   const { models } = useSavedModels();
 
-  if (models.length === 0) {
-    return (
-      <View style={styles.empty}>
-        <Icon name="helicopter" color="textSecondary" />
-        <Text color="textSecondary" style={styles.emptyText}>
-          {t('front.models.empty')}
-        </Text>
-      </View>
-    );
-  }
-  return models.map((model) => (
-    <SavedModelRow
-      key={model.id}
-      model={model}
-      nearbyDevice={nearbyDevices.find(({ knownDevice }) => knownDevice?.modelId === model.id)}
-      onConnect={onConnect}
+  return (
+    <FlatList
+      data={models}
+      keyExtractor={(model) => model.id}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={WINDOW_SCREEN_COUNT}
+      contentContainerStyle={[screenContentStyle, styles.content]}
+      ListHeaderComponent={<Stack gap="md">{header}</Stack>}
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      ListEmptyComponent={<NoSavedModels />}
+      renderItem={({ item: model }) => (
+        <Stack>
+          <SavedModelRow
+            model={model}
+            nearbyDevice={nearbyDevices.find(
+              ({ knownDevice }) => knownDevice?.modelId === model.id,
+            )}
+            onConnect={onConnect}
+          />
+        </Stack>
+      )}
     />
-  ));
+  );
+}
+
+function NoSavedModels() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.empty}>
+      <Icon name="helicopter" color="textSecondary" />
+      <Text color="textSecondary" style={styles.emptyText}>
+        {t('front.models.empty')}
+      </Text>
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  content: { gap: spacing.sm },
+  footer: { marginTop: spacing.xs },
   empty: {
     flexDirection: 'row',
     alignItems: 'center',

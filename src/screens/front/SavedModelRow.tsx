@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteRow, RenameRow } from '../../components/ActionRows';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -24,7 +25,12 @@ interface SavedModelRowProps {
   readonly onConnect: (device: NearbyDevice) => void;
 }
 
-export function SavedModelRow({ model, nearbyDevice, onConnect }: SavedModelRowProps) {
+/** Compares its props deeply, because each scan update and each connect creates equal ones. */
+export const SavedModelRow = memo(function SavedModelRow({
+  model,
+  nearbyDevice,
+  onConnect,
+}: SavedModelRowProps) {
   const { t } = useTranslation();
   const app = useAppState();
   const navigation = useNavigation();
@@ -102,4 +108,4 @@ export function SavedModelRow({ model, nearbyDevice, onConnect }: SavedModelRowP
       />
     </>
   );
-}
+}, isEqual);

@@ -25,10 +25,10 @@ export function HomeScreen() {
 function ModelHome({ openModel }: { readonly openModel: OpenModel }) {
   const name = useStore(openModel.store, (state) => state.name);
   const [isRenaming, setIsRenaming] = useState(false);
-  useSummaryRefresh();
 
   return (
     <>
+      <SummaryRefresher />
       <HomePage title={name} onRename={() => setIsRenaming(true)} />
       <RenameModelDialog
         isVisible={isRenaming}
@@ -40,6 +40,12 @@ function ModelHome({ openModel }: { readonly openModel: OpenModel }) {
   );
 }
 
+/** Renders on every change of focus, which the tiles must not. */
+function SummaryRefresher() {
+  useSummaryRefresh();
+  return null;
+}
+
 interface HomePageProps {
   readonly title: string;
   readonly onRename?: () => void;
@@ -49,7 +55,9 @@ function HomePage({ title, onRename }: HomePageProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { session, openModel } = useWorkspace();
-  const cards = HOME_CARDS.filter(({ requirement }) => requirement === (openModel ? 'model' : 'board'));
+  const cards = HOME_CARDS.filter(
+    ({ requirement }) => requirement === (openModel ? 'model' : 'board'),
+  );
 
   // The navigator closes the workspace when its route is removed.
   const leaveWorkspace = () => navigation.dispatch(StackActions.popTo('Front'));
@@ -72,9 +80,21 @@ function HomePage({ title, onRename }: HomePageProps) {
       <TileSections />
       <Row isWrapping style={styles.footer}>
         {onRename && (
-          <Button isFlexible variant="secondary" icon="pencil-outline" label={t('common.rename')} onPress={onRename} />
+          <Button
+            isFlexible
+            variant="secondary"
+            icon="pencil-outline"
+            label={t('common.rename')}
+            onPress={onRename}
+          />
         )}
-        <Button isFlexible variant="secondary" icon="logout" label={getLeaveLabel()} onPress={leaveWorkspace} />
+        <Button
+          isFlexible
+          variant="secondary"
+          icon="logout"
+          label={getLeaveLabel()}
+          onPress={leaveWorkspace}
+        />
       </Row>
     </ModelScreen>
   );

@@ -1,10 +1,11 @@
-import { sortBy } from 'es-toolkit';
+import { pick, sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { Choice } from '../../components/ChoiceList';
 import { SelectField } from '../../components/settings/SelectField';
 import type { Setting } from '../../components/settings/useSetting';
 import { splitFunctionMask } from '../../domain/radio/portEdits';
 import { listSerialFunctions } from '../../domain/settings/identifiers/serialPorts';
+import { PORT_PROBLEM_KEYS } from '../../domain/settings/portRules';
 import { getOptionText } from '../../i18n/optionText';
 import { getPortName } from '../../i18n/rowNames';
 import { formatSettingValue } from '../../i18n/settingValueText';
@@ -47,10 +48,10 @@ export function PortFunctionFields({ portId, setting }: PortFunctionFieldsProps)
     return sortBy(options, [(option) => Number(option.description !== undefined)]);
   }
 
-  // The refusals depend on the edits of the other ports.
-  const [firstOptions, secondOptions] = useEditedValues(
-    () => [listOptions(NO_FUNCTION), listOptions(firstFunction)] as const,
-  );
+  // The refusals depend on the edits of the other ports, so those must cause a render.
+  useEditedValues((values) => pick(values, PORT_PROBLEM_KEYS));
+  const firstOptions = listOptions(NO_FUNCTION);
+  const secondOptions = listOptions(firstFunction);
   const canShare =
     firstFunction !== NO_FUNCTION &&
     secondOptions.some(({ value, description }) => value !== NO_FUNCTION && !description);

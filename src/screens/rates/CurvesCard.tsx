@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -51,7 +51,7 @@ export function CurvesCard() {
             onPress={() => setIsHelpVisible(true)}
           />
         </Row>
-        <RatesChart profile={edited} referenceProfile={saved} />
+        <DeferredChart profiles={profiles} />
         {edited.type !== saved.type && <ConversionNote profiles={profiles} />}
       </Card>
       <RatesHelpSheet
@@ -60,6 +60,13 @@ export function CurvesCard() {
         onClose={() => setIsHelpVisible(false)}
       />
     </SettingAnchor>
+  );
+}
+
+/** During a drag the slider's row renders first, and the chart follows as the phone has time. */
+function DeferredChart({ profiles: { saved, edited } }: ProfilesProps) {
+  return (
+    <RatesChart profile={useDeferredValue(edited)} referenceProfile={useDeferredValue(saved)} />
   );
 }
 

@@ -1,4 +1,5 @@
 import { round } from 'es-toolkit';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { SettingHeading } from '../../components/settings/SettingHeading';
@@ -22,7 +23,7 @@ interface EasySliderCardProps {
   readonly position: number;
   readonly savedPosition: number;
   readonly isDisabled: boolean;
-  readonly onMove: (position: number) => void;
+  readonly onMove: (slider: EasySlider, position: number) => void;
 }
 
 /** The mixer's collective limit in degrees, if it has been read. */
@@ -32,7 +33,7 @@ function useCollectiveLimit(): number | undefined {
   return typeof wireValue === 'number' ? toDisplayValue(def, wireValue) : undefined;
 }
 
-export function EasySliderCard({
+export const EasySliderCard = memo(function EasySliderCard({
   slider,
   type,
   position,
@@ -45,7 +46,13 @@ export function EasySliderCard({
   const { step, ...pilotRange } = getEasySliderRange(type, slider, useCollectiveLimit());
   const range = widenRange(pilotRange, position, savedPosition);
   const isModified = position !== savedPosition;
-  const controlProps = { label: text.label, value: position, step, isDisabled };
+  const controlProps = {
+    label: text.label,
+    value: position,
+    step,
+    isDisabled,
+    onValueChange: (value: number) => onMove(slider, value),
+  };
 
   function formatPosition(value: number): string {
     if (slider === 'calmness') return t('ratesPage.easy.percent', { value });
@@ -62,7 +69,7 @@ export function EasySliderCard({
           oldValueText={isModified ? String(round(savedPosition, 2)) : undefined}
         />
       </SettingHeading>
-      <Stepper {...controlProps} {...range} onValueChange={onMove}>
+      <Stepper {...controlProps} {...range}>
         <ValueSlider
           {...controlProps}
           valueText={formatPosition(position)}
@@ -70,9 +77,8 @@ export function EasySliderCard({
           range={range}
           lowEnd={text.lowEnd}
           highEnd={text.highEnd}
-          onValueChange={onMove}
         />
       </Stepper>
     </Card>
   );
-}
+});

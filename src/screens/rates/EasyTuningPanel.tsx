@@ -1,11 +1,12 @@
 import { isEqual } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useSettingsPage } from '../../components/settings/settingsPageContext';
 import { Stack } from '../../components/Stack';
 import { EmptyState } from '../../components/StateViews';
+import { useLatestCallback } from '../../components/useLatestCallback';
 import { convertRates } from '../../domain/rates/convertRates';
 import {
   EASY_SLIDERS,
@@ -13,6 +14,7 @@ import {
   getEasyTuning,
   moveEasySlider,
   supportsEasyTuning,
+  type EasySlider,
   type EasyTuning,
 } from '../../domain/rates/easyTuning';
 import type { RateProfile } from '../../domain/rates/rateProfile';
@@ -36,7 +38,6 @@ export function EasyTuningPanel() {
 }
 
 function EasySliders({ profiles: { saved, edited, isLocked, setProfile } }: ProfilesProps) {
-  const { t } = useTranslation();
   const { apiVersion } = useOpenModel().model;
   const base = useMemo(
     () => convertRates(saved, edited.type, apiVersion),
@@ -58,27 +59,24 @@ function EasySliders({ profiles: { saved, edited, isLocked, setProfile } }: Prof
     setProfile(nextTuning.profile);
   }
 
-  function applyStyle(styleId: string) {
+  const moveSlider = useLatestCallback((slider: EasySlider, position: number) => {
+    applyTuning(moveEasySlider(base, tuning, slider, position));
+  });
+
+  const applyStyle = useLatestCallback((styleId: string) => {
     const style = FLYING_STYLES.find(({ id }) => id === styleId);
     if (!style) return;
     const withCyclicSpeed = moveEasySlider(base, tuning, 'cyclicSpeed', style.cyclicSpeed);
     applyTuning(moveEasySlider(base, withCyclicSpeed, 'yawSpeed', style.yawSpeed));
-  }
+  });
 
   return (
     <Stack>
-      <Section title={t('ratesPage.easy.styles.label')}>
-        <SegmentedControl
-          label={t('ratesPage.easy.styles.label')}
-          options={FLYING_STYLES.map(({ id }) => ({
-            value: id,
-            label: t(`ratesPage.easy.styles.${id}`),
-          }))}
-          value={currentStyle?.id ?? null}
-          isDisabled={isLocked}
-          onChange={applyStyle}
-        />
-      </Section>
+      <StyleSelector
+        styleId={currentStyle?.id ?? null}
+        isDisabled={isLocked}
+        onChange={applyStyle}
+      />
       {EASY_SLIDERS.map((slider) => (
         <EasySliderCard
           key={slider}
@@ -87,12 +85,40 @@ function EasySliders({ profiles: { saved, edited, isLocked, setProfile } }: Prof
           position={tuning.positions[slider]}
           savedPosition={savedPositions[slider]}
           isDisabled={isLocked}
-          onMove={(position) => applyTuning(moveEasySlider(base, tuning, slider, position))}
+          onMove={moveSlider}
         />
       ))}
     </Stack>
   );
 }
+
+interface StyleSelectorProps {
+  readonly styleId: string | null;
+  readonly isDisabled: boolean;
+  readonly onChange: (styleId: string) => void;
+}
+
+const StyleSelector = memo(function StyleSelector({
+  styleId,
+  isDisabled,
+  onChange,
+}: StyleSelectorProps) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('ratesPage.easy.styles.label')}>
+      <SegmentedControl
+        label={t('ratesPage.easy.styles.label')}
+        options={FLYING_STYLES.map(({ id }) => ({
+          value: id,
+          label: t(`ratesPage.easy.styles.${id}`),
+        }))}
+        value={styleId}
+        isDisabled={isDisabled}
+        onChange={onChange}
+      />
+    </Section>
+  );
+});
 
 function ConversionOffer({ profiles }: ProfilesProps) {
   const { t } = useTranslation();

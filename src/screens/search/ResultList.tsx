@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { screenContentStyle } from '../../components/Screen';
@@ -14,7 +15,13 @@ interface ResultListProps extends SearchResults {
   readonly onOpen: (result: SearchResult) => void;
 }
 
-export function ResultList({ results, matchCount, query, hasModel, onOpen }: ResultListProps) {
+export const ResultList = memo(function ResultList({
+  results,
+  matchCount,
+  query,
+  hasModel,
+  onOpen,
+}: ResultListProps) {
   const { t } = useTranslation();
   const summary =
     matchCount > results.length
@@ -47,6 +54,6 @@ export function ResultList({ results, matchCount, query, hasModel, onOpen }: Res
       contentContainerStyle={[screenContentStyle, styles.content]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ content: { gap: spacing.sm } });

@@ -1,11 +1,14 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { useLatestCallback } from '../../components/useLatestCallback';
+import { createTimeSlicer } from '../../domain/blackbox/timeSlicer';
 import type { Model } from '../../domain/model';
 import type { ScreenProps } from '../../navigation/routes';
+import { useServices } from '../../state/useAppState';
 import { useWorkspace } from '../../state/useWorkspace';
 import { createSearch } from './createSearch';
 import { ExampleQueries } from './ExampleQueries';
@@ -18,14 +21,17 @@ const MAX_QUERY_LENGTH = 80;
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   const { t } = useTranslation();
+  const { clock } = useServices();
   const model = useSearchModel();
   const scope = useSearchScope(model);
   const { openResult, helpResult, closeHelp } = useOpenResult(navigation, model);
+  const handleOpen = useLatestCallback(openResult);
 
   const [query, setQuery] = useState('');
   const shownQuery = useDeferredValue(query.trim());
   const search = useMemo(() => createSearch(scope), [scope]);
-  const searchResults = useMemo(() => search(shownQuery), [search, shownQuery]);
+  const searchResults = useMemo(() => search.findResults(shownQuery), [search, shownQuery]);
+  useEffect(() => void search.prepareIndex(createTimeSlicer(clock)), [search, clock]);
 
   return (
     <Screen
@@ -47,7 +53,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
           {...searchResults}
           query={shownQuery}
           hasModel={model !== undefined}
-          onOpen={openResult}
+          onOpen={handleOpen}
         />
       )}
       {helpResult && <SettingHelpSheet result={helpResult} onClose={closeHelp} />}

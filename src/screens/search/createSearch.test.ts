@@ -8,17 +8,20 @@ import type { HomeTile } from '../home/homeTiles';
 import { createSearch } from './createSearch';
 import type { SearchScope } from './searchEntries';
 
+const DEFAULT_SCOPE: SearchScope = {
+  apiVersion: '12.9',
+  values: {},
+  rateBank: 0,
+  tiles: [],
+  hiddenPageIds: [],
+};
+
 function createTestSearch(scope: Partial<SearchScope> = {}) {
-  const search = createSearch({
-    apiVersion: '12.9',
-    values: {},
-    rateBank: 0,
-    tiles: [],
-    hiddenPageIds: [],
-    ...scope,
-  });
+  const { findResults } = createSearch({ ...DEFAULT_SCOPE, ...scope });
   return (query: string) =>
-    search(query).results.map((result) => (result.kind === 'tile' ? result.tile.id : result.key));
+    findResults(query).results.map((result) =>
+      result.kind === 'tile' ? result.tile.id : result.key,
+    );
 }
 
 const findKeys = createTestSearch();
@@ -113,4 +116,15 @@ test('every example query has a result', () => {
   const queries = Object.values(searchTexts.examples).flatMap((examples) => examples.queries);
 
   expect(queries.filter((query) => findKeys(query).length === 0)).toEqual([]);
+});
+
+test('a query during the preparation of the index finds each setting once', async () => {
+  const search = createSearch(DEFAULT_SCOPE);
+  const expectedResults = createSearch(DEFAULT_SCOPE).findResults('r');
+
+  const preparation = search.prepareIndex(() => Promise.resolve());
+  const results = search.findResults('r');
+  await preparation;
+
+  expect(results).toEqual(expectedResults);
 });

@@ -1,9 +1,14 @@
 import { once } from 'es-toolkit';
-import { createSearchIndex, searchTargets } from '../../domain/search/searchIndex';
+import type { YieldIfDue } from '../../domain/blackbox/timeSlicer';
+import {
+  createSearchIndex,
+  searchTargets,
+  type SearchEntry,
+} from '../../domain/search/searchIndex';
 import { selectRow } from '../../domain/search/selectRow';
 import { getSettingText } from '../../i18n/settingText';
 import {
-  listSearchEntries,
+  generateSearchEntries,
   type SearchResult,
   type SearchScope,
   type SearchTarget,
@@ -15,6 +20,12 @@ export interface SearchResults {
   readonly matchCount: number;
 }
 
+interface Search {
+  /** Builds the index in short steps, so that the first keystroke need not wait for it. */
+  readonly prepareIndex: (yieldIfDue: YieldIfDue) => Promise<void>;
+  readonly findResults: (query: string) => SearchResults;
+}
+
 const MAX_RESULT_COUNT = 30;
 
 function resolveResult(target: SearchTarget, query: string): SearchResult {
@@ -23,15 +34,27 @@ function resolveResult(target: SearchTarget, query: string): SearchResult {
   return key === target.key ? target : { ...target, key, text: getSettingText(key) };
 }
 
-/** Returns a function that answers queries. It builds its index on the first one with text. */
-export function createSearch(scope: SearchScope): (query: string) => SearchResults {
-  const getIndex = once(() => createSearchIndex(listSearchEntries(scope)));
+/** The first query with text completes whatever `prepareIndex` has not done by then. */
+export function createSearch(scope: SearchScope): Search {
+  const entries: SearchEntry<SearchTarget>[] = [];
+  const remainingEntries = generateSearchEntries(scope);
+  const getIndex = once(() => createSearchIndex([...entries, ...remainingEntries]));
 
-  return (query) => {
+  async function prepareIndex(yieldIfDue: YieldIfDue): Promise<void> {
+    for (const entry of remainingEntries) {
+      entries.push(entry);
+      await yieldIfDue();
+    }
+    getIndex();
+  }
+
+  function findResults(query: string): SearchResults {
     const targets = query.trim() === '' ? [] : searchTargets(getIndex(), query);
     return {
       results: targets.slice(0, MAX_RESULT_COUNT).map((target) => resolveResult(target, query)),
       matchCount: targets.length,
     };
-  };
+  }
+
+  return { prepareIndex, findResults };
 }

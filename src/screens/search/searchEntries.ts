@@ -121,21 +121,26 @@ function createSettingEntries(
   ];
 }
 
-/** Returns the pages and tools, then the settings in page order. */
-export function listSearchEntries(scope: SearchScope): SearchEntry<SearchTarget>[] {
-  const tileEntries = scope.tiles.map((tile): SearchEntry<SearchTarget> => ({
+function createTileEntry(tile: HomeTile): SearchEntry<SearchTarget> {
+  return {
     target: { kind: 'tile', tile },
     names: [tile.getTitle()],
     keywords: compact([tile.getKeywords?.()]),
-  }));
+  };
+}
+
+/** Yields the pages and tools, then the settings in page order. */
+export function* generateSearchEntries(scope: SearchScope): Generator<SearchEntry<SearchTarget>> {
+  yield* scope.tiles.map(createTileEntry);
+
   const defsByRowKey = groupBy(
     listDefs(scope.apiVersion),
     ({ key }) => getSettingLocation(key).row.key,
   );
-  const settingEntries = difference(PAGE_IDS, scope.hiddenPageIds)
+  const rows = difference(PAGE_IDS, scope.hiddenPageIds)
     .flatMap(getPageLayout)
-    .flatMap((group) => group.rows)
-    .map((row) => omitAbsentRows(defsByRowKey[row.key] ?? [], scope.values))
-    .flatMap((defs) => createSettingEntries(defs, scope));
-  return [...tileEntries, ...settingEntries];
+    .flatMap((group) => group.rows);
+  for (const row of rows) {
+    yield* createSettingEntries(omitAbsentRows(defsByRowKey[row.key] ?? [], scope.values), scope);
+  }
 }
