@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Axis } from '../../domain/blackbox/flight';
 import type { StepResponse } from '../../domain/blackbox/response/stepResponse';
-import { formatQuantity } from '../../i18n/flightText';
+import { formatQuantity } from '../../i18n/formatQuantity';
 import type { ColorName } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
 import { ChartFrame } from '../charts/ChartFrame';

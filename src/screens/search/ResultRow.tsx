@@ -22,14 +22,20 @@ export function ResultRow({ result, opensHelp, onPress }: ResultRowProps) {
     return <ListRow icon={result.tile.icon} title={result.tile.getTitle()} onPress={onPress} />;
   }
 
+  const { label, term } = result.text;
   const pageTile = HOME_SECTIONS.flatMap(({ tiles }) => tiles).find(
     ({ pageId }) => pageId === result.pageId,
   );
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={`${label} (${term})`}
+      aria-valuetext={result.location}
+      onPress={onPress}
+      style={styles.row}
+    >
       <Icon name={pageTile?.icon ?? 'tune'} color="textSecondary" />
       <View style={styles.texts}>
-        <SettingLabel label={result.text.label} term={result.text.term} />
+        <SettingLabel label={label} term={term} />
         <Text variant="captionStrong" color="textSecondary">
           {result.location}
         </Text>
