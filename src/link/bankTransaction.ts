@@ -21,7 +21,7 @@ import type { StatusReadResults } from './batchedReads';
 import { readWithStatus } from './batchedReads';
 import { hasBankGuard } from './boardState';
 import type { ControllerSession } from './controllerSession';
-import { assertSafeToStore } from './controllerSession';
+import { assertSafeToStore, hasArmingFlag } from './controllerSession';
 import { FIXED_READS } from './fixedReads';
 import { isLinkError, LinkError } from './linkError';
 import type { BankGuard } from './mspClient';
@@ -139,8 +139,7 @@ export class BankTransaction {
     if (await isTransmitterKnownOff(this.session)) {
       this.bankGuard = { isWalk: true, homeBanks: pilotBanks };
     } else if (this.priority === 'pilot') {
-      this.bankGuard = { isWalk: true };
-      await blockArming(this.session);
+      await this.guardByArmingBlock();
     } else {
       throw new LinkError('transmitterOn', 'A background read needs the transmitter off');
     }
@@ -170,9 +169,17 @@ export class BankTransaction {
     }
     const isArmingBlocked = this.bankGuard.homeBanks === undefined;
     if (isArmingBlocked || this.isGuardedByReceiver) return;
-    if (!(await isTransmitterKnownOff(this.session))) {
+    if (await isTransmitterKnownOff(this.session)) return;
+    // A written switch range can turn the failsafe mode on, which hides the transmitter's state.
+    if (this.priority !== 'pilot' || !hasArmingFlag(this.session, 'BOXFAILSAFE')) {
       throw new LinkError('transmitterOn', 'The transmitter came on during a bank transaction');
     }
+    await this.guardByArmingBlock();
+  }
+
+  private async guardByArmingBlock(): Promise<void> {
+    this.bankGuard = { isWalk: true };
+    await blockArming(this.session);
   }
 
   /** The controller would select bank 0 instead, without an error. */

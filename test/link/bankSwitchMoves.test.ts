@@ -187,3 +187,31 @@ test("a dongle does not store the app's bank as the boot bank after a move of th
 
   expect(simulator.getStoredBanks()).toEqual(SECOND_BANKS);
 });
+
+describe('on a dongle, a save that turns the failsafe mode on', () => {
+  async function saveFailsafeSwitch() {
+    const { simulator, createChange, save } = await connectForSaving({ linkType: 'uart' });
+    const result = await save([
+      createChange('aux.9.mode_id', null, 27),
+      createChange('aux.9.range_start', null, -120),
+      createChange('aux.9.range_end', null, 120),
+      createChange('roll_p_gain', 3, 77),
+      createChange('roll_p_gain', 4, 78),
+    ]);
+    return { simulator, result };
+  }
+
+  test('still writes the other banks', async () => {
+    const { simulator, result } = await saveFailsafeSwitch();
+
+    expect(result.error).toBeNull();
+    expect(simulator.getStoredValue('roll_p_gain', 4)).toBe(78);
+  });
+
+  test("ends on the pilot's banks with arming unblocked", async () => {
+    const { simulator } = await saveFailsafeSwitch();
+
+    expect(simulator.getActiveBanks()).toEqual({ pid: 0, rate: 0 });
+    expect(simulator.isArmingBlocked()).toBe(false);
+  });
+});
