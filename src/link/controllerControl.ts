@@ -15,7 +15,6 @@ import {
   decodeReceiverChannels,
   decodeServoPulses,
 } from '../msp/liveData';
-import { decodePidLoopRateHz } from '../msp/status';
 import { getReply, readWithStatus } from './batchedReads';
 import type { ControllerSession, OperationRunner } from './controllerSession';
 import {
@@ -139,13 +138,9 @@ export function createControllerCalls(runner: OperationRunner): ControllerCalls 
   return {
     restartController: () => runner.runOperation('pilot', restartController),
     calibrateAccelerometer: () => runner.runOperation('pilot', calibrateAccelerometer),
-    readBoardInfo: () =>
-      runner.runOperation('background', async ({ msp }) =>
+    readBoardInfo: (priority) =>
+      runner.runOperation(priority, async ({ msp }) =>
         decodeBoardInfo(await msp.sendRead(FIXED_READS.boardInfo)),
-      ),
-    readPidLoopRateHz: () =>
-      runner.runOperation('pilot', async ({ msp }) =>
-        decodePidLoopRateHz(await msp.sendRead(FIXED_READS.status)),
       ),
     readLiveStatus: () => runner.runOperation('background', readLiveStatus),
     readRadioInput: () => runner.runOperation('background', readRadioInput),

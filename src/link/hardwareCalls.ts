@@ -67,10 +67,8 @@ export interface ControllerCalls {
   restartController(): Promise<void>;
   /** The firmware stores every setting when the calibration ends. */
   calibrateAccelerometer(): Promise<void>;
-  readBoardInfo(): Promise<BoardInfo>;
+  readBoardInfo(priority: RequestPriority): Promise<BoardInfo>;
   readLiveStatus(): Promise<LiveStatus>;
-  /** Measured over one cycle, so it varies slightly between reads. */
-  readPidLoopRateHz(): Promise<number>;
   readRadioInput(): Promise<RadioInput>;
 }
 

@@ -31,8 +31,3 @@ export function decodeStatus(reply: Uint8Array): StatusReply {
     servoCount: reader.readInteger('uint8'),
   };
 }
-
-export function decodePidLoopRateHz(reply: Uint8Array): number {
-  const cycleTimeUs = new ReplyReader(MSP.STATUS, reply).readInteger('uint16');
-  return cycleTimeUs === 0 ? 0 : Math.round(1_000_000 / cycleTimeUs);
-}

@@ -3,9 +3,9 @@ import { getRecordingChanges } from '../../domain/blackbox/recordingSettings';
 import type { Model } from '../../domain/model';
 import { listAddresses } from '../../domain/settings/catalog';
 import { type SettingAddress, type SettingChange } from '../../domain/settings/settingValues';
+import { readPidLoopRateHz } from '../pidLoopRate';
 import { useStoredData } from '../useStoredData';
 import { useSavedValues } from '../edits';
-import { getOperationContext } from '../openModel';
 import { useValuesRefresh } from '../useValuesRefresh';
 import { useOpenModel } from '../useWorkspace';
 
@@ -21,8 +21,7 @@ export function useRecordingChanges(): readonly SettingChange[] {
   const isConfirmed = useValuesRefresh(addresses).status === 'confirmed';
 
   const readLoopRateHz = useCallback(
-    async () =>
-      isConfirmed ? getOperationContext(openModel).link.controller.readPidLoopRateHz() : null,
+    async () => (isConfirmed ? readPidLoopRateHz(openModel) : null),
     [openModel, isConfirmed],
   );
   const { data: loopRateHz } = useStoredData(readLoopRateHz, 0);

@@ -7,6 +7,7 @@ import { INITIAL_PROGRESS, type WizardProgress } from '../../domain/wizard/progr
 import type { WizardContext } from '../../domain/wizard/wizardContext';
 import { findWizardProgress, saveWizardProgress } from '../../storage/wizardProgressRepository';
 import { defineModelState, getOperationContext, type OpenModel } from '../openModel';
+import { readPidLoopRateHz } from '../pidLoopRate';
 import { refreshValues } from '../useValuesRefresh';
 
 interface WizardState {
@@ -50,7 +51,7 @@ export async function readController(openModel: OpenModel): Promise<void> {
   await readKeys(CONTEXT_KEYS);
   const bankSlots = listBankSwitchSlots(openModel.valuesStore.getState().values);
   await readKeys(bankSlots.flatMap(adjustmentTable.listKeys));
-  const pidLoopRateHz = await link.controller.readPidLoopRateHz();
+  const pidLoopRateHz = await readPidLoopRateHz(openModel);
   const status = await link.readStatus();
   getWizardStore(openModel).setState({ controller: { status, pidLoopRateHz } });
 }
