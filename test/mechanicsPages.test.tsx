@@ -114,6 +114,47 @@ describe('Servos & Swash', () => {
   });
 });
 
+describe('bus servos', () => {
+  const SBUS_OUTPUT = { values: { 'serial.3.function_mask': 2 ** 18 } };
+
+  test('are not offered without a bus port', async () => {
+    await openPage('Servos & Swash');
+
+    expect(screen.queryByRole('radio', { name: 'Servo 9' })).toBeNull();
+  });
+
+  test('an end stop is stored in the chosen bus servo', async () => {
+    const { simulator } = await openPage('Servos & Swash', SBUS_OUTPUT);
+    await pressControl('Servo 10', 'radio');
+    await typeValue('Servo 10 high end stop', '400');
+
+    await saveEdits();
+
+    expect(simulator.getStoredValues()).toMatchObject({ 'servo.9.max': 500, 'servo.10.max': 400 });
+  });
+
+  test('a bus servo cannot be held', async () => {
+    await openPage('Servos & Swash', SBUS_OUTPUT);
+
+    await pressControl('Servo 10', 'radio');
+
+    expect(screen.queryByRole('button', { name: 'Hold this servo' })).toBeNull();
+  });
+
+  test('a source is stored in the chosen bus channel', async () => {
+    const { simulator } = await openPage('Servos & Swash', SBUS_OUTPUT);
+    await pressControl(/^\W*Bus outputs/);
+    await pressControl('Bus channel');
+    await pressControl('Channel 3', 'radio');
+    await pressControl('Bus channel 3 carries');
+    await pressControl('Receiver channel', 'radio');
+
+    await saveEdits();
+
+    expect(simulator.getStoredValue('bus_servo_source_type[2]')).toBe(1);
+  });
+});
+
 describe('Travel extents', () => {
   test('a limit is typed in degrees, drawn, and stored in counts', async () => {
     const { simulator } = await openPage('Travel extents');

@@ -48,6 +48,24 @@ describe('with a connected model', () => {
   });
 });
 
+describe('a result in a purpose-made editor', () => {
+  test.each([
+    ['switch 2 on from', /^\W*Switch 2 on from/, /^Switch 2 on from/],
+    ['UART 3 GPS speed', /^\W*UART 3 GPS speed/, /^UART 3.*UART 3 GPS speed/],
+    ['yaw notch 2 width', /^\W*Yaw notch 2 width/, /Notch 2\b/],
+    ['telemetry_sensors', /^\W*Reading 1/, /Choose readings/],
+    ['aux 2 on signal loss', /^\W*AUX 2 on signal loss/, /^AUX 2/],
+  ])('"%s" highlights its row', async (query, resultName, rowText) => {
+    await renderConnected();
+    await waitForText('Backed up today');
+    await searchFor(query);
+
+    await pressControl(resultName);
+
+    expect(await waitForHighlightedRow()).toHaveTextContent(rowText);
+  });
+});
+
 describe('without a connection', () => {
   test('a result opens in Review of the saved model', async () => {
     await renderConnected();

@@ -184,6 +184,23 @@ export const scenes: Scene[] = [
   },
   { name: 'history', open: openHistory },
   {
+    name: 'history-command-line',
+    isFullPage: true,
+    async open(page) {
+      await openBackups(page, 'Bench dongle');
+      await importText(page, DIFF_TEXT.replace('profile 0', 'profile 0\nset gov_p_limit = 33'));
+      await pressButton(page, 'Restore');
+      await pressButton(page, 'Compare the command-line settings too');
+      await pressButton(page, 'Read and restart');
+      await confirmRestore(page);
+      await pressButton(page, 'Save and restart');
+      await pressButton(page, 'Done');
+      await pressButton(page, 'Back');
+      await pressControl(page, 'tab', 'History');
+      await waitForText(page, /^Written through the command line/);
+    },
+  },
+  {
     name: 'history-undo-changed-since',
     async open(page) {
       await openHistory(page);

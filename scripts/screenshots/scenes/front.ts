@@ -10,6 +10,7 @@ import type { Scene } from '../scene';
 
 async function saveModel(page: Page, boardName: string) {
   await connectBoard(page, boardName);
+  await waitForText(page, 'Backed up today');
   await pressButton(page, 'Disconnect');
   await getControl(page, 'button', `Connect to ${boardName}`).waitFor();
 }

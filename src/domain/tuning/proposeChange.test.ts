@@ -17,7 +17,7 @@ function createValues(apiVersion, overrides = {}) {
   };
 }
 
-function propose(symptomId, answers, overrides = {}) {
+function proposeForSymptom(symptomId, answers, overrides = {}) {
   const context = { apiVersion: '12.9', values: createValues('12.9', overrides), trials: [] };
   return proposeChange({ symptomId, answers, bank: 1 }, context);
 }
@@ -66,7 +66,11 @@ test('no symptom asks more than two questions', () => {
 });
 
 test('a fast tail wag lowers yaw P by 10 %', () => {
-  const { changes } = propose('tailWags', { oscillationSpeed: 'fast' }, { 'yaw_p_gain@1': 80 });
+  const { changes } = proposeForSymptom(
+    'tailWags',
+    { oscillationSpeed: 'fast' },
+    { 'yaw_p_gain@1': 80 },
+  );
 
   expect(changes).toMatchObject([{ key: 'yaw_p_gain', bank: 1, oldValue: 80, newValue: 72 }]);
 });
@@ -101,7 +105,7 @@ test.each([
 ])('a nose that swings left under a %s rotor', (_name, rotorDirection, expectedGain) => {
   const overrides = { main_rotor_dir: rotorDirection, 'yaw_collective_ff_gain@1': 60 };
 
-  const { changes } = propose('tailKicksInClimb', { noseSwing: 'left' }, overrides);
+  const { changes } = proposeForSymptom('tailKicksInClimb', { noseSwing: 'left' }, overrides);
 
   expect(changes[0].newValue).toBe(expectedGain);
 });
@@ -112,7 +116,7 @@ test.each([
   ['rescueSinks', {}, { 'rescue_mode@1': 0 }, 'rescue'],
   ['hotServos', { axis: 'roll' }, { 'roll_d_gain@1': 0 }, 'boundReached'],
 ])('%s gets advice when a change would do nothing', (symptomId, answers, overrides, adviceId) => {
-  expect(propose(symptomId, answers, overrides)).toEqual({ kind: 'advice', adviceId });
+  expect(proposeForSymptom(symptomId, answers, overrides)).toEqual({ kind: 'advice', adviceId });
 });
 
 test('nothing is proposed from values that have not been read', () => {

@@ -83,15 +83,15 @@ export function SpectrumChart({ spectrum, axis, peaks, highlightedHz }: Spectrum
       yAxis={createAmplitudeAxis(allPoints)}
     >
       {(scales) => {
-        const project = (points: readonly SpectrumPoint[]) =>
+        const projectPoints = (points: readonly SpectrumPoint[]) =>
           points.map(([hz, dps]): [number, number] => [scales.x(hz), scales.y(dps)]);
         return (
           <>
             <ChartLabel x={scales.plot.left} y={scales.plot.top + spacing.xs} anchor="start">
               {t('vibration.chart.amplitudeUnit')}
             </ChartLabel>
-            <ChartLine points={project(rawPoints)} color="textSecondary" width={1} />
-            <ChartLine points={project(filteredPoints)} color={axis} width={2} />
+            <ChartLine points={projectPoints(rawPoints)} color="textSecondary" width={1} />
+            <ChartLine points={projectPoints(filteredPoints)} color={axis} width={2} />
             {renderLabels(scales)}
           </>
         );

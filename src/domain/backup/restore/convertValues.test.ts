@@ -3,7 +3,7 @@ import { computeAxisOutput } from '../../rates/rateCurve';
 import { getRateProfile } from '../../rates/rateProfile';
 import { convertValues } from './convertValues';
 
-function convert(apiVersion, values, targetVersion) {
+function convertToVersion(apiVersion, values, targetVersion) {
   return convertValues(createBackupContent({ apiVersion, values }), targetVersion);
 }
 
@@ -83,11 +83,11 @@ test.each([
     { 'yaw_precomp_cutoff@0': 5 },
   ],
 ])('%s from API %s', (_rule, apiVersion, values, targetVersion, expectedValues) => {
-  expect(convert(apiVersion, values, targetVersion).values).toMatchObject(expectedValues);
+  expect(convertToVersion(apiVersion, values, targetVersion).values).toMatchObject(expectedValues);
 });
 
 test('Rotorflight rates become Actual rates with the same full-stick speeds on 2.2', () => {
-  const profile = getRateProfile(convert('12.9', {}, '12.8').values, 0);
+  const profile = getRateProfile(convertToVersion('12.9', {}, '12.8').values, 0);
 
   expect(profile.type).toBe('ACTUAL');
   expect(computeAxisOutput(profile, 'roll', 1)).toBeCloseTo(250);
@@ -108,7 +108,7 @@ test.each([
 ])(
   'from API %s with %j to %s, %s is skipped as %s',
   (apiVersion, values, targetVersion, key, reason) => {
-    const converted = convert(apiVersion, values, targetVersion);
+    const converted = convertToVersion(apiVersion, values, targetVersion);
 
     expect(converted.skipped).toContainEqual({ key, bank: null, reason });
     expect(converted.values[key]).toBeUndefined();

@@ -21,12 +21,12 @@ const DROOP: Signals = {
   'motor[0]': createPulse(650, 850),
 };
 
-async function summarize(signals: Signals, events = []) {
+async function summarizeSignals(signals: Signals, events = []) {
   return summarizeFlight(await createFlight(signals, { ...SCRIPT, events }), skipYield);
 }
 
 test('reports the size, time and recovery of the worst droop', async () => {
-  expect((await summarize(DROOP)).extremes.worstDroop).toEqual({
+  expect((await summarizeSignals(DROOP)).extremes.worstDroop).toEqual({
     timeMs: 20_000,
     percent: 6,
     lowestRpm: 1880,
@@ -36,14 +36,14 @@ test('reports the size, time and recovery of the worst droop', async () => {
 });
 
 test('attributes a droop at full motor output to a lack of power', async () => {
-  const { extremes } = await summarize({ ...DROOP, 'motor[0]': createPulse(650, 1000) });
+  const { extremes } = await summarizeSignals({ ...DROOP, 'motor[0]': createPulse(650, 1000) });
 
   expect(extremes.worstDroop.cause).toBe('power');
   expect(extremes.throttle).toEqual({ reservePercent: 0, timeAtLimitMs: 500 });
 });
 
 test('estimates the target when the log lacks it', async () => {
-  const { extremes } = await summarize({ headspeed: DROOP.headspeed });
+  const { extremes } = await summarizeSignals({ headspeed: DROOP.headspeed });
 
   expect(extremes.worstDroop.percent).toBeCloseTo(6, 0);
 });
@@ -54,12 +54,12 @@ test.each([true, false])(
     const headspeed = (timeS) => 1700 + 300 * Math.min(Math.max(timeS - 15, 0), 1);
     const govTarget = (timeS) => (isLogged ? (timeS < 15 ? 1700 : 2000) : 0);
 
-    expect((await summarize({ headspeed, govTarget })).extremes.worstDroop).toBeNull();
+    expect((await summarizeSignals({ headspeed, govTarget })).extremes.worstDroop).toBeNull();
   },
 );
 
 test('sees no droop in an autorotation', async () => {
-  const { extremes } = await summarize({ ...DROOP, 'motor[0]': createPulse(650, 0) });
+  const { extremes } = await summarizeSignals({ ...DROOP, 'motor[0]': createPulse(650, 0) });
 
   expect(extremes.worstDroop).toBeNull();
 });
@@ -67,7 +67,7 @@ test('sees no droop in an autorotation', async () => {
 test('measures how closely the head speed holds', async () => {
   const headspeed = (timeS) => 2000 + 16 * Math.sin(timeS);
 
-  const { headSpeedHold } = await summarize({ ...DROOP, headspeed });
+  const { headSpeedHold } = await summarizeSignals({ ...DROOP, headspeed });
 
   expect(headSpeedHold).toEqual({ targetRpm: 2000, deviationPercent: expect.closeTo(0.8, 1) });
 });
@@ -75,7 +75,7 @@ test('measures how closely the head speed holds', async () => {
 test('reports the battery sag, not the collapse at power-off', async () => {
   const Vbat = (timeS) => (timeS > 31 ? 500 : createPulse(2400, 2200)(timeS));
 
-  const { extremes } = await summarize({ Vbat });
+  const { extremes } = await summarizeSignals({ Vbat });
 
   expect(extremes.batterySag).toEqual({ lowestVolts: 22, timeMs: 20_000, sagVolts: 2 });
 });
@@ -87,7 +87,7 @@ test('counts a rescue once through all its phases', async () => {
     value,
   }));
 
-  expect((await summarize(DROOP, events)).extremes.rescueTimesMs).toEqual([
+  expect((await summarizeSignals(DROOP, events)).extremes.rescueTimesMs).toEqual([
     expect.closeTo(10_000, -2),
   ]);
 });

@@ -40,7 +40,7 @@ const FILTERED_LINES: Line[] = [
   [138, 6, 0],
 ];
 
-async function diagnose({
+async function diagnoseTestFlight({
   lines = FILTERED_LINES,
   header = {},
   controllerValues = {},
@@ -65,7 +65,7 @@ const flyTwoHeadSpeeds = { durationS: 24, getHeadSpeed: (timeS) => (timeS < 13 ?
 
 describe('peaks', () => {
   test('measures the frequency and both amplitudes of a line', async () => {
-    const [peak] = (await diagnose({ lines: [[60, 20, 5]] })).peaks;
+    const [peak] = (await diagnoseTestFlight({ lines: [[60, 20, 5]] })).peaks;
 
     expect(peak.frequencyHz).toBeCloseTo(60, 1);
     expect(peak.amplitudeDps).toBeCloseTo(20, 0);
@@ -73,7 +73,7 @@ describe('peaks', () => {
   });
 
   test('names main rotor, tail rotor and motor lines', async () => {
-    const { peaks } = await diagnose({ lines: addLine([262.5, 3, 0]) });
+    const { peaks } = await diagnoseTestFlight({ lines: addLine([262.5, 3, 0]) });
 
     expect(peaks.slice(0, 4).map(({ source }) => source)).toEqual([
       'main',
@@ -84,7 +84,7 @@ describe('peaks', () => {
   });
 
   test('names a line above half the log rate as an alias', async () => {
-    const [peak] = (await diagnose({ lines: [[276, 10, 0]], sampleRateHz: 500 })).peaks;
+    const [peak] = (await diagnoseTestFlight({ lines: [[276, 10, 0]], sampleRateHz: 500 })).peaks;
 
     expect(peak.frequencyHz).toBeCloseTo(224, 0);
     expect(peak.lines[0]).toMatchObject({ part: 'tail', harmonic: 2, isAlias: true });
@@ -93,7 +93,10 @@ describe('peaks', () => {
 
 describe('findings without a change', () => {
   test('needs no change when nothing passes', async () => {
-    expect(await diagnose({})).toMatchObject({ ruleNumber: 12, shouldCheckTracking: false });
+    expect(await diagnoseTestFlight({})).toMatchObject({
+      ruleNumber: 12,
+      shouldCheckTracking: false,
+    });
   });
 
   test.each([
@@ -101,23 +104,26 @@ describe('findings without a change', () => {
     ['headSpeed', { getHeadSpeed: () => 0 }],
     ['logRate', { sampleRateHz: 250, getHeadSpeed: () => 2000 }],
   ])('gives no verdict for lack of %s', async (reason, options) => {
-    expect((await diagnose(options)).verdict).toEqual({ kind: 'insufficientData', reason });
+    expect((await diagnoseTestFlight(options)).verdict).toEqual({
+      kind: 'insufficientData',
+      reason,
+    });
   });
 
   test('proposes nothing when the filters have changed since the flight', async () => {
     const controllerValues = { gyro_lpf1_static_hz: 90 };
 
-    const diagnosis = await diagnose({ lines: addLine([180, 8, 4]), controllerValues });
+    const diagnosis = await diagnoseTestFlight({ lines: addLine([180, 8, 4]), controllerValues });
 
     expect(diagnosis.ruleNumber).toBe(2);
   });
 
   test('reports a large imbalance as mechanical, even when it is filtered out', async () => {
-    expect((await diagnose({ lines: [[30, 55, 0]] })).verdict.kind).toBe('mechanical');
+    expect((await diagnoseTestFlight({ lines: [[30, 55, 0]] })).verdict.kind).toBe('mechanical');
   });
 
   test('adds the tracking note for a moderate imbalance', async () => {
-    const diagnosis = await diagnose({ lines: [[30, 30, 0]] });
+    const diagnosis = await diagnoseTestFlight({ lines: [[30, 30, 0]] });
 
     expect(diagnosis).toMatchObject({ ruleNumber: 12, shouldCheckTracking: true });
   });
@@ -133,7 +139,7 @@ describe('findings without a change', () => {
       ],
     ],
   ])('asks to check the gear ratios on the evidence %s', async (evidence, lines) => {
-    expect((await diagnose({ lines })).verdict).toMatchObject({
+    expect((await diagnoseTestFlight({ lines })).verdict).toMatchObject({
       kind: 'checkGearRatios',
       evidence,
     });
@@ -142,7 +148,7 @@ describe('findings without a change', () => {
   test('only names a peak that the dynamic notch already misses', async () => {
     const header = { features: FREQ_SENSOR + RPM_FILTER + DYN_NOTCH };
 
-    expect((await diagnose({ lines: addLine([103, 8, 5]), header })).ruleNumber).toBe(11);
+    expect((await diagnoseTestFlight({ lines: addLine([103, 8, 5]), header })).ruleNumber).toBe(11);
   });
 });
 
@@ -150,7 +156,7 @@ describe('proposed changes', () => {
   test('enables the RPM filter at the medium preset', async () => {
     const header = { features: FREQ_SENSOR, gyro_rpm_notch_preset: 1 };
 
-    const { verdict } = await diagnose({ lines: [[60, 15, 12]], header });
+    const { verdict } = await diagnoseTestFlight({ lines: [[60, 15, 12]], header });
 
     expect(verdict.changes).toMatchObject([
       { key: 'feature.RPM_FILTER', oldValue: 0, newValue: 1 },
@@ -159,7 +165,7 @@ describe('proposed changes', () => {
   });
 
   test('lowers the notch minimum to 80 % of the rotor frequency', async () => {
-    const { verdict } = await diagnose({
+    const { verdict } = await diagnoseTestFlight({
       lines: [[22, 10, 6]],
       getHeadSpeed: () => 1320,
     });
@@ -172,7 +178,7 @@ describe('proposed changes', () => {
   test('raises the preset to the lowest that covers the line', async () => {
     const header = { gyro_rpm_notch_preset: 1, gyro_rpm_notch_source_roll: '11,12,14,21' };
 
-    const { verdict } = await diagnose({ lines: addLine([90, 8, 5]), header });
+    const { verdict } = await diagnoseTestFlight({ lines: addLine([90, 8, 5]), header });
 
     expect(verdict.changes).toMatchObject([{ key: 'gyro_rpm_notch_preset', newValue: 2 }]);
   });
@@ -180,7 +186,11 @@ describe('proposed changes', () => {
   test('places the free static notch on a frame resonance', async () => {
     const header = { gyro_notch_hz: '200,0', gyro_notch_cutoff: '170,0' };
 
-    const { verdict } = await diagnose({ ...flyTwoHeadSpeeds, lines: [[100, 8, 5]], header });
+    const { verdict } = await diagnoseTestFlight({
+      ...flyTwoHeadSpeeds,
+      lines: [[100, 8, 5]],
+      header,
+    });
 
     expect(verdict.changes).toMatchObject([
       { key: 'gyro_notch2_hz', newValue: 100, limitMin: 60, limitMax: 450 },
@@ -189,7 +199,7 @@ describe('proposed changes', () => {
   });
 
   test('enables two dynamic notches for an unassigned peak', async () => {
-    const { verdict } = await diagnose({ lines: addLine([103, 8, 5]) });
+    const { verdict } = await diagnoseTestFlight({ lines: addLine([103, 8, 5]) });
 
     expect(verdict.changes).toMatchObject([
       { key: 'feature.DYN_NOTCH', newValue: 1 },
@@ -201,7 +211,10 @@ describe('proposed changes', () => {
     [100, 90],
     [85, 80],
   ])('lowers a low-pass of %d Hz to %d Hz for broadband noise', async (oldValue, newValue) => {
-    const { verdict } = await diagnose({ noiseDps: 35, header: { gyro_lpf1_static_hz: oldValue } });
+    const { verdict } = await diagnoseTestFlight({
+      noiseDps: 35,
+      header: { gyro_lpf1_static_hz: oldValue },
+    });
 
     expect(verdict.changes).toMatchObject([{ key: 'gyro_lpf1_static_hz', oldValue, newValue }]);
   });
@@ -213,6 +226,9 @@ describe('proposed changes', () => {
     ['frequencyOutOfRange', { lines: addLine([330, 8, 5]) }],
     ['atLimit', { noiseDps: 35, header: { gyro_lpf1_static_hz: 80 } }],
   ])('withholds the change for the reason %s', async (withheldReason, options) => {
-    expect((await diagnose(options)).verdict).toMatchObject({ changes: [], withheldReason });
+    expect((await diagnoseTestFlight(options)).verdict).toMatchObject({
+      changes: [],
+      withheldReason,
+    });
   });
 });
