@@ -111,7 +111,7 @@ export const scenes: Scene[] = [
       await pressButton(page, 'PIDs');
       await pressDemoControl(page, 'switch', 'In Bluetooth range');
       await pressControl(page, 'radio', 'Bank 6');
-      await waitForText(page, 'Last known values');
+      await waitForText(page, 'Values not checked');
     },
   },
   {

@@ -32,6 +32,8 @@ export function NumberRow({ setting, sliderRange }: NumberRowProps) {
   const savedValue = Number(setting.savedValue);
   const hasSameUnits = savedDef.scale === def.scale && savedDef.unit === def.unit;
   const formatOldValue = hasSameUnits ? formatSettingNumber : formatSettingValue;
+  // An interrupted save leaves an edit whose value the controller already holds.
+  const isValueChanged = value !== savedValue || !hasSameUnits;
   const [sliderMin, sliderMax] = sliderRange ?? [def.min, def.max];
   const hasSlider = text.lowEnd !== undefined;
   const controlProps = { label: text.label, value, step: def.step, isDisabled: isLocked };
@@ -45,7 +47,7 @@ export function NumberRow({ setting, sliderRange }: NumberRowProps) {
     <ValueReadout
       label={text.label}
       valueText={valueText}
-      oldValueText={edit && formatOldValue(savedDef, savedValue)}
+      oldValueText={edit && isValueChanged ? formatOldValue(savedDef, savedValue) : undefined}
       onPress={isLocked ? undefined : () => setIsTyping(true)}
     />
   );

@@ -9,7 +9,7 @@ export const flightCompare = {
   from: 'From',
   to: 'To',
   choose: { from: 'Compare from', to: 'Compare to' },
-  goBack: 'Go back to the tune of {{title}}',
+  goBack: 'Go back to {{title}}’s tune',
   changes: {
     title: 'What changed',
     none: 'No recorded setting changed',
@@ -71,7 +71,7 @@ export const flightTune = {
   needsConnection: 'Connect to go back',
   description:
     'Puts back the PIDs, rates, filters and governor gains that it flew with. You see every difference before anything is written.',
-  banks: { pid: 'Into PID bank', rate: 'Into rates bank' },
+  banks: { pid: 'Into PID bank', rate: 'Into rate bank' },
   bankHint:
     'A log doesn’t name its banks, so the closest ones are picked to start with. Filters apply to every bank.',
   restoreTitle: 'The tune of {{title}}',

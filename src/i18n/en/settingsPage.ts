@@ -13,7 +13,7 @@ export const settingsPage = {
     showChanges: 'Lists the unsaved changes',
     unsavedChanges: 'Unsaved changes',
     reading: 'Checking values…',
-    notConfirmed: 'Last known values',
+    notConfirmed: 'Values not checked',
     writing: 'Saving…',
     restarting: 'Restarting…',
   },

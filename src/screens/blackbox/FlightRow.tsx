@@ -55,12 +55,8 @@ export function FlightRow({ log, onPress, onPressOptions }: FlightRowProps) {
   const percent = Math.floor(100 * (download?.progress?.fraction ?? 0));
   const moment = startTimeMs === null ? null : formatMoment(startTimeMs, clock.getTimeMs());
   const subtitleLines = [
-    [moment],
-    [
-      formatFlightDuration(log.durationMs),
-      formatByteCount(log.sizeBytes),
-      t(`blackBox.row.${status}`, { percent }),
-    ],
+    [moment, formatByteCount(log.sizeBytes)],
+    [formatFlightDuration(log.durationMs), t(`blackBox.row.${status}`, { percent })],
   ].map((parts) => compact(parts).join(' · '));
 
   return (
