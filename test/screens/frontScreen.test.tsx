@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createFakeLink } from '../dev/fakeLink';
-import { systemClock } from '../src/domain/clock';
-import { advanceTime, pressControl, renderApp, waitForText, waitUntil } from './support/renderApp';
+import { createFakeLink } from '../../dev/fakeLink';
+import { systemClock } from '../../src/domain/clock';
+import { advanceTime, pressControl, renderApp, waitForText, waitUntil } from '../support/renderApp';
 
 const EMPTY_MESSAGE = 'No models yet — connect hardware or try a demo.';
 

@@ -1,5 +1,5 @@
-import { createFlashContent } from '../dev/simulator/controller/dataflash';
-import { connectFakeLink } from './support/connectFakeLink';
+import { createFlashContent } from '../../dev/simulator/controller/dataflash';
+import { connectFakeLink } from '../support/connectFakeLink';
 
 test.each(['usb', 'uart', 'crsfFast'] as const)(
   'a compressed flash read of the largest size fits the %s link',

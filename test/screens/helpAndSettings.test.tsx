@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { createFakeLink } from '../dev/fakeLink';
-import { systemClock } from '../src/domain/clock';
-import { advanceTime, pressControl, renderApp, waitForText, waitUntil } from './support/renderApp';
+import { createFakeLink } from '../../dev/fakeLink';
+import { systemClock } from '../../src/domain/clock';
+import { advanceTime, pressControl, renderApp, waitForText, waitUntil } from '../support/renderApp';
 
 test('the help names the phone’s model before anything is connected', async () => {
   await renderApp({ phoneModelName: 'Pixel 9' });
@@ -95,9 +95,11 @@ test('a rendering error keeps the session and its unsaved edits', async () => {
   await pressControl('Rates');
   await pressControl('Increase Roll speed at full stick');
   await pressControl('Back');
-  const failingService = jest.spyOn(phone.demos[0], 'getSimulationControls').mockImplementation(() => {
-    throw new Error('Injected rendering error');
-  });
+  const failingService = jest
+    .spyOn(phone.demos[0], 'getSimulationControls')
+    .mockImplementation(() => {
+      throw new Error('Injected rendering error');
+    });
   await pressControl('Help', 'tab');
   await waitForText('This page stopped working');
   failingService.mockRestore();

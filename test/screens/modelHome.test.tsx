@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { createFakeLink } from '../dev/fakeLink';
-import { systemClock } from '../src/domain/clock';
-import { pressControl, renderApp, waitForText } from './support/renderApp';
+import { createFakeLink } from '../../dev/fakeLink';
+import { systemClock } from '../../src/domain/clock';
+import { pressControl, renderApp, waitForText } from '../support/renderApp';
 
 const MSP_SET_RC_TUNING = 204;
 

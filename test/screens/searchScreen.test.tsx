@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderApp, waitForText } from './support/renderApp';
-import { searchFor, waitForHighlightedRow } from './support/searchFor';
+import { pressControl, renderApp, waitForText } from '../support/renderApp';
+import { searchFor, waitForHighlightedRow } from '../support/searchFor';
 
 async function renderConnected(boardName = 'Red-700') {
   await renderApp();

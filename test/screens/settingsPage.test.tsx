@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { actualProfile, rotorflightProfile } from './fixtures/rateProfiles';
-import { getProfileValues } from '../src/domain/rates/rateProfile';
+import { actualProfile, rotorflightProfile } from '../fixtures/rateProfiles';
+import { getProfileValues } from '../../src/domain/rates/rateProfile';
 import {
   connectToBoard,
   getSelectedBank,
@@ -10,8 +10,8 @@ import {
   openSettingsPage,
   renderConnectedApp,
   typeValue,
-} from './support/openSettingsPage';
-import { advanceTime, pressControl, waitForText, waitUntil } from './support/renderApp';
+} from '../support/openSettingsPage';
+import { advanceTime, pressControl, waitForText, waitUntil } from '../support/renderApp';
 
 const ROLL_SPEED = 'Roll speed at full stick';
 const ROLL_P_GAIN = 'Roll firmness';

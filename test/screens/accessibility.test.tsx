@@ -1,5 +1,5 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
-import { advanceTime, pressControl, renderApp, waitUntil } from './support/renderApp';
+import { advanceTime, pressControl, renderApp, waitUntil } from '../support/renderApp';
 
 const PAGE_READ_MS = 1500;
 const CHECKABLE_ROLES = ['switch', 'checkbox', 'radio'];

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { openSettingsPage, renderConnectedApp } from './support/openSettingsPage';
-import { advanceTime, pressControl, waitForText } from './support/renderApp';
+import { openSettingsPage, renderConnectedApp } from '../support/openSettingsPage';
+import { advanceTime, pressControl, waitForText } from '../support/renderApp';
 
 const MSP_ADJUSTMENT_RANGES = 52;
 const MSP_RC = 105;

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
-import { openSettingsPage, renderConnectedApp, typeValue } from './support/openSettingsPage';
-import { pressControl, waitForText } from './support/renderApp';
-import { waitForHighlightedRow } from './support/searchFor';
+import { openSettingsPage, renderConnectedApp, typeValue } from '../support/openSettingsPage';
+import { pressControl, waitForText } from '../support/renderApp';
+import { waitForHighlightedRow } from '../support/searchFor';
 
 const RESCUE_OFF_IN_BANK_3 = { 'rescue_mode@2': 0 };
 const READ_TIMEOUT_MS = 120_000;

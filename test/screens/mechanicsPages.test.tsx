@@ -1,8 +1,8 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { confirmBenchSafety } from './support/benchHold';
-import { openSettingsPage, renderConnectedApp, typeValue } from './support/openSettingsPage';
-import { pressControl, waitForText, waitUntil } from './support/renderApp';
-import { searchFor, waitForHighlightedRow } from './support/searchFor';
+import { confirmBenchSafety } from '../support/benchHold';
+import { openSettingsPage, renderConnectedApp, typeValue } from '../support/openSettingsPage';
+import { pressControl, waitForText, waitUntil } from '../support/renderApp';
+import { searchFor, waitForHighlightedRow } from '../support/searchFor';
 
 async function openPage(title, simulatorOptions = {}) {
   const app = await renderConnectedApp(simulatorOptions);

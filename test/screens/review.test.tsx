@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { TRAINER_380 } from '../dev/simulator/helicopter/trainer380';
-import { HOME_SECTIONS } from '../src/screens/home/homeTiles';
-import { disconnectFromModel, openReview } from './support/openReview';
-import { connectToBoard, renderConnectedApp } from './support/openSettingsPage';
-import { advanceTime, pressControl, waitForText, waitUntil } from './support/renderApp';
+import { TRAINER_380 } from '../../dev/simulator/helicopter/trainer380';
+import { HOME_SECTIONS } from '../../src/screens/home/homeTiles';
+import { disconnectFromModel, openReview } from '../support/openReview';
+import { connectToBoard, renderConnectedApp } from '../support/openSettingsPage';
+import { advanceTime, pressControl, waitForText, waitUntil } from '../support/renderApp';
 
 const PAGE_TILES = HOME_SECTIONS.flatMap(({ tiles }) => tiles).filter(({ pageId }) => pageId);
 const EDITING_BUTTON = /^(Save|Discard|(Edit|Increase|Decrease|Add|Remove) .*)$/;
