@@ -11,7 +11,7 @@ interface SettingLabelProps {
 /** "Effect (firmware term)". A term that does not fit moves to the next line as a whole. */
 export function SettingLabel({ label, term, bankLabel }: SettingLabelProps) {
   return (
-    <View accessible style={styles.container}>
+    <View style={styles.container}>
       <Text variant="label" style={styles.text}>
         {label}{' '}
       </Text>
