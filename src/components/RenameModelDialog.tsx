@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { MAX_MODEL_NAME_LENGTH } from '../domain/model';
-import { renameModel } from '../state/savedModels';
+import { renameModel } from '../state/phone/savedModels';
 import { useAppState } from '../state/useAppState';
 import { PromptDialog } from './PromptDialog';
 

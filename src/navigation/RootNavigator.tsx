@@ -31,7 +31,7 @@ import { SymptomScreen } from '../screens/tuning/SymptomScreen';
 import { TuningScreen } from '../screens/tuning/TuningScreen';
 import { useAppState } from '../state/useAppState';
 import { useWorkspace } from '../state/useWorkspace';
-import { closeWorkspace } from '../state/workspace';
+import { closeWorkspace } from '../state/session/workspace';
 import { ModelTabs } from './ModelTabs';
 import { RootStack } from './routes';
 

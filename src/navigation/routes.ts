@@ -7,7 +7,7 @@ import type { PageId } from '../domain/settings/settingDef';
 import type { SettingKey } from '../domain/settings/settingValues';
 import type { SymptomReport } from '../domain/tuning/tuningTrial';
 import type { RestoreSource } from '../state/backup/restoreSource';
-import type { ConnectTarget } from '../state/endpoint';
+import type { ConnectTarget } from '../state/session/endpoint';
 
 export interface SettingsPageParameters {
   readonly pageId: PageId;

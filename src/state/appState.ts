@@ -9,7 +9,7 @@ import { listModels } from '../storage/modelRepository';
 import { openDatabase } from '../storage/openDatabase';
 import { loadPreferences } from '../storage/preferenceRepository';
 import type { OpenModel } from './openModel';
-import type { Session } from './session';
+import type { Session } from './session/session';
 
 export interface SavedModels {
   readonly models: readonly Model[];

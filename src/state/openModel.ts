@@ -18,10 +18,10 @@ import {
   saveSettingValues,
   type StoredValues,
 } from '../storage/settingValueRepository';
-import { createEditsStore, removeEdits, type EditsStore } from './editsStore';
-import { createPreparedStore, type PreparedStore } from './preparedStore';
-import type { Session } from './session';
-import { getWriteLock, type WriteLock } from './sessionState';
+import { createEditsStore, removeEdits, type EditsStore } from './edits/editsStore';
+import { createPreparedStore, type PreparedStore } from './edits/preparedStore';
+import type { Session } from './session/session';
+import { getWriteLock, type WriteLock } from './session/sessionState';
 
 export interface OpenModelState {
   /** The current name; `model.name` is the name at the time of opening. */

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import type { BankKind } from '../domain/settings/settingValues';
 import { EMPTY_WORKSPACE, type Workspace } from './appState';
 import type { OpenModel } from './openModel';
-import { getWriteLock, type SessionState, type WriteLock } from './sessionState';
+import { getWriteLock, type SessionState, type WriteLock } from './session/sessionState';
 import { useOptionalStore } from './useOptionalStore';
 
 export const WorkspaceContext = createContext<Workspace>(EMPTY_WORKSPACE);

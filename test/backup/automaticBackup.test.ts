@@ -1,6 +1,6 @@
 import { backUpNow } from '../../src/state/backup/backupActions';
 import { getBackupStore } from '../../src/state/backup/backupStore';
-import { saveChanges } from '../../src/state/saveChanges';
+import { saveChanges } from '../../src/state/edits/saveChanges';
 import { loadBackup } from '../../src/storage/backupRepository';
 import { connectBackupContext } from '../support/connectBackupContext';
 

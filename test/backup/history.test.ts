@@ -1,5 +1,5 @@
 import { prepareUndo } from '../../src/operations/backup/prepareUndo';
-import { saveChanges } from '../../src/state/saveChanges';
+import { saveChanges } from '../../src/state/edits/saveChanges';
 import { connectBackupContext } from '../support/connectBackupContext';
 
 const GAIN_CHANGE = { key: 'roll_p_gain', bank: 0, oldValue: 60, newValue: 70 };

@@ -1,7 +1,7 @@
 import { planRestore } from '../../src/domain/backup/restore/planRestore';
 import { takeManualBackup } from '../../src/operations/backup/takeBackup';
 import { RestoreFlow } from '../../src/state/backup/restoreFlow';
-import { getSaveFlowStore } from '../../src/state/saveFlow';
+import { getSaveFlowStore } from '../../src/state/edits/saveFlow';
 import { loadBackup } from '../../src/storage/backupRepository';
 import { findUnfinishedRestore } from '../../src/storage/unfinishedRestoreRepository';
 import { connectBackupContext } from '../support/connectBackupContext';

@@ -1,7 +1,7 @@
 import { waitForDuration } from '../../src/domain/clock';
-import { getFirmwareUpdate } from '../../src/state/firmwareUpdate';
-import { getWriteLock } from '../../src/state/sessionState';
-import { closeWorkspace, connectWorkspace } from '../../src/state/workspace';
+import { getFirmwareUpdate } from '../../src/state/firmware/firmwareUpdate';
+import { getWriteLock } from '../../src/state/session/sessionState';
+import { closeWorkspace, connectWorkspace } from '../../src/state/session/workspace';
 import type { Environment } from './environment';
 import { Invariant } from './violation';
 

@@ -1,6 +1,6 @@
 import { createSampleImage } from '../../dev/simulator/receiver/sampleFirmware';
 import { createByteSource } from '../../src/domain/byteSource';
-import { getFirmwareUpdate } from '../../src/state/firmwareUpdate';
+import { getFirmwareUpdate } from '../../src/state/firmware/firmwareUpdate';
 import { connectAppState } from '../support/connectAppState';
 
 const IMAGE_BYTES = 300_000;

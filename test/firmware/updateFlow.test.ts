@@ -1,6 +1,6 @@
-import { getWriteLock } from '../../src/state/sessionState';
-import { closeWorkspace, connectWorkspace } from '../../src/state/workspace';
-import { getFirmwareUpdate } from '../../src/state/firmwareUpdate';
+import { getWriteLock } from '../../src/state/session/sessionState';
+import { closeWorkspace, connectWorkspace } from '../../src/state/session/workspace';
+import { getFirmwareUpdate } from '../../src/state/firmware/firmwareUpdate';
 import {
   connectForUpdate,
   createFirmwareFile,

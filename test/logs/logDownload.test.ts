@@ -1,8 +1,8 @@
 import { countBytes } from '../../src/domain/blackbox/byteRanges';
 import { getFlightData } from '../../src/state/logs/flightData';
 import { getLogTransfers } from '../../src/state/logs/logTransfers';
-import { refreshValues } from '../../src/state/useValuesRefresh';
-import { connectWorkspace } from '../../src/state/workspace';
+import { refreshValues } from '../../src/state/controller/useValuesRefresh';
+import { connectWorkspace } from '../../src/state/session/workspace';
 import { connectWithFlash, createShortLog, FLASH_READ_ID, joinLogs } from './logFixtures';
 
 const SELECT_BANK_ID = 210;

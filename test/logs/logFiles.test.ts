@@ -1,7 +1,7 @@
 import { isWhollyDownloaded } from '../../src/domain/blackbox/storedLog';
 import { importLogFile, removeLog, shareLog } from '../../src/state/logs/logActions';
-import { deleteSavedModel } from '../../src/state/savedModels';
-import { closeWorkspace } from '../../src/state/workspace';
+import { deleteSavedModel } from '../../src/state/phone/savedModels';
+import { closeWorkspace } from '../../src/state/session/workspace';
 import { connectWithFlash, createLogFile, createShortLog, joinLogs } from './logFixtures';
 
 const logBytes = createShortLog(5);

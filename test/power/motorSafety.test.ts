@@ -3,7 +3,7 @@ import { API_VERSIONS } from '../../src/domain/apiVersion';
 import { createAxisTarget } from '../../src/domain/bench/holdTarget';
 import { assertReadAllowed, assertWriteAllowed } from '../../src/link/mspGuard';
 import { createReadRequest } from '../../src/msp/requests';
-import { getBenchHold } from '../../src/state/benchHold';
+import { getBenchHold } from '../../src/state/controller/benchHold';
 import { connectAppState } from '../support/connectAppState';
 import { connectFakeLink } from '../support/connectFakeLink';
 

@@ -1,5 +1,5 @@
 import { listNotches, NOTCH_AXES, PRESET_KEY } from '../../src/domain/filters/rpmNotches';
-import { saveChanges } from '../../src/state/saveChanges';
+import { saveChanges } from '../../src/state/edits/saveChanges';
 import { connectAppState } from '../support/connectAppState';
 
 describe.each(['12.8', '12.9'])('API version %s', (apiVersion) => {

@@ -2,7 +2,7 @@ import { createFakeLink } from '../../dev/fakeLink';
 import { VirtualClock } from '../../dev/fakes/virtualClock';
 import { createAppState } from '../../src/state/appState';
 import { getBackupStore } from '../../src/state/backup/backupStore';
-import { connectWorkspace } from '../../src/state/workspace';
+import { connectWorkspace } from '../../src/state/session/workspace';
 import { createTestServices } from './createTestServices';
 
 /** The app's state without screens, connected to a simulated helicopter on modelled time. */

@@ -15,10 +15,10 @@ import {
 } from '../../src/domain/wizard/checks/liveCheck';
 import { CONFIRMED, getAnswerId } from '../../src/domain/wizard/field';
 import { getQuestion } from '../../src/domain/wizard/sequence';
-import { getBenchHold } from '../../src/state/benchHold';
-import { calibrateLevel } from '../../src/state/levelCalibration';
-import { saveChanges } from '../../src/state/saveChanges';
-import { getSaveFlowStore, type SavePrompt } from '../../src/state/saveFlow';
+import { getBenchHold } from '../../src/state/controller/benchHold';
+import { calibrateLevel } from '../../src/state/controller/levelCalibration';
+import { saveChanges } from '../../src/state/edits/saveChanges';
+import { getSaveFlowStore, type SavePrompt } from '../../src/state/edits/saveFlow';
 import { finishWizard } from '../../src/state/wizard/finishWizard';
 import {
   completeQuestion,

@@ -1,4 +1,4 @@
-import { getSaveFlowStore } from '../../src/state/saveFlow';
+import { getSaveFlowStore } from '../../src/state/edits/saveFlow';
 import {
   completeQuestion,
   goToPreviousQuestion,

@@ -1,5 +1,5 @@
 import { checkSetup, isStop } from '../../src/domain/setupCheck/checkSetup';
-import { getSetupInput } from '../../src/state/setupCheck';
+import { getSetupInput } from '../../src/state/controller/setupCheck';
 import { Builder } from './Builder';
 import { getGyroResponse, getStickResponse, listInaccurateAngles } from './expectations';
 import { AIRFRAME } from './workshop';

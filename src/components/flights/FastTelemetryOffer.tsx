@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isApiVersionAtLeast } from '../../domain/apiVersion';
-import { enableFastTelemetry } from '../../state/fastTelemetry';
+import { enableFastTelemetry } from '../../state/controller/fastTelemetry';
 import { useOpenModel, useSessionState, useWriteLock } from '../../state/useWorkspace';
 import { Button } from '../Button';
 import { Card } from '../Card';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { StoredLog } from '../../domain/blackbox/storedLog';
-import { useSavedValue } from '../../state/edits';
+import { useSavedValue } from '../../state/edits/edits';
 import { Banner } from '../Banner';
 
 interface OtherModelWarningProps {

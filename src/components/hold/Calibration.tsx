@@ -13,7 +13,7 @@ import { createAxisTarget } from '../../domain/bench/holdTarget';
 import type { ChangeSource } from '../../domain/history';
 import { describeError } from '../../i18n/describeError';
 import { formatDegrees } from '../../i18n/formatDegrees';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { ChangeSource } from '../../domain/history';
 import type { SettingChange } from '../../domain/settings/settingValues';
-import { useSavedValues } from '../../state/edits';
-import { isFullyVerified } from '../../state/saveFlow';
+import { useSavedValues } from '../../state/edits/edits';
+import { isFullyVerified } from '../../state/edits/saveFlow';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { Button } from '../Button';
 import { ChangeList } from '../settings/ChangeList';

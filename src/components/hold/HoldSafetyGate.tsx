@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getBenchHold } from '../../state/benchHold';
+import { getBenchHold } from '../../state/controller/benchHold';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { Button } from '../Button';
 import { Card } from '../Card';

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { BLADE_AXES, getTargetDegrees, type HoldTarget } from '../../domain/bench/holdTarget';
 import { formatDegrees } from '../../i18n/formatDegrees';
 import { i18n } from '../../i18n/i18n';
-import type { HoldState } from '../../state/benchHold';
+import type { HoldState } from '../../state/controller/benchHold';
 import type { ColorName } from '../../theme/colors';
 import { Dot } from '../Dot';
 import { Row } from '../Stack';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getBenchHold } from '../../state/benchHold';
+import { getBenchHold } from '../../state/controller/benchHold';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { Banner } from '../Banner';
 import { showErrorToast, showToast } from '../toast';

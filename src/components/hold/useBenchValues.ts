@@ -1,6 +1,6 @@
 import { BENCH_KEYS } from '../../domain/bench/holdTarget';
-import { useSavedValues } from '../../state/edits';
-import { useValuesRefresh } from '../../state/useValuesRefresh';
+import { useSavedValues } from '../../state/edits/edits';
+import { useValuesRefresh } from '../../state/controller/useValuesRefresh';
 
 const BENCH_ADDRESSES = BENCH_KEYS.map((key) => ({ key, bank: null }));
 

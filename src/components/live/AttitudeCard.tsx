@@ -1,5 +1,5 @@
-import { liveStatusSource } from '../../state/liveData';
-import { useLiveData } from '../../state/useLiveData';
+import { liveStatusSource } from '../../state/controller/liveData';
+import { useLiveData } from '../../state/controller/useLiveData';
 import { Card } from '../Card';
 import { AttitudeDrawing } from './AttitudeDrawing';
 import { LiveNotice } from './LiveNotice';

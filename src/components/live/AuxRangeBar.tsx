@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { useAuxPulse } from '../../state/useLiveData';
+import { useAuxPulse } from '../../state/controller/useLiveData';
 import { RangeBar } from './RangeBar';
 
 interface AuxRangeBarProps extends Omit<ComponentProps<typeof RangeBar>, 'pulseUs'> {

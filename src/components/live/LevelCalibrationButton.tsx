@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { calibrateLevel, findCalibrationBlocker } from '../../state/levelCalibration';
-import { useHaptics } from '../../state/preferences';
+import { calibrateLevel, findCalibrationBlocker } from '../../state/controller/levelCalibration';
+import { useHaptics } from '../../state/phone/preferences';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../i18n/describeError';
-import { radioInputSource, type LiveSource } from '../../state/liveData';
-import { useLiveSelection } from '../../state/useLiveData';
+import { radioInputSource, type LiveSource } from '../../state/controller/liveData';
+import { useLiveSelection } from '../../state/controller/useLiveData';
 import { useWorkspace } from '../../state/useWorkspace';
 import { Chip } from '../Chip';
 import { Row } from '../Stack';

@@ -7,7 +7,7 @@ import {
 } from '../../domain/radio/channelRange';
 import { AUX_CHANNEL_COUNT } from '../../domain/settings/identifiers/channels';
 import { getAuxChannelName } from '../../i18n/radioText';
-import { useAuxPulse } from '../../state/useLiveData';
+import { useAuxPulse } from '../../state/controller/useLiveData';
 import { sizes } from '../../theme/tokens';
 import { Card } from '../Card';
 import { SegmentedControl } from '../SegmentedControl';

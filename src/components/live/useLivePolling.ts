@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import type { LiveSource } from '../../state/liveData';
-import { getSaveFlowStore } from '../../state/saveFlow';
-import { canReadController } from '../../state/sessionState';
+import type { LiveSource } from '../../state/controller/liveData';
+import { getSaveFlowStore } from '../../state/edits/saveFlow';
+import { canReadController } from '../../state/session/sessionState';
 import { useIsInForeground, useServices } from '../../state/useAppState';
 import { useOptionalStore } from '../../state/useOptionalStore';
 import { useSessionState, useWorkspace } from '../../state/useWorkspace';

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { detectMovement, type MovementDetection } from '../../domain/radio/movementDetection';
 import { CONTROL_CHANNEL_COUNT } from '../../domain/settings/identifiers/channels';
-import { radioInputSource } from '../../state/liveData';
+import { radioInputSource } from '../../state/controller/liveData';
 import { useWorkspace } from '../../state/useWorkspace';
 
 /**

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { describeError } from '../../i18n/describeError';
 import { formatMoment } from '../../i18n/formatMoment';
 import type { OpenModel } from '../../state/openModel';
-import type { Session } from '../../state/session';
+import type { Session } from '../../state/session/session';
 import { useWorkspace } from '../../state/useWorkspace';
 import { spacing } from '../../theme/tokens';
 import { Banner, type BannerProps } from '../Banner';

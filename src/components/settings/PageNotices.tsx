@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { describeError } from '../../i18n/describeError';
-import { listChangesAwaitingRestart } from '../../state/saveFlow';
-import type { ValuesRefresh } from '../../state/useValuesRefresh';
+import { listChangesAwaitingRestart } from '../../state/edits/saveFlow';
+import type { ValuesRefresh } from '../../state/controller/useValuesRefresh';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { Banner } from '../Banner';
 import { EmptyState, ErrorState, LoadingState } from '../StateViews';

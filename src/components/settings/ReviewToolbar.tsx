@@ -5,9 +5,9 @@ import {
   discardPreparedChanges,
   finishPreparing,
   startPreparing,
-} from '../../state/prepareChanges';
+} from '../../state/edits/prepareChanges';
 import { useAppState } from '../../state/useAppState';
-import { useOldestReadTime } from '../../state/useOldestReadTime';
+import { useOldestReadTime } from '../../state/controller/useOldestReadTime';
 import { useOpenModel } from '../../state/useWorkspace';
 import { Button } from '../Button';
 import { showToast } from '../toast';

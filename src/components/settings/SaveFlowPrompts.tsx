@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { getSaveFlowStore } from '../../state/saveFlow';
+import { getSaveFlowStore } from '../../state/edits/saveFlow';
 import { useOpenModel } from '../../state/useWorkspace';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { FindingsDialog } from './FindingsDialog';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../i18n/describeError';
 import type { ApplyResult } from '../../operations/applyChanges/applyResult';
-import { isFullyVerified } from '../../state/saveFlow';
+import { isFullyVerified } from '../../state/edits/saveFlow';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';

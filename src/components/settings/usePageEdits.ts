@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { PendingEdit } from '../../domain/settings/pendingEdit';
 import type { SettingKey } from '../../domain/settings/settingValues';
-import { listEdits } from '../../state/edits';
+import { listEdits } from '../../state/edits/edits';
 import { isEditable } from '../../state/openModel';
 import { useOpenModel } from '../../state/useWorkspace';
 

@@ -10,8 +10,8 @@ import {
   type SettingAddress,
   type SettingKey,
 } from '../../domain/settings/settingValues';
-import { useBankSelection } from '../../state/useBankSelection';
-import { useValuesRefresh } from '../../state/useValuesRefresh';
+import { useBankSelection } from '../../state/edits/useBankSelection';
+import { useValuesRefresh } from '../../state/controller/useValuesRefresh';
 import { useActiveBank, useOpenModel } from '../../state/useWorkspace';
 import { usePageEdits } from './usePageEdits';
 

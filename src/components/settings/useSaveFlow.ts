@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { ApplyResult } from '../../operations/applyChanges/applyResult';
-import { useHaptics } from '../../state/preferences';
+import { useHaptics } from '../../state/phone/preferences';
 import {
   getSaveFlowStore,
   runRestartFlow,
   runSaveFlow,
   type SaveRequest,
-} from '../../state/saveFlow';
+} from '../../state/edits/saveFlow';
 import { useOpenModel } from '../../state/useWorkspace';
 import { showErrorToast, showToast } from '../toast';
 

@@ -11,9 +11,9 @@ import {
 } from '../../domain/settings/settingValues';
 import { getSettingText } from '../../i18n/settingText';
 import { formatSettingValue } from '../../i18n/settingValueText';
-import { useEdit, useSavedValue } from '../../state/edits';
+import { useEdit, useSavedValue } from '../../state/edits/edits';
 import { isEditable } from '../../state/openModel';
-import { getDisplayedValues, useEditedValues } from '../../state/useEditedValues';
+import { getDisplayedValues, useEditedValues } from '../../state/edits/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
 import { useOptionalSettingsPage } from './settingsPageContext';
 import { useSettingsEditor } from './useSettingsEditor';

@@ -4,11 +4,11 @@ import { resolveSettingDef } from '../../domain/settings/resolveSettingDef';
 import { parseAddressId, type SettingValues } from '../../domain/settings/settingValues';
 import { clampValue } from '../../domain/settings/valueConversion';
 import { i18n } from '../../i18n/i18n';
-import { findEditRefusal } from '../../state/editRefusal';
-import { setEdits } from '../../state/edits';
+import { findEditRefusal } from '../../state/edits/editRefusal';
+import { setEdits } from '../../state/edits/edits';
 import { isEditable, type OpenModel } from '../../state/openModel';
-import { getSaveFlowStore } from '../../state/saveFlow';
-import { getDisplayedValues } from '../../state/useEditedValues';
+import { getSaveFlowStore } from '../../state/edits/saveFlow';
+import { getDisplayedValues } from '../../state/edits/useEditedValues';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { showToast } from '../toast';
 

@@ -10,7 +10,7 @@ import { findAdjustedSetting } from '../../domain/settings/adjustedSetting';
 import { listAdjustmentFunctions } from '../../domain/settings/identifiers/adjustmentFunctions';
 import { getOptionText } from '../../i18n/optionText';
 import { getSettingText } from '../../i18n/settingText';
-import { prepareAdjustment } from '../../state/adjustmentEdits';
+import { prepareAdjustment } from '../../state/edits/adjustmentEdits';
 import { useOpenModel } from '../../state/useWorkspace';
 import { usePreparedEdit } from './usePreparedEdit';
 

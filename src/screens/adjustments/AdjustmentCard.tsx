@@ -26,8 +26,8 @@ import { ALWAYS_ENABLED_CHANNEL } from '../../domain/settings/identifiers/adjust
 import type { SettingDef } from '../../domain/settings/settingDef';
 import { getAuxChannelName } from '../../i18n/radioText';
 import { formatSettingNumber, formatSettingValue } from '../../i18n/settingValueText';
-import { useEditedValues } from '../../state/useEditedValues';
-import { useAuxPulse } from '../../state/useLiveData';
+import { useEditedValues } from '../../state/edits/useEditedValues';
+import { useAuxPulse } from '../../state/controller/useLiveData';
 
 type Column = keyof AdjustmentRow;
 
@@ -116,7 +116,9 @@ export function AdjustmentCard({ slot }: { readonly slot: number }) {
         }}
       />
       {row.step === 0 && !isBankFunction(row.function) && (
-        <Text variant="caption" color="textSecondary">{t('adjustments.overridesSaved')}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t('adjustments.overridesSaved')}
+        </Text>
       )}
       <SwitchSheet
         isVisible={isSelectingSwitch}

@@ -7,8 +7,8 @@ import {
   listUsedSlots,
 } from '../../domain/radio/adjustments';
 import type { SettingsPageParameters } from '../../navigation/routes';
-import { useSavedValues } from '../../state/edits';
-import { radioInputSource } from '../../state/liveData';
+import { useSavedValues } from '../../state/edits/edits';
+import { radioInputSource } from '../../state/controller/liveData';
 import { AdjustmentsEditor } from './AdjustmentsEditor';
 
 const EDITORS = { adjustments: AdjustmentsEditor };

@@ -14,8 +14,8 @@ import { MAPPED_CELLS } from '../../domain/radio/adjustments';
 import { findBankSwitchRow, listBankBands, listBankSlots } from '../../domain/radio/bankSwitch';
 import type { SettingKey } from '../../domain/settings/settingValues';
 import { getAuxChannelName } from '../../i18n/radioText';
-import { prepareBankSwitch } from '../../state/adjustmentEdits';
-import { useEditedValues } from '../../state/useEditedValues';
+import { prepareBankSwitch } from '../../state/edits/adjustmentEdits';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
 import { usePreparedEdit } from './usePreparedEdit';
 

@@ -6,7 +6,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { showErrorToast } from '../../components/toast';
 import { THEME_MODES, type Preferences } from '../../domain/preferences';
-import { updatePreferences, usePreferences } from '../../state/preferences';
+import { updatePreferences, usePreferences } from '../../state/phone/preferences';
 import { useAppState } from '../../state/useAppState';
 import { AccentPicker } from './AccentPicker';
 
@@ -44,7 +44,10 @@ export function AppearanceSection() {
           {t('appSettings.appearance.themeHint')}
         </Text>
       </Card>
-      <AccentPicker value={accentName} onChange={(name) => changePreferences({ accentName: name })} />
+      <AccentPicker
+        value={accentName}
+        onChange={(name) => changePreferences({ accentName: name })}
+      />
       <SwitchRow
         icon="vibrate"
         title={t('appSettings.appearance.haptics')}

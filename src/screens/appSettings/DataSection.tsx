@@ -10,7 +10,7 @@ import { Section } from '../../components/Section';
 import { showErrorToast, showToast } from '../../components/toast';
 import { formatByteCount } from '../../i18n/flightText';
 import { useStoredData } from '../../state/useStoredData';
-import { deleteAllData, measureStorage } from '../../state/phoneData';
+import { deleteAllData, measureStorage } from '../../state/phone/phoneData';
 import { useAppState } from '../../state/useAppState';
 
 export function DataSection() {

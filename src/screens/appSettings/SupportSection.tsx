@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { showErrorToast, showToast } from '../../components/toast';
-import { createDiagnosticsFile } from '../../state/diagnostics';
+import { createDiagnosticsFile } from '../../state/phone/diagnostics';
 import { useAppState } from '../../state/useAppState';
 
 export function SupportSection({ hasHelpLink }: { readonly hasHelpLink: boolean }) {

@@ -12,7 +12,7 @@ import {
   type CellLevel,
   type CellVoltages,
 } from '../../domain/power/battery';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import type { ColorName } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/theme';

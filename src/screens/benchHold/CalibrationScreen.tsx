@@ -5,7 +5,7 @@ import { ModelScreen } from '../../components/ModelScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { CALIBRATION_KINDS, type CalibrationKind } from '../../domain/bench/calibration';
 import { hasTailServo } from '../../domain/bench/holdTarget';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 import { BenchScreenGate } from './BenchScreenGate';
 
 export function CalibrationScreen() {

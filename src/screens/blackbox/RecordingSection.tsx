@@ -9,7 +9,7 @@ import { ChangeRows } from '../../components/settings/ChangeRows';
 import { useSaveFlow } from '../../components/settings/useSaveFlow';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 import { useRecordingChanges } from '../../state/logs/useRecordingChanges';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { FlashCard } from './FlashCard';

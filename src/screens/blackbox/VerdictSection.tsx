@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import type { Verdict } from '../../domain/blackbox/vibration/verdict';
 import { replacesCustomNotches } from '../../domain/filters/presetChanges';
 import { describeVerdict, getVerdictTitle } from '../../i18n/verdictText';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 import { useOpenModel } from '../../state/useWorkspace';
 import { BoundedChangeRow } from './BoundedChangeRow';
 import type { Finding } from './useDiagnosis';

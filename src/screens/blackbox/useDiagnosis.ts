@@ -7,10 +7,10 @@ import {
   resolveSuggestion,
 } from '../../domain/blackbox/vibration/filterSuggestion';
 import type { Verdict } from '../../domain/blackbox/vibration/verdict';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 import { useStoredSuggestion } from '../../state/logs/filterSuggestions';
 import { type FlightData, useFlightData } from '../../state/logs/flightData';
-import { useValuesRefresh } from '../../state/useValuesRefresh';
+import { useValuesRefresh } from '../../state/controller/useValuesRefresh';
 import { useOpenModel } from '../../state/useWorkspace';
 
 export interface Finding {

@@ -1,5 +1,5 @@
 import { findStorageProblem, type StorageProblem } from '../../domain/blackbox/storageProblem';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 import { useLogState } from '../../state/logs/logStore';
 
 export function useStorageProblem(): StorageProblem | null {

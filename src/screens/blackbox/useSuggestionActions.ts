@@ -8,7 +8,7 @@ import type {
   SuggestionState,
 } from '../../domain/blackbox/vibration/filterSuggestion';
 import { prepareSuggestionUndo, recordSuggestion } from '../../state/logs/filterSuggestions';
-import { isFullyVerified } from '../../state/saveFlow';
+import { isFullyVerified } from '../../state/edits/saveFlow';
 import { useOpenModel } from '../../state/useWorkspace';
 
 export type SuggestionActions = NonNullable<ReturnType<typeof useSuggestionActions>>;

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { ConnectStep } from '../../link/fcLink';
 import { useAppState } from '../../state/useAppState';
-import type { ConnectTarget } from '../../state/endpoint';
-import { connectWorkspace } from '../../state/workspace';
+import type { ConnectTarget } from '../../state/session/endpoint';
+import { connectWorkspace } from '../../state/session/workspace';
 
 interface Attempt {
   readonly target: ConnectTarget;

@@ -17,9 +17,9 @@ import { listBankDefs, listPageIds, planBankCopy } from '../../domain/settings/c
 import type { PageId } from '../../domain/settings/settingDef';
 import { getPageTitle } from '../../i18n/settingText';
 import type { ScreenProps } from '../../navigation/routes';
-import { useSavedValues } from '../../state/edits';
-import { isFullyVerified } from '../../state/saveFlow';
-import { useValuesRefresh } from '../../state/useValuesRefresh';
+import { useSavedValues } from '../../state/edits/edits';
+import { isFullyVerified } from '../../state/edits/saveFlow';
+import { useValuesRefresh } from '../../state/controller/useValuesRefresh';
 import { useActiveBank, useOpenModel, useWriteLock } from '../../state/useWorkspace';
 
 /** Holds the pilot's choices, reads both banks and plans the copy. */

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/StateViews';
 import { useAppState } from '../../state/useAppState';
 import { useWorkspace } from '../../state/useWorkspace';
-import { closeWorkspace } from '../../state/workspace';
+import { closeWorkspace } from '../../state/session/workspace';
 import { FailurePage } from './FailureScreen';
 
 /** Catches a rendering error. The state lives above it, so the session and the edits survive. */

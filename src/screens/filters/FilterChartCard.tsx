@@ -15,8 +15,8 @@ import {
 } from '../../domain/filters/filterResponse';
 import type { NotchAxis } from '../../domain/filters/rpmNotches';
 import { formatQuantity } from '../../i18n/formatQuantity';
-import { useSavedValues } from '../../state/edits';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useSavedValues } from '../../state/edits/edits';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
 import { useTheme } from '../../theme/theme';
 import { opacities } from '../../theme/tokens';

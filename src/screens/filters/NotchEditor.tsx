@@ -19,7 +19,7 @@ import {
   type RpmNotch,
 } from '../../domain/filters/rpmNotches';
 import type { SettingKey } from '../../domain/settings/settingValues';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
 import { AxisSelector } from './AxisSelector';
 import { CustomNotchRow, PresetNotchRow } from './NotchRows';

@@ -16,7 +16,7 @@ import {
 } from '../../domain/filters/rpmNotches';
 import { getOptionName } from '../../domain/settings/valueConversion';
 import { getOptionLabel } from '../../i18n/settingValueText';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 
 const NOTCH_KEYS = NOTCH_AXES.flatMap((axis) =>
   NOTCH_INDEXES.flatMap((index) => Object.values(getNotchKeys(axis, index))),

@@ -2,7 +2,7 @@ import type { Drivetrain } from '../../domain/filters/rpmNotches';
 import { getGearKeys, getGearRatio, hasDrivenTail } from '../../domain/power/gearing';
 import { isHeadSpeedGoverned } from '../../domain/power/governor';
 import { getNumber, type SettingAddress } from '../../domain/settings/settingValues';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useActiveBank, useOpenModel } from '../../state/useWorkspace';
 
 const EXAMPLE_HEAD_SPEED_RPM = 2000;

@@ -5,7 +5,7 @@ import { RoleDiagram } from '../../components/illustrations/RoleDiagram';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { FirmwareImage } from '../../domain/firmware/firmwareImage';
-import type { Session } from '../../state/session';
+import type { Session } from '../../state/session/session';
 import type { ColorName } from '../../theme/colors';
 
 interface BoardCardProps {

@@ -5,8 +5,8 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { describeError } from '../../i18n/describeError';
 import { formatByteCount } from '../../i18n/flightText';
-import type { FirmwareUpdate } from '../../state/firmwareUpdate';
-import type { Session } from '../../state/session';
+import type { FirmwareUpdate } from '../../state/firmware/firmwareUpdate';
+import type { Session } from '../../state/session/session';
 import { useServices } from '../../state/useAppState';
 
 interface FileSectionProps {
@@ -24,7 +24,11 @@ export function FileSection({ session, update }: FileSectionProps) {
   return (
     <Section title={t('firmware.file.title')}>
       {fileError !== null && (
-        <Banner tone="warning" title={t('firmware.file.invalid')} message={describeError(fileError)} />
+        <Banner
+          tone="warning"
+          title={t('firmware.file.invalid')}
+          message={describeError(fileError)}
+        />
       )}
       <ListRow
         icon={image ? 'file-check-outline' : 'file-search-outline'}
@@ -41,10 +45,14 @@ export function FileSection({ session, update }: FileSectionProps) {
           icon="flask-outline"
           title={t('firmware.file.sample')}
           subtitle={t('firmware.file.sampleHint')}
-          onPress={() => void update.chooseFile(() => Promise.resolve(simulation.createSampleFirmware()))}
+          onPress={() =>
+            void update.chooseFile(() => Promise.resolve(simulation.createSampleFirmware()))
+          }
         />
       )}
-      {image?.version === installedVersion && <Banner message={t('firmware.file.alreadyInstalled')} />}
+      {image?.version === installedVersion && (
+        <Banner message={t('firmware.file.alreadyInstalled')} />
+      )}
     </Section>
   );
 }

@@ -2,8 +2,8 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { showToast } from '../../components/toast';
-import { getFirmwareUpdate } from '../../state/firmwareUpdate';
-import type { Session } from '../../state/session';
+import { getFirmwareUpdate } from '../../state/firmware/firmwareUpdate';
+import type { Session } from '../../state/session/session';
 import { useAppState } from '../../state/useAppState';
 import { useWorkspace } from '../../state/useWorkspace';
 import { UpdateForm } from './UpdateForm';
@@ -23,7 +23,9 @@ function FirmwareUpdateFlow({ session }: { readonly session: Session }) {
   usePreventRemove(progress !== null, () => showToast(t('firmware.cannotLeave'), 'info'));
 
   if (image && progress) {
-    return <UpdateProgressView session={session} update={update} image={image} progress={progress} />;
+    return (
+      <UpdateProgressView session={session} update={update} image={image} progress={progress} />
+    );
   }
   if (result) return <UpdateResultView update={update} result={result} />;
   return <UpdateForm session={session} update={update} />;

@@ -5,9 +5,9 @@ import { CheckboxRow } from '../../components/CheckboxRow';
 import { Checklist, type ChecklistItem } from '../../components/Checklist';
 import { Section } from '../../components/Section';
 import type { UpdatePreconditions } from '../../domain/firmware/preconditions';
-import type { FirmwareUpdate } from '../../state/firmwareUpdate';
-import type { Session } from '../../state/session';
-import { useUpdatePreconditions } from '../../state/useUpdatePreconditions';
+import type { FirmwareUpdate } from '../../state/firmware/firmwareUpdate';
+import type { Session } from '../../state/session/session';
+import { useUpdatePreconditions } from '../../state/firmware/useUpdatePreconditions';
 
 const TRANSMITTER_STATUSES = {
   off: 'done',

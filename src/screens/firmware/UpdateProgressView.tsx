@@ -7,8 +7,8 @@ import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
 import type { FirmwareImage } from '../../domain/firmware/firmwareImage';
 import type { UpdateProgress } from '../../domain/firmware/updateProgress';
-import type { FirmwareUpdate } from '../../state/firmwareUpdate';
-import type { Session } from '../../state/session';
+import type { FirmwareUpdate } from '../../state/firmware/firmwareUpdate';
+import type { Session } from '../../state/session/session';
 import { BoardCard } from './BoardCard';
 import { StageCard } from './StageCard';
 

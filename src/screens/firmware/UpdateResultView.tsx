@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
 import type { UpdateResult } from '../../domain/firmware/updateProgress';
 import { describeError } from '../../i18n/describeError';
-import type { FirmwareUpdate } from '../../state/firmwareUpdate';
+import type { FirmwareUpdate } from '../../state/firmware/firmwareUpdate';
 import { spacing } from '../../theme/tokens';
 
 interface UpdateResultViewProps {

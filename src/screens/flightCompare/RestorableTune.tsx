@@ -14,8 +14,8 @@ import type { BankKind, BankPair } from '../../domain/settings/settingValues';
 import { describeError } from '../../i18n/describeError';
 import { getFlightTitle } from '../../i18n/flightText';
 import { planTuneRestore } from '../../operations/logs/flightTune';
-import { useSavedValue, useSavedValues } from '../../state/edits';
-import { useValuesRefresh } from '../../state/useValuesRefresh';
+import { useSavedValue, useSavedValues } from '../../state/edits/edits';
+import { useValuesRefresh } from '../../state/controller/useValuesRefresh';
 import { useActiveBank, useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { TuneFrame } from './TuneFrame';
 

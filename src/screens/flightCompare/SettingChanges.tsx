@@ -7,7 +7,7 @@ import { ChangeList } from '../../components/settings/ChangeList';
 import { Text } from '../../components/Text';
 import type { LogHeader } from '../../domain/blackbox/decoder/logHeader';
 import { compareFlightSettings, getLogRelease } from '../../operations/logs/flightTune';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 import { useOpenModel } from '../../state/useWorkspace';
 
 interface SettingChangesProps {

@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
 import { useLatestCallback } from '../../components/useLatestCallback';
 import type { ScreenProps } from '../../navigation/routes';
-import { useNearbyDevices, type NearbyDevice } from '../../state/useNearbyDevices';
+import { useNearbyDevices, type NearbyDevice } from '../../state/session/useNearbyDevices';
 import { BluetoothBanner } from './BluetoothBanner';
 import { NearbyDeviceList } from './NearbyDeviceList';
 import { SavedModelList } from './SavedModelList';

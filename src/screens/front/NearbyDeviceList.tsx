@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { ROLE_ICONS } from '../../components/roleIcons';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import type { NearbyDevice } from '../../state/useNearbyDevices';
+import type { NearbyDevice } from '../../state/session/useNearbyDevices';
 import type { ColorName } from '../../theme/colors';
 import { sizes } from '../../theme/tokens';
 
@@ -49,7 +49,9 @@ interface DeviceRowProps {
 
 function DeviceRow({ device: { name, rssiDbm, knownDevice }, onPress }: DeviceRowProps) {
   const { t } = useTranslation();
-  const roleName = knownDevice ? t(`session.roles.${knownDevice.role}`) : t('front.nearby.newDevice');
+  const roleName = knownDevice
+    ? t(`session.roles.${knownDevice.role}`)
+    : t('front.nearby.newDevice');
   const signalLevel = getSignalLevel(rssiDbm);
 
   return (

@@ -11,10 +11,10 @@ import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { showErrorToast, showToast } from '../../components/toast';
 import type { Model } from '../../domain/model';
-import { deleteSavedModel } from '../../state/savedModels';
+import { deleteSavedModel } from '../../state/phone/savedModels';
 import { useAppState } from '../../state/useAppState';
-import type { NearbyDevice } from '../../state/useNearbyDevices';
-import { openReview } from '../../state/workspace';
+import type { NearbyDevice } from '../../state/session/useNearbyDevices';
+import { openReview } from '../../state/session/workspace';
 import { SavedModelWarning } from './SavedModelWarning';
 import { useModelSummary } from './useModelSummary';
 

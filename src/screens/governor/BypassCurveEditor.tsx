@@ -10,8 +10,8 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { BYPASS_CURVE_KEYS, mirrorCurve } from '../../domain/power/governor';
 import { getNumber, type SettingValues } from '../../domain/settings/settingValues';
-import { useSavedValues } from '../../state/edits';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useSavedValues } from '../../state/edits/edits';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import { BypassCurveChart } from './BypassCurveChart';
 
 function getPoints(values: SettingValues): number[] {

@@ -4,7 +4,7 @@ import { SettingGroups } from '../../components/settings/SettingGroups';
 import { SettingsPage } from '../../components/settings/SettingsPage';
 import { isHeadSpeedGoverned } from '../../domain/power/governor';
 import type { SettingsPageParameters } from '../../navigation/routes';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
 import { BypassCurveEditor } from './BypassCurveEditor';
 import { GovernorModeEditor } from './GovernorModeEditor';

@@ -6,7 +6,7 @@ import { ModelScreen } from '../../components/ModelScreen';
 import { EmptyState } from '../../components/StateViews';
 import { listUnitValues } from '../../domain/backup/planUndo';
 import { useHistoryEntries } from '../../state/backup/backupQueries';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 import { useWriteLock } from '../../state/useWorkspace';
 import { HistoryEntryCard } from './HistoryEntryCard';
 import { UndoSheet } from './UndoSheet';

@@ -7,7 +7,7 @@ import { Sheet } from '../../components/Sheet';
 import { Row } from '../../components/Stack';
 import type { UndoPlan } from '../../domain/backup/planUndo';
 import { getSettingText } from '../../i18n/settingText';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 import { useOpenModel } from '../../state/useWorkspace';
 
 interface UndoSheetProps {

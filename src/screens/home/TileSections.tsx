@@ -8,7 +8,7 @@ import { Tile } from '../../components/Tile';
 import { isApiVersionAtLeast } from '../../domain/apiVersion';
 import { findSettingLocation } from '../../domain/settings/pages/settingLocation';
 import type { PageId } from '../../domain/settings/settingDef';
-import { listEdits } from '../../state/edits';
+import { listEdits } from '../../state/edits/edits';
 import { isEditable } from '../../state/openModel';
 import { useOptionalStore } from '../../state/useOptionalStore';
 import { useWorkspace } from '../../state/useWorkspace';

@@ -6,8 +6,8 @@ import { Section } from '../../components/Section';
 import { ARM_MODE_ID, isModeRowUsed, listModeRows, modeTable } from '../../domain/radio/modeRanges';
 import type { ArmingDisableFlag } from '../../domain/settings/identifiers/armingDisableFlags';
 import type { PageId } from '../../domain/settings/settingDef';
-import { useSavedValues } from '../../state/edits';
-import { useValuesRefresh } from '../../state/useValuesRefresh';
+import { useSavedValues } from '../../state/edits/edits';
+import { useValuesRefresh } from '../../state/controller/useValuesRefresh';
 import { useWriteLock } from '../../state/useWorkspace';
 import { useArmingFlags } from './useArmingFlags';
 
@@ -74,7 +74,9 @@ export function ArmingSection() {
           onPress={() => navigation.navigate('SettingsPage', { pageId: 'switches' })}
         />
       )}
-      {(flags.length > 0 || !isArmSwitchMissing) && <ArmingBlockers flags={flags} getAction={getAction} />}
+      {(flags.length > 0 || !isArmSwitchMissing) && (
+        <ArmingBlockers flags={flags} getAction={getAction} />
+      )}
     </Section>
   );
 }

@@ -4,8 +4,8 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { liveStatusSource } from '../../state/liveData';
-import { useLiveData } from '../../state/useLiveData';
+import { liveStatusSource } from '../../state/controller/liveData';
+import { useLiveData } from '../../state/controller/useLiveData';
 
 const APPEARANCES = {
   ok: { icon: 'battery-high', color: 'success' },

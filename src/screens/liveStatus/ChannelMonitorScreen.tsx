@@ -10,8 +10,8 @@ import { Text } from '../../components/Text';
 import { getReceiverChannelName } from '../../i18n/radioText';
 import { getChannelName } from '../../i18n/rowNames';
 import type { BoardChannels } from '../../link/hardwareCalls';
-import { boardChannelsSource } from '../../state/liveData';
-import { useLiveData } from '../../state/useLiveData';
+import { boardChannelsSource } from '../../state/controller/liveData';
+import { useLiveData } from '../../state/controller/useLiveData';
 import { useSessionState } from '../../state/useWorkspace';
 
 const BOARD_CHANNEL_COUNT = 16;

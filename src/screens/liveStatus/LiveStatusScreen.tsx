@@ -7,11 +7,9 @@ import { ModelScreen } from '../../components/ModelScreen';
 import { Section } from '../../components/Section';
 import { EmptyState } from '../../components/StateViews';
 import { Text } from '../../components/Text';
-import {
-  hasRadioSignal,
-} from '../../domain/settings/identifiers/armingDisableFlags';
-import { liveStatusSource } from '../../state/liveData';
-import { useLiveData } from '../../state/useLiveData';
+import { hasRadioSignal } from '../../domain/settings/identifiers/armingDisableFlags';
+import { liveStatusSource } from '../../state/controller/liveData';
+import { useLiveData } from '../../state/controller/useLiveData';
 import { useOpenModel } from '../../state/useWorkspace';
 import { ArmingSection } from './ArmingSection';
 import { BatteryCard } from './BatteryCard';

@@ -2,8 +2,8 @@ import {
   listArmingDisableFlags,
   type ArmingDisableFlag,
 } from '../../domain/settings/identifiers/armingDisableFlags';
-import { liveStatusSource } from '../../state/liveData';
-import { useLiveSelection } from '../../state/useLiveData';
+import { liveStatusSource } from '../../state/controller/liveData';
+import { useLiveSelection } from '../../state/controller/useLiveData';
 import { useOpenModel, useSessionState } from '../../state/useWorkspace';
 
 /** Returns what blocks arming now, or null without a live reading. */

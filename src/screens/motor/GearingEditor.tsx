@@ -8,8 +8,8 @@ import { Sheet } from '../../components/Sheet';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { getGearKeys, getGearRatio, hasDrivenTail, type Rotor } from '../../domain/power/gearing';
-import { useSavedValues } from '../../state/edits';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useSavedValues } from '../../state/edits/edits';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import { GearDrawing } from './GearDrawing';
 import { TwoStageForm } from './TwoStageForm';
 

@@ -4,7 +4,7 @@ import { SettingGroups } from '../../components/settings/SettingGroups';
 import { SettingsPage } from '../../components/settings/SettingsPage';
 import { hasDrivenTail } from '../../domain/power/gearing';
 import type { SettingsPageParameters } from '../../navigation/routes';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import { GearingEditor } from './GearingEditor';
 
 const EDITORS = { gearing: GearingEditor };

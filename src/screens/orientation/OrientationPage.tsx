@@ -25,8 +25,8 @@ import {
   getBoardAlignment,
 } from '../../domain/radio/boardMounting';
 import type { SettingsPageParameters } from '../../navigation/routes';
-import { liveStatusSource } from '../../state/liveData';
-import { useEditedValues } from '../../state/useEditedValues';
+import { liveStatusSource } from '../../state/controller/liveData';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
 
 const EDITORS = { boardMounting: MountingEditor };

@@ -14,7 +14,7 @@ import { BAUD_COLUMNS, getPortKey, listBaudColumns } from '../../domain/radio/po
 import { USB_PORT_ID } from '../../domain/settings/identifiers/serialPorts';
 import { listLinkPortIds } from '../../domain/settings/portRules';
 import { getPortName } from '../../i18n/rowNames';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 import { useOpenModel, useSessionState } from '../../state/useWorkspace';
 import { PortFunctionFields } from './PortFunctionFields';
 

@@ -9,8 +9,8 @@ import { PORT_PROBLEM_KEYS } from '../../domain/settings/portRules';
 import { getOptionText } from '../../i18n/optionText';
 import { getPortName } from '../../i18n/rowNames';
 import { formatSettingValue } from '../../i18n/settingValueText';
-import { findEditRefusal } from '../../state/editRefusal';
-import { useEditedValues } from '../../state/useEditedValues';
+import { findEditRefusal } from '../../state/edits/editRefusal';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
 
 const NO_FUNCTION = 0;

@@ -14,8 +14,8 @@ import type {
 import { formatAddressId, invertChange, mergeChanges } from '../../domain/settings/settingValues';
 import { describeChange, type ChangeContext } from '../../i18n/describeChange';
 import { getSettingText } from '../../i18n/settingText';
-import { useSavedValues } from '../../state/edits';
-import { discardPreparedChanges } from '../../state/prepareChanges';
+import { useSavedValues } from '../../state/edits/edits';
+import { discardPreparedChanges } from '../../state/edits/prepareChanges';
 import { useOpenModel } from '../../state/useWorkspace';
 
 /** Returns the context in which the pilot saw `change` while preparing it. */

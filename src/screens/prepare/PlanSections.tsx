@@ -5,7 +5,7 @@ import { Section } from '../../components/Section';
 import { ChangeList } from '../../components/settings/ChangeList';
 import type { PreparedChange, PreparedPlan } from '../../domain/prepare/preparedChange';
 import { formatAddressId, mergeChanges } from '../../domain/settings/settingValues';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 import { useOpenModel } from '../../state/useWorkspace';
 import { BlockedCards, ConflictCard } from './FlaggedChanges';
 

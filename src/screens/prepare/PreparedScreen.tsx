@@ -12,9 +12,9 @@ import { listRequiredAddresses, planPreparedChanges } from '../../domain/prepare
 import type { PreparedChange } from '../../domain/prepare/preparedChange';
 import { describeError } from '../../i18n/describeError';
 import type { ScreenProps } from '../../navigation/routes';
-import { useSavedValues } from '../../state/edits';
-import { discardPreparedChanges, discardVerifiedChanges } from '../../state/prepareChanges';
-import { useValuesRefresh, type ValuesRefresh } from '../../state/useValuesRefresh';
+import { useSavedValues } from '../../state/edits/edits';
+import { discardPreparedChanges, discardVerifiedChanges } from '../../state/edits/prepareChanges';
+import { useValuesRefresh, type ValuesRefresh } from '../../state/controller/useValuesRefresh';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { PlanSections } from './PlanSections';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { ListRow } from '../../components/ListRow';
-import { startPreparing } from '../../state/prepareChanges';
+import { startPreparing } from '../../state/edits/prepareChanges';
 import { useAppState } from '../../state/useAppState';
-import { useNearbyDevices } from '../../state/useNearbyDevices';
+import { useNearbyDevices } from '../../state/session/useNearbyDevices';
 import { useOpenModel } from '../../state/useWorkspace';
 
 /** What Model home offers without a connection. Renders nothing while there is a session. */

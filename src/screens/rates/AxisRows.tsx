@@ -4,7 +4,7 @@ import { useSettingsPage } from '../../components/settings/settingsPageContext';
 import { Text } from '../../components/Text';
 import { getRateKey, getRateProfile, type RateAxis } from '../../domain/rates/rateProfile';
 import { getRateSliderRange } from '../../domain/rates/rateSliderRange';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 
 /** The three numbers of one axis, starting with the one that sets its full-stick rate. */
 function AxisRows({ axis }: { readonly axis: RateAxis }) {

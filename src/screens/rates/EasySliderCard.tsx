@@ -12,7 +12,7 @@ import type { RatesType } from '../../domain/rates/rateProfile';
 import { getSettingDef } from '../../domain/settings/catalog';
 import { toDisplayValue } from '../../domain/settings/valueConversion';
 import { formatAxisOutput } from '../../i18n/rateText';
-import { useSavedValue } from '../../state/edits';
+import { useSavedValue } from '../../state/edits/edits';
 import { useOpenModel } from '../../state/useWorkspace';
 
 const COLLECTIVE_LIMIT_KEY = 'mixer_input.SC.max';

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useSettingsPage } from '../../components/settings/settingsPageContext';
 import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
 import { getProfileValues, getRateProfile, type RateProfile } from '../../domain/rates/rateProfile';
-import { useSavedValues } from '../../state/edits';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useSavedValues } from '../../state/edits/edits';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 
 export interface RateProfiles {
   readonly saved: RateProfile;

@@ -19,10 +19,10 @@ import {
 } from '../../domain/radio/channelMap';
 import { getReceiverChannelName } from '../../i18n/radioText';
 import { getChannelName } from '../../i18n/rowNames';
-import { useSavedValues } from '../../state/edits';
-import { radioInputSource } from '../../state/liveData';
-import { useEditedValues } from '../../state/useEditedValues';
-import { useLiveSelection } from '../../state/useLiveData';
+import { useSavedValues } from '../../state/edits/edits';
+import { radioInputSource } from '../../state/controller/liveData';
+import { useEditedValues } from '../../state/edits/useEditedValues';
+import { useLiveSelection } from '../../state/controller/useLiveData';
 import { ChannelRow } from './ChannelRow';
 
 export function ChannelMapEditor() {

@@ -18,8 +18,8 @@ import {
 } from '../../domain/settings/identifiers/channels';
 import { getOptionName } from '../../domain/settings/valueConversion';
 import { getChannelName } from '../../i18n/rowNames';
-import { radioInputSource } from '../../state/liveData';
-import { useLiveSelection } from '../../state/useLiveData';
+import { radioInputSource } from '../../state/controller/liveData';
+import { useLiveSelection } from '../../state/controller/useLiveData';
 import { ChannelRow } from './ChannelRow';
 
 const getModeKey = (channel: number) => `rxfail.${channel}.mode`;

@@ -3,12 +3,16 @@ import { SettingGroups } from '../../components/settings/SettingGroups';
 import { SettingsPage } from '../../components/settings/SettingsPage';
 import { PORT_RULE_ADDRESSES } from '../../domain/radio/portEdits';
 import type { SettingsPageParameters } from '../../navigation/routes';
-import { radioInputSource } from '../../state/liveData';
+import { radioInputSource } from '../../state/controller/liveData';
 import { ChannelMapEditor } from './ChannelMapEditor';
 import { FailsafeEditor } from './FailsafeEditor';
 import { ThrottleRangeEditor } from './ThrottleRangeEditor';
 
-const EDITORS = { channelMap: ChannelMapEditor, throttleRange: ThrottleRangeEditor, channelFailsafe: FailsafeEditor };
+const EDITORS = {
+  channelMap: ChannelMapEditor,
+  throttleRange: ThrottleRangeEditor,
+  channelFailsafe: FailsafeEditor,
+};
 
 export function ReceiverPage(parameters: SettingsPageParameters) {
   useLivePolling(radioInputSource);

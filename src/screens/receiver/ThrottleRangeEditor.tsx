@@ -8,8 +8,8 @@ import { isApiVersionAtLeast } from '../../domain/apiVersion';
 import { convertPulseToStep } from '../../domain/radio/channelRange';
 import { AUTOMATIC_THROTTLE_END, getThrottleRange } from '../../domain/radio/throttleRange';
 import { THROTTLE_CHANNEL } from '../../domain/settings/identifiers/channels';
-import { useEditedValues } from '../../state/useEditedValues';
-import { useChannelPulse } from '../../state/useLiveData';
+import { useEditedValues } from '../../state/edits/useEditedValues';
+import { useChannelPulse } from '../../state/controller/useLiveData';
 import { useOpenModel } from '../../state/useWorkspace';
 
 export function ThrottleRangeEditor({ group }: GroupEditorProps) {

@@ -18,7 +18,7 @@ import { diffValues, mergeChanges } from '../../domain/settings/settingValues';
 import { getGroupHeading } from '../../i18n/backupText';
 import type { RestoreFlow, RestorePreview } from '../../state/backup/restoreFlow';
 import { isRecoverySource, type RestoreSource } from '../../state/backup/restoreSource';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 import { useSessionState, useWriteLock } from '../../state/useWorkspace';
 import { CliChangeRows } from '../../components/backup/CliChangeRows';
 import { CliOption } from './CliOption';

@@ -5,7 +5,7 @@ import type { Model } from '../../domain/model';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../state/useAppState';
 import { useWorkspace } from '../../state/useWorkspace';
-import { openReview } from '../../state/workspace';
+import { openReview } from '../../state/session/workspace';
 import type { SearchResult, SettingResult } from './searchEntries';
 
 /** Opens a result on its page, in Review if need be. Without a `model`, it opens the help. */

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { isApiVersionAtLeast } from '../../domain/apiVersion';
 import type { Model } from '../../domain/model';
 import type { Workspace } from '../../state/appState';
-import { useSavedModels } from '../../state/savedModels';
+import { useSavedModels } from '../../state/phone/savedModels';
 import { useWorkspace } from '../../state/useWorkspace';
 import { HOME_SECTIONS, type HomeTile } from '../home/homeTiles';
 import type { SearchScope } from './searchEntries';

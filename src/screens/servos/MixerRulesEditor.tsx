@@ -14,7 +14,7 @@ import { Text } from '../../components/Text';
 import { MIXER_RULE_COUNT } from '../../domain/settings/identifiers/mixer';
 import { getNumber, type SettingValues } from '../../domain/settings/settingValues';
 import { getOptionName } from '../../domain/settings/valueConversion';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 
 const UNUSED_RULE = { operation: 0, input: 0, output: 0, weight: 0, offset: 0 };
 

@@ -10,8 +10,8 @@ import {
   SERVO_TYPE_IDS,
   type ServoTypeId,
 } from '../../domain/bench/servoTypes';
-import { useSavedValues } from '../../state/edits';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useSavedValues } from '../../state/edits/edits';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 
 export function ServoTypeCard({ servoNumber }: { readonly servoNumber: number }) {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { createAxisTarget, MIXER_INPUT_BY_AXIS } from '../../domain/bench/holdTarget';
 import { getNumber, type SettingValues } from '../../domain/settings/settingValues';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useWriteLock } from '../../state/useWorkspace';
 
 const TRIM_AXES = ['roll', 'pitch', 'collective'] as const;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { getFindingText } from '../../i18n/findingText';
-import { useSetupReport } from '../../state/setupCheck';
+import { useSetupReport } from '../../state/controller/setupCheck';
 import { getSetupVerdict, VERDICT_SYMBOLS } from './setupVerdict';
 
 /** The number of findings, and the most serious one, for Model home. */

@@ -16,7 +16,11 @@ import { Toolbar } from '../../components/Toolbar';
 import { isStop, type SetupReport } from '../../domain/setupCheck/checkSetup';
 import { describeError } from '../../i18n/describeError';
 import { getBackupStore } from '../../state/backup/backupStore';
-import { getSetupCheckStore, refreshSetupCheck, useSetupReport } from '../../state/setupCheck';
+import {
+  getSetupCheckStore,
+  refreshSetupCheck,
+  useSetupReport,
+} from '../../state/controller/setupCheck';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { sizes } from '../../theme/tokens';
 import { PassedRules, UncheckedRules } from './RuleLists';

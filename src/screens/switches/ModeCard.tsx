@@ -17,9 +17,9 @@ import {
   type ModeRow,
 } from '../../domain/radio/modeRanges';
 import { formatChannelRange, getAuxChannelName, getModeName } from '../../i18n/radioText';
-import { useSavedValues } from '../../state/edits';
-import { useEditedValues } from '../../state/useEditedValues';
-import { useAuxPulse } from '../../state/useLiveData';
+import { useSavedValues } from '../../state/edits/edits';
+import { useEditedValues } from '../../state/edits/useEditedValues';
+import { useAuxPulse } from '../../state/controller/useLiveData';
 import { useOpenModel } from '../../state/useWorkspace';
 
 function listDetailColumns(row: ModeRow): (keyof ModeRow)[] {

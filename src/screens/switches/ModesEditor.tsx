@@ -18,8 +18,8 @@ import {
 } from '../../domain/radio/modeRanges';
 import { listModes } from '../../domain/settings/identifiers/modes';
 import { getModeName } from '../../i18n/radioText';
-import { useSavedValues } from '../../state/edits';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useSavedValues } from '../../state/edits/edits';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
 import { ModeCard } from './ModeCard';
 

@@ -13,7 +13,7 @@ import {
 } from '../../domain/radio/telemetrySlots';
 import { listTelemetrySensors } from '../../domain/settings/identifiers/telemetrySensors';
 import { getSensorName } from '../../i18n/radioText';
-import { getDisplayedValues, useEditedValues } from '../../state/useEditedValues';
+import { getDisplayedValues, useEditedValues } from '../../state/edits/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
 
 /** Every sensor of the firmware, with those that were selected on opening first. */

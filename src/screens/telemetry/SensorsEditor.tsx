@@ -16,8 +16,8 @@ import {
   TELEMETRY_SLOT_KEYS,
 } from '../../domain/radio/telemetrySlots';
 import { getSensorName } from '../../i18n/radioText';
-import { useSavedValues } from '../../state/edits';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useSavedValues } from '../../state/edits/edits';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
 import { SensorChecklist } from './SensorChecklist';
 

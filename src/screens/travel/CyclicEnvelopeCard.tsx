@@ -10,8 +10,8 @@ import {
   getMaxCyclicDegrees,
   type CyclicLimits,
 } from '../../domain/bench/cyclicLimits';
-import { useSavedValues } from '../../state/edits';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useSavedValues } from '../../state/edits/edits';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useTheme } from '../../theme/theme';
 import { opacities } from '../../theme/tokens';
 

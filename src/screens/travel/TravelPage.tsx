@@ -13,8 +13,8 @@ import { TableRowEditor } from '../../components/settings/TableRowEditor';
 import { getTravelRange, hasTailServo } from '../../domain/bench/holdTarget';
 import { getOptionText } from '../../i18n/optionText';
 import type { SettingsPageParameters } from '../../navigation/routes';
-import { useSavedValues } from '../../state/edits';
-import { useEditedValues } from '../../state/useEditedValues';
+import { useSavedValues } from '../../state/edits/edits';
+import { useEditedValues } from '../../state/edits/useEditedValues';
 import { CalibrationEditor } from './CalibrationEditor';
 import { CyclicEnvelopeCard } from './CyclicEnvelopeCard';
 

@@ -1,6 +1,6 @@
 import { ChangeRows } from '../../components/settings/ChangeRows';
 import type { SettingChange } from '../../domain/settings/settingValues';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 import { useOpenModel } from '../../state/useWorkspace';
 
 /** No tuning step changes a unit, so the saved values describe both sides. */

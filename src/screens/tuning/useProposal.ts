@@ -4,9 +4,9 @@ import {
   proposeChange,
 } from '../../domain/tuning/proposeChange';
 import type { SymptomReport } from '../../domain/tuning/tuningTrial';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 import { useTuningState } from '../../state/tuningTrials';
-import { useValuesRefresh } from '../../state/useValuesRefresh';
+import { useValuesRefresh } from '../../state/controller/useValuesRefresh';
 import { useOpenModel } from '../../state/useWorkspace';
 
 /** Reads the values that the report concerns, and derives the proposal from them. */

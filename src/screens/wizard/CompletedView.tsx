@@ -10,7 +10,7 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
 import { isStop } from '../../domain/setupCheck/checkSetup';
-import { useSetupReport } from '../../state/setupCheck';
+import { useSetupReport } from '../../state/controller/setupCheck';
 import { resetWizard } from '../../state/wizard/wizardActions';
 import { useWizard } from './useWizard';
 

@@ -3,7 +3,7 @@ import { Banner } from '../../components/Banner';
 import { Stack } from '../../components/Stack';
 import { getAnswerId, getFieldText, resolveAnswers } from '../../domain/wizard/field';
 import type { OpenModel } from '../../state/openModel';
-import { renameModel } from '../../state/savedModels';
+import { renameModel } from '../../state/phone/savedModels';
 import { useAppState } from '../../state/useAppState';
 import { completeQuestion, setAnswer } from '../../state/wizard/wizardActions';
 import { FieldControl } from './FieldControl';

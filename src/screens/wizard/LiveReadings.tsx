@@ -13,8 +13,8 @@ import { getNumber } from '../../domain/settings/settingValues';
 import type { WizardContext } from '../../domain/wizard/wizardContext';
 import { getChannelName } from '../../i18n/rowNames';
 import type { LiveStatus } from '../../link/hardwareCalls';
-import { liveStatusSource } from '../../state/liveData';
-import { useLiveData } from '../../state/useLiveData';
+import { liveStatusSource } from '../../state/controller/liveData';
+import { useLiveData } from '../../state/controller/useLiveData';
 import type { QuestionProps } from './useWizard';
 
 const THROTTLE_CHANNEL_INDEX = 4;

@@ -10,7 +10,7 @@ import { showToast } from '../../components/toast';
 import type { SettingValues } from '../../domain/settings/settingValues';
 import type { ObservationId, ObservationTask } from '../../domain/wizard/question';
 import { getQuestion } from '../../domain/wizard/sequence';
-import { liveStatusSource } from '../../state/liveData';
+import { liveStatusSource } from '../../state/controller/liveData';
 import type { OpenModel } from '../../state/openModel';
 import { returnToQuestion, saveReversal } from '../../state/wizard/wizardActions';
 import { DemoGauge, DemoGestureButton } from './DemoBench';

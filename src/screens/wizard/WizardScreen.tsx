@@ -6,7 +6,7 @@ import { EmptyState, ErrorState, LoadingState } from '../../components/StateView
 import { getQuestion } from '../../domain/wizard/sequence';
 import { describeError } from '../../i18n/describeError';
 import { useStoredData } from '../../state/useStoredData';
-import { useSavedValues } from '../../state/edits';
+import { useSavedValues } from '../../state/edits/edits';
 import { useOpenModel, useSessionState, useWriteLock } from '../../state/useWorkspace';
 import { getWizardStore, loadProgress, readController } from '../../state/wizard/wizardStore';
 import { AdjustmentQuestion } from './AdjustmentQuestion';

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import type { HoldTarget } from '../../domain/bench/holdTarget';
-import { getBenchHold } from '../../state/benchHold';
+import { getBenchHold } from '../../state/controller/benchHold';
 import { useOpenModel } from '../../state/useWorkspace';
 
 /** Remembers the holds that the controller has confirmed since the component mounted. */

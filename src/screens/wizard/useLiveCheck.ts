@@ -6,8 +6,8 @@ import {
   type LiveCheck,
 } from '../../domain/wizard/checks/liveCheck';
 import type { LiveStatus } from '../../link/hardwareCalls';
-import { liveStatusSource } from '../../state/liveData';
-import { useLiveSelection } from '../../state/useLiveData';
+import { liveStatusSource } from '../../state/controller/liveData';
+import { useLiveSelection } from '../../state/controller/useLiveData';
 import { useSessionState, useWorkspace } from '../../state/useWorkspace';
 
 /** Polls the controller and runs each reading through the check. */

@@ -6,8 +6,8 @@ import {
 import { isLinkError } from '../../link/linkError';
 import { takeAutomaticBackup } from '../../operations/backup/takeBackup';
 import { defineModelState, getOperationContext, type OpenModel } from '../openModel';
-import type { Session } from '../session';
-import { getWriteLock, type SessionState } from '../sessionState';
+import type { Session } from '../session/session';
+import { getWriteLock, type SessionState } from '../session/sessionState';
 import { getBackupStore, runActivity, type ActivityControls } from './backupStore';
 
 /** Reads the controller after each connect, and again until one read has covered every bank. */

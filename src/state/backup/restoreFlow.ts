@@ -8,7 +8,7 @@ import { restartAndVerify } from '../../operations/applyChanges/restartAndVerify
 import { readRestoreBaseline } from '../../operations/backup/readRestoreBaseline';
 import { runRestore, type RestoreResult } from '../../operations/backup/runRestore';
 import { getOperationContext, type OpenModel } from '../openModel';
-import { confirmWrite, type Confirmation } from '../saveFlow';
+import { confirmWrite, type Confirmation } from '../edits/saveFlow';
 import { getBackupStore, runActivity, type ActivityControls } from './backupStore';
 import { isRecoverySource, loadRestoreSource } from './restoreSource';
 import type { LoadedSource, RestoreSource } from './restoreSource';

@@ -15,7 +15,7 @@ import {
   type OpenModel,
   getModelWriteLock,
 } from '../openModel';
-import { getWriteLock } from '../sessionState';
+import { getWriteLock } from '../session/sessionState';
 import { findLog, getLogStore, reloadLogs } from './logStore';
 
 interface DownloadRequest {

@@ -3,10 +3,10 @@ import { getRecordingChanges } from '../../domain/blackbox/recordingSettings';
 import type { Model } from '../../domain/model';
 import { listAddresses } from '../../domain/settings/catalog';
 import { type SettingAddress, type SettingChange } from '../../domain/settings/settingValues';
-import { readPidLoopRateHz } from '../pidLoopRate';
+import { readPidLoopRateHz } from '../controller/pidLoopRate';
 import { useStoredData } from '../useStoredData';
-import { useSavedValues } from '../edits';
-import { useValuesRefresh } from '../useValuesRefresh';
+import { useSavedValues } from '../edits/edits';
+import { useValuesRefresh } from '../controller/useValuesRefresh';
 import { useOpenModel } from '../useWorkspace';
 
 export function listRecordingAddresses({ apiVersion, bankCounts }: Model): SettingAddress[] {

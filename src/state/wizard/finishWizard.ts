@@ -7,7 +7,7 @@ import { checkSetup, isStop, type Finding } from '../../domain/setupCheck/checkS
 import { getDeclaredServoTypes } from '../../domain/wizard/helicopter';
 import { restartAndVerify } from '../../operations/applyChanges/restartAndVerify';
 import { getOperationContext, type OpenModel } from '../openModel';
-import { getSetupCheckStore, getSetupInput, refreshSetupCheck } from '../setupCheck';
+import { getSetupCheckStore, getSetupInput, refreshSetupCheck } from '../controller/setupCheck';
 import { runWizardAction, takeBackup } from './wizardActions';
 import { getWizardContext, updateProgress } from './wizardStore';
 

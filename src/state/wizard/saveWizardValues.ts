@@ -10,8 +10,8 @@ import {
 import { listPassesBefore } from '../../domain/wizard/progress';
 import { WizardError, type WizardContext } from '../../domain/wizard/wizardContext';
 import type { OpenModel } from '../openModel';
-import { isFullyVerified, runSaveFlow } from '../saveFlow';
-import { refreshValues } from '../useValuesRefresh';
+import { isFullyVerified, runSaveFlow } from '../edits/saveFlow';
+import { refreshValues } from '../controller/useValuesRefresh';
 import { getProgress, getWizardContext, readController, updateProgress } from './wizardStore';
 
 type ValueSource = (context: WizardContext) => SettingValues;

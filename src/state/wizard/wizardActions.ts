@@ -6,10 +6,10 @@ import { findNextQuestion, findPreviousQuestion, getQuestion } from '../../domai
 import type { Answers } from '../../domain/wizard/wizardContext';
 import { backUpNow } from '../backup/backupActions';
 import { getBackupStore } from '../backup/backupStore';
-import { getBenchHold } from '../benchHold';
+import { getBenchHold } from '../controller/benchHold';
 import type { OpenModel } from '../openModel';
-import { createWriteLockError } from '../saveChanges';
-import { getWriteLock } from '../sessionState';
+import { createWriteLockError } from '../edits/saveChanges';
+import { getWriteLock } from '../session/sessionState';
 import { saveWizardValues } from './saveWizardValues';
 import { getProgress, getWizardContext, getWizardStore, updateProgress } from './wizardStore';
 

@@ -7,8 +7,8 @@ import { INITIAL_PROGRESS, type WizardProgress } from '../../domain/wizard/progr
 import type { WizardContext } from '../../domain/wizard/wizardContext';
 import { findWizardProgress, saveWizardProgress } from '../../storage/wizardProgressRepository';
 import { defineModelState, getOperationContext, type OpenModel } from '../openModel';
-import { readPidLoopRateHz } from '../pidLoopRate';
-import { refreshValues } from '../useValuesRefresh';
+import { readPidLoopRateHz } from '../controller/pidLoopRate';
+import { refreshValues } from '../controller/useValuesRefresh';
 
 interface WizardState {
   /** Null until it has been loaded. */
