@@ -71,7 +71,7 @@ async function inspectFile(file: ByteSource, gearRatios: SettingValues) {
   return { sizeBytes: file.sizeBytes, logCount: logs.length, logs };
 }
 
-async function main() {
+async function inspectLogFile() {
   const { values: options, positionals } = parseArgs({
     allowPositionals: true,
     options: { 'motor-ratio': { type: 'string' }, 'tail-ratio': { type: 'string' } },
@@ -96,7 +96,7 @@ async function main() {
   }
 }
 
-main().catch((error: unknown) => {
+inspectLogFile().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
 });

@@ -111,16 +111,16 @@ export class TcpController implements MspEndpoint {
         let pauseTimer: NodeJS.Timeout | undefined;
         // Closing the socket keeps a late reply from answering the next request.
         const timeoutTimer = setTimeout(() => socket.destroy(), timeoutMs);
-        const finish = (result: Buffer | null) => {
+        const finishRead = (result: Buffer | null) => {
           [timeoutTimer, pauseTimer].forEach(clearTimeout);
           socket.removeAllListeners('data').off('close', handleClose);
           resolve(result);
         };
-        const handleClose = () => finish(null);
+        const handleClose = () => finishRead(null);
         socket.once('close', handleClose).on('data', (data: Buffer) => {
           received = Buffer.concat([received, data]);
           clearTimeout(pauseTimer);
-          if (isComplete(received)) pauseTimer = setTimeout(() => finish(received), pauseMs);
+          if (isComplete(received)) pauseTimer = setTimeout(() => finishRead(received), pauseMs);
         });
         socket.write(request);
       });

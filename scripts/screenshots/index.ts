@@ -97,9 +97,11 @@ async function runWorker(
 ) {
   const tab = await preview.openTab(pageOptions);
   for (let scene = queue.shift(); scene; scene = queue.shift()) {
-    const action = (page: Page) => captureScene(page, scene, variants);
+    const captureInPage = (page: Page) => captureScene(page, scene, variants);
     try {
-      await (scene.installsClock ? preview.runInPage(action, pageOptions) : tab.runAction(action));
+      await (scene.installsClock
+        ? preview.runInPage(captureInPage, pageOptions)
+        : tab.runAction(captureInPage));
       console.log(scene.name);
     } catch (error) {
       console.error(`FAILED ${scene.name}\n${String(error)}`);

@@ -158,9 +158,9 @@ export class MspClient {
       await this.sendRead(FIXED_READS.apiVersion);
     }
     const expectedDurationMs = this.estimateDurationMs(replyBytes, 1);
-    const exchange = () =>
+    const sendExchange = () =>
       this.exchangeRequest(request.id, formatMspPath(request), expectedDurationMs);
-    return retryWhileBusy(this.board.clock, exchange);
+    return retryWhileBusy(this.board.clock, sendExchange);
   }
 
   private async exchangeRequest(

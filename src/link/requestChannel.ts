@@ -143,13 +143,13 @@ export class RequestChannel {
   ): Promise<BoardResponse | null> {
     const requestId = this.nextRequestId++;
     return new Promise((resolve) => {
-      const cancelWindow = this.options.clock.setTimer(() => settle(null), windowMs);
-      const settle = (response: BoardResponse | null) => {
+      const cancelWindow = this.options.clock.setTimer(() => settleRequest(null), windowMs);
+      const settleRequest = (response: BoardResponse | null) => {
         cancelWindow();
         this.pendingRequest = null;
         resolve(response);
       };
-      this.pendingRequest = { requestId, settle };
+      this.pendingRequest = { requestId, settle: settleRequest };
       writeRequest(connection, request, requestId).catch(() => this.drop());
     });
   }

@@ -92,7 +92,7 @@ function saveRequest(context: PilotContext, request: SaveRequest, acceptsRestart
   );
 }
 
-async function edit(context: PilotContext, { edits }: { edits: Edit[] }): Promise<void> {
+async function editValues(context: PilotContext, { edits }: { edits: Edit[] }): Promise<void> {
   const { openModel } = context;
   const { expectedEdits } = getMonitors(context).storage;
   await refreshValues(openModel, edits);
@@ -110,13 +110,13 @@ async function edit(context: PilotContext, { edits }: { edits: Edit[] }): Promis
   }
 }
 
-async function save(context: PilotContext, { edits, acceptsRestart }): Promise<void> {
-  await edit(context, { edits });
+async function saveEdits(context: PilotContext, { edits, acceptsRestart }): Promise<void> {
+  await editValues(context, { edits });
   const changes = listEdits(context.openModel.editsStore.getState());
   await saveRequest(context, { changes, source: 'save' }, acceptsRestart);
 }
 
-async function discard(context: PilotContext): Promise<void> {
+async function discardEdits(context: PilotContext): Promise<void> {
   const { editsStore } = context.openModel;
   getMonitors(context).storage.expectedEdits.clear();
   removeEdits(editsStore, Object.keys(editsStore.getState().edits));
@@ -142,7 +142,7 @@ async function applySuggestion(context: PilotContext, { preset }): Promise<void>
   await saveRequest(context, { changes, source: 'filterSuggestion' });
 }
 
-async function undo(context: PilotContext, { entryIndex }): Promise<void> {
+async function undoEntry(context: PilotContext, { entryIndex }): Promise<void> {
   const { openModel } = context;
   const entries = await listHistoryEntries(openModel.database, openModel.model.id, FIRST_PAGE);
   if (entries.length === 0 || !isWritable(context)) return;
@@ -151,7 +151,10 @@ async function undo(context: PilotContext, { entryIndex }): Promise<void> {
   await saveRequest(context, { changes, source: 'undo', shouldRestart: true });
 }
 
-async function restore(context: PilotContext, { backupIndex, includesCli }): Promise<void> {
+async function restoreStoredBackup(
+  context: PilotContext,
+  { backupIndex, includesCli },
+): Promise<void> {
   const { environment, openModel } = context;
   const backups = await listBackups(openModel.database, openModel.model.id, FIRST_PAGE);
   if (backups.length === 0 || !isWritable(context)) return;
@@ -169,7 +172,7 @@ async function restore(context: PilotContext, { backupIndex, includesCli }): Pro
   });
 }
 
-async function hold(context: PilotContext, { output }): Promise<void> {
+async function holdOutput(context: PilotContext, { output }): Promise<void> {
   const { environment, app, openModel } = context;
   if (!isWritable(context)) return;
   const { controller } = getMonitors(context);
@@ -181,13 +184,13 @@ async function hold(context: PilotContext, { output }): Promise<void> {
   await isHolding.finally(() => (environment.runningHoldCount -= 1));
 }
 
-async function release({ environment, openModel }: PilotContext): Promise<void> {
+async function releaseOutput({ environment, openModel }: PilotContext): Promise<void> {
   environment.endHoldPress();
   await getBenchHold(openModel).releaseHold();
 }
 
 /** The transfers continue in the background; the step's end waits for them. */
-async function download({ app, openModel }: PilotContext): Promise<void> {
+async function downloadFlight({ app, openModel }: PilotContext): Promise<void> {
   const store = getLogStore(openModel);
   let isStarted = false;
   const startDownload = (logId: string) => {
@@ -203,15 +206,15 @@ async function download({ app, openModel }: PilotContext): Promise<void> {
 
 /** The actions that need an open model, by kind. */
 export const MODEL_ACTIONS = {
-  edit,
-  save,
-  discard,
+  edit: editValues,
+  save: saveEdits,
+  discard: discardEdits,
   viewBank,
   backUp,
   applySuggestion,
-  undo,
-  restore,
-  hold,
-  release,
-  download,
+  undo: undoEntry,
+  restore: restoreStoredBackup,
+  hold: holdOutput,
+  release: releaseOutput,
+  download: downloadFlight,
 };

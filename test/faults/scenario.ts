@@ -30,13 +30,19 @@ const GLOBAL_RANGES = {
   gov_handover_throttle: [10, 50],
 } as const;
 
-const weigh = <Value>(weight: number, arbitrary: fc.Arbitrary<Value>) => ({ weight, arbitrary });
+const assignWeight = <Value>(weight: number, arbitrary: fc.Arbitrary<Value>) => ({
+  weight,
+  arbitrary,
+});
 const createKind = <Kind extends string, Fields>(
   kind: Kind,
   fields = {} as { [Name in keyof Fields]: fc.Arbitrary<Fields[Name]> },
 ) => fc.record<Fields>(fields).map((values) => ({ kind, ...values }));
 const createChance = (trueWeight: number, falseWeight: number) =>
-  fc.oneof(weigh(falseWeight, fc.constant(false)), weigh(trueWeight, fc.constant(true)));
+  fc.oneof(
+    assignWeight(falseWeight, fc.constant(false)),
+    assignWeight(trueWeight, fc.constant(true)),
+  );
 
 const bankArbitrary = fc.oneof(fc.nat(2), fc.nat(5));
 
@@ -50,23 +56,23 @@ function listEditArbitraries(
 }
 
 const editArbitrary = fc.oneof(
-  weigh(2, fc.oneof(...listEditArbitraries(PROFILE_RANGES, bankArbitrary))),
-  weigh(1, fc.oneof(...listEditArbitraries(GLOBAL_RANGES, fc.constant(null)))),
+  assignWeight(2, fc.oneof(...listEditArbitraries(PROFILE_RANGES, bankArbitrary))),
+  assignWeight(1, fc.oneof(...listEditArbitraries(GLOBAL_RANGES, fc.constant(null)))),
 );
 const editsArbitrary = fc.array(editArbitrary, { minLength: 1, maxLength: 3 });
 
 const eventArbitrary = fc.oneof(
-  weigh(3, createKind('arm')),
-  weigh(1, createKind('disarm')),
-  weigh(5, createKind('moveBankSwitch', { position: fc.nat(2) })),
-  weigh(3, createKind('switchTransmitter', { isOn: fc.boolean() })),
-  weigh(1, createKind('powerCycle')),
-  weigh(1, createKind('restartController')),
-  weigh(2, createKind('replaceHelicopter')),
-  weigh(2, createKind('enterBackground')),
-  weigh(1, createKind('enterForeground')),
-  weigh(3, createKind('killApp')),
-  weigh(2, createKind('failDiskWrites', { writeCount: fc.integer({ min: 1, max: 4 }) })),
+  assignWeight(3, createKind('arm')),
+  assignWeight(1, createKind('disarm')),
+  assignWeight(5, createKind('moveBankSwitch', { position: fc.nat(2) })),
+  assignWeight(3, createKind('switchTransmitter', { isOn: fc.boolean() })),
+  assignWeight(1, createKind('powerCycle')),
+  assignWeight(1, createKind('restartController')),
+  assignWeight(2, createKind('replaceHelicopter')),
+  assignWeight(2, createKind('enterBackground')),
+  assignWeight(1, createKind('enterForeground')),
+  assignWeight(3, createKind('killApp')),
+  assignWeight(2, createKind('failDiskWrites', { writeCount: fc.integer({ min: 1, max: 4 }) })),
 );
 
 const requestFaultArbitrary: fc.Arbitrary<RequestFault> = fc.oneof(
@@ -94,10 +100,10 @@ const innerTriggerArbitrary = fc.record({
 
 /** With both `event` and `fault`, the two strike the same request. */
 const scheduledFaultArbitrary = fc.oneof(
-  weigh(3, fc.record({ trigger: requestTriggerArbitrary, fault: requestFaultArbitrary })),
-  weigh(3, fc.record({ trigger: requestTriggerArbitrary, event: eventArbitrary })),
-  weigh(2, fc.record({ trigger: innerTriggerArbitrary, event: eventArbitrary })),
-  weigh(
+  assignWeight(3, fc.record({ trigger: requestTriggerArbitrary, fault: requestFaultArbitrary })),
+  assignWeight(3, fc.record({ trigger: requestTriggerArbitrary, event: eventArbitrary })),
+  assignWeight(2, fc.record({ trigger: innerTriggerArbitrary, event: eventArbitrary })),
+  assignWeight(
     2,
     fc.record({
       trigger: requestTriggerArbitrary,
@@ -109,27 +115,30 @@ const scheduledFaultArbitrary = fc.oneof(
 
 /** These can happen while another action runs. */
 const concurrentActionArbitrary = fc.oneof(
-  weigh(3, createKind('viewBank', { bank: bankArbitrary })),
-  weigh(1, createKind('backUp', { includesCli: createChance(1, 3) })),
-  weigh(2, createKind('download')),
-  weigh(1, createKind('disconnect')),
-  weigh(1, createKind('switchModel')),
-  weigh(2, createKind('release')),
-  weigh(3, createKind('event', { event: eventArbitrary })),
+  assignWeight(3, createKind('viewBank', { bank: bankArbitrary })),
+  assignWeight(1, createKind('backUp', { includesCli: createChance(1, 3) })),
+  assignWeight(2, createKind('download')),
+  assignWeight(1, createKind('disconnect')),
+  assignWeight(1, createKind('switchModel')),
+  assignWeight(2, createKind('release')),
+  assignWeight(3, createKind('event', { event: eventArbitrary })),
 );
 
 const actionArbitrary = fc.oneof(
-  weigh(10, createKind('save', { edits: editsArbitrary, acceptsRestart: fc.boolean() })),
-  weigh(2, createKind('edit', { edits: editsArbitrary })),
-  weigh(1, createKind('discard')),
-  weigh(2, createKind('applySuggestion', { preset: fc.integer({ min: 1, max: 3 }) })),
-  weigh(3, createKind('undo', { entryIndex: fc.nat(2) })),
-  weigh(2, createKind('restore', { backupIndex: fc.nat(3), includesCli: createChance(1, 3) })),
-  weigh(4, createKind('hold', { output: fc.constantFrom('swash', 'tail', 'servo') })),
-  weigh(1, createKind('changeElsewhere', { bank: bankArbitrary })),
-  weigh(1, createKind('followWarnings')),
-  weigh(2, createKind('updateFirmware', { hasUploadRoute: fc.boolean() })),
-  weigh(9, concurrentActionArbitrary),
+  assignWeight(10, createKind('save', { edits: editsArbitrary, acceptsRestart: fc.boolean() })),
+  assignWeight(2, createKind('edit', { edits: editsArbitrary })),
+  assignWeight(1, createKind('discard')),
+  assignWeight(2, createKind('applySuggestion', { preset: fc.integer({ min: 1, max: 3 }) })),
+  assignWeight(3, createKind('undo', { entryIndex: fc.nat(2) })),
+  assignWeight(
+    2,
+    createKind('restore', { backupIndex: fc.nat(3), includesCli: createChance(1, 3) }),
+  ),
+  assignWeight(4, createKind('hold', { output: fc.constantFrom('swash', 'tail', 'servo') })),
+  assignWeight(1, createKind('changeElsewhere', { bank: bankArbitrary })),
+  assignWeight(1, createKind('followWarnings')),
+  assignWeight(2, createKind('updateFirmware', { hasUploadRoute: fc.boolean() })),
+  assignWeight(9, concurrentActionArbitrary),
 );
 
 const stepArbitrary = fc.record({

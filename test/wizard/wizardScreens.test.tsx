@@ -37,7 +37,7 @@ async function startWizard(options = {}) {
 }
 
 /** Presses Next, accepts the confirmations, and waits for the question whose title matches. */
-async function goOn(title: string | RegExp, ...confirmations: string[]) {
+async function advanceToQuestion(title: string | RegExp, ...confirmations: string[]) {
   await pressControl('Next');
   for (const confirmation of confirmations) await pressControl(confirmation);
   await waitForText(title, 120_000);
@@ -55,9 +55,9 @@ async function typeAnswers(textsByLabel: Record<string, string>) {
   }
 }
 
-const choose = (label: string) => pressControl(label, 'radio');
+const chooseAnswer = (label: string) => pressControl(label, 'radio');
 
-async function hold() {
+async function startHold() {
   await pressControl('Hold');
   await waitForText('Holding');
 }
@@ -70,8 +70,8 @@ async function performGestures(...labels: string[]) {
 }
 
 async function observeHold(questionId: string) {
-  await hold();
-  await choose(ANSWER_LABELS[observeMovement(simulator, questionId)]);
+  await startHold();
+  await chooseAnswer(ANSWER_LABELS[observeMovement(simulator, questionId)]);
   if (!screen.queryByText('That is the wrong way')) return;
   await pressControl('Reverse it');
   await observeHold(questionId);
@@ -80,11 +80,11 @@ async function observeHold(questionId: string) {
 async function observeGestures(questionId: string, ...labels: string[]) {
   await advanceTime(GESTURE_END_MS);
   for (const label of labels) await pressControl(label);
-  await choose(ANSWER_LABELS[observeMovement(simulator, questionId)]);
+  await chooseAnswer(ANSWER_LABELS[observeMovement(simulator, questionId)]);
 }
 
 async function squareArm(servoNumber: number, [negative, positive] = ['Down', 'Up']) {
-  await hold();
+  await startHold();
   const target = { kind: 'servo', servoNumber, degrees: 0 } as const;
   for (;;) {
     const stepCount = chooseStepCount(simulator, { id: 'centre', target });
@@ -95,7 +95,7 @@ async function squareArm(servoNumber: number, [negative, positive] = ['Down', 'U
   }
 }
 
-async function calibrate(axis: 'collective' | 'roll' | 'tail') {
+async function calibrateAxis(axis: 'collective' | 'roll' | 'tail') {
   while (!screen.queryByText('Calibrated')) {
     if (screen.queryByText('Save and measure again')) await pressControl('Save and measure again');
     await enterGaugeReading(() => simulator.getBladeAngles()[axis]);
@@ -104,100 +104,100 @@ async function calibrate(axis: 'collective' | 'roll' | 'tail') {
 
 async function holdEach(...labels: string[]) {
   for (const label of labels) {
-    await choose(label);
-    await hold();
+    await chooseAnswer(label);
+    await startHold();
   }
 }
 
 async function completeFrame() {
   await tickEveryBox();
-  await goOn('What are you building?');
+  await advanceToQuestion('What are you building?');
   await typeAnswers({ Name: 'First build', 'Length of one': '380' });
   // The first save also gives the controller the telemetry sensors that a receiver needs.
-  await goOn('How is the flight controller mounted?', 'Done');
+  await advanceToQuestion('How is the flight controller mounted?', 'Done');
   // The arrow really points right, which the next question has to discover.
-  await goOn('Does it feel each move correctly?');
+  await advanceToQuestion('Does it feel each move correctly?');
   await pressControl('It is in position');
   await performGestures('Tip the nose down');
   await pressControl('Correct the mounting');
   await pressControl('Save and restart');
   await pressControl('It is in position');
   await performGestures('Tip the nose down', 'Roll it right', 'Turn the nose right');
-  await goOn('Teach it what level is');
+  await advanceToQuestion('Teach it what level is');
   await pressControl('Calibrate level');
   await pressControl('Calibrate');
   await advanceTime(10_000);
-  await goOn('Which swashplate does it have?');
-  await choose('120°');
-  await goOn('Which way does the rotor turn?');
-  await choose('Rotor direction: Clockwise');
-  await goOn('What works the tail?');
-  await choose('A servo');
-  await goOn('Which servos move the swashplate?');
+  await advanceToQuestion('Which swashplate does it have?');
+  await chooseAnswer('120°');
+  await advanceToQuestion('Which way does the rotor turn?');
+  await chooseAnswer('Rotor direction: Clockwise');
+  await advanceToQuestion('What works the tail?');
+  await chooseAnswer('A servo');
+  await advanceToQuestion('Which servos move the swashplate?');
 }
 
 async function completeServos() {
-  await choose('Standard digital');
-  await goOn('Which servo moves the tail?');
-  await choose('Narrow band');
-  await goOn('How do the swashplate servos move?');
-  await choose('An arm turns');
-  await goOn('Now plug the servos in', 'The servos are unplugged');
+  await chooseAnswer('Standard digital');
+  await advanceToQuestion('Which servo moves the tail?');
+  await chooseAnswer('Narrow band');
+  await advanceToQuestion('How do the swashplate servos move?');
+  await chooseAnswer('An arm turns');
+  await advanceToQuestion('Now plug the servos in', 'The servos are unplugged');
   await tickEveryBox();
   for (const servoNumber of [1, 2, 3]) {
-    await goOn(`Which way did servo ${servoNumber} move?`);
+    await advanceToQuestion(`Which way did servo ${servoNumber} move?`);
     if (servoNumber === 1) await confirmBenchSafety();
     await observeHold(`servoDirection.${servoNumber}`);
   }
   for (const servoNumber of [1, 2, 3]) {
-    await goOn(`Is the arm of servo ${servoNumber} square?`);
+    await advanceToQuestion(`Is the arm of servo ${servoNumber} square?`);
     await squareArm(servoNumber);
   }
-  await goOn('Is the tail servo’s arm square?');
+  await advanceToQuestion('Is the tail servo’s arm square?');
   await squareArm(4, ['Less', 'More']);
-  await goOn('Do you want to measure the servo throw?');
-  await goOn('Which way did the swashplate lean?');
+  await advanceToQuestion('Do you want to measure the servo throw?');
+  await advanceToQuestion('Which way did the swashplate lean?');
 }
 
 async function completeSwash() {
   await observeHold('rollDirection');
-  await goOn('Did it lean forward or back?');
+  await advanceToQuestion('Did it lean forward or back?');
   await observeHold('pitchDirection');
-  await goOn('Fit the blades for measuring');
+  await advanceToQuestion('Fit the blades for measuring');
   await tickEveryBox();
-  await goOn('Which way did the leading edges go?');
+  await advanceToQuestion('Which way did the leading edges go?');
   await observeHold('collectiveDirection');
-  await goOn(/^Is the swashplate level/);
-  await hold();
-  await goOn('What does the gauge read for collective?');
-  await calibrate('collective');
-  await goOn('What does the gauge read for cyclic?');
-  await calibrate('roll');
-  await goOn('How much blade pitch may it use?');
-  await goOn('Is collective free at both ends?');
+  await advanceToQuestion(/^Is the swashplate level/);
+  await startHold();
+  await advanceToQuestion('What does the gauge read for collective?');
+  await calibrateAxis('collective');
+  await advanceToQuestion('What does the gauge read for cyclic?');
+  await calibrateAxis('roll');
+  await advanceToQuestion('How much blade pitch may it use?');
+  await advanceToQuestion('Is collective free at both ends?');
   await holdEach('Top', 'Bottom');
-  await goOn('Is cyclic free in every direction?');
+  await advanceToQuestion('Is cyclic free in every direction?');
   await holdEach('Right', 'Left', 'Forward', 'Backward');
-  await goOn('Are the corners free too?');
+  await advanceToQuestion('Are the corners free too?');
   await holdEach('Top, front right', 'Top, rear left', 'Bottom, front right', 'Bottom, rear left');
-  await goOn('Where do the tail’s leading edges point?');
+  await advanceToQuestion('Where do the tail’s leading edges point?');
   await observeHold('tailDirection');
-  await goOn('Are the tail blades at 0°?');
-  await hold();
-  await goOn('What angle do the tail blades reach?');
-  await calibrate('tail');
-  await goOn('Where does the tail slider stop?');
+  await advanceToQuestion('Are the tail blades at 0°?');
+  await startHold();
+  await advanceToQuestion('What angle do the tail blades reach?');
+  await calibrateAxis('tail');
+  await advanceToQuestion('Where does the tail slider stop?');
   await holdEach('Nose left', 'Nose right');
-  await goOn('Take the blades off again');
+  await advanceToQuestion('Take the blades off again');
 }
 
 async function completeMotor() {
   await tickEveryBox();
-  await goOn('Which signal does the ESC take?');
-  await choose('PWM');
-  await goOn('How does the controller learn the rpm?');
-  await choose('An rpm wire');
-  await goOn('How is it geared?');
+  await advanceToQuestion('Which signal does the ESC take?');
+  await chooseAnswer('PWM');
+  await advanceToQuestion('How does the controller learn the rpm?');
+  await chooseAnswer('An rpm wire');
+  await advanceToQuestion('How is it geared?');
   await typeAnswers({
     'Magnets in the motor': '10',
     'Teeth on the motor': '21',
@@ -205,20 +205,20 @@ async function completeMotor() {
     'Teeth on the tail pulley': '20',
     'Teeth on the pulley': '90',
   });
-  await goOn('Does the ESC send telemetry?');
-  await goOn('Which battery does it fly on?');
+  await advanceToQuestion('Does the ESC send telemetry?');
+  await advanceToQuestion('Which battery does it fly on?');
   await typeAnswers({ Cells: '6', Capacity: '1800' });
-  await goOn('What holds the head speed?');
-  await choose('The flight controller');
-  await goOn('How fast should the rotor turn?');
+  await advanceToQuestion('What holds the head speed?');
+  await chooseAnswer('The flight controller');
+  await advanceToQuestion('How fast should the rotor turn?');
   await typeAnswers({
     'Head speed in bank 1': '2400',
     'Head speed in bank 2': '2,700',
     'Head speed in bank 3': '3000',
   });
-  await goOn('Save the motor settings?');
-  await goOn('Does the controller accept them?', 'Save and restart');
-  await goOn('Does the controller hear your transmitter?');
+  await advanceToQuestion('Save the motor settings?');
+  await advanceToQuestion('Does the controller accept them?', 'Save and restart');
+  await advanceToQuestion('Does the controller hear your transmitter?');
 }
 
 async function moveSwitch(label: string) {
@@ -228,57 +228,57 @@ async function moveSwitch(label: string) {
 
 async function completeReceiver() {
   await performGestures('Turn the transmitter on');
-  await goOn('Move each control in turn');
+  await advanceToQuestion('Move each control in turn');
   await pressControl('It is in position');
   await performGestures('Move aileron right', 'Move elevator forward', 'Move rudder right');
   await performGestures('Move collective up', 'Open the throttle');
-  await goOn('Does throttle hold stop the motor?');
-  await goOn('Which switch arms it?');
+  await advanceToQuestion('Does throttle hold stop the motor?');
+  await advanceToQuestion('Which switch arms it?');
   await moveSwitch('Flick the arm switch');
-  await goOn('Do you have a switch for the banks?');
-  await choose('A three-position switch');
-  await goOn('Which switch changes the bank?');
+  await advanceToQuestion('Do you have a switch for the banks?');
+  await chooseAnswer('A three-position switch');
+  await advanceToQuestion('Which switch changes the bank?');
   await moveSwitch('Run through the bank switch');
-  await goOn('Does each position select its bank?');
+  await advanceToQuestion('Does each position select its bank?');
   await performGestures('Switch to bank 2', 'Switch to bank 3');
-  await goOn('Does it notice a lost signal?');
+  await advanceToQuestion('Does it notice a lost signal?');
   await performGestures('Turn the transmitter off', 'Turn the transmitter on');
-  await goOn('How do you want it to fly?');
+  await advanceToQuestion('How do you want it to fly?');
 }
 
 async function completeRatesAndRescue() {
-  await choose('Bank 2: Sport');
-  await goOn('How much blade pitch at full stick?');
-  await goOn('Do you want a rescue switch?');
-  await choose('Use rescue: Yes');
-  await goOn('Which switch starts a rescue?');
+  await chooseAnswer('Bank 2: Sport');
+  await advanceToQuestion('How much blade pitch at full stick?');
+  await advanceToQuestion('Do you want a rescue switch?');
+  await chooseAnswer('Use rescue: Yes');
+  await advanceToQuestion('Which switch starts a rescue?');
   await moveSwitch('Flick the rescue switch');
-  await goOn('This is what a rescue does');
+  await advanceToQuestion('This is what a rescue does');
   await tickEveryBox();
-  await goOn('Record every flight?');
+  await advanceToQuestion('Record every flight?');
 }
 
 async function completeReview() {
-  await goOn('Does the swashplate follow the sticks?', 'Save and restart');
+  await advanceToQuestion('Does the swashplate follow the sticks?', 'Save and restart');
   await observeGestures(
     'swashSticks',
     'Move aileron right',
     'Move elevator forward',
     'Move collective up',
   );
-  await goOn(/on right rudder\?$/);
+  await advanceToQuestion(/on right rudder\?$/);
   await observeGestures('tailStick', 'Move rudder right');
-  await goOn(/^Tip the nose down\./);
+  await advanceToQuestion(/^Tip the nose down\./);
   await observeGestures('pitchGyro', 'Tip the nose down');
-  await goOn(/^Roll it right\./);
+  await advanceToQuestion(/^Roll it right\./);
   await observeGestures('rollGyro', 'Roll it right');
-  await goOn(/^Swing the nose right\./);
+  await advanceToQuestion(/^Swing the nose right\./);
   await observeGestures('yawGyro', 'Turn the nose right');
   for (const title of [/throttle range\?$/, /^Run the motor/, /without a signal\?$/]) {
-    await goOn(title);
+    await advanceToQuestion(title);
     await tickEveryBox();
   }
-  await goOn('Is it ready to fly?');
+  await advanceToQuestion('Is it ready to fly?');
   await pressControl('Check and finish');
   await waitForText('Ready to fly', 120_000);
 }
@@ -317,7 +317,7 @@ test('a configured model gets a warning, and needs a confirmation of its own', a
 test('the question and a typed answer survive a restart of the app', async () => {
   const { restartApp } = await startWizard({ isControllerEmpty: true });
   await tickEveryBox();
-  await goOn('What are you building?');
+  await advanceToQuestion('What are you building?');
   await typeAnswers({ 'Length of one': '380' });
 
   await restartApp();

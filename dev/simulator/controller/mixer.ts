@@ -54,7 +54,7 @@ function mixSwash(swashType: number, roll: number, pitch: number, collective: nu
 function getMixerOutputs(state: ControllerState): number[] {
   const mixer = state.ram.getPayload(Msp.mixerConfig);
   const { rates } = senseMotion(state.airframe, state.booted);
-  const calibrate = (index: number, value: number) =>
+  const calibrateInput = (index: number, value: number) =>
     (value * getS16(getInputRecord(state, index), 0)) / 1000;
 
   const roll = getLimitedInput(state, Input.roll, rates.roll);
@@ -66,16 +66,19 @@ function getMixerOutputs(state: ControllerState): number[] {
   const cyclicLimit = totalLimit > 0 ? Math.max(0, totalLimit - Math.abs(collective)) : Infinity;
   const cyclic = Math.hypot(roll, pitch);
   const cyclicScale = cyclic > cyclicLimit ? cyclicLimit / cyclic : 1;
-  const lift = calibrate(Input.collective, collective);
+  const lift = calibrateInput(Input.collective, collective);
 
   const swashOutputs = mixSwash(
     getU8(mixer, 5),
-    calibrate(Input.roll, roll * cyclicScale) + getS16(mixer, 11) / 1000,
-    calibrate(Input.pitch, pitch * cyclicScale) + getS16(mixer, 13) / 1000,
+    calibrateInput(Input.roll, roll * cyclicScale) + getS16(mixer, 11) / 1000,
+    calibrateInput(Input.pitch, pitch * cyclicScale) + getS16(mixer, 13) / 1000,
     lift + (Math.abs(lift) * getS8(mixer, 18)) / 1000 + getS16(mixer, 15) / 1000,
   );
   const hasTailServo = mixer[1] === 0;
-  return [...swashOutputs, hasTailServo ? calibrate(Input.yaw, yaw) + getS16(mixer, 3) / 1000 : 0];
+  return [
+    ...swashOutputs,
+    hasTailServo ? calibrateInput(Input.yaw, yaw) + getS16(mixer, 3) / 1000 : 0,
+  ];
 }
 
 function getPulseUs(servo: Uint8Array, output: number): number {

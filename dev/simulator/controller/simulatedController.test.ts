@@ -16,11 +16,11 @@ import { createFlashContent } from './dataflash';
 function createSimulator(options?: SimulatorOptions) {
   const clock = new VirtualClock();
   const simulator = new Simulator(clock, options);
-  const send = (id: number, payloadHex = '', port: ControllerPort = 'crsf') => {
+  const sendRequest = (id: number, payloadHex = '', port: ControllerPort = 'crsf') => {
     const reply = simulator.controller.handleRequest(id, hexToBytes(payloadHex), port);
     return typeof reply === 'string' ? reply : bytesToHex(reply);
   };
-  return { clock, simulator, send };
+  return { clock, simulator, send: sendRequest };
 }
 
 describe.each(['12.8', '12.9'] as const)('transcripts of firmware with API %s', (apiVersion) => {

@@ -61,13 +61,13 @@ export function getChannelPulses(controls: TransmitterControls): number[] {
 
 /** Returns the controls with the sticks where a simulator pilot has them at `timeMs`. */
 export function animateSticks(controls: TransmitterControls, timeMs: number): TransmitterControls {
-  const oscillate = (periodMs: number) => Math.sin((2 * Math.PI * timeMs) / periodMs);
+  const getOscillation = (periodMs: number) => Math.sin((2 * Math.PI * timeMs) / periodMs);
   return {
     ...controls,
-    roll: 0.7 * oscillate(3100),
-    pitch: 0.6 * oscillate(4300),
-    yaw: 0.4 * oscillate(6700),
-    collective: 0.85 * oscillate(5300),
+    roll: 0.7 * getOscillation(3100),
+    pitch: 0.6 * getOscillation(4300),
+    yaw: 0.4 * getOscillation(6700),
+    collective: 0.85 * getOscillation(5300),
     throttle: 0.8,
   };
 }

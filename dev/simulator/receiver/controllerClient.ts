@@ -90,13 +90,13 @@ export class ControllerClient {
 
   /** Stands in for the board's periodic probes. It takes no modelled time. */
   async probe(): Promise<void> {
-    const read = async (id: number) => getReplyPayload(await this.sendInBackground(id));
-    const apiVersion = await read(Msp.apiVersion);
+    const readPayload = async (id: number) => getReplyPayload(await this.sendInBackground(id));
+    const apiVersion = await readPayload(Msp.apiVersion);
     if (!apiVersion) return;
     this.apiVersion = apiVersion;
-    this.variant = decodeAscii((await read(Msp.variant)) ?? EMPTY_BYTES);
-    this.firmwareVersion = (await read(Msp.firmwareVersion)) ?? EMPTY_BYTES;
-    await read(Msp.telemetryConfig);
+    this.variant = decodeAscii((await readPayload(Msp.variant)) ?? EMPTY_BYTES);
+    this.firmwareVersion = (await readPayload(Msp.firmwareVersion)) ?? EMPTY_BYTES;
+    await readPayload(Msp.telemetryConfig);
   }
 
   async probeIfSilent(): Promise<void> {

@@ -34,12 +34,12 @@ export function createJsonResponse(status: number, value: object): BoardResponse
 }
 
 function parseParameters(text: string): Record<string, string> {
-  const decode = (part: string) => decodeURIComponent(part.replace(/\+/g, ' '));
+  const decodePart = (part: string) => decodeURIComponent(part.replace(/\+/g, ' '));
   const pairs = text.split('&').filter((pair) => pair !== '');
   return Object.fromEntries(
     pairs.map((pair) => {
       const [name = '', ...valueParts] = pair.split('=');
-      return [decode(name), decode(valueParts.join('='))];
+      return [decodePart(name), decodePart(valueParts.join('='))];
     }),
   );
 }

@@ -23,36 +23,38 @@ async function connectClient(options?: SimulatorOptions) {
       onDisconnect,
     }),
   );
-  const write = (frame: string | Uint8Array) =>
+  const writeFrame = (frame: string | Uint8Array) =>
     connection.write(typeof frame === 'string' ? utf8ToBytes(frame) : frame, 'withResponse');
-  const send = (requestLine: string) => write(`Q${requestLine.length + 2}|${requestLine}\n\n`);
+  const sendRequest = (requestLine: string) =>
+    writeFrame(`Q${requestLine.length + 2}|${requestLine}\n\n`);
 
-  const request = async (requestLine: string) => {
+  const getResponse = async (requestLine: string) => {
     notifications.length = 0;
     const startTimeMs = clock.getTimeMs();
     const getHeader = () => String(notifications[0]).split('|');
     const getBody = () => Buffer.concat(notifications.slice(1));
-    await send(requestLine);
+    await sendRequest(requestLine);
     await clock.advanceUntil(() => getBody().length === Number(getHeader()[2]));
     const status = Number(getHeader()[0].slice(1));
     return { status, body: String(getBody()), durationMs: clock.getTimeMs() - startTimeMs };
   };
-  const requestJson = async (requestLine: string) => JSON.parse((await request(requestLine)).body);
-  const requestMsp = (query: string) => request(`GET /api/msp?${query}`);
+  const requestJson = async (requestLine: string) =>
+    JSON.parse((await getResponse(requestLine)).body);
+  const requestMsp = (query: string) => getResponse(`GET /api/msp?${query}`);
   const fetch = createSimulatedFetch(clock, () => simulator.receiver);
-  const upload = () =>
+  const uploadImage = () =>
     clock.runUntilSettled(fetch(UPLOAD_URL, { method: 'POST', body: FIRMWARE_IMAGE }));
   return {
     clock,
     simulator,
     notifications,
     onDisconnect,
-    write,
-    send,
-    request,
+    write: writeFrame,
+    send: sendRequest,
+    request: getResponse,
     requestJson,
     requestMsp,
-    upload,
+    upload: uploadImage,
   };
 }
 

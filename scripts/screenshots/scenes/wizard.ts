@@ -86,15 +86,15 @@ async function pressIfShown(page: Page, name: string | RegExp): Promise<boolean>
   return isShown;
 }
 
-async function hold(page: Page) {
+async function startHold(page: Page) {
   await pressButton(page, /^Hold( at .*)?$/);
   await waitForText(page, /^Holding$/);
 }
 
-async function calibrate(page: Page, pattern: RegExp) {
+async function calibrateAxis(page: Page, pattern: RegExp) {
   while (!(await page.getByText('Calibrated', { exact: true }).isVisible())) {
     await pressIfShown(page, 'Save and measure again');
-    await hold(page);
+    await startHold(page);
     await page.clock.runFor(SETTLE_MS);
     const [, reading = ''] = pattern.exec(await page.getByText(pattern).last().innerText()) ?? [];
     await getControl(page, 'textbox', 'Gauge reading').fill(reading);
@@ -106,23 +106,23 @@ async function performTask(page: Page, title: string, capture: () => Promise<voi
   const [answer, wrongAnswer] = findEntry(OBSERVATIONS, title) ?? [];
   const gaugePattern = findEntry(GAUGE_PATTERNS, title);
   if (wrongAnswer) {
-    await hold(page);
+    await startHold(page);
     await pressControl(page, 'radio', wrongAnswer);
     await capture();
     await pressButton(page, 'Reverse it');
   }
   if (answer) {
-    await hold(page);
+    await startHold(page);
     await pressControl(page, 'radio', answer);
   } else if (gaugePattern) {
     await capture();
-    await calibrate(page, gaugePattern);
+    await calibrateAxis(page, gaugePattern);
   } else if (await getControl(page, 'button', 'Hold').isVisible()) {
     const positions = await listVisible(page, 'radio');
-    if (positions.length === 0) await hold(page);
+    if (positions.length === 0) await startHold(page);
     for (const position of positions) {
       await position.click();
-      await hold(page);
+      await startHold(page);
     }
   }
   if (await pressIfShown(page, 'Calibrate level')) await pressButton(page, 'Calibrate');
@@ -168,7 +168,8 @@ async function openWizard(page: Page, { isControllerEmpty }: { isControllerEmpty
 /** Each question depends on all before it, so one walk saves a picture of every one. */
 async function walkThroughWizard(page: Page, captureState: CaptureState) {
   let pictureCount = 0;
-  const capture = () => captureState(`wizard-question-${String(++pictureCount).padStart(2, '0')}`);
+  const captureQuestion = () =>
+    captureState(`wizard-question-${String(++pictureCount).padStart(2, '0')}`);
 
   await page.clock.install();
   await openWizard(page, { isControllerEmpty: true });
@@ -177,12 +178,12 @@ async function walkThroughWizard(page: Page, captureState: CaptureState) {
     const title = await readTitle(page);
     await pressIfShown(page, /^Confirm: blades off/);
     await fillForm(page, title);
-    await performTask(page, title, capture);
-    await capture();
+    await performTask(page, title, captureQuestion);
+    await captureQuestion();
     if (await pressIfShown(page, 'Check and finish')) break;
     await goToNextQuestion(page, title);
   }
-  await capture();
+  await captureQuestion();
   await waitForText(page, /^Ready to fly$/);
 }
 

@@ -63,12 +63,16 @@ export const batteryConfigMessage: Message = {
     if (!isApiVersionAtLeast(apiVersion, '12.9')) return [record];
 
     // The leading fields are kept equal to the arrays, so that the request holds no conflict.
-    const encode = (getReply: GetReply, values: KeyedValues) => {
+    const encodePayload = (getReply: GetReply, values: KeyedValues) => {
       const leadingValues = selectProfileValues(values, readProfileIndex(getReply));
       return patchFields(LEADING_LAYOUT, record.write.encode(getReply, values), leadingValues);
     };
     return [
-      { ...record, reads: [...record.reads, profileRead], write: { ...record.write, encode } },
+      {
+        ...record,
+        reads: [...record.reads, profileRead],
+        write: { ...record.write, encode: encodePayload },
+      },
     ];
   },
 };

@@ -62,11 +62,11 @@ export function isFullyVerified({ changeResults, error }: ApplyResult): boolean 
 function showPrompt(openModel: OpenModel, prompt: SavePrompt): Promise<boolean> {
   const store = getSaveFlowStore(openModel);
   return new Promise((resolve) => {
-    const answer = (isConfirmed: boolean) => {
+    const answerPrompt = (isConfirmed: boolean) => {
       store.setState({ prompt: null });
       resolve(isConfirmed);
     };
-    store.setState({ prompt: { ...prompt, answer } });
+    store.setState({ prompt: { ...prompt, answer: answerPrompt } });
   });
 }
 

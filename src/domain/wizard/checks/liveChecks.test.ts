@@ -90,17 +90,25 @@ describe('the switch check', () => {
 
 describe('the tilt check', () => {
   const check = createTiltCheck(LEVEL);
-  const tilt = (attitude: object) => ({ attitudeDegrees: { ...LEVEL, ...attitude } });
-  const UNTIL_TURN = [{}, tilt({ pitch: 30 }), tilt({ roll: 30 })];
+  const createTiltedStatus = (attitude: object) => ({ attitudeDegrees: { ...LEVEL, ...attitude } });
+  const UNTIL_TURN = [{}, createTiltedStatus({ pitch: 30 }), createTiltedStatus({ roll: 30 })];
 
   test('fails if a roll to the right is sensed as left', () => {
-    const { failure } = runCheck(check, [{}, tilt({ pitch: 30 }), tilt({ roll: -30 })]);
+    const { failure } = runCheck(check, [
+      {},
+      createTiltedStatus({ pitch: 30 }),
+      createTiltedStatus({ roll: -30 }),
+    ]);
 
     expect(failure).toEqual({ failureId: 'oppositeMove' });
   });
 
   test('follows a turn to the right through north', () => {
-    const state = runCheck(check, [...UNTIL_TURN, tilt({ yaw: 350 }), tilt({ yaw: 30 })]);
+    const state = runCheck(check, [
+      ...UNTIL_TURN,
+      createTiltedStatus({ yaw: 350 }),
+      createTiltedStatus({ yaw: 30 }),
+    ]);
 
     expect(state.passedRecordings).toHaveLength(4);
   });
