@@ -11,7 +11,12 @@ import { ReceiverLink } from './src/link/receiverLink';
 import { createNativeBleTransport } from './src/platform/nativeBleTransport';
 import { createDiskFileStore } from './src/platform/diskFileStore';
 import { deleteTemporaryFiles, pickFile, shareFile } from './src/platform/documents';
-import { keepScreenAwake, observeForeground, openSystemSettings, triggerHaptic } from './src/platform/phoneFeatures';
+import {
+  keepScreenAwake,
+  observeForeground,
+  openSystemSettings,
+  triggerHaptic,
+} from './src/platform/phoneFeatures';
 import { openSqliteConnection } from './src/platform/sqliteConnection';
 import type { Services } from './src/services';
 

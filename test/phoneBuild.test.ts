@@ -14,7 +14,8 @@ function runJsonCommand(...commandArguments: string[]) {
 
 describe('the resolved native configuration', () => {
   const loadNativeFiles = once(() => {
-    const { ios, android } = runJsonCommand('expo', 'config', '--type', 'introspect')._internal.modResults;
+    const { ios, android } = runJsonCommand('expo', 'config', '--type', 'introspect')._internal
+      .modResults;
     return { infoPlist: ios.infoPlist, manifest: android.manifest.manifest };
   });
 
@@ -26,7 +27,9 @@ describe('the resolved native configuration', () => {
   }
 
   const findAndroidPermission = (name: string) =>
-    listAndroidPermissions().find((entry) => entry['android:name'] === `android.permission.${name}`);
+    listAndroidPermissions().find(
+      (entry) => entry['android:name'] === `android.permission.${name}`,
+    );
 
   test('Android requests only the permissions that the app uses', () => {
     const names = listAndroidPermissions().map((entry) => entry['android:name'].split('.').at(-1));
@@ -44,13 +47,17 @@ describe('the resolved native configuration', () => {
   });
 
   test('Android 12 and later scan without the location', () => {
-    expect(findAndroidPermission('BLUETOOTH_SCAN')['android:usesPermissionFlags']).toBe('neverForLocation');
+    expect(findAndroidPermission('BLUETOOTH_SCAN')['android:usesPermissionFlags']).toBe(
+      'neverForLocation',
+    );
     expect(findAndroidPermission('ACCESS_FINE_LOCATION')['android:maxSdkVersion']).toBe('30');
     expect(findAndroidPermission('ACCESS_COARSE_LOCATION')['android:maxSdkVersion']).toBe('30');
   });
 
   test('Android allows plain HTTP in a release build', () => {
-    expect(loadNativeFiles().manifest.application[0].$['android:usesCleartextTraffic']).toBe('true');
+    expect(loadNativeFiles().manifest.application[0].$['android:usesCleartextTraffic']).toBe(
+      'true',
+    );
   });
 
   test('Android makes no cloud backup', () => {
@@ -59,7 +66,9 @@ describe('the resolved native configuration', () => {
 
   test('iOS explains exactly Bluetooth and the local network', () => {
     const entries = Object.entries(loadNativeFiles().infoPlist);
-    const purposes = Object.fromEntries(entries.filter(([key]) => key.endsWith('UsageDescription')));
+    const purposes = Object.fromEntries(
+      entries.filter(([key]) => key.endsWith('UsageDescription')),
+    );
 
     expect(purposes).toEqual({
       NSBluetoothAlwaysUsageDescription: expect.stringMatching(/^Swashlink .*receiver/),
@@ -75,7 +84,12 @@ describe('the resolved native configuration', () => {
   });
 
   test('iOS links the module that excludes the data from iCloud backups', () => {
-    const { modules } = runJsonCommand('expo-modules-autolinking', 'resolve', '--platform', 'apple');
+    const { modules } = runJsonCommand(
+      'expo-modules-autolinking',
+      'resolve',
+      '--platform',
+      'apple',
+    );
 
     const subscribers = modules.flatMap((module) => module.appDelegateSubscribers);
 

@@ -29,7 +29,8 @@ function isMatch(request: LoggedRequest, matcher: RequestMatcher): boolean {
 
 function readValue(configuration: Configuration, key: SettingKey, bank: number | null) {
   const value = readBankValues(configuration, [key], bank ?? 0)[formatAddressId({ key, bank })];
-  if (value === undefined) throw new Error(`The controller has no key=${key} with bank=${bank ?? 'null'}`);
+  if (value === undefined)
+    throw new Error(`The controller has no key=${key} with bank=${bank ?? 'null'}`);
   return value;
 }
 

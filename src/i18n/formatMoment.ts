@@ -11,5 +11,8 @@ export function formatDay(timeMs: number, nowMs: number): string {
 
 /** Returns the day and the time, such as "today at 14:05". */
 export function formatMoment(timeMs: number, nowMs: number): string {
-  return i18n.t('controls.moment', { day: formatDay(timeMs, nowMs), time: format(timeMs, 'HH:mm') });
+  return i18n.t('controls.moment', {
+    day: formatDay(timeMs, nowMs),
+    time: format(timeMs, 'HH:mm'),
+  });
 }

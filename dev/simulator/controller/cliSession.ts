@@ -27,7 +27,9 @@ export function readCliSettings(configuration: Configuration): CliSettings {
   const entries = (['global', 'pid', 'rate'] as const).flatMap((scope) =>
     (scope === 'global' ? [null] : range(board.bankCounts[scope])).flatMap((bank) => {
       const values = { ...CLI_ONLY_DEFAULTS[apiVersion][scope], ...cliValues[scope][bank ?? 0] };
-      return Object.entries(values).map(([key, value]) => [formatAddressId({ key, bank }), value] as const);
+      return Object.entries(values).map(
+        ([key, value]) => [formatAddressId({ key, bank }), value] as const,
+      );
     }),
   );
   return Object.fromEntries(entries);
@@ -78,7 +80,12 @@ function runSet({ ram }: ControllerState, assignment: string): string {
   return isWritten ? `${name} set to ${value}` : formatError('set', 'INVALID NAME');
 }
 
-function runBankSelection(state: ControllerState, command: string, kind: BankKind, argument: string) {
+function runBankSelection(
+  state: ControllerState,
+  command: string,
+  kind: BankKind,
+  argument: string,
+) {
   const bank = argument === '' ? state.ram.activeBanks[kind] : Number(argument);
   if (!range(state.ram.board.bankCounts[kind]).includes(bank)) {
     return formatError(command, 'PROFILE OUTSIDE OF RANGE');

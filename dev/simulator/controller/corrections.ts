@@ -104,7 +104,10 @@ function correctMixer(configuration: Configuration): void {
   }
   const mixer = configuration.getPayload(Msp.mixerConfig);
   const collective = configuration.getPayload(Msp.mixerInputs).subarray(24);
-  const collectiveLimit = Math.max(Math.abs(getS16(collective, 2)), Math.abs(getS16(collective, 4)));
+  const collectiveLimit = Math.max(
+    Math.abs(getS16(collective, 2)),
+    Math.abs(getS16(collective, 4)),
+  );
   const totalLimit = getU16(mixer, 9);
   if (totalLimit > 0) set16(mixer, 9, Math.max(totalLimit, collectiveLimit + MIN_CYCLIC_TRAVEL));
 }

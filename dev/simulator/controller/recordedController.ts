@@ -65,7 +65,8 @@ export class RecordedController implements MspEndpoint {
     const request = bytesToHex(payload);
     const bank = id === Msp.rates ? this.activeBanks.rate : this.activeBanks.pid;
     const match = this.reads.find(
-      (read) => read.id === id && (read.request ?? '') === request && (read.profile ?? bank) === bank,
+      (read) =>
+        read.id === id && (read.request ?? '') === request && (read.profile ?? bank) === bank,
     );
     return match ? hexToBytes(match.reply) : 'error';
   }

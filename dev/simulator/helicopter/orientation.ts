@@ -43,7 +43,11 @@ export function senseMotion(
   configuration: Configuration,
 ): { attitude: AxisValues; rates: AxisValues; up: Vector } {
   const payload = configuration.getPayload(Msp.boardAlignment);
-  const alignment = { roll: getS16(payload, 0), pitch: getS16(payload, 2), yaw: getS16(payload, 4) };
+  const alignment = {
+    roll: getS16(payload, 0),
+    pitch: getS16(payload, 2),
+    yaw: getS16(payload, 4),
+  };
   const senseVector = (vector: Vector) =>
     convertBoardToModel(convertModelToBoard(vector, airframe.boardRotation), alignment);
 

@@ -39,7 +39,12 @@ export const RED_700: HelicopterDefinition = {
       { direction: -1, centreUs: 1523, throwUs: 500 },
       { direction: 1, centreUs: 760, throwUs: 250 },
     ],
-    linkageRatios: { collective: 1000 / 940, roll: 1000 / 540, pitch: 1000 / 540, tail: -1000 / 820 },
+    linkageRatios: {
+      collective: 1000 / 940,
+      roll: 1000 / 540,
+      pitch: 1000 / 540,
+      tail: -1000 / 820,
+    },
     cellCount: 12,
   },
   getSettings: (apiVersion) => ({

@@ -11,7 +11,12 @@ export const TRAINER_380: HelicopterDefinition = {
   controllerUid: '0041001f3233510d38330380',
   airframe: {
     servos: Array.from({ length: 4 }, () => ({ direction: 1, centreUs: 1520, throwUs: 500 })),
-    linkageRatios: { collective: 1000 / 780, roll: 1000 / 460, pitch: 1000 / 460, tail: 1000 / 650 },
+    linkageRatios: {
+      collective: 1000 / 780,
+      roll: 1000 / 460,
+      pitch: 1000 / 460,
+      tail: 1000 / 650,
+    },
   },
   getSettings: (apiVersion) => ({
     ...COMMON_TABLES,

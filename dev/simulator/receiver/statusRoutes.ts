@@ -64,7 +64,9 @@ function describeController({ board, bankGuard }: StatusContext): object {
 function countPackets(board: Board): number {
   const ageMs = getPacketAgeMs(board);
   const lastPacketTimeMs = board.clock.getTimeMs() - ageMs;
-  return ageMs < 0 ? 0 : 1 + Math.max(0, Math.floor((lastPacketTimeMs - board.bootTimeMs) / PACKET_INTERVAL_MS));
+  return ageMs < 0
+    ? 0
+    : 1 + Math.max(0, Math.floor((lastPacketTimeMs - board.bootTimeMs) / PACKET_INTERVAL_MS));
 }
 
 function describeSimulatorInput(board: Board): object {

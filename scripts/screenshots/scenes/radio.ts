@@ -87,14 +87,22 @@ export const scenes: Scene[] = [
     await pressButton(page, 'UART 3 function');
     await pressControl(page, 'radio', 'External logger');
   }),
-  defineScene('ports-refusal', async (page) => {
-    await openWithTransmitter(page, 'Ports');
-    await pressButton(page, 'USB function');
-  }, false),
-  defineScene('orientation-calibration', async (page) => {
-    await openLivePage(page, 'Orientation');
-    await pressButton(page, 'Calibrate level');
-  }, false),
+  defineScene(
+    'ports-refusal',
+    async (page) => {
+      await openWithTransmitter(page, 'Ports');
+      await pressButton(page, 'USB function');
+    },
+    false,
+  ),
+  defineScene(
+    'orientation-calibration',
+    async (page) => {
+      await openLivePage(page, 'Orientation');
+      await pressButton(page, 'Calibrate level');
+    },
+    false,
+  ),
   defineScene('switches-empty', async (page) => {
     await startDemo(page);
     await pressDemoControl(page, 'switch', 'Empty controller');

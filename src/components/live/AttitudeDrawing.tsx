@@ -74,7 +74,11 @@ function AttitudeDial({ axis, degrees }: { readonly axis: Axis; readonly degrees
         <G transform={`rotate(${degrees ?? 0})`} strokeLinecap="round" strokeLinejoin="round">
           <Path d={frame} stroke={colors.textSecondary} strokeWidth={2.5} fill="none" />
           <Path d={body} fill={degrees === null ? colors.outline : colors[axis]} />
-          <Path d={rotor} stroke={degrees === null ? colors.outline : colors.text} strokeWidth={2.5} />
+          <Path
+            d={rotor}
+            stroke={degrees === null ? colors.outline : colors.text}
+            strokeWidth={2.5}
+          />
         </G>
       </DialFace>
       <View>
@@ -101,7 +105,7 @@ function DialFace({ hasHorizon, children }: DialFaceProps) {
       <Svg width="100%" height="100%" viewBox="-50 -50 100 100">
         <Circle r={49} fill={colors.page} />
         {hasHorizon && <Path d="M-49 0A49 49 0 0 0 49 0Z" fill={colors.divider} />}
-<Circle r={49} fill="none" stroke={colors.divider} />
+        <Circle r={49} fill="none" stroke={colors.divider} />
         <Path d="M0 -49V-44M0 49V44M-49 0H-44M49 0H44" stroke={colors.outline} strokeWidth={1.5} />
         {children}
       </Svg>

@@ -13,9 +13,11 @@ import { ChartLabel } from '../charts/ChartLabel';
 const HEIGHT = 170;
 
 /** Both outlines are in their own plane, with the nose or the arrow along +x. */
-const CANOPY_OUTLINE = 'M125 0C105 30 50 52 -10 52C-45 52 -62 30 -66 8V-8C-62 -30 -45 -52 -10 -52C50 -52 105 -30 125 0Z';
+const CANOPY_OUTLINE =
+  'M125 0C105 30 50 52 -10 52C-45 52 -62 30 -66 8V-8C-62 -30 -45 -52 -10 -52C50 -52 105 -30 125 0Z';
 const FRAME_LINES = 'M-66 0H-175M-175 -16V16M-196 -16H-154M-50 68H70M-50 -68H70';
-const BOARD_OUTLINE = 'M-38 -28H38Q42 -28 42 -24V24Q42 28 38 28H-38Q-42 28 -42 24V-24Q-42 -28 -38 -28Z';
+const BOARD_OUTLINE =
+  'M-38 -28H38Q42 -28 42 -24V24Q42 28 38 28H-38Q-42 28 -42 24V-24Q-42 -28 -38 -28Z';
 const ARROW_OUTLINE = 'M30 0L6 19V8H-26V-8H6V-19Z';
 
 /** A view from above, behind and to the right of the model. */
@@ -46,11 +48,22 @@ export function BoardDrawing({ alignment }: { readonly alignment: BoardAlignment
           <Circle cx={-175} cy={-16} r={5} fill={colors.outline} />
         </G>
         <G transform={board.transform} strokeLinejoin="round">
-          <Path d={BOARD_OUTLINE} fill={board.isTopVisible ? colors.accent : colors.divider} stroke={colors.accent} strokeWidth={2} />
+          <Path
+            d={BOARD_OUTLINE}
+            fill={board.isTopVisible ? colors.accent : colors.divider}
+            stroke={colors.accent}
+            strokeWidth={2}
+          />
           {board.isTopVisible ? (
             <Path d={ARROW_OUTLINE} fill={colors.onAccent} />
           ) : (
-            <Path d={ARROW_OUTLINE} fill="none" stroke={colors.text} strokeWidth={2} strokeDasharray="4 3" />
+            <Path
+              d={ARROW_OUTLINE}
+              fill="none"
+              stroke={colors.text}
+              strokeWidth={2}
+              strokeDasharray="4 3"
+            />
           )}
         </G>
         <ChartLabel x={122} y={-50} anchor="middle">

@@ -58,7 +58,12 @@ export function ChannelBar({ label, ...trackProps }: ChannelBarProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { height: spacing.sm, marginVertical: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.divider },
+  track: {
+    height: spacing.sm,
+    marginVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.divider,
+  },
   centreMark: {
     position: 'absolute',
     left: '50%',
@@ -67,6 +72,19 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: 1,
     backgroundColor: colors.outline,
   },
-  fill: { position: 'absolute', top: 0, bottom: 0, opacity: opacities.disabled, borderRadius: radii.pill },
-  marker: { position: 'absolute', top: -spacing.xs, bottom: -spacing.xs, width: spacing.xs, marginLeft: -spacing.xs / 2, borderRadius: radii.pill },
+  fill: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    opacity: opacities.disabled,
+    borderRadius: radii.pill,
+  },
+  marker: {
+    position: 'absolute',
+    top: -spacing.xs,
+    bottom: -spacing.xs,
+    width: spacing.xs,
+    marginLeft: -spacing.xs / 2,
+    borderRadius: radii.pill,
+  },
 }));

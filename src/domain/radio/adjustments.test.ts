@@ -110,7 +110,10 @@ describe('bank switch', () => {
   });
 
   test('is not recognised when the two banks are on different channels', () => {
-    const values = createValues(createMappedRow(2, 0, THREE_BANKS), createMappedRow(1, 1, THREE_BANKS));
+    const values = createValues(
+      createMappedRow(2, 0, THREE_BANKS),
+      createMappedRow(1, 1, THREE_BANKS),
+    );
 
     expect(findBankSwitchRow(values)).toBeNull();
   });

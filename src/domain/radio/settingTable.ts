@@ -1,8 +1,4 @@
-import {
-  getNumber,
-  type SettingKey,
-  type SettingValues,
-} from '../settings/settingValues';
+import { getNumber, type SettingKey, type SettingValues } from '../settings/settingValues';
 
 type TableRow<Column extends string> = Readonly<Record<Column, number>>;
 

@@ -9,7 +9,8 @@ export const connect = {
     controller: 'Read firmware and armed state',
   },
   armed: 'The model is armed. Disarm it, then try again.',
-  updateRotorflight: 'Update the flight controller with the Rotorflight Configurator, then try again.',
+  updateRotorflight:
+    'Update the flight controller with the Rotorflight Configurator, then try again.',
   otherOptions: 'Other things to try',
   wake: {
     title: 'Wake a new flight controller',

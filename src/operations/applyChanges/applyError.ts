@@ -1,7 +1,12 @@
 import { CodedError } from '../../domain/codedError';
 
 export class ApplyError extends CodedError<
-  'invalidValue' | 'changedElsewhere' | 'cutsLink' | 'invalidPorts' | 'invalidChannelMap' | 'storageFailed'
+  | 'invalidValue'
+  | 'changedElsewhere'
+  | 'cutsLink'
+  | 'invalidPorts'
+  | 'invalidChannelMap'
+  | 'storageFailed'
 > {}
 
 /** Returns an expected failure as a value, and rethrows anything else. */

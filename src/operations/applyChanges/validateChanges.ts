@@ -97,7 +97,10 @@ export async function verifyPortRules(
 }
 
 /** The firmware stores a map that puts two controls on one channel. Reads it only if it changes. */
-export async function verifyChannelMap(link: FcLink, changes: readonly SettingChange[]): Promise<void> {
+export async function verifyChannelMap(
+  link: FcLink,
+  changes: readonly SettingChange[],
+): Promise<void> {
   if (!changes.some(({ key }) => CHANNEL_MAP_KEYS.includes(key))) return;
   const values = await link.readSettings(CHANNEL_MAP_KEYS.map((key) => ({ key, bank: null })));
   const map = getChannelMap(mergeChanges(values, changes));

@@ -20,7 +20,8 @@ export function toUpdateError(error: unknown): unknown {
   if (!(error instanceof Error)) return error;
   const { message } = error;
   if (isLinkError(error, 'armed')) return new FirmwareError('firmwareArmed', message);
-  if (isLinkError(error, 'transmitterOn')) return new FirmwareError('firmwareTransmitterOn', message);
+  if (isLinkError(error, 'transmitterOn'))
+    return new FirmwareError('firmwareTransmitterOn', message);
   if (isLinkError(error, 'rejected')) return new FirmwareError('firmwareRejected', message);
   return isConnectionLoss(error) ? new FirmwareError('firmwareInterrupted', message) : error;
 }
@@ -46,7 +47,10 @@ async function confirmVersion(
   }
   if (device === null) return { outcome: 'unconfirmed' };
   if (version === context.image.version) return { outcome: 'updated', version };
-  const error = new FirmwareError('firmwareNotStarted', `The board restarted with version=${version}`);
+  const error = new FirmwareError(
+    'firmwareNotStarted',
+    `The board restarted with version=${version}`,
+  );
   return { outcome: 'unchanged', version, error };
 }
 

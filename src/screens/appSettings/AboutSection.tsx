@@ -12,8 +12,17 @@ export function AboutSection() {
   return (
     <>
       <Section title={t('appSettings.about.title')}>
-        <ListRow accessible icon="information-outline" title={t('appSettings.about.version')} value={appVersion} />
-        <ListRow icon="scale-balance" title={t('appSettings.licences.title')} onPress={() => navigation.navigate('Licences')} />
+        <ListRow
+          accessible
+          icon="information-outline"
+          title={t('appSettings.about.version')}
+          value={appVersion}
+        />
+        <ListRow
+          icon="scale-balance"
+          title={t('appSettings.licences.title')}
+          onPress={() => navigation.navigate('Licences')}
+        />
       </Section>
       <Text variant="caption" color="textSecondary" align="center">
         {t('appSettings.about.independence')}

@@ -46,7 +46,9 @@ export class SummaryReader {
   formatValue(key: SettingKey, format?: { decimalCount: number }): string | undefined {
     const def = getCatalog(this.apiVersion).get(key);
     const value = this.getNumber(key);
-    return def && value !== undefined ? formatSettingValue({ ...def, ...format }, value) : undefined;
+    return def && value !== undefined
+      ? formatSettingValue({ ...def, ...format }, value)
+      : undefined;
   }
 
   countNonZero(keys: readonly SettingKey[]): number | undefined {
