@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { HOLD_STEP_DEGREES } from '../../domain/bench/holdTarget';
 import { formatDegrees } from '../../i18n/formatDegrees';
 import { radii, spacing } from '../../theme/tokens';
+import { useIsCompact } from '../../theme/useIsCompact';
 
 const STEP_BUTTON_SIZE = 56;
 
@@ -33,6 +34,7 @@ export function AngleControl({
 }: AngleControlProps) {
   const { t } = useTranslation();
   const [isTyping, setIsTyping] = useState(false);
+  const readoutVariant = useIsCompact() ? 'tabTitle' : 'display';
   const label = t('bench.angle');
 
   function changeAngle(newDegrees: number) {
@@ -59,7 +61,7 @@ export function AngleControl({
             onPress={() => setIsTyping(true)}
             style={styles.readout}
           >
-            <Text variant="display" align="center" numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant={readoutVariant} align="center" numberOfLines={1} adjustsFontSizeToFit>
               {formatDegrees(degrees)}
             </Text>
           </Touchable>
