@@ -6,7 +6,7 @@ import { mapValues } from 'es-toolkit';
 import { decodeFlight } from '../src/domain/blackbox/decodeFlight';
 import { computeFieldStatistics } from '../src/domain/blackbox/decoder/fieldStatistics';
 import { type FileLog, openLogFile } from '../src/domain/blackbox/logFile';
-import { createTimeSlicer } from '../src/domain/blackbox/timeSlicer';
+import { createTimeSlicer } from '../src/domain/timeSlicer';
 import { diagnoseVibration } from '../src/domain/blackbox/vibration/diagnosis';
 import { computeSpectra, type Spectrum } from '../src/domain/blackbox/vibration/spectrum';
 import type { ByteSource } from '../src/domain/byteSource';

@@ -1,6 +1,6 @@
 import type { LogData } from '../domain/blackbox/decoder/decodeLog';
 import type { StoredLog } from '../domain/blackbox/storedLog';
-import type { YieldIfDue } from '../domain/blackbox/timeSlicer';
+import type { YieldIfDue } from '../domain/timeSlicer';
 import { type FileStore, getModelDirectory } from './fileStore';
 
 const FILL_CHUNK_BYTES = 262_144;

@@ -11,7 +11,7 @@ import {
   type StateChange,
   type StateName,
 } from './flight';
-import type { YieldIfDue } from './timeSlicer';
+import type { YieldIfDue } from '../timeSlicer';
 
 /** The firmware logs these as 0 when their sensor or the governor is absent. */
 const SENSOR_FIELDS: readonly string[] = ['headspeed', 'govTarget', 'tailspeed', 'Vbat', 'EscV'];

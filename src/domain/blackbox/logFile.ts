@@ -6,7 +6,7 @@ import { findIntraSequence } from './decoder/intraFrameSearch';
 import { START_LINE } from './decoder/logFormat';
 import { readLogHeader } from './decoder/logHeader';
 import { LogError } from './logError';
-import type { YieldIfDue } from './timeSlicer';
+import type { YieldIfDue } from '../timeSlicer';
 
 const MAX_FILE_MEGABYTES = 256;
 const MAX_LOG_COUNT = 1000;

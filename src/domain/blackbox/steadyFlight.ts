@@ -2,7 +2,7 @@ import { meanBy, sortBy } from 'es-toolkit';
 
 import { computeDeviation, computeMean, getWindowSize, listWindowStarts } from './columnWindows';
 import type { Flight } from './flight';
-import type { YieldIfDue } from './timeSlicer';
+import type { YieldIfDue } from '../timeSlicer';
 
 const MIN_HEAD_SPEED_RPM = 500;
 const HEAD_SPEED_TOLERANCE = 0.015;

@@ -2,7 +2,7 @@ import { decodeFlight } from '../../domain/blackbox/decodeFlight';
 import { countRemainingBytes } from '../../domain/blackbox/download/downloadPlan';
 import type { Flight } from '../../domain/blackbox/flight';
 import type { StoredLog } from '../../domain/blackbox/storedLog';
-import { createTimeSlicer } from '../../domain/blackbox/timeSlicer';
+import { createTimeSlicer } from '../../domain/timeSlicer';
 import { computeSpectra, type Spectrum } from '../../domain/blackbox/vibration/spectrum';
 import { openStoredLog } from '../../storage/logFileStore';
 import type { StorageContext } from '../operationContext';

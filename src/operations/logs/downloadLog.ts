@@ -15,7 +15,7 @@ import type {
 } from '../../domain/blackbox/download/downloadProgress';
 import { estimateDownloadMs } from '../../domain/blackbox/download/downloadTime';
 import type { StoredLog } from '../../domain/blackbox/storedLog';
-import { createTimeSlicer } from '../../domain/blackbox/timeSlicer';
+import { createTimeSlicer } from '../../domain/timeSlicer';
 import type { LogSink } from '../../link/logAccess';
 import { allocateLogFile, getLogPath } from '../../storage/logFileStore';
 import { updateDownloadedRanges } from '../../storage/logRepository';

@@ -7,7 +7,7 @@ import {
   isWhollyDownloaded,
   type StoredLog,
 } from '../../domain/blackbox/storedLog';
-import { createTimeSlicer, type YieldIfDue } from '../../domain/blackbox/timeSlicer';
+import { createTimeSlicer, type YieldIfDue } from '../../domain/timeSlicer';
 import type { ByteSource } from '../../domain/byteSource';
 import { formatFileStem } from '../../domain/formatFileStem';
 import type { SharedFile } from '../../services';

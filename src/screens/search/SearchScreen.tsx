@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useLatestCallback } from '../../components/useLatestCallback';
-import { createTimeSlicer } from '../../domain/blackbox/timeSlicer';
+import { createTimeSlicer } from '../../domain/timeSlicer';
 import type { Model } from '../../domain/model';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../state/useAppState';

@@ -1,5 +1,5 @@
 import { once } from 'es-toolkit';
-import type { YieldIfDue } from '../../domain/blackbox/timeSlicer';
+import type { YieldIfDue } from '../../domain/timeSlicer';
 import {
   createSearchIndex,
   searchTargets,

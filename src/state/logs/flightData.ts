@@ -5,7 +5,7 @@ import type { Axis, Flight } from '../../domain/blackbox/flight';
 import { LogError } from '../../domain/blackbox/logError';
 import { analyzeAllAxes, type AxisResponse } from '../../domain/blackbox/response/stickResponse';
 import type { StoredLog } from '../../domain/blackbox/storedLog';
-import { createTimeSlicer } from '../../domain/blackbox/timeSlicer';
+import { createTimeSlicer } from '../../domain/timeSlicer';
 import { type FlightSummary, summarizeFlight } from '../../domain/blackbox/traces/flightSummary';
 import { buildTraces, type Traces } from '../../domain/blackbox/traces/traces';
 import {

@@ -1,6 +1,6 @@
 import type { ByteSource } from '../../byteSource';
 import { type ByteRange, mergeRanges } from '../byteRanges';
-import type { YieldIfDue } from '../timeSlicer';
+import type { YieldIfDue } from '../../timeSlicer';
 import { FrameDecoder, type FrameListener, WINDOW_BYTES } from './frameDecoder';
 import { MAX_FRAME_BYTES } from './logFormat';
 import type { LogHeader } from './logHeader';

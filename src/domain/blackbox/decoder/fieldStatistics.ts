@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import type { YieldIfDue } from '../timeSlicer';
+import type { YieldIfDue } from '../../timeSlicer';
 import { decodeLog, type LogData } from './decodeLog';
 import { ENCODING } from './logFormat';
 import { getHeaderNumbers } from './logHeader';

@@ -1,6 +1,6 @@
 import { mean } from 'es-toolkit';
 
-import type { YieldIfDue } from '../timeSlicer';
+import type { YieldIfDue } from '../../timeSlicer';
 import type { WindowedFft } from '../windowedFft';
 
 /** Wiener regularisation, as a share of the mean input power. */

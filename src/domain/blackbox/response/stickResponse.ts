@@ -2,7 +2,7 @@ import { mean, meanBy, range, sumBy } from 'es-toolkit';
 
 import { getWindowSize, listWindowStarts } from '../columnWindows';
 import { type Axis, type Flight, getStateAt, isPossiblyAirborne } from '../flight';
-import type { YieldIfDue } from '../timeSlicer';
+import type { YieldIfDue } from '../../timeSlicer';
 import { WindowedFft } from '../windowedFft';
 import { type AxisSignals, estimateStepResponse, type StepResponse } from './stepResponse';
 

@@ -10,7 +10,7 @@ import {
   getStateAt,
 } from '../flight';
 import { findSteadySegments, groupByHeadSpeed } from '../steadyFlight';
-import type { YieldIfDue } from '../timeSlicer';
+import type { YieldIfDue } from '../../timeSlicer';
 
 export const SAMPLE_PERIOD_MS = 100;
 const GOVERNOR_ACTIVE_STATE = 4;

@@ -1,7 +1,7 @@
 import { groupBy, maxBy, minBy } from 'es-toolkit';
 
 import { type Flight, getFrameTimeMs, isPossiblyAirborne } from '../flight';
-import type { YieldIfDue } from '../timeSlicer';
+import type { YieldIfDue } from '../../timeSlicer';
 import {
   type FlightSample,
   type GovernedSample,

@@ -1,4 +1,4 @@
-import type { YieldIfDue } from '../timeSlicer';
+import type { YieldIfDue } from '../../timeSlicer';
 
 /** An empty bucket has a minimum above its maximum, so merging buckets needs no special case. */
 const EMPTY_MINIMUM = 32_767;

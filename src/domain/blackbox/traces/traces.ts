@@ -1,5 +1,5 @@
 import { type ColumnName, findFrameIndex, type Flight, getFrameTimeMs } from '../flight';
-import type { YieldIfDue } from '../timeSlicer';
+import type { YieldIfDue } from '../../timeSlicer';
 import { buildLevels, createLevel, fillLevels, type TraceLevel } from './traceLevels';
 
 const MIN_BUCKET_US = 8000;

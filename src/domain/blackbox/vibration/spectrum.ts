@@ -3,7 +3,7 @@ import { meanBy } from 'es-toolkit';
 import { computeMean, getWindowSize, listWindowStarts } from '../columnWindows';
 import { type Axis, type Flight, isPossiblyAirborne } from '../flight';
 import { findSteadySegments, groupByHeadSpeed } from '../steadyFlight';
-import type { YieldIfDue } from '../timeSlicer';
+import type { YieldIfDue } from '../../timeSlicer';
 import { WindowedFft } from '../windowedFft';
 import { computeFloor, findPeaks, type Peak, type PowerSpectrum } from './peaks';
 

@@ -1,4 +1,4 @@
-import { type Clock, waitForDuration } from '../clock';
+import { type Clock, waitForDuration } from './clock';
 
 const TIME_SLICE_MS = 8;
 
@@ -9,7 +9,7 @@ export type YieldIfDue = () => Promise<void>;
 export function createTimeSlicer(clock: Clock, signal?: AbortSignal): YieldIfDue {
   let sliceStartMs = clock.getTimeMs();
   return async () => {
-    if (signal?.aborted) throw new Error('Log processing was aborted by its signal');
+    if (signal?.aborted) throw new Error('The computation was aborted by its signal');
     if (clock.getTimeMs() - sliceStartMs < TIME_SLICE_MS) return;
     await waitForDuration(clock, 0);
     sliceStartMs = clock.getTimeMs();
