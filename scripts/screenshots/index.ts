@@ -72,7 +72,7 @@ async function captureVariants(
     const fileName = `${name}.${variant.colorScheme}.${variant.viewport.width}.png`;
     await applyVariant(page, variant);
     if (isFullPage) await extendViewport(page, variant.viewport);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' });
   }
   await applyVariant(page, DEFAULT_VARIANT);
 }
