@@ -1,5 +1,6 @@
 import type { ByteRange } from '../domain/blackbox/byteRanges';
 import { createCachedSource } from '../domain/blackbox/download/cachedSource';
+import { withCompressionBackoff } from '../domain/blackbox/download/compressionBackoff';
 import { findPreviousLog, type FlashLog } from '../domain/blackbox/download/logFinder';
 import { LogError } from '../domain/blackbox/logError';
 import { computeLogIdentity, getIdentityByteCount } from '../domain/blackbox/logIdentity';
@@ -40,18 +41,21 @@ function assertNotAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new LinkError('cancelled', 'The log transfer was cancelled');
 }
 
-async function readChunk(flash: FlashCalls, address: number, signal: AbortSignal | undefined) {
-  assertNotAborted(signal);
-  const readFlash = () => flash.readFlash(address, MAX_READ_BYTES, { allowCompression: true });
-  // A download is thousands of reads, so one lost reply must not end it.
-  const bytes = await readFlash().catch((error: unknown) => {
-    if (!isLinkError(error, 'timeout', 'invalidResponse')) throw error;
-    return readFlash();
+function createChunkReader(flash: FlashCalls, signal: AbortSignal | undefined) {
+  return withCompressionBackoff(async (address, allowCompression) => {
+    assertNotAborted(signal);
+    const readFlash = () => flash.readFlash(address, MAX_READ_BYTES, { allowCompression });
+    // A download is thousands of reads, so one lost reply must not end it.
+    const bytes = await readFlash().catch((error: unknown) => {
+      if (!isLinkError(error, 'timeout', 'invalidResponse')) throw error;
+      return readFlash();
+    });
+    // The caller aborts when the connection changes, after which `address` can mean other bytes.
+    assertNotAborted(signal);
+    if (bytes.length === 0)
+      throw new LinkError('invalidResponse', `No bytes at address=${address}`);
+    return bytes;
   });
-  // The caller aborts when the connection changes, after which `address` can mean other bytes.
-  assertNotAborted(signal);
-  if (bytes.length === 0) throw new LinkError('invalidResponse', `No bytes at address=${address}`);
-  return bytes;
 }
 
 export async function listFlashLogs(
@@ -59,7 +63,7 @@ export async function listFlashLogs(
   { endAddress, maxCount = Infinity, signal }: ListLogsOptions = {},
 ): Promise<FlashLog[]> {
   const sizeBytes = endAddress ?? (await flash.readFlashSummary()).usedBytes;
-  const source = createCachedSource(sizeBytes, (address) => readChunk(flash, address, signal));
+  const source = createCachedSource(sizeBytes, createChunkReader(flash, signal));
   const logs: FlashLog[] = [];
   while (logs.length < maxCount) {
     const log = await findPreviousLog(source, logs.at(-1)?.flashRange.start ?? sizeBytes);
@@ -70,8 +74,9 @@ export async function listFlashLogs(
 }
 
 function createLogReader(flash: FlashCalls, { start, end }: ByteRange, signal?: AbortSignal) {
+  const readChunk = createChunkReader(flash, signal);
   return async (offset: number) =>
-    (await readChunk(flash, start + offset, signal)).subarray(0, end - start - offset);
+    (await readChunk(start + offset)).subarray(0, end - start - offset);
 }
 
 export async function downloadFlashLog(

@@ -4,7 +4,7 @@ import { computeDeviation, computeMean, getWindowSize, listWindowStarts } from '
 import type { Flight } from './flight';
 import type { YieldIfDue } from '../timeSlicer';
 
-const MIN_HEAD_SPEED_RPM = 500;
+export const MIN_HEAD_SPEED_RPM = 500;
 const HEAD_SPEED_TOLERANCE = 0.015;
 const MAX_GROUP_COUNT = 6;
 
@@ -14,9 +14,9 @@ export interface SteadySegment {
   readonly headSpeedRpm: number;
 }
 
-export interface HeadSpeedGroup {
+export interface HeadSpeedGroup<Member> {
   readonly headSpeedRpm: number;
-  readonly segments: readonly SteadySegment[];
+  readonly members: readonly Member[];
 }
 
 export async function findSteadySegments(
@@ -52,13 +52,15 @@ function findLargestCluster(ascendingRpm: readonly number[]) {
 }
 
 /** Returns the groups largest first. */
-export function groupByHeadSpeed(segments: readonly SteadySegment[]): HeadSpeedGroup[] {
-  const remaining = sortBy(segments, ['headSpeedRpm']);
-  const groups: HeadSpeedGroup[] = [];
+export function groupByHeadSpeed<Member extends { readonly headSpeedRpm: number }>(
+  items: readonly Member[],
+): HeadSpeedGroup<Member>[] {
+  const remaining = sortBy(items, ['headSpeedRpm']);
+  const groups: HeadSpeedGroup<Member>[] = [];
   while (remaining.length > 0 && groups.length < MAX_GROUP_COUNT) {
     const { start, end } = findLargestCluster(remaining.map(({ headSpeedRpm }) => headSpeedRpm));
     const members = remaining.splice(start, end - start);
-    groups.push({ headSpeedRpm: meanBy(members, (s) => s.headSpeedRpm), segments: members });
+    groups.push({ headSpeedRpm: meanBy(members, (member) => member.headSpeedRpm), members });
   }
   return groups;
 }

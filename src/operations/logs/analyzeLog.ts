@@ -1,7 +1,8 @@
 import { decodeFlight } from '../../domain/blackbox/decodeFlight';
 import { countRemainingBytes } from '../../domain/blackbox/download/downloadPlan';
+import { surveyFlight } from '../../domain/blackbox/download/flightSurvey';
 import type { Flight } from '../../domain/blackbox/flight';
-import type { StoredLog } from '../../domain/blackbox/storedLog';
+import { isWhollyDownloaded, type StoredLog } from '../../domain/blackbox/storedLog';
 import { createTimeSlicer } from '../../domain/timeSlicer';
 import { computeSpectra, type Spectrum } from '../../domain/blackbox/vibration/spectrum';
 import { openStoredLog } from '../../storage/logFileStore';
@@ -27,10 +28,11 @@ export async function analyzeVibration(
   { clock }: StorageContext,
   log: StoredLog,
   flight: Flight,
-  signal?: AbortSignal,
 ): Promise<VibrationAnalysis> {
-  const spectra = await computeSpectra(flight, createTimeSlicer(clock, signal));
-  const steadySegmentCount = spectra[0]?.segmentCount ?? 0;
-  const isReadyForVerdict = countRemainingBytes({ ...log, steadySegmentCount }).verdict === 0;
+  const yieldIfDue = createTimeSlicer(clock);
+  const spectra = await computeSpectra(flight, yieldIfDue);
+  const isReadyForVerdict =
+    isWhollyDownloaded(log) ||
+    countRemainingBytes(log, await surveyFlight(flight, yieldIfDue)).verdict === 0;
   return { flight, spectra, isReadyForVerdict };
 }

@@ -14,13 +14,14 @@ import type {
   DownloadProgress,
 } from '../../domain/blackbox/download/downloadProgress';
 import { estimateDownloadMs } from '../../domain/blackbox/download/downloadTime';
-import type { StoredLog } from '../../domain/blackbox/storedLog';
+import { type FlightSurvey, surveyFlight } from '../../domain/blackbox/download/flightSurvey';
+import { isWhollyDownloaded, type StoredLog } from '../../domain/blackbox/storedLog';
 import { createTimeSlicer } from '../../domain/timeSlicer';
 import type { LogSink } from '../../link/logAccess';
 import { allocateLogFile, getLogPath } from '../../storage/logFileStore';
 import { updateDownloadedRanges } from '../../storage/logRepository';
 import type { OperationContext } from '../operationContext';
-import { analyzeVibration, decodeStoredLog } from './analyzeLog';
+import { decodeStoredLog } from './analyzeLog';
 
 const SAVE_INTERVAL_MS = 1000;
 
@@ -35,7 +36,6 @@ export interface DownloadOptions {
 class PlannedDownload implements LogSink {
   private stage: DownloadStage = 'header';
   private pendingRanges: ByteRange[] = [];
-  private steadySegmentCount = 0;
   /** The downloaded byte counts at which the plan expects a verdict and the goal. */
   private targetBytes = { verdict: 0, goal: 0 };
   private receivedBytes = 0;
@@ -83,13 +83,13 @@ class PlannedDownload implements LogSink {
   /** Returns false once the goal is reached. */
   private async planNextStep(): Promise<boolean> {
     const { goal } = this.options;
-    if (this.stage === 'header' || this.stage === 'spectrum') await this.countSteadySegments();
-    const state = { ...this.log, steadySegmentCount: this.steadySegmentCount };
-    const step = planDownloadStep(state);
+    if (isWhollyDownloaded(this.log)) return false;
+    const survey = await this.surveyDownloadedRanges();
+    const step = planDownloadStep(this.log, survey);
     if (!step || (step.stage === 'remainder' && goal === 'overview')) return false;
 
     const downloadedBytes = countBytes(this.log.downloadedRanges);
-    const remainingBytes = countRemainingBytes(state);
+    const remainingBytes = countRemainingBytes(this.log, survey);
     this.stage = step.stage;
     this.pendingRanges = [...step.ranges];
     this.targetBytes = {
@@ -100,11 +100,10 @@ class PlannedDownload implements LogSink {
     return true;
   }
 
-  private async countSteadySegments(): Promise<void> {
+  private async surveyDownloadedRanges(): Promise<FlightSurvey> {
     const { context, log, options } = this;
     const flight = await decodeStoredLog(context, log, options.signal);
-    const { spectra } = await analyzeVibration(context, log, flight, options.signal);
-    this.steadySegmentCount = spectra[0]?.segmentCount ?? 0;
+    return surveyFlight(flight, createTimeSlicer(context.clock, options.signal));
   }
 
   private async reportProgress(): Promise<void> {

@@ -20,7 +20,14 @@ export interface LogData {
   readonly ranges?: readonly ByteRange[];
 }
 
+/** A byte range and the main frames in it; both ends are exclusive. */
+interface DecodedRange extends ByteRange {
+  readonly startFrameIndex: number;
+  readonly endFrameIndex: number;
+}
+
 export interface DecodeResult {
+  readonly decodedRanges: readonly DecodedRange[];
   readonly mainFrameCount: number;
   readonly corruptFrameCount: number;
   /** False when bytes are missing, or decoding stopped at a limit. */
@@ -73,15 +80,19 @@ export async function decodeLog(
       end: Math.min(end, source.sizeBytes),
     })),
   );
+  const decodedRanges: DecodedRange[] = [];
   for (const range of frameRanges) {
+    const startFrameIndex = decoder.frameCount;
     decoder.startRange(range.start === header.sizeBytes);
     await decodeRange(decoder, source, range, yieldIfDue);
+    decodedRanges.push({ ...range, startFrameIndex, endFrameIndex: decoder.frameCount });
   }
   decoder.finishLog();
 
   const [firstRange] = frameRanges;
   const hasAllBytes = firstRange?.start === header.sizeBytes && firstRange.end === source.sizeBytes;
   return {
+    decodedRanges,
     mainFrameCount: decoder.frameCount,
     corruptFrameCount: decoder.corruptFrameCount,
     isComplete: hasAllBytes && !hasReachedLimit(decoder),

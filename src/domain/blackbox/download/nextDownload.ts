@@ -1,8 +1,8 @@
 import { countBytes } from '../byteRanges';
-import type { StoredLog } from '../storedLog';
-import { VERDICT_SEGMENT_COUNT } from '../vibration/spectrum';
-import { countRemainingBytes } from './downloadPlan';
+import { isWhollyDownloaded, type StoredLog } from '../storedLog';
+import { countMissingOverviewBytes, countRemainingBytes } from './downloadPlan';
 import type { DownloadGoal } from './downloadProgress';
+import { EMPTY_SURVEY } from './flightSurvey';
 
 export interface NextDownload {
   readonly goal: DownloadGoal;
@@ -12,12 +12,12 @@ export interface NextDownload {
 
 /** Returns the goal to offer for a log, without decoding it; null for a whole log. */
 export function getNextDownload(log: StoredLog): NextDownload | null {
-  // The overview follows the spectrum stage, so a finished overview implies enough segments.
-  const remaining = countRemainingBytes({ ...log, steadySegmentCount: VERDICT_SEGMENT_COUNT });
-  if (remaining.wholeLog === 0) return null;
-  if (remaining.overview === 0) return { goal: 'wholeLog', byteCount: remaining.wholeLog };
+  if (isWhollyDownloaded(log)) return null;
+  const downloadedBytes = countBytes(log.downloadedRanges);
+  // The overview follows the spectrum stage, so a finished overview implies a finished spectrum.
+  const overviewBytes = countMissingOverviewBytes(log);
+  if (overviewBytes === 0) return { goal: 'wholeLog', byteCount: log.sizeBytes - downloadedBytes };
 
-  const total = countRemainingBytes({ ...log, downloadedRanges: [], steadySegmentCount: 0 });
-  const byteCount = Math.max(total.overview - countBytes(log.downloadedRanges), remaining.overview);
-  return { goal: 'overview', byteCount };
+  const totalBytes = countRemainingBytes({ ...log, downloadedRanges: [] }, EMPTY_SURVEY).overview;
+  return { goal: 'overview', byteCount: Math.max(totalBytes - downloadedBytes, overviewBytes) };
 }

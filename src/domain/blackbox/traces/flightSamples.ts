@@ -65,9 +65,9 @@ async function createTargetEstimator(flight: Flight, yieldIfDue: YieldIfDue) {
   const halfWindowSize = getWindowSize(flight.sampleRateHz) / 2;
   const anchors = sortBy(
     groupByHeadSpeed(await findSteadySegments(flight, yieldIfDue))
-      .filter(({ segments }) => segments.length >= MIN_TARGET_SEGMENT_COUNT)
-      .flatMap(({ headSpeedRpm, segments }) =>
-        segments.map(({ start }) => ({ frameIndex: start + halfWindowSize, headSpeedRpm })),
+      .filter(({ members }) => members.length >= MIN_TARGET_SEGMENT_COUNT)
+      .flatMap(({ headSpeedRpm, members }) =>
+        members.map(({ start }) => ({ frameIndex: start + halfWindowSize, headSpeedRpm })),
       ),
     ['frameIndex'],
   );

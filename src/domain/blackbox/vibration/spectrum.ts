@@ -47,10 +47,11 @@ export interface SpectrumOptions {
   readonly shouldIncludeGround?: boolean;
 }
 
-async function selectSegmentGroups(
+/** Returns the segments of each steady head speed, the largest group first. */
+export async function selectSegmentGroups(
   flight: Flight,
   yieldIfDue: YieldIfDue,
-  { shouldIncludeGround = false }: SpectrumOptions,
+  { shouldIncludeGround = false }: SpectrumOptions = {},
 ): Promise<SegmentGroup[]> {
   const size = getWindowSize(flight.sampleRateHz);
   if (!flight.columns.headSpeed) {
@@ -60,12 +61,12 @@ async function selectSegmentGroups(
   const airborneGroups = groupByHeadSpeed(
     segments.filter(({ start }) => isPossiblyAirborne(flight, start + size / 2)),
   );
-  const hasEnoughAirborne = (airborneGroups[0]?.segments.length ?? 0) >= VERDICT_SEGMENT_COUNT;
+  const hasEnoughAirborne = (airborneGroups[0]?.members.length ?? 0) >= VERDICT_SEGMENT_COUNT;
   const groups =
     hasEnoughAirborne && !shouldIncludeGround ? airborneGroups : groupByHeadSpeed(segments);
   return groups.map((group) => ({
     headSpeedRpm: group.headSpeedRpm,
-    starts: group.segments.map(({ start }) => start),
+    starts: group.members.map(({ start }) => start),
   }));
 }
 
