@@ -23,7 +23,7 @@ import { isRefusal } from './refusals';
 import { RequestChannel } from './requestChannel';
 import { SafetyTracker } from './safetyTracker';
 import type { RequestPriority } from './settingCalls';
-import { getPollIntervalMs, pollController, StatusPoller } from './statusPoller';
+import { getPollDeferralMs, getPollIntervalMs, pollController, StatusPoller } from './statusPoller';
 
 interface ConnectionOptions {
   readonly clock: Clock;
@@ -56,7 +56,9 @@ export class LinkConnection implements OperationRunner {
     this.poller = new StatusPoller({
       clock,
       getIntervalMs: () => getPollIntervalMs(this.controllerSession),
-      runPoll: (isFullPoll) => this.runPoll(isFullPoll),
+      getDeferralMs: () => getPollDeferralMs(this.controllerSession),
+      pollController: (isFullPoll) => this.runControllerPoll(isFullPoll),
+      pollBoard: () => this.runBoardPoll(),
     });
   }
 
@@ -181,8 +183,12 @@ export class LinkConnection implements OperationRunner {
   /** A dongle with its own power stays connected while its cable moves to another helicopter. */
   private async verifyStaleUid(session: ControllerSession): Promise<void> {
     if (this.board.device.role !== 'dongle' || !session.msp.isUidStale) return;
+    await this.dropOnWrongController(readVerified(session));
+  }
+
+  private async dropOnWrongController(uidCheck: Promise<unknown>): Promise<void> {
     try {
-      await readVerified(session);
+      await uidCheck;
     } catch (error) {
       if (isLinkError(error, 'wrongController')) this.channel.drop();
       throw error;
@@ -200,16 +206,20 @@ export class LinkConnection implements OperationRunner {
     this.publisher.publishWarnings(session.safety.getWarnings());
   }
 
-  private async runPoll(isFullPoll: boolean): Promise<void> {
-    if (this.options.isTrafficPaused() || this.isCliOpen) return;
-    if (isFullPoll) await this.readDeviceStatus('background');
-    if (this.controllerSession === null || this.session.safety.isAwaitingBoardReturn) return;
-    try {
-      await this.runOperation('background', (session) => pollController(session, isFullPoll));
-    } catch (error) {
-      if (isLinkError(error, 'wrongController')) this.channel.drop();
-      throw error;
-    }
+  private get isPollingSuspended(): boolean {
+    return this.options.isTrafficPaused() || this.isCliOpen;
+  }
+
+  private async runControllerPoll(isFullPoll: boolean): Promise<void> {
+    if (this.isPollingSuspended || this.controllerSession === null) return;
+    if (this.controllerSession.safety.isAwaitingBoardReturn) return;
+    await this.dropOnWrongController(
+      this.runOperation('background', (session) => pollController(session, isFullPoll)),
+    );
+  }
+
+  private async runBoardPoll(): Promise<void> {
+    if (!this.isPollingSuspended) await this.readDeviceStatus('background');
   }
 
   private assertOpen(): void {

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { Clock, Unsubscribe } from '../domain/clock';
 import { CodedError } from '../domain/codedError';
 import type { ControllerSession } from './controllerSession';
@@ -10,16 +11,20 @@ import { confirmBanksIfSwitchMoved, restoreSafeState } from './safetyRecovery';
 const POLL_INTERVAL_MS = 500;
 /** On standard CRSF a status takes 0.6 s, during which the pilot's requests wait. */
 const SLOW_LINK_POLL_INTERVAL_MS = 750;
-/** An armed board refuses a flash read, so a download reports arming by itself. */
-const DOWNLOAD_POLL_INTERVAL_MS = 1500;
+/** A download must still see the bank switch and the board's state. */
+const MAX_DEFERRAL_COUNT = 3;
 const POLLS_PER_FULL_POLL = 4;
 
 export function getPollIntervalMs(session: ControllerSession | null): number {
-  if (session === null) return POLL_INTERVAL_MS;
-  const { board, clock, msp, safety } = session;
-  const isDownloading = clock.getTimeMs() - msp.latestFlashReadTimeMs < POLL_INTERVAL_MS;
-  if (isDownloading && !safety.isHoldRunning) return DOWNLOAD_POLL_INTERVAL_MS;
-  return board.device.linkType === 'crsfStandard' ? SLOW_LINK_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
+  const isSlowLink = session?.board.device.linkType === 'crsfStandard';
+  return isSlowLink ? SLOW_LINK_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
+}
+
+/** An armed board refuses a flash read, so the pause can count from the latest one. */
+export function getPollDeferralMs(session: ControllerSession | null): number {
+  if (session === null || session.safety.isHoldRunning) return 0;
+  const readAgeMs = session.clock.getTimeMs() - session.msp.latestFlashReadTimeMs;
+  return clamp(POLL_INTERVAL_MS - readAgeMs, 0, POLL_INTERVAL_MS);
 }
 
 /** Reads the status and acts on it. A full poll also checks the UID and retries a failed cleanup. */
@@ -48,7 +53,14 @@ export async function pollController(
 interface PollerOptions {
   readonly clock: Clock;
   readonly getIntervalMs: () => number;
-  readonly runPoll: (isFullPoll: boolean) => Promise<void>;
+  readonly getDeferralMs: () => number;
+  readonly pollController: (isFullPoll: boolean) => Promise<void>;
+  readonly pollBoard: () => Promise<void>;
+}
+
+/** An expected failure has already raised its event, and the next poll tries again. */
+function ignoreCodedError(error: unknown): void {
+  if (!(error instanceof CodedError)) throw error;
 }
 
 /** Repeats a poll, with a pause after each so that polls never accumulate. */
@@ -66,24 +78,28 @@ export class StatusPoller {
     this.scheduleNextPoll();
   }
 
-  private scheduleNextPoll(): void {
-    const { clock, getIntervalMs } = this.options;
+  private scheduleNextPoll(delayMs = this.options.getIntervalMs(), deferralCount = 0): void {
+    const { clock, getDeferralMs } = this.options;
     this.cancelTimer?.();
     if (!this.isEnabled || this.isPollRunning) return;
-    this.cancelTimer = clock.setTimer(() => void this.runPoll(), getIntervalMs());
+    this.cancelTimer = clock.setTimer(() => {
+      const deferralMs = deferralCount < MAX_DEFERRAL_COUNT ? getDeferralMs() : 0;
+      if (deferralMs > 0) this.scheduleNextPoll(deferralMs, deferralCount + 1);
+      else void this.runPoll();
+    }, delayMs);
   }
 
   private async runPoll(): Promise<void> {
     this.isPollRunning = true;
     this.pollCount += 1;
+    const isFullPoll = this.pollCount % POLLS_PER_FULL_POLL === 0;
     try {
-      await this.options.runPoll(this.pollCount % POLLS_PER_FULL_POLL === 0);
-    } catch (error) {
-      // An expected failure has already raised its event, and the next poll tries again.
-      if (!(error instanceof CodedError)) throw error;
+      await this.options.pollController(isFullPoll).catch(ignoreCodedError);
     } finally {
       this.isPollRunning = false;
       this.scheduleNextPoll();
     }
+    // The board's state takes 0.2 s. Read within the pause, it does not delay the next status.
+    if (isFullPoll && this.isEnabled) await this.options.pollBoard().catch(ignoreCodedError);
   }
 }

@@ -16,6 +16,7 @@ export const MSP_IDS = {
   adjustmentTable: 52,
   reboot: 68,
   blockArming: 99,
+  status: 101,
   setMixerOverride: 191,
   setPidGains: 202,
   setRates: 204,

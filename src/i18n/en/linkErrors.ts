@@ -1,6 +1,6 @@
 export const linkErrors = {
   unreachable:
-    'The receiver did not answer. Check that it is powered, close by, and not connected to another phone.',
+    'The receiver did not answer. Check that it is powered, disarmed, close by and not connected to another phone.',
   disconnected: 'The Bluetooth connection was lost. Move closer and reconnect.',
   timeout: 'The helicopter took too long to answer. Move closer and try again.',
   invalidResponse: 'The helicopter sent a reply that could not be read. Try again.',
