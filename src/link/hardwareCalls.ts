@@ -27,6 +27,7 @@ export interface SwashAngles {
  */
 export interface OverrideCalls {
   holdSwash(angles: SwashAngles): Promise<void>;
+  /** Rejects with `holdMotorTail` unless a fresh read shows that a servo drives the tail. */
   holdTail(angleDegrees: number): Promise<void>;
   /** `position` is -2000 to 2000; 0 is the centre and 1000 one full `rpos`. */
   holdServo(servoNumber: number, position: number): Promise<void>;

@@ -1,4 +1,5 @@
 import { isApiVersionAtLeast } from '../domain/apiVersion';
+import { hasTailServo, HoldError, SWASH_DEGREES_PER_COUNT, TAIL_DEGREES_PER_COUNT } from '../domain/bench/holdTarget';
 import type { Override } from '../msp/overrides';
 import {
   decodeMixerOverrides,
@@ -10,10 +11,11 @@ import {
   SERVO_OVERRIDE_OFF,
 } from '../msp/overrides';
 import type { MspRequest, ReadResult } from '../msp/requests';
+import { decodeReplies, planReads } from '../msp/settingsCodec';
 import { blockArming, unblockArming } from './armingBlock';
 import { getReply } from './batchedReads';
 import type { ControllerSession, OperationRunner } from './controllerSession';
-import { hasArmingFlag, readVerified, verifyDisarmed } from './controllerSession';
+import { hasArmingFlag, readVerified } from './controllerSession';
 import { FIXED_READS } from './fixedReads';
 import type { MixerAxis, OverrideCalls, Overrides } from './hardwareCalls';
 import { LinkError } from './linkError';
@@ -22,8 +24,6 @@ export const OVERRIDE_READS = [FIXED_READS.mixerOverrides, FIXED_READS.servoOver
 
 /** Input 5 is the throttle, which the app never overrides. */
 const MIXER_INPUT_INDEXES: Record<MixerAxis, number> = { roll: 1, pitch: 2, yaw: 3, collective: 4 };
-const SWASH_DEGREES_PER_COUNT = 0.012;
-const TAIL_DEGREES_PER_COUNT = 0.024;
 
 interface OverrideSet {
   readonly mixer: readonly Override[];
@@ -100,9 +100,21 @@ async function sendHold(session: ControllerSession, overrideSet: OverrideSet): P
   session.reportOverrides(describeOverrideSet(activeSet));
 }
 
-async function holdOverrides(session: ControllerSession, overrideSet: OverrideSet): Promise<void> {
-  await verifyDisarmed(session);
+async function verifyHoldAllowed(session: ControllerSession, { mixer }: OverrideSet) {
+  const { msp } = session;
+  const holdsTail = mixer.some(({ index }) => index === MIXER_INPUT_INDEXES.yaw);
+  const reads = holdsTail ? planReads(['tail_rotor_mode'], msp.context) : [];
+  const results = await readVerified(session, reads);
+  msp.assertDisarmed();
   if (hasArmingFlag(session, 'ARM_SWITCH')) throw new LinkError('armed', 'The arm switch is on');
+  // On a motor-driven tail the yaw input is that motor's throttle.
+  if (holdsTail && !hasTailServo(decodeReplies(results, msp.context, msp.status.activeBanks))) {
+    throw new HoldError('holdMotorTail', 'A tail hold requires tail_rotor_mode=VARIABLE');
+  }
+}
+
+async function holdOverrides(session: ControllerSession, overrideSet: OverrideSet): Promise<void> {
+  await verifyHoldAllowed(session, overrideSet);
   try {
     await sendHold(session, overrideSet);
   } catch (error) {

@@ -97,6 +97,18 @@ test('a tail hold uses 0.024° per count', async () => {
   expect((await run(link.overrides.readOverrides())).mixer).toEqual({ yaw: 500 });
 });
 
+test.each([
+  ['motorised', 1],
+  ['bidirectional', 2],
+])('refuses to hold a %s tail', async (_name, tailRotorMode) => {
+  const { link, run, simulator } = await connectTestModel();
+  simulator.setValue('tail_rotor_mode', null, tailRotorMode);
+
+  await expect(run(link.overrides.holdTail(12))).rejects.toMatchObject({ code: 'holdMotorTail' });
+
+  expect(simulator.listRequests(MSP_IDS.setMixerOverride)).toEqual([]);
+});
+
 test.each([Number.NaN, 31, -31])('refuses to hold %d°', async (angleDegrees) => {
   const { link, run, simulator } = await connectTestModel();
 

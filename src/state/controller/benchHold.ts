@@ -2,7 +2,6 @@ import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand';
 import {
   hasSameOutputs,
-  hasTailServo,
   HoldError,
   isTargetInRange,
   type HoldTarget,
@@ -134,9 +133,6 @@ class BenchHold {
     }
     if (!isTargetInRange(target)) {
       throw new LinkError('outOfRange', `Hold target=${JSON.stringify(target)} is out of range`);
-    }
-    if (target.kind === 'tail' && !hasTailServo(this.openModel.valuesStore.getState().values)) {
-      throw new HoldError('holdMotorTail', 'A tail hold requires tail_rotor_mode=VARIABLE');
     }
   }
 
