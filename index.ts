@@ -23,7 +23,10 @@ import type { Services } from './src/services';
 const services: Services = {
   clock: systemClock,
   hardware: {
-    link: new ReceiverLink({ transport: createNativeBleTransport(), clock: systemClock }),
+    link: new ReceiverLink({
+      transport: createNativeBleTransport(systemClock),
+      clock: systemClock,
+    }),
     fetch,
     getSimulationControls: () => null,
   },

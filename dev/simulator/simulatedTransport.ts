@@ -49,10 +49,15 @@ export class SimulatedTransport implements BleTransport {
     return () => cancelTimer();
   }
 
-  async connect(deviceId: string, listener: BleConnectionListener): Promise<BleConnection> {
+  async connect(
+    deviceId: string,
+    listener: BleConnectionListener,
+    signal: AbortSignal,
+  ): Promise<BleConnection> {
     for (let elapsedMs = 0; elapsedMs < CONNECT_TIMEOUT_MS; elapsedMs += CONNECT_ATTEMPT_MS) {
       if (this.state !== 'ready') throw new Error(`Cannot connect in state=${this.state}`);
       await waitForDuration(this.clock, CONNECT_ATTEMPT_MS);
+      if (signal.aborted) throw new Error(`The connection to deviceId=${deviceId} was aborted`);
       const receiver = this.listAdvertisingReceivers().find((other) => other.deviceId === deviceId);
       if (!receiver) continue;
       this.lastConnectedReceiver = receiver;

@@ -27,7 +27,12 @@ export interface BleConnection {
 export interface BleTransport {
   /** Asks for permission where needed, then reports the current state and every change. */
   observeState(listener: (state: BluetoothState) => void): Unsubscribe;
+  /** The scan continues by itself after a failure, such as Bluetooth being switched off. */
   scan(listener: (advertisement: Advertisement) => void): Unsubscribe;
-  /** Resolves once notifications are enabled; rejects if the device does not answer in 12 s. */
-  connect(deviceId: string, listener: BleConnectionListener): Promise<BleConnection>;
+  /** Rejects if the device does not answer in 12 s, or if `signal` aborts before it has. */
+  connect(
+    deviceId: string,
+    listener: BleConnectionListener,
+    signal: AbortSignal,
+  ): Promise<BleConnection>;
 }

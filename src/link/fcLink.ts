@@ -65,7 +65,10 @@ export interface FcLink extends SettingCalls, LogCalls {
    * serial receiver and telemetry, store and restart. Call `connect` afterwards.
    */
   wakeController(deviceId: string): Promise<void>;
-  /** Lets a running bank transaction return to the pilot's banks, and releases the app's hold. */
+  /**
+   * Lets a running bank transaction return to the pilot's banks, and releases the app's hold. A
+   * connect that is still waiting for its board rejects with `cancelled`.
+   */
   disconnect(): Promise<void>;
   subscribe<Event extends keyof FcLinkEvents>(
     event: Event,

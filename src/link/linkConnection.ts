@@ -69,8 +69,8 @@ export class LinkConnection implements OperationRunner {
     return this.controllerSession;
   }
 
-  openChannel(transport: BleTransport): Promise<void> {
-    return this.channel.open(transport, this.deviceId);
+  openChannel(transport: BleTransport, signal: AbortSignal): Promise<void> {
+    return this.channel.open(transport, this.deviceId, signal);
   }
 
   async openController(safetyStore: SafetyRecordStore): Promise<Connection['controller']> {

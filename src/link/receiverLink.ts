@@ -42,6 +42,8 @@ export class ReceiverLink implements FcLink {
   private readonly diagnosticLog = new DiagnosticLog();
   /** Connecting and disconnecting run one at a time, since the board accepts one client. */
   private readonly connectionMutex = new Mutex();
+  /** Ends the wait for an absent board, of every connect that precedes the next `disconnect`. */
+  private connectAbortController = new AbortController();
   private connection: LinkConnection | null = null;
   private safetyStore = createMemorySafetyStore();
   private isPollingEnabled = true;
@@ -113,6 +115,8 @@ export class ReceiverLink implements FcLink {
   }
 
   disconnect(): Promise<void> {
+    this.connectAbortController.abort();
+    this.connectAbortController = new AbortController();
     return this.connectionMutex.runExclusive(() => this.closeConnection());
   }
 
@@ -215,6 +219,7 @@ export class ReceiverLink implements FcLink {
     deviceId: string,
     runHandshake: (connection: LinkConnection) => Promise<Result>,
   ): Promise<Result> {
+    const { signal } = this.connectAbortController;
     return this.connectionMutex.runExclusive(async () => {
       await this.closeConnection();
       const connection = new LinkConnection(deviceId, {
@@ -224,7 +229,7 @@ export class ReceiverLink implements FcLink {
         isTrafficPaused: () => this.pauseCount > 0,
       });
       try {
-        await connection.openChannel(this.services.transport);
+        await connection.openChannel(this.services.transport, signal);
         const result = await runHandshake(connection);
         connection.markEstablished();
         connection.setPollingEnabled(this.isPollingEnabled);

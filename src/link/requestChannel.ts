@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { Clock } from '../domain/clock';
-import type { BleConnection, BleTransport } from './bleTransport';
+import type { BleConnection, BleConnectionListener, BleTransport } from './bleTransport';
 import type { DiagnosticLog } from './diagnosticLog';
 import type { BoardResponse, RequestLine } from './framing';
 import { encodeRequestFrames, ResponseAssembler } from './framing';
@@ -44,14 +44,16 @@ export class RequestChannel {
     return this.connection !== null;
   }
 
-  async open(transport: BleTransport, deviceId: string): Promise<void> {
+  async open(transport: BleTransport, deviceId: string, signal: AbortSignal): Promise<void> {
+    const listener: BleConnectionListener = {
+      onNotification: (bytes) => this.handleNotification(bytes),
+      onDisconnect: () => this.drop(),
+    };
     try {
-      this.connection = await transport.connect(deviceId, {
-        onNotification: (bytes) => this.handleNotification(bytes),
-        onDisconnect: () => this.drop(),
-      });
+      this.connection = await transport.connect(deviceId, listener, signal);
     } catch (error) {
-      throw new LinkError('unreachable', `Connection to ${deviceId} failed: ${String(error)}`);
+      const code = signal.aborted ? 'cancelled' : 'unreachable';
+      throw new LinkError(code, `Connection to ${deviceId} failed: ${String(error)}`);
     }
   }
 

@@ -1,3 +1,4 @@
+import { VirtualClock } from '../../dev/fakes/virtualClock';
 import { createBleTransport } from './bleTransport';
 
 const SERVICE_UUID = '8e400001-f315-4f60-9fb8-838830daea50';
@@ -19,19 +20,21 @@ function createScriptedTransport(permission = 'granted') {
     cancelDeviceConnection: jest.fn(async () => undefined),
   };
   const observePermissionGrant = jest.fn(() => jest.fn());
+  const clock = new VirtualClock();
   const transport = createBleTransport({
+    clock,
     observePermissionGrant,
     scanOptions: {},
     getManager: () => manager,
     requestPermission: async () => permission,
   });
-  return { manager, transport, observePermissionGrant };
+  return { clock, manager, transport, observePermissionGrant };
 }
 
 async function connectScriptedTransport() {
   const { manager, transport } = createScriptedTransport();
   const listener = { onNotification: jest.fn(), onDisconnect: jest.fn() };
-  const connection = await transport.connect('board', listener);
+  const connection = await transport.connect('board', listener, new AbortController().signal);
   return {
     manager,
     listener,
@@ -89,6 +92,27 @@ describe('scan', () => {
     expect(listener).toHaveBeenCalledWith({ deviceId: 'board', name: 'Goblin', rssiDbm: -60 });
   });
 
+  test('starts again after a failure', async () => {
+    const { clock, manager, transport } = createScriptedTransport();
+    transport.scan(jest.fn());
+
+    manager.startDeviceScan.mock.calls[0][2](new Error('Scan throttled'), null);
+    await clock.advanceBy(3000);
+
+    expect(manager.startDeviceScan).toHaveBeenCalledTimes(2);
+  });
+
+  test('does not start again once the last listener has left', async () => {
+    const { clock, manager, transport } = createScriptedTransport();
+    const stopScan = transport.scan(jest.fn());
+    manager.startDeviceScan.mock.calls[0][2](new Error('Scan throttled'), null);
+
+    stopScan();
+    await clock.advanceBy(3000);
+
+    expect(manager.startDeviceScan).toHaveBeenCalledTimes(1);
+  });
+
   test('stops only when the last listener leaves', () => {
     const { manager, transport } = createScriptedTransport();
     const [stopFirst, stopSecond] = [transport.scan(jest.fn()), transport.scan(jest.fn())];
@@ -112,7 +136,20 @@ describe('connection', () => {
     const { manager, transport } = createScriptedTransport();
     manager.requestMTUForDevice.mockRejectedValue(new Error('GATT error'));
 
-    await expect(transport.connect('board', {})).rejects.toThrow('GATT error');
+    const connecting = transport.connect('board', {}, new AbortController().signal);
+
+    await expect(connecting).rejects.toThrow('GATT error');
+
+    expect(manager.cancelDeviceConnection).toHaveBeenCalledWith('board');
+  });
+
+  test('an abort cancels the wait for the device', () => {
+    const { manager, transport } = createScriptedTransport();
+    manager.connectToDevice.mockReturnValue(new Promise(() => undefined));
+    const abortController = new AbortController();
+    void transport.connect('board', {}, abortController.signal);
+
+    abortController.abort();
 
     expect(manager.cancelDeviceConnection).toHaveBeenCalledWith('board');
   });

@@ -1,6 +1,7 @@
+import { noop } from 'es-toolkit';
 import base64 from 'react-native-base64';
-import type { BleManager, ScanOptions, Subscription } from 'react-native-ble-plx';
-import type { Unsubscribe } from '../domain/clock';
+import type { BleManager, Device, ScanOptions, Subscription } from 'react-native-ble-plx';
+import type { Clock, Unsubscribe } from '../domain/clock';
 import type {
   Advertisement,
   BleConnection,
@@ -15,6 +16,7 @@ const REQUEST_UUID = '8e400002-f315-4f60-9fb8-838830daea50';
 const RESPONSE_UUID = '8e400003-f315-4f60-9fb8-838830daea50';
 
 const CONNECT_TIMEOUT_MS = 12_000;
+const SCAN_RETRY_DELAY_MS = 3000;
 const PREFERRED_MTU = 517;
 const DEFAULT_MTU = 23;
 const ATT_HEADER_BYTES = 3;
@@ -44,6 +46,7 @@ export type BleManagerCalls = Pick<
 >;
 
 interface TransportOptions {
+  readonly clock: Clock;
   /** Called on first use: on iOS, creating the manager shows the permission prompt. */
   readonly getManager: () => BleManagerCalls;
   readonly scanOptions: ScanOptions;
@@ -95,35 +98,61 @@ function observeState(
 }
 
 /** The manager runs one scan at a time, so all listeners share it. */
-function createScanner({ getManager, scanOptions }: TransportOptions): BleTransport['scan'] {
+function createScanner({ clock, getManager, scanOptions }: TransportOptions): BleTransport['scan'] {
   const listeners = new Set<(advertisement: Advertisement) => void>();
-  // A scan fails when Bluetooth is off or not permitted, which `observeState` reports.
-  const ignoreFailure = () => undefined;
+  let cancelRetry: Unsubscribe | undefined;
 
-  const startScan = () =>
-    getManager().startDeviceScan([SERVICE_UUID], scanOptions, (_error, device) => {
-      if (device === null) return;
-      const advertisement = {
-        deviceId: device.id,
-        // iOS caches `name`; `localName` is from the latest scan response.
-        name: device.localName ?? device.name ?? '',
-        rssiDbm: device.rssi ?? UNKNOWN_RSSI_DBM,
-      };
-      for (const listener of listeners) listener(advertisement);
-    });
+  function reportDevice(device: Device): void {
+    const advertisement = {
+      deviceId: device.id,
+      // iOS caches `name`; `localName` is from the latest scan response.
+      name: device.localName ?? device.name ?? '',
+      rssiDbm: device.rssi ?? UNKNOWN_RSSI_DBM,
+    };
+    for (const listener of listeners) listener(advertisement);
+  }
+
+  function startScan(): void {
+    getManager()
+      .startDeviceScan([SERVICE_UUID], scanOptions, (_error, device) => {
+        if (device === null) restartScanLater();
+        else reportDevice(device);
+      })
+      .catch(restartScanLater);
+  }
+
+  function stopScan(): void {
+    cancelRetry?.();
+    getManager().stopDeviceScan().catch(noop);
+  }
+
+  /** A scan ends when Bluetooth goes off, and Android refuses a sixth scan within 30 s. */
+  function restartScanLater(): void {
+    if (listeners.size === 0) return;
+    stopScan();
+    cancelRetry = clock.setTimer(startScan, SCAN_RETRY_DELAY_MS);
+  }
 
   return (listener) => {
-    if (listeners.size === 0) startScan().catch(ignoreFailure);
+    if (listeners.size === 0) startScan();
     listeners.add(listener);
     return () => {
-      const wasLastListener = listeners.delete(listener) && listeners.size === 0;
-      if (wasLastListener) getManager().stopDeviceScan().catch(ignoreFailure);
+      if (listeners.delete(listener) && listeners.size === 0) stopScan();
     };
   };
 }
 
 /** Android exchanges the MTU only on request. iOS does so by itself and only reports it. */
-async function prepareDevice(manager: BleManagerCalls, deviceId: string): Promise<number> {
+async function prepareDevice(
+  manager: BleManagerCalls,
+  deviceId: string,
+  signal: AbortSignal,
+): Promise<number> {
+  if (signal.aborted) throw new Error(`The connection to deviceId=${deviceId} was aborted`);
+  // This also makes a pending `connectToDevice` reject.
+  const cancelConnection = () => manager.cancelDeviceConnection(deviceId).catch(noop);
+  const handleAbort = () => void cancelConnection();
+  signal.addEventListener('abort', handleAbort);
   try {
     await manager.connectToDevice(deviceId, { timeout: CONNECT_TIMEOUT_MS });
     await manager.discoverAllServicesAndCharacteristicsForDevice(deviceId);
@@ -131,8 +160,10 @@ async function prepareDevice(manager: BleManagerCalls, deviceId: string): Promis
     return Math.max(mtu, DEFAULT_MTU);
   } catch (error) {
     // A board stops advertising while it is connected, so it must not stay half connected.
-    await manager.cancelDeviceConnection(deviceId).catch(() => undefined);
+    await cancelConnection();
     throw error;
+  } finally {
+    signal.removeEventListener('abort', handleAbort);
   }
 }
 
@@ -140,8 +171,9 @@ async function connectDevice(
   manager: BleManagerCalls,
   deviceId: string,
   listener: BleConnectionListener,
+  signal: AbortSignal,
 ): Promise<BleConnection> {
-  const mtu = await prepareDevice(manager, deviceId);
+  const mtu = await prepareDevice(manager, deviceId, signal);
 
   let isConnected = true;
   const removeSubscriptions = () => {
@@ -187,6 +219,7 @@ export function createBleTransport(options: TransportOptions): BleTransport {
   return {
     observeState: (listener) => observeState(options, listener),
     scan: createScanner(options),
-    connect: (deviceId, listener) => connectDevice(options.getManager(), deviceId, listener),
+    connect: (deviceId, listener, signal) =>
+      connectDevice(options.getManager(), deviceId, listener, signal),
   };
 }

@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager, ScanMode } from 'react-native-ble-plx';
-import type { Unsubscribe } from '../domain/clock';
+import type { Clock, Unsubscribe } from '../domain/clock';
 import type { BleTransport } from '../link/bleTransport';
 import { createBleTransport } from './bleTransport';
 import {
@@ -21,8 +21,9 @@ function observePermissionGrant(listener: () => void): Unsubscribe {
 }
 
 /** iOS asks for permission by itself, and reports a refusal as the adapter's state. */
-export function createNativeBleTransport(): BleTransport {
+export function createNativeBleTransport(clock: Clock): BleTransport {
   return createBleTransport({
+    clock,
     getManager: once(() => new BleManager()),
     // A board stays listed only while its advertisements keep arriving. By default iOS reports each
     // board once, and Android listens for 0.5 s in every 5 s.

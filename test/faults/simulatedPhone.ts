@@ -39,11 +39,12 @@ class AppProcess {
     return {
       observeState: (listener) => transport.observeState(this.guardCallback(listener)),
       scan: (listener) => transport.scan(this.guardCallback(listener)),
-      connect: this.guardTask(async (deviceId, listener) => {
-        const connection = await transport.connect(deviceId, {
+      connect: this.guardTask(async (deviceId, listener, signal) => {
+        const guardedListener = {
           onNotification: this.guardCallback(listener.onNotification),
           onDisconnect: this.guardCallback(listener.onDisconnect),
-        });
+        };
+        const connection = await transport.connect(deviceId, guardedListener, signal);
         this.connections.push(connection);
         if (this.isAlive) return connection;
         await connection.disconnect();

@@ -109,3 +109,14 @@ test('a closed session does not reconnect', async () => {
 
   expect(simulator.requests).toEqual([]);
 });
+
+test('closing does not wait for a reconnection attempt to time out', async () => {
+  const { app, simulator, clock, run } = await connectAppState();
+  simulator.setInRange(false);
+  await clock.advanceBy(1000);
+  const startTimeMs = clock.getTimeMs();
+
+  await run(closeWorkspace(app));
+
+  expect(clock.getTimeMs() - startTimeMs).toBeLessThan(1000);
+});
