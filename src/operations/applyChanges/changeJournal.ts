@@ -20,6 +20,7 @@ import {
 import type { ModelContext } from '../operationContext';
 import { runStorageTask } from './applyError';
 import { listOtherChanges, withOldValue } from './changeResults';
+import { listPresetNotchChanges } from './presetNotchChanges';
 
 /** Makes the journal's history entry hold `changes`, or deletes it if there are none. */
 export function replaceHistoryChanges(
@@ -100,7 +101,9 @@ export class ChangeJournal {
     oldValues: SettingValues,
     writes: readonly PayloadWrite[],
   ): Promise<void> {
-    const freshChanges = changes.map((change) => withOldValue(change, oldValues));
+    const freshChanges = this.withPresetNotches(changes, oldValues).map((change) =>
+      withOldValue(change, oldValues),
+    );
     const journal = {
       ...this.journal,
       changes: this.withHistoryChanges(listEffectiveChanges(freshChanges, {})),
@@ -123,7 +126,10 @@ export class ChangeJournal {
   async recordReport(changes: readonly SettingChange[], report: WriteReport): Promise<void> {
     if (!this.hasOpenSequence) return;
     this.hasOpenSequence = false;
-    this.historyChanges = this.withHistoryChanges(listUndoableChanges(changes, report));
+    const possibleChanges = report.isReadBack
+      ? changes
+      : this.withPresetNotches(changes, report.oldValues);
+    this.historyChanges = this.withHistoryChanges(listUndoableChanges(possibleChanges, report));
 
     const { journal, historyChanges } = this;
     await this.runTransaction(async (transaction) => {
@@ -135,6 +141,14 @@ export class ChangeJournal {
       const allChanges = uniqBy([...journal.changes, ...historyChanges], formatAddressId);
       return saveWriteJournal(transaction, { ...journal, changes: allChanges, isStored });
     });
+  }
+
+  /** Without a read-back, this is the only record of the custom notches that a preset replaces. */
+  private withPresetNotches(changes: readonly SettingChange[], oldValues: SettingValues) {
+    return [
+      ...changes,
+      ...listPresetNotchChanges(changes, oldValues, this.context.model.apiVersion),
+    ];
   }
 
   /** An address that changes twice keeps its first old value and its last new value. */
