@@ -4,18 +4,12 @@ import {
   computeMappedValue,
 } from '../domain/radio/adjustments';
 import { findBankSwitchRow, listBankSlots } from '../domain/radio/bankSwitch';
-import type { BankPair, SettingValues } from '../domain/settings/settingValues';
-import { decodeReplies, planReads } from '../msp/settingsCodec';
-import { readWithStatus } from './batchedReads';
-import type { ControllerSession } from './controllerSession';
+import type { BankPair } from '../domain/settings/settingValues';
+import { planReads } from '../msp/settingsCodec';
+import { readVerifiedValues, type ControllerSession } from './controllerSession';
 
 /** Returns the banks that the AUX channels select; null for a pulse outside the switch's range. */
 type BankSwitchMapping = (auxChannelsUs: readonly number[]) => Partial<BankPair> | null;
-
-async function readValues({ msp }: ControllerSession, keys: string[]): Promise<SettingValues> {
-  const { results, status } = await readWithStatus(msp, planReads(keys, msp.context));
-  return decodeReplies(results, msp.context, status.activeBanks);
-}
 
 /**
  * Reads the adjustments that select banks. Returns null if the link cannot read them, or if they
@@ -25,13 +19,16 @@ export async function readBankSwitchMapping(
   session: ControllerSession,
 ): Promise<BankSwitchMapping | null> {
   if (planReads(ADJUSTMENT_FUNCTION_KEYS, session.msp.context).length === 0) return null;
-  const functionValues = await readValues(session, ADJUSTMENT_FUNCTION_KEYS);
+  const functionValues = await readVerifiedValues(session, ADJUSTMENT_FUNCTION_KEYS);
   if (!ADJUSTMENT_FUNCTION_KEYS.every((key) => key in functionValues)) return null;
   const slots = listBankSlots(functionValues);
   if (slots.length === 0) return () => ({});
 
   const rowKeys = slots.map((slot) => adjustmentTable.getKey(slot, 'adjust_channel'));
-  const row = findBankSwitchRow({ ...functionValues, ...(await readValues(session, rowKeys)) });
+  const row = findBankSwitchRow({
+    ...functionValues,
+    ...(await readVerifiedValues(session, rowKeys)),
+  });
   const { bankCounts } = session.msp.status;
   if (row === null || row.max > Math.min(bankCounts.pid, bankCounts.rate)) return null;
 

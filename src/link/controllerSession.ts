@@ -2,8 +2,10 @@ import type { Clock } from '../domain/clock';
 import type { ControllerIdentity } from '../domain/hardware';
 import type { ArmingDisableFlag } from '../domain/settings/identifiers/armingDisableFlags';
 import { listArmingDisableFlags } from '../domain/settings/identifiers/armingDisableFlags';
+import type { SettingKey, SettingValues } from '../domain/settings/settingValues';
 import { decodeUid } from '../msp/identity';
 import type { ReadRequest, ReadResult } from '../msp/requests';
+import { decodeReplies, planReads } from '../msp/settingsCodec';
 import { getReply, readWithStatus } from './batchedReads';
 import type { BoardClient } from './boardClient';
 import { FIXED_READS } from './fixedReads';
@@ -53,6 +55,16 @@ export async function readVerified(
   assertControllerUid(results, session.identity.uid);
   session.msp.confirmUid();
   return results;
+}
+
+/** Like `readVerified`, for the messages that hold the settings of `keys`. */
+export async function readVerifiedValues(
+  session: ControllerSession,
+  keys: readonly SettingKey[],
+): Promise<SettingValues> {
+  const { msp } = session;
+  const results = await readVerified(session, planReads(keys, msp.context));
+  return decodeReplies(results, msp.context, msp.status.activeBanks);
 }
 
 /** The precondition of every command: the expected controller reports disarmed. */

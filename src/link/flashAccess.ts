@@ -4,7 +4,7 @@ import { MSP } from '../msp/commandIds';
 import type { FlashSummary } from '../msp/logStorage';
 import { decodeFlashChunk, decodeFlashSummary, encodeFlashRead } from '../msp/logStorage';
 import type { ControllerSession, OperationRunner } from './controllerSession';
-import { verifyDisarmed } from './controllerSession';
+import { readVerifiedValues } from './controllerSession';
 import { FIXED_READS } from './fixedReads';
 import type { FlashCalls } from './hardwareCalls';
 import { LinkError } from './linkError';
@@ -14,6 +14,8 @@ import { MAX_REPLY_BYTES } from './mspGuard';
 const CHUNK_HEADER_BYTES = 7;
 /** Compressed data starts with its decoded length, which the requested size does not include. */
 const DECODED_LENGTH_BYTES = 2;
+/** The value of `blackbox_device` for SPIFLASH. */
+const FLASH_DEVICE = 1;
 const ERASE_POLL_INTERVAL_MS = 1000;
 /** A large NOR flash needs minutes for a whole erase. */
 const ERASE_TIMEOUT_MS = 300_000;
@@ -50,7 +52,12 @@ async function readFlashChunk(
 
 async function eraseFlash(runner: OperationRunner): Promise<void> {
   const clock = await runner.runOperation('pilot', async (session) => {
-    await verifyDisarmed(session);
+    const { blackbox_device: device } = await readVerifiedValues(session, ['blackbox_device']);
+    session.msp.assertDisarmed();
+    // The firmware would acknowledge the request and erase nothing.
+    if (device !== FLASH_DEVICE) {
+      throw new LinkError('flashNotSelected', `No erase with blackbox_device=${String(device)}`);
+    }
     await session.msp.sendWrite({ id: MSP.DATAFLASH_ERASE, payload: new Uint8Array() });
     return session.clock;
   });

@@ -26,6 +26,7 @@ export type LinkErrorCode =
   // Guards of the link
   | 'forbiddenRequest'
   | 'settingUnavailable'
+  | 'flashNotSelected'
   | 'trafficPaused'
   | 'bankChanged'
   | 'wrongBankWritten'

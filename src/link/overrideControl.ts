@@ -1,5 +1,10 @@
 import { isApiVersionAtLeast } from '../domain/apiVersion';
-import { hasTailServo, HoldError, SWASH_DEGREES_PER_COUNT, TAIL_DEGREES_PER_COUNT } from '../domain/bench/holdTarget';
+import {
+  hasTailServo,
+  HoldError,
+  SWASH_DEGREES_PER_COUNT,
+  TAIL_DEGREES_PER_COUNT,
+} from '../domain/bench/holdTarget';
 import type { Override } from '../msp/overrides';
 import {
   decodeMixerOverrides,
@@ -11,11 +16,10 @@ import {
   SERVO_OVERRIDE_OFF,
 } from '../msp/overrides';
 import type { MspRequest, ReadResult } from '../msp/requests';
-import { decodeReplies, planReads } from '../msp/settingsCodec';
 import { blockArming, unblockArming } from './armingBlock';
 import { getReply } from './batchedReads';
 import type { ControllerSession, OperationRunner } from './controllerSession';
-import { hasArmingFlag, readVerified } from './controllerSession';
+import { hasArmingFlag, readVerified, readVerifiedValues } from './controllerSession';
 import { FIXED_READS } from './fixedReads';
 import type { MixerAxis, OverrideCalls, Overrides } from './hardwareCalls';
 import { LinkError } from './linkError';
@@ -101,14 +105,12 @@ async function sendHold(session: ControllerSession, overrideSet: OverrideSet): P
 }
 
 async function verifyHoldAllowed(session: ControllerSession, { mixer }: OverrideSet) {
-  const { msp } = session;
   const holdsTail = mixer.some(({ index }) => index === MIXER_INPUT_INDEXES.yaw);
-  const reads = holdsTail ? planReads(['tail_rotor_mode'], msp.context) : [];
-  const results = await readVerified(session, reads);
-  msp.assertDisarmed();
+  const values = await readVerifiedValues(session, holdsTail ? ['tail_rotor_mode'] : []);
+  session.msp.assertDisarmed();
   if (hasArmingFlag(session, 'ARM_SWITCH')) throw new LinkError('armed', 'The arm switch is on');
   // On a motor-driven tail the yaw input is that motor's throttle.
-  if (holdsTail && !hasTailServo(decodeReplies(results, msp.context, msp.status.activeBanks))) {
+  if (holdsTail && !hasTailServo(values)) {
     throw new HoldError('holdMotorTail', 'A tail hold requires tail_rotor_mode=VARIABLE');
   }
 }

@@ -61,6 +61,12 @@ test('an erase resolves when the flash is empty', async () => {
   expect(await run(link.flash.readFlashSummary())).toMatchObject({ usedBytes: 0, isReady: true });
 });
 
+test('an erase is refused at once while the controller logs to an SD card', async () => {
+  const { link, run } = await connectObservedLink({ values: { blackbox_device: 2 } });
+
+  await expect(run(link.flash.eraseFlash())).rejects.toMatchObject({ code: 'flashNotSelected' });
+});
+
 test('a calibration clears the arming flag of an uncalibrated accelerometer', async () => {
   const { link, run } = await connectObservedLink({ isControllerEmpty: true });
 
