@@ -1,6 +1,7 @@
 import { createTestStorage } from '../../test/support/createTestStorage';
 import { listModels, updateModelName } from '../storage/modelRepository';
 import { loadSettingValues, saveSettingValues } from '../storage/settingValueRepository';
+import { listWriteJournals, saveWriteJournal } from '../storage/writeJournalRepository';
 import { registerModel } from './registerModel';
 
 function createController(identity = {}) {
@@ -51,4 +52,22 @@ test('values read on 2.2 are not shown for the same controller on 2.3', async ()
   await registerModel(storage, createController({ apiVersion: '12.9', firmwareVersion: '2.3' }));
 
   expect((await loadSettingValues(storage.database, id)).values).toEqual({});
+});
+
+test('a save that was interrupted on 2.2 is not compared with the values of 2.3', async () => {
+  const storage = await createTestStorage();
+  const { id } = await registerModel(storage, createController());
+  await saveWriteJournal(storage.database, {
+    id: 'journal',
+    modelId: id,
+    source: 'save',
+    changes: [{ key: 'gov_mode', bank: null, oldValue: 0, newValue: 2 }],
+    payloads: [],
+    isStored: false,
+    createdAtMs: 5000,
+  });
+
+  await registerModel(storage, createController({ apiVersion: '12.9', firmwareVersion: '2.3' }));
+
+  expect(await listWriteJournals(storage.database, id)).toEqual([]);
 });

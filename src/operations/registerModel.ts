@@ -4,6 +4,7 @@ import type { BankPair } from '../domain/settings/settingValues';
 import { findModelByControllerUid, saveModel } from '../storage/modelRepository';
 import { deletePendingEdits } from '../storage/pendingEditRepository';
 import { deleteSettingValues } from '../storage/settingValueRepository';
+import { deleteModelWriteJournals } from '../storage/writeJournalRepository';
 import type { StorageContext } from './operationContext';
 
 interface ConnectedController {
@@ -37,6 +38,7 @@ export function registerModel(
     if (savedModel && savedModel.apiVersion !== model.apiVersion) {
       await deleteSettingValues(transaction, model.id);
       await deletePendingEdits(transaction, model.id);
+      await deleteModelWriteJournals(transaction, model.id);
     }
     return model;
   });

@@ -42,6 +42,19 @@ test('a connect after 24 h stores another backup', async () => {
   expect(await loadBackups()).toHaveLength(2);
 });
 
+test("a backup holds fresh values after the phone's clock was set back", async () => {
+  const { context, openModel, simulator, run, loadBackups } = await connectBackupContext();
+  await context.database.executeStatement('UPDATE setting_values SET read_at_ms = read_at_ms + ?', [
+    HOUR_MS,
+  ]);
+  simulator.setValue('roll_p_gain', 0, 77);
+
+  await run(backUpNow(openModel, false));
+
+  const [summary] = await loadBackups();
+  expect((await loadBackup(context.database, summary.id)).values['roll_p_gain@0']).toBe(77);
+});
+
 test('with the transmitter on, the backup is partial and selects no bank', async () => {
   const { simulator, loadBackups } = await connectBackupContext({ isTransmitterOn: true });
 

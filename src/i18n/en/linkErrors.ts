@@ -24,7 +24,7 @@ export const linkErrors = {
   forbiddenRequest: 'The app does not send this request, because it is not safe on this link.',
   settingUnavailable: 'This helicopter does not have that setting or bank.',
   flashNotSelected:
-    'The flight controller erases its memory only while it records there. Change that in the recording settings first.',
+    'The flight controller erases its built-in memory only while it records there. Change “Where flights are recorded” first.',
   trafficPaused: 'A firmware update is running. Try again when it has finished.',
   bankChanged: 'The bank switch moved part-way through. Leave it in one position and try again.',
   wrongBankWritten:

@@ -20,10 +20,12 @@ const MSP_PROGRESS_SHARE = 0.3;
 /** A long read yields to the pilot, so a save can overtake it. The later value is the true one. */
 async function mergeNewerValues(context: OperationContext, values: SettingValues, sinceMs: number) {
   const stored = await loadSettingValues(context.database, context.model.id);
-  const newerValues = pickBy(
-    stored.values,
-    (_value, addressId) => addressId in values && (stored.readTimesMs[addressId] ?? 0) > sinceMs,
-  ) as SettingValues;
+  const nowMs = Math.round(context.clock.getTimeMs());
+  const newerValues = pickBy(stored.values, (_value, addressId) => {
+    const readTimeMs = stored.readTimesMs[addressId] ?? 0;
+    // A time in the future means that the phone's clock has been set back since.
+    return addressId in values && readTimeMs > sinceMs && readTimeMs <= nowMs;
+  }) as SettingValues;
   return { ...values, ...newerValues };
 }
 

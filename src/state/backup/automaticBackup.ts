@@ -21,7 +21,7 @@ class AutomaticBackup {
     private readonly session: Session,
   ) {
     session.store.subscribe((state, previous) => this.handleSessionChange(state, previous));
-    session.link.subscribe('status', (status) => this.handleStatus(status));
+    session.subscribeToLink('status', (status) => this.handleStatus(status));
     getBackupStore(openModel).subscribe((state, previous) => {
       if (previous.activity && !state.activity) this.startIfDue();
     });

@@ -161,19 +161,13 @@ class BenchHold {
   }
 
   private observeSession(session: Session): void {
-    const subscriptions = [
-      session.link.subscribe('overrides', (overrides) => this.handleOverrides(overrides)),
-      session.store.subscribe((state) => {
-        this.handleSessionState(state);
-        if (session.isClosed) for (const unsubscribe of subscriptions) unsubscribe();
-      }),
-      // The link gives up a hold whose release failed, and retries the release by itself.
-      session.link.subscribe('safety', (warnings) => {
-        const isHolding = this.store.getState().status === 'holding';
-        if (isHolding && warnings.includes('overrideUnreleased'))
-          this.endHold('interrupted', false);
-      }),
-    ];
+    session.store.subscribe((state) => this.handleSessionState(state));
+    session.subscribeToLink('overrides', (overrides) => this.handleOverrides(overrides));
+    // The link gives up a hold whose release failed, and retries the release by itself.
+    session.subscribeToLink('safety', (warnings) => {
+      const isHolding = this.store.getState().status === 'holding';
+      if (isHolding && warnings.includes('overrideUnreleased')) this.endHold('interrupted', false);
+    });
   }
 
   private handleSessionState({ connectionState, armedState }: SessionState): void {

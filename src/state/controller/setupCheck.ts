@@ -33,7 +33,7 @@ export const getSetupCheckStore = defineModelState((openModel) => {
   }));
   if (!session) return store;
 
-  const unsubscribe = session.link.subscribe('status', (status) => {
+  session.subscribeToLink('status', (status) => {
     recordLiveFacts(openModel, { status });
   });
   getBenchHold(openModel).store.subscribe(({ hasForeignOverride }, previous) => {
@@ -46,7 +46,6 @@ export const getSetupCheckStore = defineModelState((openModel) => {
     }
     const hasDropped = previous.connectionState === 'connected' && connectionState !== 'connected';
     if (hasDropped) store.setState({ liveFacts: {} });
-    if (session.isClosed) unsubscribe();
   });
   return store;
 });
@@ -70,14 +69,14 @@ export function getSetupInput(openModel: OpenModel): SetupInput {
 }
 
 /** Follows the values and the status, so it is current after every read and every save. */
-export function useSetupReport(declaredServoTypes?: SetupInput['declaredServoTypes']): SetupReport {
+export function useSetupReport(): SetupReport {
   const openModel = useOpenModel();
   const { model } = openModel;
   const values = useSavedValues();
   const liveFacts = useStore(getSetupCheckStore(openModel), (state) => state.liveFacts);
   return useMemo(
-    () => checkSetup({ ...createSetupInput(model, values, liveFacts), declaredServoTypes }),
-    [model, values, liveFacts, declaredServoTypes],
+    () => checkSetup(createSetupInput(model, values, liveFacts)),
+    [model, values, liveFacts],
   );
 }
 

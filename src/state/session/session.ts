@@ -81,6 +81,14 @@ export class Session {
     if (!this.isInForeground()) this.expireDisarmedState();
   }
 
+  /** The link outlives its sessions, so this subscription ends with the session. */
+  subscribeToLink<Event extends keyof FcLinkEvents>(
+    event: Event,
+    listener: FcLinkEvents[Event],
+  ): void {
+    if (!this.isClosed) this.subscriptions.push(this.link.subscribe(event, listener));
+  }
+
   /** Starts 60 s of reconnection attempts. */
   reconnect(): void {
     this.reconnection?.abort();

@@ -91,3 +91,22 @@ test("a dongle that was moved to another helicopter does not deliver that one's 
 
   await expect(reading).rejects.toMatchObject({ code: 'wrongController' });
 });
+
+test('a closed session leaves no listener on the link, which would retain its model', async () => {
+  const { app, link, deviceId, run } = await connectAppState();
+  const listeners = new Set();
+  const subscribe = link.subscribe.bind(link);
+  link.subscribe = (event, listener) => {
+    const unsubscribe = subscribe(event, listener);
+    listeners.add(listener);
+    return () => {
+      listeners.delete(listener);
+      unsubscribe();
+    };
+  };
+  await run(connectWorkspace(app, { kind: 'device', deviceId }));
+
+  await run(closeWorkspace(app));
+
+  expect(listeners.size).toBe(0);
+});
