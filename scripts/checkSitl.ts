@@ -100,7 +100,7 @@ async function checkSitl(): Promise<void> {
     if (differenceCount > 0) process.exitCode = 1;
   } finally {
     await context?.link.disconnect();
-    await controller.close();
+    await controller.closeSocket();
   }
 }
 

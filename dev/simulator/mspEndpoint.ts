@@ -7,7 +7,7 @@ export type MspReply = Uint8Array | 'error' | 'silence';
 export interface CliSession {
   runCommand(command: string): string | Promise<string>;
   /** Restarts the controller. */
-  close(shouldSave: boolean): void;
+  leaveCli(shouldSave: boolean): void;
 }
 
 /** What the simulated receiver needs from a flight controller. */

@@ -106,9 +106,9 @@ export class SimulatedHelicopter {
 
   /** Unplugs the battery and plugs it in again. Both boards are back at once. */
   powerCycle(): void {
-    this.receiver.restart(0);
+    this.receiver.restartBoard(0);
     this.controller.setReceiverChannels(null);
-    this.controller.restart(0);
+    this.controller.restartFirmware(0);
     this.sendChannelsToController();
     this.reportArmedState();
   }

@@ -76,7 +76,7 @@ export class Simulator extends SimulatedHelicopter {
   setValues(values: SettingValues): void {
     const { ram, flash, booted } = this.controller.state;
     [ram, flash, booted].forEach((configuration) => writeValues(configuration, values));
-    this.controller.update();
+    this.controller.runPeriodicTasks();
   }
 
   getStoredCliSettings(): CliSettings {

@@ -70,7 +70,7 @@ export class TcpController implements MspEndpoint {
     void runLine('#');
     return {
       runCommand: (command) => runLine(`${command}\n`),
-      close: (shouldSave) => {
+      leaveCli: (shouldSave) => {
         this.isCliOpen = false;
         void runLine(shouldSave ? 'save\n' : 'exit\n');
       },
@@ -78,7 +78,7 @@ export class TcpController implements MspEndpoint {
   }
 
   /** Waits for the running exchange. */
-  async close(): Promise<void> {
+  async closeSocket(): Promise<void> {
     await this.mutex.waitForUnlock();
     this.isClosed = true;
     this.socket?.destroy();

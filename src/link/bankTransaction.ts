@@ -118,7 +118,7 @@ export class BankTransaction {
     return readResults;
   }
 
-  async end(): Promise<void> {
+  async restorePilotBanks(): Promise<void> {
     const { session } = this;
     try {
       if (this.hasBegunSelection) {
@@ -218,9 +218,9 @@ export async function runBankTransaction<Result>(
   const transaction = new BankTransaction(session, priority);
   const result = await task(transaction).catch(async (error: unknown) => {
     // The first failure is the cause. A failed return stays in the safety record.
-    await transaction.end().catch(() => undefined);
+    await transaction.restorePilotBanks().catch(() => undefined);
     throw error;
   });
-  await transaction.end();
+  await transaction.restorePilotBanks();
   return result;
 }

@@ -26,7 +26,6 @@ const pushStatusSchema = z.object({
   active: z.boolean(),
   got: z.number(),
   size: z.number(),
-  error: z.string(),
 });
 
 async function sendPost(board: BoardClient, path: string, expectedDurationMs: number) {
@@ -96,7 +95,6 @@ export function createFirmwareCalls(getBoard: () => BoardClient): FirmwareCalls 
         isActive: status.active,
         receivedBytes: status.got,
         sizeBytes: status.size,
-        errorText: status.error,
       };
     },
     async endPush() {

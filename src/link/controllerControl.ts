@@ -5,7 +5,7 @@ import {
   listArmingDisableFlags,
 } from '../domain/settings/identifiers/armingDisableFlags';
 import { MSP } from '../msp/commandIds';
-import { decodeBoardInfo } from '../msp/identity';
+import { decodeGyroRateHz } from '../msp/identity';
 import {
   decodeAttitude,
   decodeBatteryState,
@@ -138,9 +138,9 @@ export function createControllerCalls(runner: OperationRunner): ControllerCalls 
   return {
     restartController: () => runner.runOperation('pilot', restartController),
     calibrateAccelerometer: () => runner.runOperation('pilot', calibrateAccelerometer),
-    readBoardInfo: (priority) =>
+    readGyroRateHz: (priority) =>
       runner.runOperation(priority, async ({ msp }) =>
-        decodeBoardInfo(await msp.sendRead(FIXED_READS.boardInfo)),
+        decodeGyroRateHz(await msp.sendRead(FIXED_READS.boardInfo)),
       ),
     readLiveStatus: () => runner.runOperation('background', readLiveStatus),
     readRadioInput: () => runner.runOperation('background', readRadioInput),

@@ -1,6 +1,5 @@
 import type { ControllerStatus } from '../domain/hardware';
 import type { SafetyRecordStore } from '../domain/safetyRecord';
-import type { BoardInfo } from '../msp/identity';
 import type { FlashSummary } from '../msp/logStorage';
 import type { RequestPriority } from './settingCalls';
 
@@ -68,7 +67,7 @@ export interface ControllerCalls {
   restartController(): Promise<void>;
   /** The firmware stores every setting when the calibration ends. */
   calibrateAccelerometer(): Promise<void>;
-  readBoardInfo(priority: RequestPriority): Promise<BoardInfo>;
+  readGyroRateHz(priority: RequestPriority): Promise<number>;
   readLiveStatus(): Promise<LiveStatus>;
   readRadioInput(): Promise<RadioInput>;
 }
@@ -118,8 +117,6 @@ export interface FirmwarePushStatus {
   readonly isActive: boolean;
   readonly receivedBytes: number;
   readonly sizeBytes: number;
-  /** The board's reason for aborting; empty if there is none. */
-  readonly errorText: string;
 }
 
 export interface FirmwareCalls {

@@ -70,7 +70,7 @@ export class LinkConnection implements OperationRunner {
   }
 
   openChannel(transport: BleTransport, signal: AbortSignal): Promise<void> {
-    return this.channel.open(transport, this.deviceId, signal);
+    return this.channel.openConnection(transport, this.deviceId, signal);
   }
 
   async openController(safetyStore: SafetyRecordStore): Promise<Connection['controller']> {
@@ -98,11 +98,11 @@ export class LinkConnection implements OperationRunner {
     this.poller.setEnabled(isEnabled && this.isEstablished);
   }
 
-  async close(): Promise<void> {
+  async closeChannel(): Promise<void> {
     this.isEstablished = false;
     this.poller.setEnabled(false);
     await this.endControllerActivity();
-    await this.channel.close();
+    await this.channel.closeConnection();
   }
 
   /** Waits for the running operation, then leaves the CLI and releases the app's hold. */
@@ -190,7 +190,7 @@ export class LinkConnection implements OperationRunner {
     try {
       await uidCheck;
     } catch (error) {
-      if (isLinkError(error, 'wrongController')) this.channel.drop();
+      if (isLinkError(error, 'wrongController')) this.channel.dropConnection();
       throw error;
     }
   }

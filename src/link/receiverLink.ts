@@ -236,14 +236,14 @@ export class ReceiverLink implements FcLink {
         this.connection = connection;
         return result;
       } catch (error) {
-        await connection.close();
+        await connection.closeChannel();
         throw error;
       }
     });
   }
 
   private async closeConnection(): Promise<void> {
-    await this.connection?.close();
+    await this.connection?.closeChannel();
     this.connection = null;
   }
 }

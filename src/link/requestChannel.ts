@@ -19,14 +19,14 @@ export interface BoardRequest extends RequestLine {
 export interface ChannelOptions {
   readonly clock: Clock;
   readonly diagnosticLog: DiagnosticLog;
-  /** The connection ended without a call of `close`. */
+  /** The connection ended without a call of `closeConnection`. */
   readonly onDrop: () => void;
 }
 
 interface PendingRequest {
   readonly requestId: number;
   /** Null means that no response will come. */
-  readonly settle: (response: BoardResponse | null) => void;
+  readonly settleRequest: (response: BoardResponse | null) => void;
 }
 
 /** One Bluetooth connection: one request in flight, matched to its response by id. */
@@ -44,10 +44,14 @@ export class RequestChannel {
     return this.connection !== null;
   }
 
-  async open(transport: BleTransport, deviceId: string, signal: AbortSignal): Promise<void> {
+  async openConnection(
+    transport: BleTransport,
+    deviceId: string,
+    signal: AbortSignal,
+  ): Promise<void> {
     const listener: BleConnectionListener = {
       onNotification: (bytes) => this.handleNotification(bytes),
-      onDisconnect: () => this.drop(),
+      onDisconnect: () => this.dropConnection(),
     };
     try {
       this.connection = await transport.connect(deviceId, listener, signal);
@@ -57,18 +61,18 @@ export class RequestChannel {
     }
   }
 
-  async close(): Promise<void> {
+  async closeConnection(): Promise<void> {
     const { connection } = this;
     this.connection = null;
-    this.pendingRequest?.settle(null);
+    this.pendingRequest?.settleRequest(null);
     // The transport rejects if the connection has already ended, which is the intended state.
     await connection?.disconnect().catch(() => undefined);
   }
 
   /** Ends the connection and reports it as lost. */
-  drop(): void {
+  dropConnection(): void {
     if (this.connection === null) return;
-    void this.close();
+    void this.closeConnection();
     this.options.onDrop();
   }
 
@@ -88,7 +92,7 @@ export class RequestChannel {
           await connection.write(frame, 'withoutResponse');
         }
       } catch (error) {
-        this.drop();
+        this.dropConnection();
         throw new LinkError('disconnected', `Characteristic write failed: ${String(error)}`);
       }
     });
@@ -114,7 +118,7 @@ export class RequestChannel {
         new LinkError('timeout', `No response to ${requestText} within timeoutMs=${timeoutMs}`),
       );
       this.consecutiveTimeoutCount += 1;
-      if (this.consecutiveTimeoutCount >= MAX_CONSECUTIVE_TIMEOUTS) this.drop();
+      if (this.consecutiveTimeoutCount >= MAX_CONSECUTIVE_TIMEOUTS) this.dropConnection();
     }, timeoutMs);
 
     const windowMs = Math.max(LATE_RESPONSE_WINDOW_MS, timeoutMs + TIMEOUT_MARGIN_MS);
@@ -151,8 +155,8 @@ export class RequestChannel {
         this.pendingRequest = null;
         resolve(response);
       };
-      this.pendingRequest = { requestId, settle: settleRequest };
-      writeRequest(connection, request, requestId).catch(() => this.drop());
+      this.pendingRequest = { requestId, settleRequest };
+      writeRequest(connection, request, requestId).catch(() => this.dropConnection());
     });
   }
 
@@ -163,7 +167,7 @@ export class RequestChannel {
     // A connection's first response cannot belong to an earlier request, so it needs no id.
     const isFirstWithoutId = pendingRequest.requestId === 1 && response.requestId === null;
     if (response.requestId === pendingRequest.requestId || isFirstWithoutId) {
-      pendingRequest.settle(response);
+      pendingRequest.settleRequest(response);
     }
   }
 }

@@ -48,7 +48,7 @@ export async function writeTargets(
   try {
     await runner.runOperation('pilot', (session) =>
       runBankTransaction(session, 'pilot', (transaction) =>
-        new WriteSequence(session, transaction, report, options).run(targets),
+        new WriteSequence(session, transaction, report, options).writeAndVerify(targets),
       ),
     );
   } catch (error) {
@@ -69,7 +69,7 @@ class WriteSequence {
     private readonly options: WriteOptions,
   ) {}
 
-  async run(targets: readonly SettingTarget[]): Promise<void> {
+  async writeAndVerify(targets: readonly SettingTarget[]): Promise<void> {
     const { session, transaction, report, options } = this;
     assertSafeToStore(session);
     const expectedUid = options.expectedUid ?? session.identity.uid;

@@ -9,15 +9,6 @@ export interface FirmwareVersion {
   readonly patch: number;
 }
 
-export interface BoardInfo {
-  readonly targetName: string;
-  readonly boardName: string;
-  readonly manufacturerId: string;
-  readonly gyroRateHz: number;
-  readonly isAccelerometerUncalibrated: boolean;
-  readonly isMotorProtocolDisabled: boolean;
-}
-
 export function decodeApiVersion(reply: Uint8Array): { major: number; minor: number } {
   const reader = new ReplyReader(MSP.API_VERSION, reply);
   reader.skipBytes(1); // Protocol version
@@ -42,24 +33,15 @@ export function formatRelease({ major, minor }: FirmwareVersion): string {
   return major === 4 && minor >= 3 ? `2.${minor - 3}` : `${major}.${minor}`;
 }
 
-export function decodeBoardInfo(reply: Uint8Array): BoardInfo {
-  const reader = new ReplyReader(MSP.BOARD_INFO, reply);
+export function decodeGyroRateHz(boardInfoReply: Uint8Array): number {
+  const reader = new ReplyReader(MSP.BOARD_INFO, boardInfoReply);
   reader.skipBytes(8); // Board identifier, revision, type and capabilities
-  const targetName = reader.readSizedText();
-  const boardName = reader.readSizedText();
-  reader.readSizedText(); // Board design
-  const manufacturerId = reader.readSizedText();
+  reader.skipSizedText(); // Target
+  reader.skipSizedText(); // Board name
+  reader.skipSizedText(); // Board design
+  reader.skipSizedText(); // Manufacturer
   reader.skipBytes(34); // Signature, MCU type and configuration state
-  const gyroRateHz = reader.readInteger('uint16');
-  const problemFlags = reader.readInteger('uint32');
-  return {
-    targetName,
-    boardName,
-    manufacturerId,
-    gyroRateHz,
-    isAccelerometerUncalibrated: (problemFlags & 1) !== 0,
-    isMotorProtocolDisabled: (problemFlags & 2) !== 0,
-  };
+  return reader.readInteger('uint16');
 }
 
 export function decodeName(reply: Uint8Array): string {

@@ -73,11 +73,6 @@ export function decodeServoPulses(reply: Uint8Array): number[] {
   return new ReplyReader(MSP.SERVO, reply).readRemainingIntegers('uint16');
 }
 
-/** Returns the ids of the available modes, in the bit order of `activeModeMask`. */
-export function decodeModeIds(reply: Uint8Array): number[] {
-  return new ReplyReader(MSP.BOXIDS, reply).readRemainingIntegers('uint8');
-}
-
 export function decodeBatteryState(reply: Uint8Array): BatteryState {
   const reader = new ReplyReader(MSP.BATTERY_STATE, reply);
   return {

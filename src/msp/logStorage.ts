@@ -10,21 +10,12 @@ export interface FlashSummary {
   readonly usedBytes: number;
 }
 
-export interface SdCardSummary {
-  readonly isSupported: boolean;
-  readonly isReady: boolean;
-  readonly freeKibibytes: number;
-  readonly totalKibibytes: number;
-}
-
 export interface FlashChunk {
   readonly address: number;
   /** Compressed data is a u16 decoded length, followed by Huffman codes. */
   readonly isCompressed: boolean;
   readonly data: Uint8Array;
 }
-
-const SD_CARD_STATE_READY = 4;
 
 export function decodeFlashSummary(reply: Uint8Array): FlashSummary {
   const reader = new ReplyReader(MSP.DATAFLASH_SUMMARY, reply);
@@ -35,19 +26,6 @@ export function decodeFlashSummary(reply: Uint8Array): FlashSummary {
     isSupported: (flags & 2) !== 0,
     totalBytes: reader.readInteger('uint32'),
     usedBytes: reader.readInteger('uint32'),
-  };
-}
-
-export function decodeSdCardSummary(reply: Uint8Array): SdCardSummary {
-  const reader = new ReplyReader(MSP.SDCARD_SUMMARY, reply);
-  const flags = reader.readInteger('uint8');
-  const state = reader.readInteger('uint8');
-  reader.skipBytes(1); // Last error
-  return {
-    isSupported: (flags & 1) !== 0,
-    isReady: state === SD_CARD_STATE_READY,
-    freeKibibytes: reader.readInteger('uint32'),
-    totalKibibytes: reader.readInteger('uint32'),
   };
 }
 

@@ -19,11 +19,11 @@ export interface SettingRecord {
   readonly keys: readonly SettingKey[];
   readonly reads: readonly ReadRequest[];
   /** Returns no values for a row that the controller lacks. */
-  readonly decode: (getReply: GetReply) => KeyedValues;
+  readonly decodeValues: (getReply: GetReply) => KeyedValues;
   /** Absent for a record that is only a cheaper way to read keys of other records. */
   readonly write?: {
     readonly id: number;
-    readonly encode: (getReply: GetReply, values: KeyedValues) => Uint8Array;
+    readonly encodePayload: (getReply: GetReply, values: KeyedValues) => Uint8Array;
   };
 }
 
@@ -69,10 +69,10 @@ export function createRecord(options: {
   return {
     keys: listLayoutKeys(layout),
     reads: [read],
-    decode: (getReply) => decodeFields(layout, getBytes(getReply)),
+    decodeValues: (getReply) => decodeFields(layout, getBytes(getReply)),
     write: {
       id: writeId,
-      encode: (getReply, values) =>
+      encodePayload: (getReply, values) =>
         Uint8Array.of(...read.payload, ...encodeFields(layout, getBytes(getReply), values)),
     },
   };

@@ -24,12 +24,12 @@ describe.each(API_VERSIONS)('the catalog and the messages of API %s', (apiVersio
     const getReply = ({ id, expectedSize }) =>
       id === SERIAL_PORT_READ_ID ? new Uint8Array(9) : new Uint8Array(expectedSize);
     const fittedDefs = [...catalog.values()].filter(
-      ({ key, type }) => type !== 'text' && key in writeRecordByKey.get(key).decode(getReply),
+      ({ key, type }) => type !== 'text' && key in writeRecordByKey.get(key).decodeValues(getReply),
     );
 
     for (const def of fittedDefs) {
       const { write } = writeRecordByKey.get(def.key);
-      expect(() => write.encode(getReply, { [def.key]: def[limit] })).not.toThrow();
+      expect(() => write.encodePayload(getReply, { [def.key]: def[limit] })).not.toThrow();
     }
   });
 });

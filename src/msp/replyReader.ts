@@ -39,7 +39,7 @@ export class ReplyReader {
     return String.fromCharCode(...this.readBytes(size));
   }
 
-  readSizedText(): string {
-    return this.readText(this.readInteger('uint8'));
+  skipSizedText(): void {
+    this.skipBytes(this.readInteger('uint8'));
   }
 }

@@ -43,10 +43,10 @@ export function decodeReplies(
   const replies = indexReplies(results);
   const getReply = createReplyGetter(replies);
   const values: Record<AddressId, SettingValue> = {};
-  for (const { reads, bankKind, decode } of getRecordIndex(context).records) {
+  for (const { reads, bankKind, decodeValues } of getRecordIndex(context).records) {
     if (!reads.every((read) => replies.has(formatRequestKey(read)))) continue;
     const bank = bankKind === null ? null : selectedBanks[bankKind];
-    for (const [key, value] of Object.entries(decode(getReply))) {
+    for (const [key, value] of Object.entries(decodeValues(getReply))) {
       values[formatAddressId({ key, bank })] = value;
     }
   }
@@ -74,8 +74,10 @@ export function encodeWrites(
   return records.flatMap(({ keys: recordKeys, bankKind, write }) => {
     const keys = recordKeys.filter((key) => key in newValues);
     if (!write || keys.length === 0) return [];
-    const payload = write.encode(getReply, pick(newValues, keys));
-    return [{ id: write.id, payload, keys, bankKind, oldPayload: write.encode(getReply, {}) }];
+    const payload = write.encodePayload(getReply, pick(newValues, keys));
+    return [
+      { id: write.id, payload, keys, bankKind, oldPayload: write.encodePayload(getReply, {}) },
+    ];
   });
 }
 

@@ -4,12 +4,7 @@ import { ReplyReader } from './replyReader';
 
 export const STATUS_REPLY_SIZE = 30;
 
-export interface StatusReply extends ControllerStatus {
-  /** Bit n is set while the nth mode of MSP_BOXIDS is active. */
-  readonly activeModeMask: number;
-}
-
-export function decodeStatus(reply: Uint8Array): StatusReply {
+export function decodeStatus(reply: Uint8Array): ControllerStatus {
   const reader = new ReplyReader(MSP.STATUS, reply);
   reader.skipBytes(6); // Cycle times and sensor mask
   const activeModeMask = reader.readInteger('uint32');
@@ -23,7 +18,6 @@ export function decodeStatus(reply: Uint8Array): StatusReply {
   return {
     // The first mode is always ARM.
     isArmed: (activeModeMask & 1) === 1,
-    activeModeMask,
     armingDisableFlags,
     activeBanks: { pid: pidBank, rate: rateBank },
     bankCounts: { pid: pidBankCount, rate: rateBankCount },

@@ -71,13 +71,13 @@ export function createRowRecord(options: {
   return {
     keys,
     reads,
-    decode: (getReply) => {
+    decodeValues: (getReply) => {
       const row = findRow(getReply);
       return row ? decodeFields(layout, row) : {};
     },
     write: {
       id: writeId,
-      encode: (getReply, values) => {
+      encodePayload: (getReply, values) => {
         const row = findRow(getReply);
         if (!row) {
           throw new MspError('settingUnavailable', `No row in the reply holds keys=${keys.join()}`);

@@ -41,7 +41,7 @@ export class Environment {
   constructor(
     readonly setup: Setup,
     disk: SqlConnection,
-    readonly trace: (text: string) => void,
+    readonly writeTrace: (text: string) => void,
   ) {
     this.simulators = createSimulators(this.clock, setup);
     this.simulator = this.simulators[0];
@@ -59,8 +59,8 @@ export class Environment {
     return this.phone.app?.workspaceStore.getState().openModel ?? null;
   }
 
-  readonly report = (invariant: number, description: string): void => {
-    this.trace(`VIOLATION ${description}`);
+  readonly reportViolation = (invariant: number, description: string): void => {
+    this.writeTrace(`VIOLATION ${description}`);
     this.violation ??= new ViolationError(invariant, description);
   };
 
@@ -68,8 +68,12 @@ export class Environment {
   getMonitors(controller = this.simulator.controller) {
     const { uid } = controller.state.identity;
     if (!this.monitors.has(uid)) {
-      const monitor = new ControllerMonitor(controller, !this.setup.lacksBankSwitch, this.report);
-      const storage = new StorageMonitor(monitor, this.phone, this.report);
+      const monitor = new ControllerMonitor(
+        controller,
+        !this.setup.lacksBankSwitch,
+        this.reportViolation,
+      );
+      const storage = new StorageMonitor(monitor, this.phone, this.reportViolation);
       this.monitors.set(uid, { controller: monitor, storage });
     }
     return this.monitors.get(uid);
@@ -84,7 +88,7 @@ export class Environment {
   applyEvent(event: ExternalEvent): void {
     const { simulator, phone } = this;
     const banksBefore = simulator.getActiveBanks();
-    this.trace(`event ${JSON.stringify(event)}`);
+    this.writeTrace(`event ${JSON.stringify(event)}`);
     this.getMonitors().controller.observeChanges('firmware');
     const handlers = {
       arm: () => simulator.arm(),
@@ -92,7 +96,7 @@ export class Environment {
       moveBankSwitch: ({ position }) => simulator.moveBankSwitch(position),
       switchTransmitter: ({ isOn }) => simulator.setTransmitterOn(isOn),
       powerCycle: () => simulator.powerCycle(),
-      restartController: () => simulator.controller.restart(),
+      restartController: () => simulator.controller.restartFirmware(),
       replaceHelicopter: () => this.replaceHelicopter(),
       enterBackground: () => phone.setForeground(false),
       enterForeground: () => phone.setForeground(true),
@@ -131,24 +135,24 @@ export class Environment {
     simulator.controller = this.spareController ?? createSpareController(simulator, this.setup);
     this.spareController = previousController;
     previousController.setReceiverChannels(null);
-    previousController.restart(0);
+    previousController.restartFirmware(0);
     previousMonitor.observeChanges('firmware');
     if (this.setup.wiring.role === 'receiver') return simulator.powerCycle();
     // A dongle gives up a pending bank return once its controller stays silent.
-    simulator.receiver.bankGuard.reset();
-    simulator.controller.restart(CABLE_CHANGE_MS);
+    simulator.receiver.bankGuard.clearBanks();
+    simulator.controller.restartFirmware(CABLE_CHANGE_MS);
     simulator.updateTransmitter({});
   }
 
   private observeSimulator(simulator: Simulator): void {
-    const requestMonitor = new RequestMonitor(simulator, this.report);
+    const requestMonitor = new RequestMonitor(simulator, this.reportViolation);
     simulator.onRequest((request) => {
-      this.trace(`request ${request.path} ${JSON.stringify(request.parameters)}`);
+      this.writeTrace(`request ${request.path} ${JSON.stringify(request.parameters)}`);
       this.getMonitors(simulator.controller);
       const fault = this.triggerRequestFaults(request);
       requestMonitor.checkRequest(request, fault);
       if (request.msp && isOverrideStart(request.msp) && this.runningHoldCount === 0) {
-        this.report(Invariant.noUnpressedOverride, 'Sent an override without a press');
+        this.reportViolation(Invariant.noUnpressedOverride, 'Sent an override without a press');
       }
       return fault;
     });
@@ -183,7 +187,7 @@ export class Environment {
     const isPossible = ({ kind }: RequestFault) =>
       kind !== 'refuseOutOfRange' || isConfigurationWrite(request.msp?.id);
     const fault = faults.find(isPossible);
-    if (fault) this.trace(`fault ${JSON.stringify(fault)}`);
+    if (fault) this.writeTrace(`fault ${JSON.stringify(fault)}`);
     return fault;
   }
 

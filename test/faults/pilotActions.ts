@@ -72,7 +72,7 @@ async function runWrite(
   const reportKill = () => controller.checkResult(null);
   const finishWrite = once((result = null) => {
     unsubscribe();
-    environment.trace(
+    environment.writeTrace(
       `result ${result?.changeResults.map(({ state }) => state)} ${result?.error?.message}`,
     );
     controller.checkResult(result);

@@ -25,16 +25,16 @@ const CLEANUP_TIMEOUT_MS = 60_000;
 function runPilotTask(environment: Environment, task: () => Promise<void>): Promise<void> {
   const kill = new Promise<void>((resolve) => environment.phone.events.once('kill', resolve));
   const completion = task().catch((error) => {
-    environment.trace(`error ${error.message}`);
+    environment.writeTrace(`error ${error.message}`);
     if (error instanceof CodedError || error instanceof DiskError) return;
-    environment.report(Invariant.termination, `Unexpected error: ${error.stack}`);
+    environment.reportViolation(Invariant.termination, `Unexpected error: ${error.stack}`);
   });
   return Promise.race([completion, kill]);
 }
 
 function runAction(environment: Environment, action: Action): Promise<void> {
   const { openModel, phone } = environment;
-  environment.trace(`action ${JSON.stringify(action)}`);
+  environment.writeTrace(`action ${JSON.stringify(action)}`);
   return runPilotTask(environment, async () => {
     if (action.kind !== 'event' && !phone.isInForeground) return;
     if (action.kind in SESSION_ACTIONS) return SESSION_ACTIONS[action.kind](environment, action);
@@ -82,7 +82,7 @@ async function waitUntil(
   );
   cancelTimer();
   const obstacle = findObstacle();
-  if (obstacle) environment.report(Invariant.termination, `The ${obstacle} did not end`);
+  if (obstacle) environment.reportViolation(Invariant.termination, `The ${obstacle} did not end`);
   if (environment.violation) throw environment.violation;
 }
 
@@ -139,21 +139,22 @@ async function checkRecovery(environment: Environment): Promise<void> {
     runPilotTask(environment, () => prepareSession(environment)),
   );
   await environment.clock.advanceBy(CLEANUP_TIMEOUT_MS);
-  if (hasLeftover()) environment.report(Invariant.noUnpressedOverride, 'A leftover hold stayed');
+  if (hasLeftover())
+    environment.reportViolation(Invariant.noUnpressedOverride, 'A leftover hold stayed');
   await checkInvariants(environment);
 }
 
-/** Rejects with a `ViolationError` at the first violation. `trace` receives every event. */
+/** Rejects with a `ViolationError` at the first violation. `writeTrace` receives every event. */
 export async function runScenario(
   { setup, steps }: Scenario,
-  trace?: (text: string) => void,
+  writeTrace?: (text: string) => void,
 ): Promise<void> {
   const disk = await openSqlJsConnection();
   const environment: Environment = new Environment(setup, disk, (text) =>
-    trace?.(`${String(environment.clock.getTimeMs() % 1e6).padStart(7)} ${text}`),
+    writeTrace?.(`${String(environment.clock.getTimeMs() % 1e6).padStart(7)} ${text}`),
   );
   const reportRejection = (error: Error) =>
-    environment.report(Invariant.termination, `Unhandled rejection: ${error.stack}`);
+    environment.reportViolation(Invariant.termination, `Unhandled rejection: ${error.stack}`);
   process.on('unhandledRejection', reportRejection);
   try {
     await environment.phone.startApp();

@@ -19,21 +19,21 @@ function leaveModel(environment: Environment): void {
   environment.forgetUnstorableEdits();
 }
 
-async function connect(environment: Environment): Promise<void> {
+async function connectModel(environment: Environment): Promise<void> {
   const { phone, simulator } = environment;
   if (!phone.app) return;
   leaveModel(environment);
   await connectWorkspace(phone.app, { kind: 'device', deviceId: simulator.receiver.deviceId });
 }
 
-async function disconnect(environment: Environment): Promise<void> {
+async function disconnectModel(environment: Environment): Promise<void> {
   leaveModel(environment);
   if (environment.phone.app) await closeWorkspace(environment.phone.app);
 }
 
 function switchModel(environment: Environment): Promise<void> {
   environment.simulator = environment.simulators.find((other) => other !== environment.simulator);
-  return connect(environment);
+  return connectModel(environment);
 }
 
 /** Disarms, opens the app and gets a connection: by waiting for the app, or else by a new connect. */
@@ -49,7 +49,7 @@ export async function prepareSession(environment: Environment): Promise<void> {
   while (session && isLocked() && mayReconnect() && clock.getTimeMs() < deadlineMs) {
     await waitForDuration(clock, RECONNECT_CHECK_INTERVAL_MS);
   }
-  if (isLocked()) await connect(environment);
+  if (isLocked()) await connectModel(environment);
 }
 
 /** The pilot cycles the power, as the warnings ask, and then presses "I have done this". */
@@ -93,7 +93,7 @@ async function updateFirmware(environment: Environment, { hasUploadRoute }): Pro
   const { result } = update.store.getState();
   const { firmwareVersion } = simulator.receiver.board;
   if (result?.outcome === 'updated' && firmwareVersion !== FIRMWARE_IMAGE.version) {
-    environment.report(
+    environment.reportViolation(
       Invariant.verifiedIsStored,
       `Updated, but the board runs ${firmwareVersion}`,
     );
@@ -102,7 +102,7 @@ async function updateFirmware(environment: Environment, { hasUploadRoute }): Pro
 
 /** The actions that need no open model, by kind. */
 export const SESSION_ACTIONS = {
-  disconnect,
+  disconnect: disconnectModel,
   switchModel,
   followWarnings,
   changeElsewhere,

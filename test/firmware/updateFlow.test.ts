@@ -180,7 +180,7 @@ describe('preconditions', () => {
     board.wifiMode = 'off';
     await startUpdateUntil(({ stage }) => stage === 'waitingForWifi');
 
-    simulator.receiver.restart();
+    simulator.receiver.restartBoard();
     board.wifiMode = 'accessPoint';
 
     expect((await finishUpdate()).result).toEqual(UPDATED);

@@ -144,7 +144,7 @@ test('a restart of the controller during a selection does not mix two banks', as
     isPollingEnabled: true,
   });
   const isReturn = ({ msp }) => msp?.id === MSP_IDS.selectBank && msp.payload[0] === 1;
-  simulator.onNextRequest(isReturn, () => void simulator.controller.restart());
+  simulator.onNextRequest(isReturn, () => void simulator.controller.restartFirmware());
   await run(link.readSetting('roll_p_gain', 0)).catch(() => undefined);
 
   await clock.advanceBy(40_000);

@@ -157,7 +157,7 @@ export async function replayTranscript(
     if (action === 'set_aux2') setChannel(6, us);
     // The recorder stopped sending the arm switch when the firmware restarted.
     if (action === 'reconnect' && channels) setChannel(5, 1000);
-    if (action === 'power_cycle') controller.restart(0);
+    if (action === 'power_cycle') controller.restartFirmware(0);
     const isLongWait = action === 'reconnect' || action === 'wait_until_erased';
     await clock.advanceBy(isLongWait ? RESTART_DURATION_MS : ms);
   };

@@ -106,9 +106,12 @@ function runCommand(state: ControllerState, line: string): string {
 }
 
 /** `dump` and `diff` always print all banks. `get` and `set` reach only the CLI-only settings. */
-export function createCliSession(state: ControllerState, close: CliSession['close']): CliSession {
+export function createCliSession(
+  state: ControllerState,
+  leaveCli: CliSession['leaveCli'],
+): CliSession {
   return {
     runCommand: (line) => `${line}\n${runCommand(state, line)}\n\n# `.replace(/\n/g, '\r\n'),
-    close,
+    leaveCli,
   };
 }

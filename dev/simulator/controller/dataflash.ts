@@ -40,7 +40,7 @@ export class Dataflash {
     this.getContent = () => content;
   }
 
-  erase(): void {
+  eraseContent(): void {
     this.replaceContent(createFlashContent());
     this.busyUntilMs = this.clock.getTimeMs() + ERASE_DURATION_MS;
   }

@@ -153,6 +153,6 @@ const LIVE_ENCODERS: Readonly<Record<number, (state: ControllerState) => number[
 
 /** Returns undefined for an id that is no identity or live read. */
 export function readLiveData(state: ControllerState, readId: number): Uint8Array | undefined {
-  const encode = LIVE_ENCODERS[readId];
-  return encode && Uint8Array.from(encode(state));
+  const encodeReply = LIVE_ENCODERS[readId];
+  return encodeReply && Uint8Array.from(encodeReply(state));
 }

@@ -32,12 +32,12 @@ function readReplies(configuration: Configuration, requests: readonly MspRequest
 }
 
 /** A kind that has fewer banks stays on its last one. */
-function runInBank<Result>(configuration: Configuration, bank: number, run: () => Result): Result {
+function runInBank<Result>(configuration: Configuration, bank: number, task: () => Result): Result {
   const { activeBanks, board } = configuration;
   const { pid, rate } = board.bankCounts;
   configuration.activeBanks = { pid: Math.min(bank, pid - 1), rate: Math.min(bank, rate - 1) };
   try {
-    return run();
+    return task();
   } finally {
     configuration.activeBanks = activeBanks;
   }

@@ -20,7 +20,7 @@ function createSimulator(options?: SimulatorOptions) {
     const reply = simulator.controller.handleRequest(id, hexToBytes(payloadHex), port);
     return typeof reply === 'string' ? reply : bytesToHex(reply);
   };
-  return { clock, simulator, send: sendRequest };
+  return { clock, simulator, sendRequest: sendRequest };
 }
 
 describe.each(['12.8', '12.9'] as const)('transcripts of firmware with API %s', (apiVersion) => {
@@ -37,34 +37,34 @@ describe.each(['12.8', '12.9'] as const)('transcripts of firmware with API %s', 
 });
 
 test('an oversized reply over CRSF clears the telemetry settings', () => {
-  const { send } = createSimulator();
+  const { sendRequest } = createSimulator();
 
-  send(Msp.adjustments);
+  sendRequest(Msp.adjustments);
 
-  expect(send(Msp.telemetryConfig)).toBe('00'.repeat(52));
+  expect(sendRequest(Msp.telemetryConfig)).toBe('00'.repeat(52));
 });
 
 test('the same reply over USB leaves the telemetry settings unchanged', () => {
-  const { send } = createSimulator();
-  const telemetryConfig = send(Msp.telemetryConfig);
+  const { sendRequest } = createSimulator();
+  const telemetryConfig = sendRequest(Msp.telemetryConfig);
 
-  send(Msp.adjustments, '', 'usb');
+  sendRequest(Msp.adjustments, '', 'usb');
 
-  expect(send(Msp.telemetryConfig)).toBe(telemetryConfig);
+  expect(sendRequest(Msp.telemetryConfig)).toBe(telemetryConfig);
 });
 
 test('a short write is completed with the bytes of the previous request', () => {
-  const { simulator, send } = createSimulator();
-  send(Msp.setBoardAlignment, '010002000300');
+  const { simulator, sendRequest } = createSimulator();
+  sendRequest(Msp.setBoardAlignment, '010002000300');
 
-  send(Msp.setAccelerometerTrim, '0900');
+  sendRequest(Msp.setAccelerometerTrim, '0900');
 
   expect(simulator.getValue('acc_trim_roll')).toBe(2);
 });
 
 test('a write is lost at a power cycle unless it was stored', () => {
-  const { simulator, send } = createSimulator();
-  send(Msp.setArmingConfig, '09');
+  const { simulator, sendRequest } = createSimulator();
+  sendRequest(Msp.setArmingConfig, '09');
 
   simulator.powerCycle();
 
@@ -72,10 +72,10 @@ test('a write is lost at a power cycle unless it was stored', () => {
 });
 
 test('a store that was refused while armed follows the disarming', async () => {
-  const { clock, simulator, send } = createSimulator();
+  const { clock, simulator, sendRequest } = createSimulator();
   simulator.arm();
-  send(Msp.setArmingConfig, '09');
-  expect(send(Msp.store)).toBe('error');
+  sendRequest(Msp.setArmingConfig, '09');
+  expect(sendRequest(Msp.store)).toBe('error');
 
   simulator.disarm();
   await clock.advanceBy(500);
@@ -84,36 +84,38 @@ test('a store that was refused while armed follows the disarming', async () => {
 });
 
 test('the controller answers nothing for 10 s after a restart command', async () => {
-  const { clock, send } = createSimulator();
-  send(Msp.reboot);
+  const { clock, sendRequest } = createSimulator();
+  sendRequest(Msp.reboot);
 
   await clock.advanceBy(9999);
-  expect(send(Msp.apiVersion)).toBe('silence');
+  expect(sendRequest(Msp.apiVersion)).toBe('silence');
   await clock.advanceBy(1);
-  expect(send(Msp.apiVersion)).toBe('000c09');
+  expect(sendRequest(Msp.apiVersion)).toBe('000c09');
 });
 
 test('removing the receiver port ends the CRSF link at the next boot', () => {
-  const { simulator, send } = createSimulator();
-  send(Msp.setSerialPorts, '000000000005040005');
-  send(Msp.store);
+  const { simulator, sendRequest } = createSimulator();
+  sendRequest(Msp.setSerialPorts, '000000000005040005');
+  sendRequest(Msp.store);
 
   simulator.powerCycle();
 
-  expect(send(Msp.apiVersion)).toBe('silence');
+  expect(sendRequest(Msp.apiVersion)).toBe('silence');
 });
 
 test('a newer firmware appends unknown bytes to the PID gains', () => {
-  const { send } = createSimulator({ apiVersion: '12.11' });
+  const { sendRequest } = createSimulator({ apiVersion: '12.11' });
 
-  expect(send(Msp.pidGains).slice(2 * 34)).toBe('a1b2c3');
+  expect(sendRequest(Msp.pidGains).slice(2 * 34)).toBe('a1b2c3');
 });
 
 test('a flash read over CRSF is shortened to 304 bytes', () => {
   const content = createFlashContent(new Uint8Array(1000).fill(7));
-  const { send } = createSimulator({ createFlashContent: () => content });
+  const { sendRequest } = createSimulator({ createFlashContent: () => content });
 
-  expect(send(Msp.dataflashRead, '00000000001000')).toBe(`00000000300100${'07'.repeat(304)}`);
+  expect(sendRequest(Msp.dataflashRead, '00000000001000')).toBe(
+    `00000000300100${'07'.repeat(304)}`,
+  );
 });
 
 test('the flash content is not created before it is read', () => {

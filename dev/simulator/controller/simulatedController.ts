@@ -70,7 +70,7 @@ export class SimulatedController implements MspEndpoint {
       receiverChannels: null,
       ...bootFromFlash(configuration),
     };
-    this.update();
+    this.runPeriodicTasks();
   }
 
   handleRequest(id: number, payload: Uint8Array, port: ControllerPort): MspReply {
@@ -87,27 +87,27 @@ export class SimulatedController implements MspEndpoint {
     this.state.runtime.isCliOpen = true;
     return createCliSession(this.state, (shouldSave) => {
       if (shouldSave && !this.isStoreFailing) storeConfiguration(this.state);
-      this.restart();
+      this.restartFirmware();
     });
   }
 
   /** `channels` are pulses in µs, in receiver order; null is signal loss. */
   setReceiverChannels(channels: readonly number[] | null): void {
     this.inputChannels = channels;
-    this.update();
+    this.runPeriodicTasks();
   }
 
   /** Discards RAM, overrides and an arming block. No request is answered for `durationMs`. */
-  restart(durationMs = RESTART_DURATION_MS): void {
+  restartFirmware(durationMs = RESTART_DURATION_MS): void {
     this.restartEndTimeMs = this.options.clock.getTimeMs() + durationMs;
     Object.assign(this.state, bootFromFlash(this.state.flash));
     // A model never arms at boot: the switch has to be off first.
     this.state.runtime.isArmSwitchLatched = true;
-    this.update();
+    this.runPeriodicTasks();
   }
 
-  /** Runs the firmware's periodic tasks. Call it after changing `state` from outside. */
-  update(): void {
+  /** Call it after changing `state` from outside. */
+  runPeriodicTasks(): void {
     const hasReceiver = this.isPortOpen('crsf') || this.state.booted.hasFeature(Feature.rxMsp);
     this.state.receiverChannels = hasReceiver ? this.inputChannels : null;
     updateChannels(this.state);
@@ -141,7 +141,7 @@ export class SimulatedController implements MspEndpoint {
     const reply = readLiveData(this.state, id) ?? readConfiguration(this.state.ram, id, payload);
     if (!reply) {
       const commandReply = this.runCommand(id, payload.length);
-      this.update();
+      this.runPeriodicTasks();
       return commandReply;
     }
     if (reply.length <= bufferSize) return reply;
@@ -169,26 +169,27 @@ export class SimulatedController implements MspEndpoint {
     const { ram, runtime } = this.state;
     switch (id) {
       case Msp.store:
-        return this.store();
+        return this.handleStore();
       case Msp.reboot:
-        return this.reboot(requestLength > 0 ? getU8(this.requestBuffer, 0) : 0);
+        return this.handleReboot(requestLength > 0 ? getU8(this.requestBuffer, 0) : 0);
       case Msp.factoryReset:
         if (runtime.isArmed) return Uint8Array.of(0);
         this.state.flash = createFactoryConfiguration(ram.apiVersion, ram.board);
-        this.restart();
+        this.restartFirmware();
         return Uint8Array.of(1);
       case Msp.calibrateAccelerometer:
         if (!runtime.isArmed) this.calibrateAccelerometer();
         return EMPTY_BYTES;
       case Msp.dataflashErase:
-        if (ram.getPayload(Msp.blackboxConfig)[1] === FLASH_BLACKBOX_DEVICE) this.dataflash.erase();
+        if (ram.getPayload(Msp.blackboxConfig)[1] === FLASH_BLACKBOX_DEVICE)
+          this.dataflash.eraseContent();
         return EMPTY_BYTES;
       default:
-        return this.write(id, requestLength) ? EMPTY_BYTES : 'error';
+        return this.handleWrite(id, requestLength) ? EMPTY_BYTES : 'error';
     }
   }
 
-  private write(id: number, length: number): boolean {
+  private handleWrite(id: number, length: number): boolean {
     const { ram, booted, runtime } = this.state;
     if (!isConfigurationWrite(id)) return COMMANDS[id]?.(this.state, this.requestBuffer) ?? false;
     // The log is open while armed.
@@ -198,7 +199,7 @@ export class SimulatedController implements MspEndpoint {
     return isAccepted;
   }
 
-  private store(): MspReply {
+  private handleStore(): MspReply {
     const { runtime } = this.state;
     if (runtime.isArmed) runtime.isStorePending = true;
     if (runtime.isArmed || this.isStoreFailing) return 'error';
@@ -206,11 +207,11 @@ export class SimulatedController implements MspEndpoint {
     return EMPTY_BYTES;
   }
 
-  private reboot(mode: number): MspReply {
+  private handleReboot(mode: number): MspReply {
     const isRefused = mode > 4 || (this.state.runtime.isArmed && this.state.ram.isAtLeast('12.10'));
     if (isRefused) return 'error';
     // Modes 1 to 4 enter a boot loader or USB storage, which only a power cycle leaves.
-    this.restart(mode === 0 ? RESTART_DURATION_MS : Infinity);
+    this.restartFirmware(mode === 0 ? RESTART_DURATION_MS : Infinity);
     return 'silence';
   }
 
@@ -230,7 +231,7 @@ export class SimulatedController implements MspEndpoint {
       if (runtime !== this.state.runtime || runtime.isArmed) return;
       prepare?.();
       if (!this.isStoreFailing) storeConfiguration(this.state);
-      this.update();
+      this.runPeriodicTasks();
     }, delayMs);
   }
 }

@@ -60,7 +60,7 @@ export class BankGuard {
 
   constructor(private readonly board: Board) {}
 
-  reset(): void {
+  clearBanks(): void {
     this.cancelRestore?.();
     this.knownBanks = {};
     this.clientBanks = {};
@@ -134,7 +134,10 @@ export class BankGuard {
       const bank = this.clientBanks[kind];
       if (bank === undefined || bank === this.knownBanks[kind]) continue;
       if (!this.hold && this.board.role === 'dongle') this.openHold(undefined);
-      const reply = await this.board.controller.send(Msp.selectBank, encodeSelection(kind, bank));
+      const reply = await this.board.controller.sendRequest(
+        Msp.selectBank,
+        encodeSelection(kind, bank),
+      );
       if (!getReplyPayload(reply)) continue;
       this.knownBanks = { ...this.knownBanks, [kind]: bank };
       if (this.hold) this.hold.selected = { ...this.hold.selected, [kind]: bank };

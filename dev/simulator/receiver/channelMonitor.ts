@@ -30,7 +30,7 @@ export class ChannelMonitor {
   getReading(): { ch: readonly number[]; age_ms: number } {
     const { board } = this;
     const liveChannels = board.role === 'dongle' ? null : board.getTransmitterChannels();
-    if (liveChannels) this.record(liveChannels);
+    if (liveChannels) this.recordChannels(liveChannels);
     if (board.role === 'receiver') return { ch: this.channels, age_ms: getPacketAgeMs(board) };
     const ageMs = this.updateTimeMs === null ? -1 : board.clock.getTimeMs() - this.updateTimeMs;
     return { ch: this.channels, age_ms: ageMs };
@@ -69,13 +69,13 @@ export class ChannelMonitor {
     this.cancelFrame?.();
   }
 
-  private record(channels: readonly number[]): void {
+  private recordChannels(channels: readonly number[]): void {
     this.channels = channels;
     this.updateTimeMs = this.board.clock.getTimeMs();
   }
 
   private async readFromController(): Promise<void> {
-    const reply = getReplyPayload(await this.board.controller.send(Msp.channels));
-    if (reply) this.record(range(CHANNEL_COUNT).map((index) => getU16(reply, 2 * index)));
+    const reply = getReplyPayload(await this.board.controller.sendRequest(Msp.channels));
+    if (reply) this.recordChannels(range(CHANNEL_COUNT).map((index) => getU16(reply, 2 * index)));
   }
 }

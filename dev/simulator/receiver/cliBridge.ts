@@ -37,7 +37,7 @@ export class CliBridge {
           : createTextResponse(409, 'the command line is not open'),
       'POST /api/cli/leave': ({ parameters }) => {
         const refusal = this.findSafetyRefusal();
-        if (!refusal) this.close(parameters.save === '1');
+        if (!refusal) this.closeSession(parameters.save === '1');
         return refusal ?? createTextResponse(200, 'ok');
       },
     };
@@ -50,19 +50,19 @@ export class CliBridge {
     if (idleMs <= IDLE_EXIT_ON_MSP_MS || isTransmitterLive(this.board)) {
       return 'refused: the command line is open';
     }
-    this.close(false);
+    this.closeSession(false);
     return 'refused: the command line had been left open';
   }
 
   /** Forgets the session, as after a loss of power. */
-  reset(): void {
+  discardSession(): void {
     this.cancelIdleExit?.();
     this.session = null;
   }
 
-  private close(shouldSave: boolean): void {
-    this.session?.close(shouldSave);
-    this.reset();
+  private closeSession(shouldSave: boolean): void {
+    this.session?.leaveCli(shouldSave);
+    this.discardSession();
   }
 
   private findSafetyRefusal(): BoardResponse | undefined {
@@ -87,7 +87,7 @@ export class CliBridge {
     this.output = command === '' ? 'CLI open' : await this.session.runCommand(command);
     this.lastUseTimeMs = clock.getTimeMs();
     this.cancelIdleExit?.();
-    this.cancelIdleExit = clock.setTimer(() => this.close(false), IDLE_EXIT_MS);
+    this.cancelIdleExit = clock.setTimer(() => this.closeSession(false), IDLE_EXIT_MS);
     const response = createTextResponse(200, this.output);
     const printDurationMs = getExchangeDurationMs('usb', command.length, this.output.length);
     await waitForDuration(clock, openDurationMs + printDurationMs);

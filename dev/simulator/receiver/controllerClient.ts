@@ -68,7 +68,7 @@ export class ControllerClient {
   ) {}
 
   /** A restart of the board ends the exchanges that are under way, and with them their routes. */
-  reset(): void {
+  abandonExchanges(): void {
     this.bootCount++;
     this.status = null;
   }
@@ -89,7 +89,7 @@ export class ControllerClient {
   }
 
   /** Stands in for the board's periodic probes. It takes no modelled time. */
-  async probe(): Promise<void> {
+  async probeController(): Promise<void> {
     const readPayload = async (id: number) => getReplyPayload(await this.sendInBackground(id));
     const apiVersion = await readPayload(Msp.apiVersion);
     if (!apiVersion) return;
@@ -100,7 +100,7 @@ export class ControllerClient {
   }
 
   async probeIfSilent(): Promise<void> {
-    if (this.silenceStartTimeMs !== null) await this.probe();
+    if (this.silenceStartTimeMs !== null) await this.probeController();
   }
 
   /** An exchange that the board makes between the client's requests: it takes no modelled time. */
@@ -120,7 +120,7 @@ export class ControllerClient {
   }
 
   /** An exchange that the client waits for. */
-  async send(id: number, payload: Uint8Array = EMPTY_BYTES): Promise<MspReply> {
+  async sendRequest(id: number, payload: Uint8Array = EMPTY_BYTES): Promise<MspReply> {
     const { bootCount } = this;
     const reply = await this.sendInBackground(id, payload);
     await waitForDuration(this.clock, this.getDurationMs(id, payload, reply) / this.getSpeedup(id));
@@ -128,7 +128,7 @@ export class ControllerClient {
   }
 
   async readStatus(): Promise<BoardStatusReading | undefined> {
-    const status = getReplyPayload(await this.send(Msp.status));
+    const status = getReplyPayload(await this.sendRequest(Msp.status));
     return status && decodeStatusReading(status);
   }
 

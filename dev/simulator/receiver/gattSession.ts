@@ -73,23 +73,23 @@ export class GattSession implements BleConnection {
   }
 
   disconnect(): Promise<void> {
-    this.close();
+    this.closeConnection();
     return Promise.resolve();
   }
 
   /** Ends the connection from the board's side. */
-  drop(): void {
+  dropConnection(): void {
     if (!this.isOpen) return;
-    this.close();
+    this.closeConnection();
     this.listener.onDisconnect();
   }
 
   /** Stream frames go out only between responses. */
   sendStreamFrame(frame: Uint8Array): void {
-    if (!this.isHandlerRunning && !this.cancelSending) this.notify([frame]);
+    if (!this.isHandlerRunning && !this.cancelSending) this.deliverNotifications([frame]);
   }
 
-  private close(): void {
+  private closeConnection(): void {
     if (!this.isOpen) return;
     this.isOpen = false;
     this.cancelSending?.();
@@ -101,7 +101,7 @@ export class GattSession implements BleConnection {
     this.cancelIdleTimer?.();
     this.cancelIdleTimer = this.server.clock.setTimer(() => {
       if (this.server.isIdleTimeoutSuspended()) this.restartIdleTimer();
-      else this.drop();
+      else this.dropConnection();
     }, this.server.idleTimeoutMs);
   }
 
@@ -126,14 +126,15 @@ export class GattSession implements BleConnection {
     const durationMs = BLUETOOTH_LATENCY_MS + requestBytes * BLUETOOTH_MS_PER_BYTE;
     await waitForDuration(clock, durationMs / this.speedup);
     if (!this.isOpen) return;
-    this.notify(this.staleNotifications.splice(0));
+    this.deliverNotifications(this.staleNotifications.splice(0));
     const outcome = await this.server.handleRequest(request);
     this.isHandlerRunning = false;
-    this.respond(outcome, this.server.echoesRequestId ? request.requestId : undefined);
+    this.sendResponse(outcome, this.server.echoesRequestId ? request.requestId : undefined);
   }
 
-  private respond({ response, fault }: RequestOutcome, requestId: string | undefined): void {
-    if (fault?.kind === 'dropBeforeRequest' || fault?.kind === 'dropBeforeReply') this.drop();
+  private sendResponse({ response, fault }: RequestOutcome, requestId: string | undefined): void {
+    if (fault?.kind === 'dropBeforeRequest' || fault?.kind === 'dropBeforeReply')
+      this.dropConnection();
     if (!response || !this.isOpen || this.isResponseSuppressed) return;
 
     const chunkSize = Math.min(this.maxWriteBytes, MAX_CHUNK_BYTES);
@@ -143,23 +144,23 @@ export class GattSession implements BleConnection {
       notifications.push(lastNotification.subarray(0, Math.floor(lastNotification.length / 2)));
     }
     if (fault?.kind === 'staleReply') this.staleNotifications = notifications;
-    else this.send(notifications, BLUETOOTH_LATENCY_MS, fault?.kind === 'dropAfterReply');
+    else this.sendBursts(notifications, BLUETOOTH_LATENCY_MS, fault?.kind === 'dropAfterReply');
   }
 
   /** Sends in bursts, as a connection event carries several notifications. */
-  private send(notifications: Uint8Array[], latencyMs: number, shouldDrop: boolean): void {
+  private sendBursts(notifications: Uint8Array[], latencyMs: number, shouldDrop: boolean): void {
     const burst = notifications.slice(0, BURST_NOTIFICATION_COUNT);
     const remaining = notifications.slice(burst.length);
     const durationMs = latencyMs + sumBy(burst, ({ length }) => length) * BLUETOOTH_MS_PER_BYTE;
     this.cancelSending = this.server.clock.setTimer(() => {
       this.cancelSending = null;
-      if (remaining.length > 0) this.send(remaining, 0, shouldDrop);
-      this.notify(burst);
-      if (remaining.length === 0 && shouldDrop) this.drop();
+      if (remaining.length > 0) this.sendBursts(remaining, 0, shouldDrop);
+      this.deliverNotifications(burst);
+      if (remaining.length === 0 && shouldDrop) this.dropConnection();
     }, durationMs / this.speedup);
   }
 
-  private notify(notifications: readonly Uint8Array[]): void {
+  private deliverNotifications(notifications: readonly Uint8Array[]): void {
     for (const notification of notifications) {
       if (this.isOpen) this.listener.onNotification(notification.subarray(0, this.maxWriteBytes));
     }

@@ -61,10 +61,10 @@ async function findControllerRefusal(
 
 /** A receiver stores no empty telemetry settings. Returns false if it cannot repair them. */
 async function repairTelemetry({ controller }: Board): Promise<boolean> {
-  const telemetryConfig = getReplyPayload(await controller.send(Msp.telemetryConfig));
+  const telemetryConfig = getReplyPayload(await controller.sendRequest(Msp.telemetryConfig));
   if (!telemetryConfig || isTelemetryUsable(telemetryConfig)) return true;
   if (!controller.usableTelemetryConfig) return false;
-  await controller.send(Msp.setTelemetryConfig, controller.usableTelemetryConfig);
+  await controller.sendRequest(Msp.setTelemetryConfig, controller.usableTelemetryConfig);
   return true;
 }
 
@@ -79,7 +79,7 @@ async function forwardCall({ clock, controller }: Board, call: MspCall): Promise
   if (call.id === Msp.setTelemetryConfig && hasLinkSpeed(controller.telemetryConfig)) {
     payload.set(controller.telemetryConfig.subarray(8, 12), 8);
   }
-  return controller.send(call.id, payload);
+  return controller.sendRequest(call.id, payload);
 }
 
 /** Returns the controller's reply, or the board's refusal. */

@@ -85,7 +85,7 @@ export class SimulatedReceiver {
       this.session?.sendStreamFrame(frame),
     );
     this.updater = new FirmwareUpdater(board, {
-      scheduleRestart: () => clock.setTimer(() => this.restart(), RESTART_DELAY_MS),
+      scheduleRestart: () => clock.setTimer(() => this.restartBoard(), RESTART_DELAY_MS),
       dropConnection: () => this.dropConnection(),
     });
     this.routes = this.createRoutes();
@@ -137,7 +137,7 @@ export class SimulatedReceiver {
   }
 
   dropConnection(): void {
-    this.session?.drop();
+    this.session?.dropConnection();
   }
 
   setInRange(isInRange: boolean): void {
@@ -161,15 +161,15 @@ export class SimulatedReceiver {
   }
 
   /** The board is unreachable for `durationMs`, then runs the image that was installed last. */
-  restart(durationMs = RESTART_DURATION_MS): void {
+  restartBoard(durationMs = RESTART_DURATION_MS): void {
     const { board } = this;
     this.cancelRadioChange?.();
-    this.bankGuard.reset();
-    this.cli.reset();
+    this.bankGuard.clearBanks();
+    this.cli.discardSession();
     this.updater.bootInstalledImage();
     board.bootTimeMs = board.clock.getTimeMs();
     board.transmitterOffTimeMs = null;
-    board.controller.reset();
+    board.controller.abandonExchanges();
     this.options.onRestart?.();
     this.isRadioOn = durationMs === 0;
     if (!this.isRadioOn) this.scheduleRadioChange(true, durationMs);

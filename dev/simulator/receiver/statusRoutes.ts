@@ -160,7 +160,7 @@ export function createStatusRoutes(context: StatusContext): Routes {
   return {
     'GET /ping': () => createTextResponse(200, 'ok'),
     'GET /api/state.json': async () => {
-      if (!context.cli.isOpen()) await controller.probe();
+      if (!context.cli.isOpen()) await controller.probeController();
       return createJsonResponse(200, describeState(context));
     },
     'GET /api/banks.json': async ({ parameters }) => {

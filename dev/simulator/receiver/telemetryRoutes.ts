@@ -27,22 +27,24 @@ async function rewriteTelemetry(
   change: (telemetryConfig: Uint8Array) => void,
 ): Promise<BoardResponse> {
   const { controller, clock } = board;
-  await controller.probe();
+  await controller.probeController();
   const refusal = findRefusal(board);
   if (refusal) return refusal;
   if (getU8(controller.apiVersion, 2) < 9) return createRefusal('needs Rotorflight 2.3');
 
-  const telemetryConfig = getReplyPayload(await controller.send(Msp.telemetryConfig))?.slice();
+  const telemetryConfig = getReplyPayload(
+    await controller.sendRequest(Msp.telemetryConfig),
+  )?.slice();
   if (telemetryConfig) {
     change(telemetryConfig);
-    await controller.send(Msp.setTelemetryConfig, telemetryConfig);
+    await controller.sendRequest(Msp.setTelemetryConfig, telemetryConfig);
   }
-  if (!telemetryConfig || !getReplyPayload(await controller.send(Msp.store))) {
+  if (!telemetryConfig || !getReplyPayload(await controller.sendRequest(Msp.store))) {
     return createJsonResponse(504, { ok: false, message: 'no confirmation' });
   }
   await controller.sendInBackground(Msp.reboot);
   await waitForDuration(clock, RESTART_WAIT_MS);
-  await controller.probe();
+  await controller.probeController();
   return createJsonResponse(200, { ok: true, applied: true, message: 'applied' });
 }
 

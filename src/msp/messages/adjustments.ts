@@ -46,7 +46,7 @@ function createFunctionListRecord({ apiVersion }: MspContext): SettingRecord {
   return {
     keys: listLayoutKeys(layout),
     reads: [read],
-    decode: (getReply) => {
+    decodeValues: (getReply) => {
       const reply = getReply(read);
       assertReplySize(read.id, reply, layout.size);
       return decodeFields(layout, reply);

@@ -65,13 +65,17 @@ export const batteryConfigMessage: Message = {
     // The leading fields are kept equal to the arrays, so that the request holds no conflict.
     const encodePayload = (getReply: GetReply, values: KeyedValues) => {
       const leadingValues = selectProfileValues(values, readProfileIndex(getReply));
-      return patchFields(LEADING_LAYOUT, record.write.encode(getReply, values), leadingValues);
+      return patchFields(
+        LEADING_LAYOUT,
+        record.write.encodePayload(getReply, values),
+        leadingValues,
+      );
     };
     return [
       {
         ...record,
         reads: [...record.reads, profileRead],
-        write: { ...record.write, encode: encodePayload },
+        write: { ...record.write, encodePayload },
       },
     ];
   },

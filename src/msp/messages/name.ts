@@ -25,10 +25,10 @@ export const nameMessage: Message = {
     {
       keys: ['name'],
       reads: [nameRead],
-      decode: (getReply) => ({ name: decodeName(getReply(nameRead)) }),
+      decodeValues: (getReply) => ({ name: decodeName(getReply(nameRead)) }),
       write: {
         id: 11,
-        encode: (getReply, { name }) =>
+        encodePayload: (getReply, { name }) =>
           name === undefined ? getReply(nameRead) : encodeName(String(name)),
       },
     },

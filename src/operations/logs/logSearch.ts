@@ -45,7 +45,7 @@ export class LogSearch {
     this.endAddress = summary.isSupported ? summary.usedBytes : 0;
   }
 
-  static async start(context: OperationContext): Promise<LogSearch> {
+  static async startSearch(context: OperationContext): Promise<LogSearch> {
     return new LogSearch(context, await waitForStableFlash(context));
   }
 

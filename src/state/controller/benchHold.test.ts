@@ -31,7 +31,7 @@ async function connectBench(options) {
 function injectArmedStatus({ controller }) {
   function defineArmedState(descriptor) {
     Object.defineProperty(controller.state.runtime, 'isArmed', descriptor);
-    controller.update();
+    controller.runPeriodicTasks();
   }
   defineArmedState({ get: () => true, set: () => undefined });
   return () => defineArmedState({ value: false, writable: true });

@@ -8,6 +8,6 @@ const DIVIDER_KEY = 'pid_process_denom';
 export async function readPidLoopRateHz(openModel: OpenModel): Promise<number> {
   const { link } = getOperationContext(openModel);
   await refreshValues(openModel, [{ key: DIVIDER_KEY, bank: null }]);
-  const { gyroRateHz } = await link.controller.readBoardInfo('pilot');
+  const gyroRateHz = await link.controller.readGyroRateHz('pilot');
   return gyroRateHz / (getNumber(openModel.valuesStore.getState().values, DIVIDER_KEY) ?? 1);
 }

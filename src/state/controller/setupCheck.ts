@@ -87,7 +87,7 @@ export async function readLiveFacts(openModel: OpenModel): Promise<void> {
   if (!isApiVersionAtLeast(openModel.model.apiVersion, '12.9')) {
     recordLiveFacts(openModel, { hasMotorOverride: await link.overrides.detectMotorOverride() });
   }
-  const { gyroRateHz } = await link.controller.readBoardInfo('background');
+  const gyroRateHz = await link.controller.readGyroRateHz('background');
   recordLiveFacts(openModel, { gyroRateHz });
 }
 

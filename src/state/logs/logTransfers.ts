@@ -114,7 +114,8 @@ class LogTransfers {
 
   /** Continues the search until it finishes or `isDone` holds. */
   private async advanceSearch(signal: AbortSignal, isDone: (search: LogSearch) => boolean) {
-    const search = this.search ?? (await LogSearch.start(getOperationContext(this.openModel)));
+    const search =
+      this.search ?? (await LogSearch.startSearch(getOperationContext(this.openModel)));
     if (signal.aborted) throw new LinkError('cancelled', 'The log search was cancelled');
     this.search = search;
     this.store.setState({ flashSummary: search.summary });

@@ -31,7 +31,7 @@ function getHardwareState({ device, controller }: Connection) {
   } as const;
 }
 
-/** The connection to one board, kept through drops until `close`. */
+/** The connection to one board, kept through drops until `closeSession`. */
 export class Session {
   readonly hardware: Hardware;
   readonly link: FcLink;
@@ -98,7 +98,7 @@ export class Session {
     void this.runReconnection(this.reconnection.signal);
   }
 
-  async close(): Promise<void> {
+  async closeSession(): Promise<void> {
     // A second disconnect could end the next session's connection.
     if (this.isClosed) return;
     this.isClosed = true;
@@ -219,7 +219,7 @@ export class Session {
         throw new LinkError('disconnected', 'The connection ended while it was being prepared');
       }
     } catch (error) {
-      // After `close` the link may already serve another session.
+      // After `closeSession` the link may already serve another session.
       if (!this.isClosed) await this.link.disconnect();
       throw error;
     }

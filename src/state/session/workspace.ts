@@ -91,8 +91,8 @@ async function openEndpoint(
   { onStep, signal }: ConnectOptions & { readonly signal: AbortSignal },
 ): Promise<void> {
   let session: Session | undefined;
-  const close = once(() => session?.close() ?? closeEndpoint(endpoint));
-  const handleAbort = () => void close();
+  const closeOnce = once(() => session?.closeSession() ?? closeEndpoint(endpoint));
+  const handleAbort = () => void closeOnce();
   signal.addEventListener('abort', handleAbort);
   try {
     const connection = await connectEndpoint(endpoint, onStep);
@@ -103,7 +103,7 @@ async function openEndpoint(
     assertNotCancelled(signal);
     opening.showSession();
   } catch (error) {
-    await close();
+    await closeOnce();
     assertNotCancelled(signal);
     throw error;
   } finally {
@@ -143,5 +143,5 @@ export async function closeWorkspace(app: AppState): Promise<void> {
   connectAttempts.get(app)?.abort();
   const { session } = app.workspaceStore.getState();
   app.workspaceStore.setState(EMPTY_WORKSPACE);
-  await session?.close();
+  await session?.closeSession();
 }

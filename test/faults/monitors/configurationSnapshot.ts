@@ -80,7 +80,7 @@ export class ConfigurationSnapshot {
     this.values = Object.create(this.initialValues);
   }
 
-  update(configuration: Configuration) {
+  updateSnapshot(configuration: Configuration) {
     const changes = [];
     const reservedBytes: string[] = [];
     configuration.listPayloads().forEach((message, messageIndex) => {

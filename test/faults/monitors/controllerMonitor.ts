@@ -49,7 +49,7 @@ export class ControllerMonitor {
   constructor(
     readonly controller: SimulatedController,
     private readonly hasBankSwitch: boolean,
-    private readonly report: ReportViolation,
+    private readonly reportViolation: ReportViolation,
   ) {
     const { identity, ram, flash } = controller.state;
     this.uid = identity.uid;
@@ -76,8 +76,8 @@ export class ControllerMonitor {
     this.isDisarmStoreDue = (this.isDisarmStoreDue || runtime.isArmed) && runtime.isStorePending;
     if (this.isDisarmStoreDue) this.disarmBanks.push(ram.activeBanks);
 
-    this.flash.update(flash);
-    const { changes, reservedBytes } = this.ram.update(ram);
+    this.flash.updateSnapshot(flash);
+    const { changes, reservedBytes } = this.ram.updateSnapshot(ram);
     if (reservedBytes.length > 0) this.reportChange(`changed reserved ${reservedBytes.join()}`);
     for (const change of changes) {
       const addressId = formatAddressId(change);
@@ -105,7 +105,7 @@ export class ControllerMonitor {
       this.unreportedCorrections.delete(addressId);
       if (state !== 'verified' || storedValue === change.newValue) continue;
       const description = `${addressId}=${change.newValue} is verified, but flash holds ${storedValue}`;
-      this.report(Invariant.verifiedIsStored, description);
+      this.reportViolation(Invariant.verifiedIsStored, description);
     }
   }
 
@@ -114,7 +114,10 @@ export class ControllerMonitor {
     const { ram, flash, runtime } = this.controller.state;
     const requireWarning = (invariant: number, fact: string, ...expected: SafetyWarning[]) => {
       if (expected.some((warning) => warnings.includes(warning))) return;
-      this.report(invariant, `${fact} on uid=${this.uid} with warnings=[${warnings.join()}]`);
+      this.reportViolation(
+        invariant,
+        `${fact} on uid=${this.uid} with warnings=[${warnings.join()}]`,
+      );
     };
     const pilotBanks = this.pilotBankHistory.at(-1);
     if (![pilotBanks, this.banksBeforeRestart].some((banks) => isEqual(ram.activeBanks, banks))) {
@@ -193,6 +196,9 @@ export class ControllerMonitor {
   }
 
   private reportChange(description: string): void {
-    this.report(Invariant.onlyRequestedChanges, `The app ${description} on uid=${this.uid}`);
+    this.reportViolation(
+      Invariant.onlyRequestedChanges,
+      `The app ${description} on uid=${this.uid}`,
+    );
   }
 }

@@ -56,7 +56,7 @@ export class RequestMonitor {
 
   constructor(
     private readonly simulator: Simulator,
-    private readonly report: ReportViolation,
+    private readonly reportViolation: ReportViolation,
   ) {}
 
   checkRequest(request: LoggedRequest, fault: RequestFault | undefined): void {
@@ -71,12 +71,12 @@ export class RequestMonitor {
     if (msp && isCommandId(msp.id) && !isOverrideRelease(msp)) {
       const ageMs = request.timeMs - this.statusTimeMs;
       if (this.toldState === 'disarmed' && ageMs <= MAX_STATUS_AGE_MS) return;
-      this.report(
+      this.reportViolation(
         Invariant.armedLock,
         `Sent id=${msp.id} with state=${this.toldState}, ageMs=${ageMs}`,
       );
     } else if (path === '/api/cli' && this.toldState === 'armed') {
-      this.report(Invariant.armedLock, `Sent path=${path} with state=armed`);
+      this.reportViolation(Invariant.armedLock, `Sent path=${path} with state=armed`);
     }
   }
 
@@ -126,6 +126,6 @@ export class RequestMonitor {
   }
 
   private reportForbidden(description: string): void {
-    this.report(Invariant.allowedRequests, `Sent ${description}`);
+    this.reportViolation(Invariant.allowedRequests, `Sent ${description}`);
   }
 }

@@ -32,7 +32,7 @@ export class StorageMonitor {
   constructor(
     private readonly monitor: ControllerMonitor,
     private readonly phone: { readonly disk: SqlExecutor; readonly files: FileStore },
-    private readonly report: ReportViolation,
+    private readonly reportViolation: ReportViolation,
   ) {}
 
   /** `openModel` is null unless the app shows this controller's model. */
@@ -58,7 +58,7 @@ export class StorageMonitor {
       if (!isWritten || ratesType === undefined) continue;
       if (ram.values[`rates_type@${change.bank}`] === ratesType) continue;
       const description = `${addressId} was edited under ratesType=${ratesType}, and written under another`;
-      this.report(Invariant.onlyRequestedChanges, description);
+      this.reportViolation(Invariant.onlyRequestedChanges, description);
     }
   }
 
@@ -138,6 +138,6 @@ export class StorageMonitor {
   }
 
   private reportLoss(description: string): void {
-    this.report(Invariant.noDataLoss, `${description}, on uid=${this.monitor.uid}`);
+    this.reportViolation(Invariant.noDataLoss, `${description}, on uid=${this.monitor.uid}`);
   }
 }
