@@ -47,10 +47,10 @@ describe('demo controls', () => {
   });
 
   test('another firmware version is reported after reconnecting', async () => {
-    const { controls, link, deviceId, run } = await connectFakeLink();
+    const { controls, link, deviceId, runUntilSettled } = await connectFakeLink();
 
     controls.updateState({ apiVersion: '12.8' });
-    const { controller } = await run(link.connect(deviceId));
+    const { controller } = await runUntilSettled(link.connect(deviceId));
 
     expect(controller?.identity.firmwareVersion).toBe('2.2');
   });

@@ -1,4 +1,4 @@
-import { bytesToHex } from '@noble/hashes/utils';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { isEqual } from 'es-toolkit';
 import { waitForDuration } from '../domain/clock';
 import type { BankSelection, UncheckedWrite } from '../domain/safetyRecord';

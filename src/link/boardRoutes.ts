@@ -1,4 +1,4 @@
-import { concatBytes } from '@noble/hashes/utils';
+import { concatBytes } from '@noble/hashes/utils.js';
 import { range } from 'es-toolkit';
 import { z } from 'zod';
 import { waitForDuration } from '../domain/clock';

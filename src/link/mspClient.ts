@@ -1,4 +1,4 @@
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import type { ApiVersion } from '../domain/apiVersion';
 import type { ControllerStatus } from '../domain/hardware';
 import { BUS_SERVO_COUNT, hasBusServos } from '../domain/settings/identifiers/servos';

@@ -1,4 +1,4 @@
-import { bytesToHex } from '@noble/hashes/utils';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { planReadsForWrite } from '../msp/settingsCodec';
 import { decodeAuxChannels, hasSwitchMoved } from './bankSelection';
 import { getReply } from './batchedReads';

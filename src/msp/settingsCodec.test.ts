@@ -1,4 +1,4 @@
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
 import recordedBankReplies from '../../test/fixtures/recordedBankReplies.json';
 import { API_VERSIONS } from '../domain/apiVersion';

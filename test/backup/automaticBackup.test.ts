@@ -43,13 +43,14 @@ test('a connect after 24 h stores another backup', async () => {
 });
 
 test("a backup holds fresh values after the phone's clock was set back", async () => {
-  const { context, openModel, simulator, run, loadBackups } = await connectBackupContext();
+  const { context, openModel, simulator, runUntilSettled, loadBackups } =
+    await connectBackupContext();
   await context.database.executeStatement('UPDATE setting_values SET read_at_ms = read_at_ms + ?', [
     HOUR_MS,
   ]);
   simulator.setValue('roll_p_gain', 0, 77);
 
-  await run(backUpNow(openModel, false));
+  await runUntilSettled(backUpNow(openModel, false));
 
   const [summary] = await loadBackups();
   expect((await loadBackup(context.database, summary.id)).values['roll_p_gain@0']).toBe(77);
@@ -111,13 +112,13 @@ test('the automatic backup resumes after a firmware update', async () => {
 describe('scenario 1: a save while the automatic backup visits the banks', () => {
   async function saveDuringBackup() {
     const connection = await connectBackupContext({ bankSwitchPosition: 1, waitsForBackup: false });
-    const { simulator, session, openModel, clock, run } = connection;
+    const { simulator, session, openModel, clock, runUntilSettled } = connection;
     const reportedBanks = new Set();
     session.store.subscribe((state) => reportedBanks.add(state.activeBanks.pid));
     await clock.advanceUntil(() => simulator.getActiveBanks().pid === 3);
 
     const change = { key: 'roll_p_gain', bank: 1, oldValue: 55, newValue: 70 };
-    await run(saveChanges(openModel, { changes: [change], source: 'save' }));
+    await runUntilSettled(saveChanges(openModel, { changes: [change], source: 'save' }));
     await clock.advanceBy(30_000);
     return { ...connection, reportedBanks };
   }
@@ -148,11 +149,11 @@ describe('scenario 1: a save while the automatic backup visits the banks', () =>
 });
 
 test('scenario 15: a drop in the middle of a backup stores nothing and keeps the good one', async () => {
-  const { simulator, openModel, run, loadBackups } = await connectBackupContext();
+  const { simulator, openModel, runUntilSettled, loadBackups } = await connectBackupContext();
   const goodBackups = await loadBackups();
   simulator.dropAfterRequestCount(12);
 
-  const isStored = await run(backUpNow(openModel, false));
+  const isStored = await runUntilSettled(backUpNow(openModel, false));
 
   expect(isStored).toBe(false);
   expect(getBackupStore(openModel).getState().failure).toMatchObject({
@@ -162,12 +163,12 @@ test('scenario 15: a drop in the middle of a backup stores nothing and keeps the
 });
 
 test('a cancelled backup stores nothing and is no failure', async () => {
-  const { openModel, run, loadBackups } = await connectBackupContext();
+  const { openModel, runUntilSettled, loadBackups } = await connectBackupContext();
   const store = getBackupStore(openModel);
 
   const backup = backUpNow(openModel, false);
   store.getState().activity.abortController.abort();
-  await run(backup);
+  await runUntilSettled(backup);
 
   expect(store.getState().failure).toBeNull();
   expect(await loadBackups()).toHaveLength(1);

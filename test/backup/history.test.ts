@@ -6,7 +6,7 @@ const GAIN_CHANGE = { key: 'roll_p_gain', bank: 0, oldValue: 60, newValue: 70 };
 
 async function saveGain() {
   const connection = await connectBackupContext();
-  await connection.run(
+  await connection.runUntilSettled(
     saveChanges(connection.openModel, { changes: [GAIN_CHANGE], source: 'save' }),
   );
   const [entry] = await connection.loadHistory();
@@ -46,19 +46,19 @@ test("the app's own save does not appear as made elsewhere", async () => {
 });
 
 test('an undo goes back to the old value without a warning', async () => {
-  const { context, run, entry } = await saveGain();
+  const { context, runUntilSettled, entry } = await saveGain();
 
-  expect(await run(prepareUndo(context, entry))).toEqual({
+  expect(await runUntilSettled(prepareUndo(context, entry))).toEqual({
     changes: [{ ...GAIN_CHANGE, oldValue: 70, newValue: 60 }],
     overwritingChanges: [],
   });
 });
 
 test('an undo warns when the value has changed again since', async () => {
-  const { simulator, context, run, entry } = await saveGain();
+  const { simulator, context, runUntilSettled, entry } = await saveGain();
   simulator.setValue('roll_p_gain', 0, 85);
 
-  const plan = await run(prepareUndo(context, entry));
+  const plan = await runUntilSettled(prepareUndo(context, entry));
 
   expect(plan.overwritingChanges).toEqual([{ ...GAIN_CHANGE, oldValue: 85, newValue: 60 }]);
 });

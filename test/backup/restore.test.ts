@@ -14,14 +14,14 @@ const MOTION_IDS = [191, 193, 195, 196, 200, 214];
 
 async function backUpThenChange(values, options = {}) {
   const connection = await connectBackupContext(options);
-  const backup = await connection.run(takeManualBackup(connection.context));
+  const backup = await connection.runUntilSettled(takeManualBackup(connection.context));
   connection.simulator.setValues(values);
   connection.simulator.clearLogs();
   return { ...connection, backup };
 }
 
 /** Runs the Restore screen's steps, and answers every safety confirmation with `isConfirmed`. */
-async function runFlow({ openModel, run }, source, isConfirmed = true) {
+async function runFlow({ openModel, runUntilSettled }, source, isConfirmed = true) {
   const confirmations = [];
   getSaveFlowStore(openModel).subscribe(({ prompt }) => {
     if (!prompt) return;
@@ -29,10 +29,10 @@ async function runFlow({ openModel, run }, source, isConfirmed = true) {
     prompt.answer(isConfirmed);
   });
   const flow = new RestoreFlow(openModel, source);
-  await run(flow.readPreview());
+  await runUntilSettled(flow.readPreview());
   const { preview } = flow.store.getState().step;
   const plan = planRestore({ ...preview, source: preview.content, isReplacement: false });
-  await run(flow.writePlan(preview, plan));
+  await runUntilSettled(flow.writePlan(preview, plan));
   return confirmations;
 }
 
@@ -43,11 +43,13 @@ describe('request counts', () => {
   test.each(['12.8', '12.9'])(
     'a backup on API %s takes at most 32 requests',
     async (apiVersion) => {
-      const { link, simulator, context, run } = await connectBackupContext({ apiVersion });
+      const { link, simulator, context, runUntilSettled } = await connectBackupContext({
+        apiVersion,
+      });
       link.setPollingEnabled(false);
       simulator.clearLogs();
 
-      await run(takeManualBackup(context));
+      await runUntilSettled(takeManualBackup(context));
 
       expect(simulator.requests.length).toBeLessThanOrEqual(32 + USED_ADJUSTMENT_COUNT);
     },
@@ -134,7 +136,7 @@ describe('on USB', () => {
   async function backUpWithCli() {
     const connection = await connectBackupContext({ role: 'dongle' });
     connection.simulator.setCliSetting('gov_p_limit', 2, '33');
-    const backup = await connection.run(
+    const backup = await connection.runUntilSettled(
       takeManualBackup(connection.context, { includesCli: true }),
     );
     return { ...connection, backup };
@@ -240,9 +242,9 @@ describe('scenario 17: back up, restore and restart with the radio off and map A
 
   test('commands no motion', async () => {
     const connection = await changeRestartSetting();
-    const { simulator, context, run, backup } = connection;
+    const { simulator, context, runUntilSettled, backup } = connection;
 
-    await run(takeManualBackup(context));
+    await runUntilSettled(takeManualBackup(context));
     await runFlow(connection, { kind: 'backup', backupId: backup.id });
 
     expect(simulator.listRequests(RESTART_ID)).toHaveLength(1);

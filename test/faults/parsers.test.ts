@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { concatBytes, utf8ToBytes } from '@noble/hashes/utils';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import fc from 'fast-check';
 
 import { readConfiguration } from '../../dev/simulator/controller/readConfiguration';

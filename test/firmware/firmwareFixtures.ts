@@ -15,7 +15,7 @@ export function createFirmwareFile(version = NEW_VERSION) {
 /** A connected board that takes `route`, with an image of `NEW_VERSION` chosen. */
 export async function connectForUpdate(route: 'wifi' | 'bluetooth', options = {}) {
   const context = await connectAppState(options);
-  const { app, session, simulator, clock, run } = context;
+  const { app, session, simulator, clock, runUntilSettled } = context;
   const { board, updater } = simulator.receiver;
   updater.hasUploadRoute = route === 'wifi';
   const fetchSpy = jest.spyOn(session.hardware, 'fetch');
@@ -32,7 +32,7 @@ export async function connectForUpdate(route: 'wifi' | 'bluetooth', options = {}
     getState,
     listUploads: () => fetchSpy.mock.calls.filter(([, init]) => init.method === 'POST'),
     async runUpdate() {
-      await run(update.startUpdate());
+      await runUntilSettled(update.startUpdate());
       return getState();
     },
     /** Starts the update and returns once `isReached` accepts its progress. */

@@ -24,13 +24,13 @@ describe.each(['wifi', 'bluetooth'] as const)('over %s', (route) => {
   });
 
   test('updates a board whose controller is silent', async () => {
-    const { app, simulator, deviceId, run } = await connectForUpdate(route);
+    const { app, simulator, deviceId, runUntilSettled } = await connectForUpdate(route);
     simulator.controller.isSilent = true;
-    await run(connectWorkspace(app, { kind: 'board', deviceId }));
+    await runUntilSettled(connectWorkspace(app, { kind: 'board', deviceId }));
     const update = getFirmwareUpdate(app, app.workspaceStore.getState().session);
     await update.chooseFile(async () => createFirmwareFile());
 
-    await run(update.startUpdate());
+    await runUntilSettled(update.startUpdate());
 
     expect(update.store.getState().result).toEqual(UPDATED);
   });
@@ -130,10 +130,11 @@ describe.each(['wifi', 'bluetooth'] as const)('over %s', (route) => {
   });
 
   test('leaves no connection open when the workspace closes midway', async () => {
-    const { startUpdateUntil, finishUpdate, app, run, simulator } = await connectForUpdate(route);
+    const { startUpdateUntil, finishUpdate, app, runUntilSettled, simulator } =
+      await connectForUpdate(route);
     await startUpdateUntil(isTransferRunning);
 
-    await run(closeWorkspace(app));
+    await runUntilSettled(closeWorkspace(app));
     await finishUpdate();
 
     expect(simulator.receiver.isConnected()).toBe(false);

@@ -11,10 +11,11 @@ const BEGIN_PATH = '/api/bleota/begin';
 
 describe('the WiFi upload', () => {
   test('posts the raw file once to the address that the board reports', async () => {
-    const { update, run, board, listUploads, getState } = await connectForUpdate('wifi');
+    const { update, runUntilSettled, board, listUploads, getState } =
+      await connectForUpdate('wifi');
     board.wifiMode = 'joined';
 
-    await run(Promise.all([update.startUpdate(), update.startUpdate()]));
+    await runUntilSettled(Promise.all([update.startUpdate(), update.startUpdate()]));
 
     const uploads = listUploads();
     expect(uploads.map(([url]) => url)).toEqual(['http://192.168.1.57/api/firmware/upload']);
@@ -125,10 +126,10 @@ describe('the Bluetooth push', () => {
   });
 
   test('does not continue a transfer of another image', async () => {
-    const { runUpdate, link, run } = await connectForUpdate('bluetooth');
+    const { runUpdate, link, runUntilSettled } = await connectForUpdate('bluetooth');
     const otherFile = createFirmwareFile('RXV2-0.0.1');
-    await run(link.firmware.beginPush(otherFile.sizeBytes));
-    await run(link.firmware.sendPushData(0, await otherFile.readRange(0, 60_000)));
+    await runUntilSettled(link.firmware.beginPush(otherFile.sizeBytes));
+    await runUntilSettled(link.firmware.sendPushData(0, await otherFile.readRange(0, 60_000)));
 
     expect((await runUpdate()).result).toEqual({ outcome: 'updated', version: NEW_VERSION });
   });

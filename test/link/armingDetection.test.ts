@@ -27,9 +27,9 @@ test('arming is reported before Bluetooth turns off, at any point of a polling c
 });
 
 test('arming is reported before Bluetooth turns off, just after a download', async () => {
-  const { link, run, clock, simulator, events } = await connectPollingLink();
+  const { link, runUntilSettled, clock, simulator, events } = await connectPollingLink();
   while (simulator.listRequests(MSP_IDS.status).length === 0) {
-    await run(link.flash.readFlash(0, 304));
+    await runUntilSettled(link.flash.readFlash(0, 304));
   }
 
   simulator.arm();

@@ -14,9 +14,9 @@ async function moveSwitchBeforeSelection(setup) {
     isTransmitterOn: true,
     isPollingEnabled: true,
   });
-  const { simulator, link, run } = fixture;
+  const { simulator, link, runUntilSettled } = fixture;
   simulator.onNextRequest(MSP_IDS.selectBank, () => void simulator.moveBankSwitch(1));
-  await run(link.readSetting('roll_p_gain', 3)).catch(() => undefined);
+  await runUntilSettled(link.readSetting('roll_p_gain', 3)).catch(() => undefined);
   return fixture;
 }
 
@@ -47,14 +47,14 @@ test.each(HARDWARE_SETUPS.filter((setup) => !canReadSwitch(setup)))(
 );
 
 test('on 2.2 a switch move that a status shows raises no warning', async () => {
-  const { link, run, simulator, events } = await connectForSaving({
+  const { link, runUntilSettled, simulator, events } = await connectForSaving({
     apiVersion: '12.8',
     isTransmitterOn: true,
   });
   const isBankRead = ({ msp }) => msp?.id === MSP_IDS.batch && simulator.getActiveBanks().pid === 3;
   simulator.onNextRequest(isBankRead, () => void simulator.moveBankSwitch(1));
 
-  await run(link.readSetting('roll_p_gain', 3)).catch(() => undefined);
+  await runUntilSettled(link.readSetting('roll_p_gain', 3)).catch(() => undefined);
 
   expect(simulator.getActiveBanks()).toEqual(SECOND_BANKS);
   expect(events.safety.flat()).toEqual([]);
@@ -109,16 +109,16 @@ test.each(['12.8', '12.9'])(
 );
 
 test('a receiver keeps the banks of the pilot if the transmitter goes off during a selection', async () => {
-  const { link, run, simulator, clock } = await connectForSaving({
+  const { link, runUntilSettled, simulator, clock } = await connectForSaving({
     linkType: 'crsfStandard',
     isTransmitterOn: true,
     isPollingEnabled: true,
   });
   simulator.onNextRequest(MSP_IDS.selectBank, () => void simulator.setTransmitterOn(false));
-  await run(link.readAllSettings());
+  await runUntilSettled(link.readAllSettings());
   await clock.advanceBy(20_000);
 
-  await run(link.disconnect());
+  await runUntilSettled(link.disconnect());
   await clock.advanceBy(20_000);
 
   expect(simulator.getActiveBanks()).toEqual({ pid: 0, rate: 0 });
@@ -128,7 +128,7 @@ describe('a board without the bank guard', () => {
   async function connectOldBoard(options = {}) {
     const fixture = await connectForSaving(options);
     fixture.simulator.receiver.board.firmwareVersion = OLD_BOARD_VERSION;
-    await fixture.run(fixture.link.readDeviceStatus());
+    await fixture.runUntilSettled(fixture.link.readDeviceStatus());
     return fixture;
   }
 
@@ -142,17 +142,17 @@ describe('a board without the bank guard', () => {
   });
 
   test('selects no further bank once the transmitter is on', async () => {
-    const { link, run, simulator } = await connectOldBoard();
+    const { link, runUntilSettled, simulator } = await connectOldBoard();
     simulator.onNextRequest(MSP_IDS.selectBank, () => void simulator.setTransmitterOn(true));
 
-    const { values } = await run(link.readAllSettings({ priority: 'background' }));
+    const { values } = await runUntilSettled(link.readAllSettings({ priority: 'background' }));
 
     expect(values['roll_p_gain@2']).toBeUndefined();
     expect(simulator.getActiveBanks()).toEqual({ pid: 0, rate: 0 });
   });
 
   test('has a write to the wrong bank found after a drop', async () => {
-    const { save, createChange, simulator, reconnect, run, context, getWarnings } =
+    const { save, createChange, simulator, reconnect, runUntilSettled, context, getWarnings } =
       await connectOldBoard({ isTransmitterOn: true });
     simulator.onNextRequest(MSP_IDS.setPidGains, () => {
       simulator.moveBankSwitch(1);
@@ -161,7 +161,7 @@ describe('a board without the bank guard', () => {
     await save([createChange('roll_p_gain', 0, 61)]);
 
     await reconnect();
-    await run(recoverAfterConnect(context));
+    await runUntilSettled(recoverAfterConnect(context));
 
     expect(getWarnings()).toContain('wrongBankWritten');
   });

@@ -5,8 +5,13 @@ import { connectObservedLink, HARDWARE_SETUPS, MSP_IDS } from './linkFixtures';
 function createUnconnectedLink(options = {}) {
   const clock = new VirtualClock();
   const fakeLink = createFakeLink({ ...options, clock });
-  const run = (promise) => clock.runUntilSettled(promise);
-  return { ...fakeLink, clock, run, connect: () => run(fakeLink.link.connect(fakeLink.deviceId)) };
+  const runUntilSettled = (promise) => clock.runUntilSettled(promise);
+  return {
+    ...fakeLink,
+    clock,
+    runUntilSettled,
+    connect: () => runUntilSettled(fakeLink.link.connect(fakeLink.deviceId)),
+  };
 }
 
 describe('connect', () => {
@@ -48,19 +53,19 @@ describe('connect', () => {
   });
 
   test('reaches the board alone when the controller is silent', async () => {
-    const { link, deviceId, run, simulator } = createUnconnectedLink();
+    const { link, deviceId, runUntilSettled, simulator } = createUnconnectedLink();
     simulator.controller.isSilent = true;
 
-    expect(await run(link.connectBoard(deviceId))).toMatchObject({ role: 'receiver' });
+    expect(await runUntilSettled(link.connectBoard(deviceId))).toMatchObject({ role: 'receiver' });
   });
 
   test('succeeds after waking a controller whose telemetry feature is off', async () => {
-    const { link, deviceId, run, connect } = createUnconnectedLink({
+    const { link, deviceId, runUntilSettled, connect } = createUnconnectedLink({
       values: { 'feature.TELEMETRY': 0 },
     });
     await expect(connect()).rejects.toMatchObject({ code: 'controllerSilent' });
 
-    await run(link.wakeController(deviceId));
+    await runUntilSettled(link.wakeController(deviceId));
 
     expect((await connect()).controller).not.toBeNull();
   });
@@ -91,11 +96,11 @@ describe('connect', () => {
 
 describe('timeouts', () => {
   test('a call fails about 3 s after its request', async () => {
-    const { link, run, clock, simulator } = await connectObservedLink();
+    const { link, runUntilSettled, clock, simulator } = await connectObservedLink();
     simulator.injectFault({ kind: 'lostReply' });
     const startTimeMs = clock.getTimeMs();
 
-    await expect(run(link.readStatus())).rejects.toMatchObject({ code: 'timeout' });
+    await expect(runUntilSettled(link.readStatus())).rejects.toMatchObject({ code: 'timeout' });
 
     expect(clock.getTimeMs() - startTimeMs).toBeGreaterThanOrEqual(3000);
     expect(clock.getTimeMs() - startTimeMs).toBeLessThan(3200);
@@ -106,24 +111,24 @@ describe('timeouts', () => {
     { kind: 'staleReply' },
     { kind: 'cutOffReply' },
   ])('scenario 14: after a $kind, the next page gets its own values', async (fault) => {
-    const { link, run, simulator } = await connectObservedLink();
+    const { link, runUntilSettled, simulator } = await connectObservedLink();
     simulator.injectFault(fault);
-    await expect(run(link.readSetting('roll_srate', 0))).rejects.toMatchObject({
+    await expect(runUntilSettled(link.readSetting('roll_srate', 0))).rejects.toMatchObject({
       code: 'timeout',
     });
 
-    const value = await run(link.readSetting('roll_p_gain', 0));
+    const value = await runUntilSettled(link.readSetting('roll_p_gain', 0));
 
     expect(value).toBe(simulator.getValue('roll_p_gain', 0));
     expect(simulator.receiver.overlapCount).toBe(0);
   });
 
   test('after a 504, a request with another id completes before the same id is sent', async () => {
-    const { link, run, simulator } = await connectObservedLink();
+    const { link, runUntilSettled, simulator } = await connectObservedLink();
     simulator.injectFault({ kind: 'controllerTimeout' });
-    await run(link.readStatus()).catch(() => undefined);
+    await runUntilSettled(link.readStatus()).catch(() => undefined);
 
-    await run(link.readStatus());
+    await runUntilSettled(link.readStatus());
 
     expect(simulator.requests.map(({ msp }) => msp.id)).toEqual([101, 1, 101]);
   });
@@ -174,11 +179,11 @@ describe('polling', () => {
   });
 
   test('stops at a disconnect, without an event', async () => {
-    const { link, run, clock, simulator, events } = await connectObservedLink({
+    const { link, runUntilSettled, clock, simulator, events } = await connectObservedLink({
       isPollingEnabled: true,
     });
 
-    await run(link.disconnect());
+    await runUntilSettled(link.disconnect());
     await clock.advanceBy(5000);
 
     expect(simulator.requests).toEqual([]);
@@ -188,11 +193,13 @@ describe('polling', () => {
 
 describe('a pause of the controller traffic', () => {
   test('stops a background read and the polling', async () => {
-    const { link, run, clock, simulator } = await connectObservedLink({ isPollingEnabled: true });
+    const { link, runUntilSettled, clock, simulator } = await connectObservedLink({
+      isPollingEnabled: true,
+    });
     const reading = link.readAllSettings({ priority: 'background' }).catch((error) => error);
     await clock.advanceUntil(() => simulator.listRequests(MSP_IDS.selectBank).length > 0);
 
-    await run(link.pauseControllerTraffic());
+    await runUntilSettled(link.pauseControllerTraffic());
     simulator.clearLogs();
     await clock.advanceBy(10_000);
 
@@ -201,19 +208,19 @@ describe('a pause of the controller traffic', () => {
   });
 
   test('ends with the returned function', async () => {
-    const { link, run } = await connectObservedLink();
-    const resumeTraffic = await run(link.pauseControllerTraffic());
+    const { link, runUntilSettled } = await connectObservedLink();
+    const resumeTraffic = await runUntilSettled(link.pauseControllerTraffic());
 
     resumeTraffic();
 
-    expect(await run(link.readStatus())).toMatchObject({ isArmed: false });
+    expect(await runUntilSettled(link.readStatus())).toMatchObject({ isArmed: false });
   });
 });
 
 test('the diagnostics hold the latest request and its response', async () => {
-  const { link, run } = await connectObservedLink();
+  const { link, runUntilSettled } = await connectObservedLink();
 
-  await run(link.readStatus());
+  await runUntilSettled(link.readStatus());
 
   expect(link.getDiagnostics().at(-1)).toMatchObject({
     request: 'GET /api/msp?fn=101',

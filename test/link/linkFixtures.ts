@@ -36,14 +36,14 @@ export async function connectObservedLink(options = {}) {
     ...fakeLink,
     events,
     getWarnings: () => events.safety.at(-1) ?? [],
-    reconnect: () => fakeLink.run(fakeLink.link.connect(fakeLink.deviceId)),
+    reconnect: () => fakeLink.runUntilSettled(fakeLink.link.connect(fakeLink.deviceId)),
   };
 }
 
 /** Adds a saved model and its `OperationContext`, as the app has them after a connect. */
 export async function connectTestModel(options = {}) {
   const fixture = await connectObservedLink(options);
-  const { clock, connection, link, run, simulator } = fixture;
+  const { clock, connection, link, runUntilSettled, simulator } = fixture;
   const storage = await createTestStorage(clock);
   const { uid, apiVersion } = connection.controller.identity;
   const model = await saveTestModel(storage, { controllerUid: uid, apiVersion });
@@ -53,7 +53,7 @@ export async function connectTestModel(options = {}) {
     link,
     recordValues: (values) => saveSettingValues(storage.database, model.id, values, 0),
   };
-  await run(recoverAfterConnect(context));
+  await runUntilSettled(recoverAfterConnect(context));
 
   const createChange = (key, bank, newValue) => {
     return { key, bank, oldValue: simulator.getValue(key, bank), newValue };
@@ -66,6 +66,6 @@ export const listStates = (result) => result.changeResults.map(({ state }) => st
 export async function connectForSaving(options = {}) {
   const fixture = await connectTestModel(options);
   const save = (changes, request = {}) =>
-    fixture.run(applyChanges(fixture.context, { changes, source: 'save', ...request }));
+    fixture.runUntilSettled(applyChanges(fixture.context, { changes, source: 'save', ...request }));
   return { ...fixture, save };
 }

@@ -66,10 +66,10 @@ async function findViolations(setup, disturb, requestIndex) {
   if (events.disconnected.length > 0) {
     await clock.advanceBy(6000);
     await fixture.reconnect();
-    await fixture.run(recoverAfterConnect(fixture.context));
+    await fixture.runUntilSettled(recoverAfterConnect(fixture.context));
   }
   await clock.advanceBy(18_000);
-  await fixture.run(link.disconnect());
+  await fixture.runUntilSettled(link.disconnect());
   await clock.advanceBy(10_000);
 
   checkBanks('after the recovery');

@@ -153,9 +153,9 @@ test('records the old value of the controller in the history, not a stale one', 
 });
 
 test('verifies the edited bank when the store makes the switch select another', async () => {
-  const { save, createChange, simulator, link, run } = await connectForSaving();
+  const { save, createChange, simulator, link, runUntilSettled } = await connectForSaving();
   simulator.controller.state.ram.activeBanks = { pid: 3, rate: 3 };
-  await run(link.readStatus());
+  await runUntilSettled(link.readStatus());
 
   const result = await save([createChange('roll_p_gain', 3, 61)]);
 
@@ -228,11 +228,11 @@ describe('restart', () => {
   });
 
   test('verifies the change again', async () => {
-    const { save, createChange, run, context } = await connectForSaving();
+    const { save, createChange, runUntilSettled, context } = await connectForSaving();
     const changes = [createChange('gov_spoolup_time', null, 123)];
     await save(changes);
 
-    const result = await run(restartAndVerify(context, changes));
+    const result = await runUntilSettled(restartAndVerify(context, changes));
 
     expect(result).toMatchObject({ changeResults: [{ state: 'verified' }], needsRestart: false });
   });

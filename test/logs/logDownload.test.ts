@@ -35,7 +35,7 @@ test('the first download gives a verdict from less than half of the log', async 
   await model.waitForDownloadEnd();
 
   const data = getFlightData(model.openModel, log.id);
-  const { spectra, isReadyForVerdict } = await model.run(data.loadVibration());
+  const { spectra, isReadyForVerdict } = await model.runUntilSettled(data.loadVibration());
   expect(isReadyForVerdict).toBe(true);
   expect(spectra[0].segmentCount).toBeGreaterThanOrEqual(20);
   expect(countBytes(data.log.downloadedRanges)).toBeLessThan(log.sizeBytes / 2);
@@ -78,7 +78,9 @@ test('keeps its bytes and says so when a flight has erased the log', async () =>
 
 test('a new session resumes from the stored ranges', async () => {
   const model = await downloadHalfOfLog();
-  await model.run(connectWorkspace(model.app, { kind: 'device', deviceId: model.deviceId }));
+  await model.runUntilSettled(
+    connectWorkspace(model.app, { kind: 'device', deviceId: model.deviceId }),
+  );
   const [log] = await model.searchLogs();
 
   model.startDownload(log);
@@ -101,10 +103,10 @@ test('Cancel stops the reads and lets the screen sleep', async () => {
 });
 
 test('a page reads its values within a second during a download', async () => {
-  const { openModel, clock, run } = await downloadHalfOfLog({ linkType: 'crsfFast' });
+  const { openModel, clock, runUntilSettled } = await downloadHalfOfLog({ linkType: 'crsfFast' });
   const startTimeMs = clock.getTimeMs();
 
-  await run(refreshValues(openModel, [{ key: 'roll_p_gain', bank: 0 }]));
+  await runUntilSettled(refreshValues(openModel, [{ key: 'roll_p_gain', bank: 0 }]));
 
   expect(clock.getTimeMs() - startTimeMs).toBeLessThan(1000);
 });
@@ -113,10 +115,10 @@ test.each([true, false])(
   'scenario 2: a drop on a viewed bank during a download returns to bank 1, with isTransmitterOn=%s',
   async (isTransmitterOn) => {
     const model = await downloadHalfOfLog({ linkType: 'crsfFast', isTransmitterOn });
-    const { openModel, simulator, run } = model;
+    const { openModel, simulator, runUntilSettled } = model;
     simulator.injectFault({ kind: 'dropAfterReply' }, SELECT_BANK_ID);
 
-    const viewing = run(refreshValues(openModel, [{ key: 'roll_p_gain', bank: 3 }]));
+    const viewing = runUntilSettled(refreshValues(openModel, [{ key: 'roll_p_gain', bank: 3 }]));
     await expect(viewing).rejects.toMatchObject({ code: 'disconnected' });
     await expectWholeLog(model);
 

@@ -9,7 +9,8 @@ const logBytes = createShortLog(5);
 async function connectAndImport(fileBytes: Uint8Array, flashBytes = new Uint8Array()) {
   const model = await connectWithFlash(flashBytes);
   await model.searchLogs();
-  const importBytes = (bytes) => model.run(importLogFile(model.openModel, createLogFile(bytes)));
+  const importBytes = (bytes) =>
+    model.runUntilSettled(importLogFile(model.openModel, createLogFile(bytes)));
   await importBytes(fileBytes);
   return { ...model, importBytes, logs: model.getState().logs };
 }
@@ -57,25 +58,25 @@ test('shares the bytes of the log under the name of the model', async () => {
 });
 
 test('deleting an imported flight removes it and its file', async () => {
-  const { openModel, run, getState, logs } = await connectAndImport(logBytes);
+  const { openModel, runUntilSettled, getState, logs } = await connectAndImport(logBytes);
 
-  await run(removeLog(openModel, logs[0]));
+  await runUntilSettled(removeLog(openModel, logs[0]));
 
   expect(getState().logs).toEqual([]);
   expect(await openModel.files.getTotalSize()).toBe(0);
 });
 
 test('a deleted flight stays listed while the controller holds it', async () => {
-  const { openModel, run, getState, logs } = await connectAndImport(logBytes, logBytes);
+  const { openModel, runUntilSettled, getState, logs } = await connectAndImport(logBytes, logBytes);
 
-  await run(removeLog(openModel, logs[0]));
+  await runUntilSettled(removeLog(openModel, logs[0]));
 
   expect(getState().logs).toMatchObject([{ flightNumber: 1, downloadedRanges: [] }]);
 });
 
 test('deleting the model deletes its logs and their files', async () => {
-  const { app, openModel, run } = await connectAndImport(logBytes);
-  await run(closeWorkspace(app));
+  const { app, openModel, runUntilSettled } = await connectAndImport(logBytes);
+  await runUntilSettled(closeWorkspace(app));
 
   await deleteSavedModel(app, openModel.model.id);
 

@@ -54,7 +54,7 @@ test('an erase empties the flash and keeps only the downloaded flights', async (
   model.startDownload(olderLog);
   await model.waitForDownloadEnd();
 
-  await model.run(eraseControllerLogs(model.openModel));
+  await model.runUntilSettled(eraseControllerLogs(model.openModel));
 
   expect(describeLogs(await model.searchLogs())).toEqual([[1, 10]]);
   expect(model.getState().flashSummary.usedBytes).toBe(0);

@@ -30,9 +30,9 @@ describe.each(API_VERSIONS)('API version %s', (apiVersion) => {
   );
 
   test('scenario 5: a hold never overrides the throttle input', async () => {
-    const { link, simulator, run } = await connectFakeLink({ apiVersion });
+    const { link, simulator, runUntilSettled } = await connectFakeLink({ apiVersion });
 
-    for (const degrees of range(-15, 16, 15)) await run(link.hold(degrees));
+    for (const degrees of range(-15, 16, 15)) await runUntilSettled(link.hold(degrees));
 
     const inputs = simulator.listRequests(SET_MIXER_OVERRIDE).map(({ msp }) => msp.payload[0]);
     expect(inputs).not.toHaveLength(0);
@@ -40,14 +40,14 @@ describe.each(API_VERSIONS)('API version %s', (apiVersion) => {
   });
 
   test('scenario 5: a tail hold is refused when a motor drives the tail', async () => {
-    const { app, openModel, simulator, run } = await connectAppState({
+    const { app, openModel, simulator, runUntilSettled } = await connectAppState({
       apiVersion,
       values: { tail_rotor_mode: MOTORISED_TAIL },
     });
     const benchHold = getBenchHold(openModel);
     benchHold.confirmSafety();
 
-    const hold = run(benchHold.startHold(app, createAxisTarget('tail', 20)));
+    const hold = runUntilSettled(benchHold.startHold(app, createAxisTarget('tail', 20)));
 
     await expect(hold).rejects.toMatchObject({ code: 'holdMotorTail' });
     expect(simulator.listRequests(SET_MIXER_OVERRIDE)).toEqual([]);
@@ -56,9 +56,13 @@ describe.each(API_VERSIONS)('API version %s', (apiVersion) => {
   test.each(['motor 1 1500', 'dshotprog 1 20', 'escprog bl 1', 'mixer override ST 500'])(
     'scenario 5: the CLI command "%s" is refused',
     async (command) => {
-      const { link, run } = await connectFakeLink({ apiVersion, role: 'dongle', linkType: 'usb' });
+      const { link, runUntilSettled } = await connectFakeLink({
+        apiVersion,
+        role: 'dongle',
+        linkType: 'usb',
+      });
 
-      await expect(run(link.cli.runCliCommand(command))).rejects.toEqual(FORBIDDEN);
+      await expect(runUntilSettled(link.cli.runCliCommand(command))).rejects.toEqual(FORBIDDEN);
     },
   );
 });

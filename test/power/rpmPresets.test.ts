@@ -10,13 +10,13 @@ describe.each(['12.8', '12.9'])('API version %s', (apiVersion) => {
   test.each([1, 2, 3])(
     'the preview of preset %i equals the notches that saving it stores',
     async (preset) => {
-      const { openModel, simulator, run } = await connectAppState({
+      const { openModel, simulator, runUntilSettled } = await connectAppState({
         apiVersion,
         values: { [PRESET_KEY]: 0 },
       });
       const changes = [{ key: PRESET_KEY, bank: null, oldValue: 0, newValue: preset }];
 
-      await run(saveChanges(openModel, { changes, source: 'save' }));
+      await runUntilSettled(saveChanges(openModel, { changes, source: 'save' }));
 
       const storedTable = { ...simulator.getStoredValues(), [PRESET_KEY]: 0 };
       for (const axis of NOTCH_AXES) {
@@ -39,21 +39,21 @@ describe('a save of a preset that a drop interrupts', () => {
 
   async function savePresetWithFault(kind: string) {
     const fixture = await connectBackupContext({ values: CUSTOM_VALUES });
-    const { openModel, simulator, run, reconnect } = fixture;
+    const { openModel, simulator, runUntilSettled, reconnect } = fixture;
     const changes = [{ key: PRESET_KEY, bank: null, oldValue: 0, newValue: 2 }];
     simulator.injectFault({ kind }, SET_FILTER_CONFIG);
-    await run(saveChanges(openModel, { changes, source: 'save' }));
+    await runUntilSettled(saveChanges(openModel, { changes, source: 'save' }));
     await reconnect();
     return fixture;
   }
 
   test('can be undone with the custom notches that it replaced', async () => {
-    const { openModel, context, simulator, run, loadHistory } =
+    const { openModel, context, simulator, runUntilSettled, loadHistory } =
       await savePresetWithFault('dropBeforeReply');
     const entry = (await loadHistory()).find(({ source }) => source === 'save');
 
-    const { changes } = await run(prepareUndo(context, entry));
-    await run(saveChanges(openModel, { changes, source: 'undo' }));
+    const { changes } = await runUntilSettled(prepareUndo(context, entry));
+    await runUntilSettled(saveChanges(openModel, { changes, source: 'undo' }));
 
     expect(simulator.getStoredValues()).toMatchObject(CUSTOM_VALUES);
   });

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { concatBytes } from '@noble/hashes/utils';
+import { concatBytes } from '@noble/hashes/utils.js';
 import { difference } from 'es-toolkit';
 
 import { decodeFlight } from '../../src/domain/blackbox/decodeFlight';

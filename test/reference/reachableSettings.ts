@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { hexToBytes } from '@noble/hashes/utils';
+import { hexToBytes } from '@noble/hashes/utils.js';
 import { pickBy } from 'es-toolkit';
 
 import { API_VERSIONS, type ApiVersion } from '../../src/domain/apiVersion';

@@ -1,4 +1,4 @@
-import { bytesToHex } from '@noble/hashes/utils';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { cloneDeep, range } from 'es-toolkit';
 import { set, unset } from 'es-toolkit/compat';
 

@@ -1,4 +1,4 @@
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { cloneDeep } from 'es-toolkit';
 import { get, set, unset } from 'es-toolkit/compat';
 

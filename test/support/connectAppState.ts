@@ -8,16 +8,16 @@ import { createTestServices } from './createTestServices';
 /** The app's state without screens, connected to a simulated helicopter on modelled time. */
 export async function connectAppState({ waitsForBackup = true, ...simulatorOptions } = {}) {
   const clock = new VirtualClock();
-  const run = (promise) => clock.runUntilSettled(promise);
+  const runUntilSettled = (promise) => clock.runUntilSettled(promise);
   const hardware = createFakeLink({ ...simulatorOptions, clock });
   const { services, phone } = createTestServices({ clock, hardware });
 
   const app = await createAppState(services);
-  await run(connectWorkspace(app, { kind: 'device', deviceId: hardware.deviceId }));
+  await runUntilSettled(connectWorkspace(app, { kind: 'device', deviceId: hardware.deviceId }));
 
   const { session, openModel } = app.workspaceStore.getState();
   if (openModel && waitsForBackup) {
     await clock.advanceUntil(() => getBackupStore(openModel).getState().activity === null);
   }
-  return { ...hardware, app, session, openModel, phone, clock, run };
+  return { ...hardware, app, session, openModel, phone, clock, runUntilSettled };
 }

@@ -11,15 +11,15 @@ const FIRST_PAGE = { offset: 0, limit: 100 };
 /** A connected model, with the steps that the backup and restore tests share. */
 export async function connectBackupContext(options = {}) {
   const connection = await connectAppState(options);
-  const { openModel, session, link, run, clock } = connection;
+  const { openModel, session, link, runUntilSettled, clock } = connection;
   const { database, model } = openModel;
   const context = getOperationContext(openModel);
 
   async function restoreContent(source, { includesCli = false, isReplacement = false } = {}) {
-    const current = await run(readRestoreBaseline(context, source, { includesCli }));
+    const current = await runUntilSettled(readRestoreBaseline(context, source, { includesCli }));
     const { linkType } = link.getMspContext();
     const plan = planRestore({ source, current, linkType, isReplacement });
-    return { plan, result: await run(runRestore(context, { plan, current })) };
+    return { plan, result: await runUntilSettled(runRestore(context, { plan, current })) };
   }
 
   /** Drops the connection, and waits for the reconnection and its background read. */

@@ -9,14 +9,14 @@ interface ConnectOptions extends Omit<FakeLinkOptions, 'clock'> {
 
 /**
  * Connects the real link to a simulated helicopter, on modelled time, and clears the logs.
- * Time passes only inside `run` and `clock.advanceBy`, so wrap each call: `await run(link.…)`.
+ * Time passes only inside `runUntilSettled` and `clock.advanceBy`, so wrap each call: `await runUntilSettled(link.…)`.
  */
 export async function connectFakeLink(options: ConnectOptions = {}) {
   const { clock = new VirtualClock(), isPollingEnabled = false } = options;
   const fakeLink = createFakeLink({ ...options, clock });
-  const run = <Result>(promise: Promise<Result>) => clock.runUntilSettled(promise);
-  const connection = await run(fakeLink.link.connect(fakeLink.deviceId));
+  const runUntilSettled = <Result>(promise: Promise<Result>) => clock.runUntilSettled(promise);
+  const connection = await runUntilSettled(fakeLink.link.connect(fakeLink.deviceId));
   fakeLink.link.setPollingEnabled(isPollingEnabled);
   fakeLink.simulator.clearLogs();
-  return { ...fakeLink, clock, run, connection };
+  return { ...fakeLink, clock, runUntilSettled, connection };
 }

@@ -1,4 +1,4 @@
-import { utf8ToBytes } from '@noble/hashes/utils';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { VirtualClock } from '../../dev/fakes/virtualClock';
 import { SimulatedTransport } from '../../dev/simulator/simulatedTransport';
 import { Simulator } from '../../dev/simulator/simulator';

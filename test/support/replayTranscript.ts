@@ -1,4 +1,4 @@
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
 import { VirtualClock } from '../../dev/fakes/virtualClock';
 import { getRecords, getU16, getU32, hasBit } from '../../dev/simulator/bytes';

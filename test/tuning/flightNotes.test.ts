@@ -8,8 +8,9 @@ async function connectWithTwoFlights() {
   return {
     ...app,
     logId: olderLog.id,
-    recordNote: (note) => app.run(recordFlightNote(app.getOpenModel(), olderLog.id, note)),
-    eraseFlash: () => app.run(eraseControllerLogs(app.getOpenModel())),
+    recordNote: (note) =>
+      app.runUntilSettled(recordFlightNote(app.getOpenModel(), olderLog.id, note)),
+    eraseFlash: () => app.runUntilSettled(eraseControllerLogs(app.getOpenModel())),
   };
 }
 

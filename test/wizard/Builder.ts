@@ -52,8 +52,8 @@ export class Builder {
       ...options,
     });
     const builder = new Builder(bench, { ...KIT_ANSWERS, ...answers });
-    await bench.run(loadProgress(bench.openModel));
-    await bench.run(readController(bench.openModel));
+    await bench.runUntilSettled(loadProgress(bench.openModel));
+    await bench.runUntilSettled(readController(bench.openModel));
     return builder;
   }
 
@@ -93,26 +93,27 @@ export class Builder {
   /** Resolves with the obstacles, or with null if the helicopter is ready to fly. */
   async workToEnd() {
     await this.workUntil('finish');
-    return this.bench.run(finishWizard(this.bench.openModel, () => undefined));
+    return this.bench.runUntilSettled(finishWizard(this.bench.openModel, () => undefined));
   }
 
   async answerQuestion() {
-    const { run, openModel } = this.bench;
+    const { runUntilSettled, openModel } = this.bench;
     await this.fillFields();
     const taskValues = await this.performTask();
-    await run(completeQuestion(openModel, taskValues));
+    await runUntilSettled(completeQuestion(openModel, taskValues));
     await this.release();
   }
 
   async hold(target: HoldTarget) {
     const benchHold = getBenchHold(this.bench.openModel);
     benchHold.confirmSafety();
-    await this.bench.run(benchHold.startHold(this.bench.app, target));
+    await this.bench.runUntilSettled(benchHold.startHold(this.bench.app, target));
   }
 
   async release() {
     const benchHold = getBenchHold(this.bench.openModel);
-    if (benchHold.store.getState().status !== 'idle') await this.bench.run(benchHold.releaseHold());
+    if (benchHold.store.getState().status !== 'idle')
+      await this.bench.runUntilSettled(benchHold.releaseHold());
   }
 
   /** An answer can add a field, so the list is read again after each one. */
@@ -123,7 +124,8 @@ export class Builder {
       if (!field) return;
       const answerId = getAnswerId(field);
       const answer = field.kind === 'confirmation' ? CONFIRMED : this.answers[answerId];
-      if (answer) await this.bench.run(setAnswer(this.bench.openModel, answerId, answer));
+      if (answer)
+        await this.bench.runUntilSettled(setAnswer(this.bench.openModel, answerId, answer));
     }
   }
 
@@ -137,7 +139,7 @@ export class Builder {
   }
 
   private async observe(isRepeat = false) {
-    const { simulator, controls, clock, run, openModel } = this.bench;
+    const { simulator, controls, clock, runUntilSettled, openModel } = this.bench;
     const { cause, expected, remedy } = this.task;
     if (cause.target) await this.hold(cause.target);
     else cause.gestures.forEach((gesture) => controls.performGesture(gesture));
@@ -148,24 +150,26 @@ export class Builder {
 
     if (isRepeat || !remedy.values)
       throw new Error(`Wrong at questionId=${this.progress.questionId}`);
-    await run(saveReversal(openModel, remedy.values));
+    await runUntilSettled(saveReversal(openModel, remedy.values));
     await this.observe(true);
   }
 
   private async adjust() {
-    const { simulator, run, openModel } = this.bench;
+    const { simulator, runUntilSettled, openModel } = this.bench;
     for (const adjustment of this.task.adjustments) {
       await this.hold(adjustment.target);
       for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
         const stepCount = chooseStepCount(simulator, adjustment);
         if (stepCount === 0) break;
-        await run(saveCorrection(openModel, getSteppedValues(this.context, adjustment, stepCount)));
+        await runUntilSettled(
+          saveCorrection(openModel, getSteppedValues(this.context, adjustment, stepCount)),
+        );
       }
     }
   }
 
   private async calibrate(kind: CalibrationKind) {
-    const { simulator, run, openModel } = this.bench;
+    const { simulator, runUntilSettled, openModel } = this.bench;
     const axis = CALIBRATION_AXES[kind];
     for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
       const readings = [];
@@ -179,14 +183,14 @@ export class Builder {
       await this.release();
       const result = computeCalibration(kind, readings, this.context.values);
       if (result.status === 'calibrated') return;
-      await run(saveChanges(openModel, { changes: result.changes, source: 'wizard' }));
+      await runUntilSettled(saveChanges(openModel, { changes: result.changes, source: 'wizard' }));
     }
     throw new Error(`No agreement for kind=${kind}`);
   }
 
   private async runLiveCheck() {
-    const { link, controls, clock, run, openModel, session } = this.bench;
-    if (this.progress.questionId === 'level') await run(calibrateLevel(openModel));
+    const { link, controls, clock, runUntilSettled, openModel, session } = this.bench;
+    if (this.progress.questionId === 'level') await runUntilSettled(calibrateLevel(openModel));
     const { check } = this.task;
     if (check.isOptional) return {};
 
@@ -198,7 +202,7 @@ export class Builder {
         await clock.advanceBy(GESTURE_END_MS);
         return check.getValues?.(state.passedRecordings);
       }
-      const reading = await run(link.controller.readLiveStatus());
+      const reading = await runUntilSettled(link.controller.readLiveStatus());
       const isTransmitterOff = session.store.getState().device.transmitter === 'off';
       state = addSample(check, state, { ...reading, isTransmitterOff }, true);
       if (stage !== startedStage && stage.gesture) controls.performGesture(stage.gesture);
@@ -210,7 +214,7 @@ export class Builder {
       const stageId = getCurrentStage(check, state).id;
       throw new Error(`stageId=${stageId} ended with failureId=${state.failure?.failureId}`);
     }
-    await run(saveCorrection(openModel, state.failure.correction));
+    await runUntilSettled(saveCorrection(openModel, state.failure.correction));
     return this.runLiveCheck();
   }
 }

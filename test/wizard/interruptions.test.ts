@@ -27,8 +27,9 @@ async function waitForReconnect({ bench: { clock, session } }: Builder) {
 }
 
 async function goBackTo(builder: Builder, questionId: string) {
-  const { run, openModel } = builder.bench;
-  while (builder.progress.questionId !== questionId) await run(goToPreviousQuestion(openModel));
+  const { runUntilSettled, openModel } = builder.bench;
+  while (builder.progress.questionId !== questionId)
+    await runUntilSettled(goToPreviousQuestion(openModel));
 }
 
 test.each([
@@ -143,11 +144,11 @@ test('going back and answering the same keeps the trims and the passed checks', 
 });
 
 test('a changed answer means that every later check has to pass again', async () => {
-  const { builder, run, openModel } = await startAt('rollDirection');
+  const { builder, runUntilSettled, openModel } = await startAt('rollDirection');
   await goBackTo(builder, 'boardMounting');
 
-  await run(setAnswer(openModel, 'boardArrow', 'left'));
-  await run(completeQuestion(openModel));
+  await runUntilSettled(setAnswer(openModel, 'boardArrow', 'left'));
+  await runUntilSettled(completeQuestion(openModel));
 
   expect(builder.progress).toMatchObject({ questionId: 'tiltCheck', passedIds: [] });
 });

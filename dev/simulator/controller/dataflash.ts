@@ -1,4 +1,4 @@
-import { concatBytes } from '@noble/hashes/utils';
+import { concatBytes } from '@noble/hashes/utils.js';
 import { once } from 'es-toolkit';
 
 import type { Clock } from '../../../src/domain/clock';

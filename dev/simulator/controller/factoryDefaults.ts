@@ -1,4 +1,4 @@
-import { hexToBytes } from '@noble/hashes/utils';
+import { hexToBytes } from '@noble/hashes/utils.js';
 import { range } from 'es-toolkit';
 
 import type { ApiVersion } from '../../../src/domain/apiVersion';

@@ -1,4 +1,4 @@
-import { hexToBytes } from '@noble/hashes/utils';
+import { hexToBytes } from '@noble/hashes/utils.js';
 import { range } from 'es-toolkit';
 
 import { encode32, getU32, hasBit } from '../bytes';

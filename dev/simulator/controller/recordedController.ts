@@ -1,4 +1,4 @@
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
 import type { BankPair } from '../../../src/domain/settings/settingValues';
 import { EMPTY_BYTES } from '../bytes';

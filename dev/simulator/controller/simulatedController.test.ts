@@ -1,4 +1,4 @@
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
 import firmwareTranscripts from '../../../test/fixtures/firmwareTranscripts.json';
 import {

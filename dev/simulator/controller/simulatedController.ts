@@ -1,4 +1,4 @@
-import { concatBytes } from '@noble/hashes/utils';
+import { concatBytes } from '@noble/hashes/utils.js';
 
 import type { Clock } from '../../../src/domain/clock';
 import { EMPTY_BYTES, getU8 } from '../bytes';

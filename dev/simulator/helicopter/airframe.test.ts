@@ -33,18 +33,20 @@ test.each([
   ['Red 700', {}],
   ['Trainer 380', { helicopter: TRAINER_380, apiVersion: '12.8' }],
 ] as const)('the blades of %s take the held angle', async (_name, options) => {
-  const { link, simulator, run } = await connectFakeLink(options);
+  const { link, simulator, runUntilSettled } = await connectFakeLink(options);
 
-  await run(link.hold(10));
+  await runUntilSettled(link.hold(10));
 
   expect(simulator.getBladeAngles().collective).toBeCloseTo(10, 1);
   expect(simulator.getBladeAngles().roll).toBeCloseTo(0, 1);
 });
 
 test('a servo that runs backwards tilts the swashplate with collective', async () => {
-  const { link, simulator, run } = await connectFakeLink({ values: { 'servo.2.flags': 2 } });
+  const { link, simulator, runUntilSettled } = await connectFakeLink({
+    values: { 'servo.2.flags': 2 },
+  });
 
-  await run(link.hold(10));
+  await runUntilSettled(link.hold(10));
 
   expect(simulator.getBladeAngles().roll).toBeLessThan(-5);
 });

@@ -1,4 +1,4 @@
-import { utf8ToBytes } from '@noble/hashes/utils';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { clamp, range } from 'es-toolkit';
 
 import type { Unsubscribe } from '../../../src/domain/clock';

@@ -1,4 +1,4 @@
-import { hexToBytes } from '@noble/hashes/utils';
+import { hexToBytes } from '@noble/hashes/utils.js';
 
 import type { BankPair } from '../../../src/domain/settings/settingValues';
 import type { BoardRequest } from './messages';

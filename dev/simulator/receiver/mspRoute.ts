@@ -1,4 +1,4 @@
-import { bytesToHex } from '@noble/hashes/utils';
+import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { waitForDuration } from '../../../src/domain/clock';
 import { EMPTY_BYTES, encode16 } from '../bytes';

@@ -1,4 +1,4 @@
-import { concatBytes } from '@noble/hashes/utils';
+import { concatBytes } from '@noble/hashes/utils.js';
 
 import { createLogBytes, openLog, openLogs, skipYield } from '../../../test/support/flightLogs';
 import { openLogFile } from './logFile';

@@ -1,4 +1,4 @@
-import { bytesToHex } from '@noble/hashes/utils';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { differenceBy, uniqBy } from 'es-toolkit';
 import type { ChangeSource } from '../../domain/history';
 import {

@@ -17,7 +17,7 @@ async function connectBench(options) {
     ...bench,
     benchHold,
     getState: benchHold.store.getState,
-    startHold: (target) => bench.run(benchHold.startHold(bench.app, target)),
+    startHold: (target) => bench.runUntilSettled(benchHold.startHold(bench.app, target)),
     waitUntilIdle: () =>
       bench.clock.advanceUntil(() => benchHold.store.getState().status === 'idle'),
     waitUntilConnected: () =>
@@ -53,9 +53,9 @@ describe.each(['12.8', '12.9'])('a hold on API %s', (apiVersion) => {
   });
 
   test('ends on Release, lets the model arm and the screen sleep', async () => {
-    const { simulator, phone, run, benchHold } = await startTenDegreeHold();
+    const { simulator, phone, runUntilSettled, benchHold } = await startTenDegreeHold();
 
-    await run(benchHold.releaseHold());
+    await runUntilSettled(benchHold.releaseHold());
 
     expect(simulator.hasOverride()).toBe(false);
     expect(simulator.isArmingBlocked()).toBe(false);
@@ -136,17 +136,18 @@ describe.each(['12.8', '12.9'])('a hold on API %s', (apiVersion) => {
   });
 
   test('scenario 6: a hold that outlives the app is shown, then found and released', async () => {
-    const { app, simulator, openModel, deviceId, run, waitUntilIdle } = await startTenDegreeHold();
+    const { app, simulator, openModel, deviceId, runUntilSettled, waitUntilIdle } =
+      await startTenDegreeHold();
     simulator.setInRange(false);
     await waitUntilIdle();
 
-    await run(openReview(app, openModel.model));
+    await runUntilSettled(openReview(app, openModel.model));
     const reviewedModel = app.workspaceStore.getState().openModel;
     expect(reviewedModel.store.getState().safetyWarnings).toContain('overrideUnreleased');
     expect(simulator.hasOverride()).toBe(true);
 
     simulator.setInRange(true);
-    await run(connectWorkspace(app, { kind: 'device', deviceId }));
+    await runUntilSettled(connectWorkspace(app, { kind: 'device', deviceId }));
     const reconnectedModel = app.workspaceStore.getState().openModel;
     expect(getBenchHold(reconnectedModel).store.getState().hasReleasedLeftover).toBe(true);
     expect(reconnectedModel.store.getState().safetyWarnings).toEqual([]);
@@ -154,10 +155,10 @@ describe.each(['12.8', '12.9'])('a hold on API %s', (apiVersion) => {
   });
 
   test('scenario 6: a release that does not arrive is not reported as one', async () => {
-    const { simulator, run, benchHold, getState } = await startTenDegreeHold();
+    const { simulator, runUntilSettled, benchHold, getState } = await startTenDegreeHold();
     simulator.injectFault({ kind: 'lostRequest' }, SET_MIXER_OVERRIDE);
 
-    await run(benchHold.releaseHold());
+    await runUntilSettled(benchHold.releaseHold());
 
     expect(getState().lastEnd).toEqual({ reason: 'request', isConfirmed: false });
   });
@@ -165,9 +166,9 @@ describe.each(['12.8', '12.9'])('a hold on API %s', (apiVersion) => {
 
 describe('a hold is refused without a request', () => {
   test('before the safety confirmation', async () => {
-    const { app, openModel, simulator, run } = await connectAppState();
+    const { app, openModel, simulator, runUntilSettled } = await connectAppState();
 
-    const hold = run(getBenchHold(openModel).startHold(app, TEN_DEGREES));
+    const hold = runUntilSettled(getBenchHold(openModel).startHold(app, TEN_DEGREES));
 
     await expect(hold).rejects.toMatchObject({ code: 'holdUnconfirmedSafety' });
     expect(simulator.listRequests(SET_MIXER_OVERRIDE)).toEqual([]);
@@ -185,9 +186,9 @@ describe('a hold is refused without a request', () => {
 });
 
 test('a double tap writes each of the three swashplate inputs once', async () => {
-  const { app, simulator, run, benchHold } = await connectBench();
+  const { app, simulator, runUntilSettled, benchHold } = await connectBench();
 
-  await run(
+  await runUntilSettled(
     Promise.all([benchHold.startHold(app, TEN_DEGREES), benchHold.startHold(app, TEN_DEGREES)]),
   );
 
@@ -212,10 +213,12 @@ test('a swashplate hold first releases a held servo, which would bypass the mixe
 });
 
 test('a release while the next hold is being prepared leaves nothing held', async () => {
-  const { app, simulator, run, benchHold, startHold } = await connectBench();
+  const { app, simulator, runUntilSettled, benchHold, startHold } = await connectBench();
   await startHold(SERVO_TARGET);
 
-  await run(Promise.all([benchHold.startHold(app, TEN_DEGREES), benchHold.releaseHold()]));
+  await runUntilSettled(
+    Promise.all([benchHold.startHold(app, TEN_DEGREES), benchHold.releaseHold()]),
+  );
 
   expect(simulator.hasOverride()).toBe(false);
 });
@@ -237,9 +240,9 @@ describe('an override that another tool set', () => {
   });
 
   test('ends on Release', async () => {
-    const { simulator, run, benchHold, getState } = await connectWithForeignOverride();
+    const { simulator, runUntilSettled, benchHold, getState } = await connectWithForeignOverride();
 
-    await run(benchHold.releaseForeignOverride());
+    await runUntilSettled(benchHold.releaseForeignOverride());
 
     expect(getState().hasForeignOverride).toBe(false);
     expect(simulator.hasOverride()).toBe(false);

@@ -5,9 +5,11 @@ import { calibrateLevel } from './levelCalibration';
 const MSP_ACC_CALIBRATION = 205;
 
 test('calibrates an empty controller once', async () => {
-  const { openModel, simulator, run } = await connectAppState({ isControllerEmpty: true });
+  const { openModel, simulator, runUntilSettled } = await connectAppState({
+    isControllerEmpty: true,
+  });
 
-  expect(await run(calibrateLevel(openModel))).toBeNull();
+  expect(await runUntilSettled(calibrateLevel(openModel))).toBeNull();
 
   expect(simulator.listRequests(MSP_ACC_CALIBRATION)).toHaveLength(1);
   expect(simulator.controller.state.flash.isAccelerometerCalibrated).toBe(true);
@@ -21,10 +23,10 @@ test.each([
     (openModel) => setEdits(openModel, [{ key: 'align_board_yaw', bank: null, value: 90 }]),
   ],
 ])('sends nothing when the blocker is %s', async (expectedBlocker, arrangeState) => {
-  const { openModel, simulator, run } = await connectAppState();
+  const { openModel, simulator, runUntilSettled } = await connectAppState();
   arrangeState(openModel);
 
-  expect(await run(calibrateLevel(openModel))).toBe(expectedBlocker);
+  expect(await runUntilSettled(calibrateLevel(openModel))).toBe(expectedBlocker);
 
   expect(simulator.listRequests(MSP_ACC_CALIBRATION)).toEqual([]);
 });

@@ -50,11 +50,13 @@ test.each([true, false])('hasSignal is %s, like the transmitter', async (isTrans
 });
 
 test('a save on the slowest link completes while a feed polls', async () => {
-  const { session, openModel, clock, run } = await connectAppState({ linkType: 'crsfStandard' });
+  const { session, openModel, clock, runUntilSettled } = await connectAppState({
+    linkType: 'crsfStandard',
+  });
   radioInputSource(session.link).startPolling(clock);
   const changes = [{ key: 'aux.0.range_start', bank: null, oldValue: 40, newValue: 50 }];
 
-  const result = await run(saveChanges(openModel, { changes, source: 'save' }));
+  const result = await runUntilSettled(saveChanges(openModel, { changes, source: 'save' }));
 
   expect(isFullyVerified(result)).toBe(true);
 });

@@ -21,10 +21,10 @@ test.each(['12.8', '12.9'])(
 );
 
 test('a motor test that another tool left running on 2.2 is found', async () => {
-  const { openModel, simulator, run } = await connectAppState({ apiVersion: '12.8' });
+  const { openModel, simulator, runUntilSettled } = await connectAppState({ apiVersion: '12.8' });
   simulator.controller.state.runtime.motorOverrides[0] = 150;
 
-  await run(refreshSetupCheck(openModel));
+  await runUntilSettled(refreshSetupCheck(openModel));
 
   expect(listRuleIds(checkSetup(getSetupInput(openModel)).findings)).toEqual(['motorOverride']);
 });

@@ -6,9 +6,9 @@ import { saveChanges } from './saveChanges';
 const ROLL_P_GAIN = { value: 18, name: 'ROLL_P_GAIN', min: 0, max: 1000 };
 
 test("a new adjustment takes the first free slot and surrounds the active bank's value", async () => {
-  const { openModel, run } = await connectAppState();
+  const { openModel, runUntilSettled } = await connectAppState();
 
-  const newValues = await run(prepareAdjustment(openModel, ROLL_P_GAIN, 3));
+  const newValues = await runUntilSettled(prepareAdjustment(openModel, ROLL_P_GAIN, 3));
 
   expect(newValues).toMatchObject({
     'adjfunc.2.function': 18,
@@ -19,17 +19,21 @@ test("a new adjustment takes the first free slot and surrounds the active bank's
 });
 
 test('a slot that was taken since the last read is not overwritten', async () => {
-  const { openModel, simulator, run } = await connectAppState();
+  const { openModel, simulator, runUntilSettled } = await connectAppState();
   simulator.setValue('adjfunc.2.function', null, 22);
 
-  expect(await run(prepareAdjustment(openModel, ROLL_P_GAIN, 3))).toBeNull();
+  expect(await runUntilSettled(prepareAdjustment(openModel, ROLL_P_GAIN, 3))).toBeNull();
 });
 
 test('a bank switch set up on an empty controller selects both banks', async () => {
-  const { openModel, simulator, clock, run } = await connectAppState({ isControllerEmpty: true });
-  const newValues = await run(prepareBankSwitch(openModel, { auxChannel: 1, bankCount: 3 }));
+  const { openModel, simulator, clock, runUntilSettled } = await connectAppState({
+    isControllerEmpty: true,
+  });
+  const newValues = await runUntilSettled(
+    prepareBankSwitch(openModel, { auxChannel: 1, bankCount: 3 }),
+  );
   const changes = diffValues(openModel.valuesStore.getState().values, newValues);
-  await run(saveChanges(openModel, { changes, source: 'save' }));
+  await runUntilSettled(saveChanges(openModel, { changes, source: 'save' }));
 
   simulator.moveBankSwitch(2);
   await clock.advanceBy(1000);

@@ -26,9 +26,9 @@ async function editBeforeRatesTypeChange() {
 }
 
 test('a rate is not written under another rates type than it was edited in', async () => {
-  const { openModel, simulator, run } = await editBeforeRatesTypeChange();
+  const { openModel, simulator, runUntilSettled } = await editBeforeRatesTypeChange();
 
-  const { error } = await run(
+  const { error } = await runUntilSettled(
     saveChanges(openModel, { changes: getEdits(openModel), source: 'save' }),
   );
 
@@ -37,9 +37,9 @@ test('a rate is not written under another rates type than it was edited in', asy
 });
 
 test('an edit whose rates type has changed is archived with its old type', async () => {
-  const { openModel, run } = await editBeforeRatesTypeChange();
+  const { openModel, runUntilSettled } = await editBeforeRatesTypeChange();
 
-  await run(refreshValues(openModel, [ROLL_RATE]));
+  await runUntilSettled(refreshValues(openModel, [ROLL_RATE]));
 
   expect(getEdits(openModel)).toMatchObject([{ key: 'roll_p_gain' }]);
   expect(await loadArchivedValues(openModel)).toMatchObject({

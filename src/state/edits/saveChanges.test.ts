@@ -9,11 +9,12 @@ const WRITE_PID_TUNING = 202;
 
 async function editRollGain() {
   const state = await connectAppState({ values: { 'roll_p_gain@0': 50 } });
-  const { openModel, run } = state;
-  await run(refreshValues(openModel, [ROLL_P]));
+  const { openModel, runUntilSettled } = state;
+  await runUntilSettled(refreshValues(openModel, [ROLL_P]));
   setEdits(openModel, [{ ...ROLL_P, value: 58 }]);
   const getEdits = () => listEdits(openModel.editsStore.getState());
-  const saveEdits = () => run(saveChanges(openModel, { changes: getEdits(), source: 'save' }));
+  const saveEdits = () =>
+    runUntilSettled(saveChanges(openModel, { changes: getEdits(), source: 'save' }));
   return { ...state, getEdits, saveEdits };
 }
 

@@ -7,7 +7,7 @@ const MSP_REBOOT = 68;
 
 async function setUpFlow() {
   const context = await connectAppState();
-  const { openModel, simulator, run } = context;
+  const { openModel, simulator, runUntilSettled } = context;
   const onVerified = jest.fn();
   const prompts = [];
   let answers: Record<string, boolean> = {};
@@ -31,7 +31,7 @@ async function setUpFlow() {
   /** Runs the flow; the pilot declines every prompt that `promptAnswers` does not name. */
   function runSave(changes: SettingChange[], promptAnswers = {}, options = {}) {
     answers = promptAnswers;
-    return run(startSave(changes, options));
+    return runUntilSettled(startSave(changes, options));
   }
 
   simulator.clearLogs();
@@ -40,10 +40,10 @@ async function setUpFlow() {
 }
 
 test('scenario 9: a double tap on Save makes one write sequence', async () => {
-  const { simulator, run, startSave, createChange, onVerified } = await setUpFlow();
+  const { simulator, runUntilSettled, startSave, createChange, onVerified } = await setUpFlow();
   const changes = [createChange('roll_p_gain', 0, 70)];
 
-  await run(Promise.all([startSave(changes), startSave(changes)]));
+  await runUntilSettled(Promise.all([startSave(changes), startSave(changes)]));
 
   expect(simulator.listRequests(MSP_EEPROM_WRITE)).toHaveLength(1);
   expect(onVerified).toHaveBeenCalledTimes(1);

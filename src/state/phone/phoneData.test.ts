@@ -5,10 +5,10 @@ import { updatePreferences } from './preferences';
 /** A model with a backup, a log file, a preference and a running hold. */
 async function createUsedPhone() {
   const context = await connectAppState();
-  const { app, openModel, link, run } = context;
+  const { app, openModel, link, runUntilSettled } = context;
   await updatePreferences(app, { themeMode: 'light' });
   await app.storage.files.writeRange(`models/${openModel.model.id}/log`, 0, new Uint8Array(5000));
-  await run(link.hold(5));
+  await runUntilSettled(link.hold(5));
   return context;
 }
 
@@ -22,10 +22,10 @@ async function listNonEmptyTables({ storage: { database } }) {
 }
 
 test('deleting all data empties every table', async () => {
-  const { app, run, clock } = await createUsedPhone();
+  const { app, runUntilSettled, clock } = await createUsedPhone();
   const tablesBefore = await listNonEmptyTables(app);
 
-  await run(deleteAllData(app));
+  await runUntilSettled(deleteAllData(app));
   await clock.advanceBy(10_000);
 
   expect(tablesBefore).toEqual(
@@ -35,28 +35,28 @@ test('deleting all data empties every table', async () => {
 });
 
 test('deleting all data removes the logs and the temporary files', async () => {
-  const { app, run } = await createUsedPhone();
+  const { app, runUntilSettled } = await createUsedPhone();
   const deleteTemporaryFiles = jest.spyOn(app.services, 'deleteTemporaryFiles');
 
-  await run(deleteAllData(app));
+  await runUntilSettled(deleteAllData(app));
 
   expect(await app.storage.files.getTotalSize()).toBe(0);
   expect(deleteTemporaryFiles).toHaveBeenCalled();
 });
 
 test('deleting all data releases a running hold first', async () => {
-  const { app, run, simulator } = await createUsedPhone();
+  const { app, runUntilSettled, simulator } = await createUsedPhone();
 
-  await run(deleteAllData(app));
+  await runUntilSettled(deleteAllData(app));
 
   expect(simulator.hasOverride()).toBe(false);
 });
 
 test('the storage used includes the database, which shrinks on deletion', async () => {
-  const { app, run } = await createUsedPhone();
+  const { app, runUntilSettled } = await createUsedPhone();
   const usageBefore = await measureStorage(app);
 
-  await run(deleteAllData(app));
+  await runUntilSettled(deleteAllData(app));
 
   expect(usageBefore.fileBytes).toBe(5000);
   expect((await measureStorage(app)).databaseBytes).toBeLessThan(usageBefore.databaseBytes);

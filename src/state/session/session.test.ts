@@ -98,10 +98,10 @@ test('after the background, writes stay locked until the armed state is read aga
 });
 
 test('a closed session does not reconnect', async () => {
-  const { app, simulator, clock, run } = await connectAppState();
+  const { app, simulator, clock, runUntilSettled } = await connectAppState();
   simulator.setInRange(false);
   await clock.advanceBy(5000);
-  await run(closeWorkspace(app));
+  await runUntilSettled(closeWorkspace(app));
   simulator.clearLogs();
 
   simulator.setInRange(true);
@@ -111,12 +111,12 @@ test('a closed session does not reconnect', async () => {
 });
 
 test('closing does not wait for a reconnection attempt to time out', async () => {
-  const { app, simulator, clock, run } = await connectAppState();
+  const { app, simulator, clock, runUntilSettled } = await connectAppState();
   simulator.setInRange(false);
   await clock.advanceBy(1000);
   const startTimeMs = clock.getTimeMs();
 
-  await run(closeWorkspace(app));
+  await runUntilSettled(closeWorkspace(app));
 
   expect(clock.getTimeMs() - startTimeMs).toBeLessThan(1000);
 });

@@ -8,14 +8,14 @@ const getSession = (app) => app.workspaceStore.getState().session;
 const getErrorCode = (promise) => promise.catch((error) => error.code);
 
 test('a cancelled connect does not end the connection that follows it', async () => {
-  const { app, deviceId, clock, run, simulator } = await connectAppState();
+  const { app, deviceId, clock, runUntilSettled, simulator } = await connectAppState();
   const abortController = new AbortController();
   const target = { kind: 'device', deviceId } as const;
   const errorCode = getErrorCode(connectWorkspace(app, target, { signal: abortController.signal }));
   await clock.advanceBy(400);
 
   abortController.abort();
-  await run(connectWorkspace(app, target));
+  await runUntilSettled(connectWorkspace(app, target));
   await clock.advanceBy(5000);
 
   expect(await errorCode).toBe('cancelled');
@@ -35,21 +35,21 @@ test('closing the workspace cancels a connect that is under way', async () => {
 });
 
 test('a connect that ends in the background leaves writes locked', async () => {
-  const { app, deviceId, phone, run } = await connectAppState();
+  const { app, deviceId, phone, runUntilSettled } = await connectAppState();
   const connecting = connectWorkspace(app, { kind: 'device', deviceId });
 
   phone.setForeground(false);
-  await run(connecting);
+  await runUntilSettled(connecting);
 
   expect(getWriteLock(getSession(app).store.getState())).toBe('armedStateUnknown');
 });
 
 test('a session that follows one closed in the background sees arming', async () => {
-  const { app, deviceId, phone, run, clock, simulator } = await connectAppState();
+  const { app, deviceId, phone, runUntilSettled, clock, simulator } = await connectAppState();
   phone.setForeground(false);
-  await run(closeWorkspace(app));
+  await runUntilSettled(closeWorkspace(app));
   phone.setForeground(true);
-  await run(connectWorkspace(app, { kind: 'device', deviceId }));
+  await runUntilSettled(connectWorkspace(app, { kind: 'device', deviceId }));
   await clock.advanceBy(10_000);
 
   simulator.arm();
@@ -59,18 +59,18 @@ test('a session that follows one closed in the background sees arming', async ()
 });
 
 test('leaving a demo closes its database', async () => {
-  const { app, run } = await connectAppState();
-  await run(connectWorkspace(app, { kind: 'demo', role: 'receiver' }));
+  const { app, runUntilSettled } = await connectAppState();
+  await runUntilSettled(connectWorkspace(app, { kind: 'demo', role: 'receiver' }));
   const { database } = app.workspaceStore.getState().openModel;
 
-  await run(closeWorkspace(app));
+  await runUntilSettled(closeWorkspace(app));
 
   await expect(database.queryRows('SELECT 1')).rejects.toBeDefined();
 });
 
 test("another helicopter at the same address does not clear the model's warnings", async () => {
-  const { openModel, link, run, simulator, clock } = await connectAppState();
-  await run(link.hold(5));
+  const { openModel, link, runUntilSettled, simulator, clock } = await connectAppState();
+  await runUntilSettled(link.hold(5));
 
   simulator.replaceController({ helicopter: TRAINER_380 });
   await clock.advanceBy(10_000);
@@ -79,7 +79,9 @@ test("another helicopter at the same address does not clear the model's warnings
 });
 
 test("a dongle that was moved to another helicopter does not deliver that one's values", async () => {
-  const { openModel, phone, run, simulator, clock } = await connectAppState({ role: 'dongle' });
+  const { openModel, phone, runUntilSettled, simulator, clock } = await connectAppState({
+    role: 'dongle',
+  });
   phone.setForeground(false);
   await clock.advanceBy(5000);
   simulator.controller = simulator.createController({
@@ -87,13 +89,13 @@ test("a dongle that was moved to another helicopter does not deliver that one's 
     helicopter: TRAINER_380,
   });
 
-  const reading = run(refreshValues(openModel, [{ key: 'gov_headspeed', bank: 0 }]));
+  const reading = runUntilSettled(refreshValues(openModel, [{ key: 'gov_headspeed', bank: 0 }]));
 
   await expect(reading).rejects.toMatchObject({ code: 'wrongController' });
 });
 
 test('a closed session leaves no listener on the link, which would retain its model', async () => {
-  const { app, link, deviceId, run } = await connectAppState();
+  const { app, link, deviceId, runUntilSettled } = await connectAppState();
   const listeners = new Set();
   const subscribe = link.subscribe.bind(link);
   link.subscribe = (event, listener) => {
@@ -104,9 +106,9 @@ test('a closed session leaves no listener on the link, which would retain its mo
       unsubscribe();
     };
   };
-  await run(connectWorkspace(app, { kind: 'device', deviceId }));
+  await runUntilSettled(connectWorkspace(app, { kind: 'device', deviceId }));
 
-  await run(closeWorkspace(app));
+  await runUntilSettled(closeWorkspace(app));
 
   expect(listeners.size).toBe(0);
 });

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { concatBytes, utf8ToBytes } from '@noble/hashes/utils';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { difference, mapValues, sum } from 'es-toolkit';
 import fc from 'fast-check';
 

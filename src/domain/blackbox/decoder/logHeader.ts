@@ -1,4 +1,4 @@
-import { concatBytes } from '@noble/hashes/utils';
+import { concatBytes } from '@noble/hashes/utils.js';
 
 import type { ByteSource } from '../../byteSource';
 import { LogError } from '../logError';

@@ -1,4 +1,4 @@
-import { concatBytes } from '@noble/hashes/utils';
+import { concatBytes } from '@noble/hashes/utils.js';
 
 import { createLogBytes } from '../../../../test/support/flightLogs';
 import { createCachedSource } from './cachedSource';
