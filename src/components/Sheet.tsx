@@ -1,9 +1,11 @@
 import BottomSheet, {
   BottomSheetBackdrop,
+  BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -13,12 +15,19 @@ import { radii, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { hideToast } from './toast';
+import { Toolbar } from './Toolbar';
+
+/** A new `footerComponent` would mount again on each render, so its content comes from here. */
+const FooterContext = createContext<ReactNode>(null);
 
 interface SheetProps {
   readonly isVisible: boolean;
   readonly title: string;
   readonly subtitle?: string;
   readonly onClose: () => void;
+  /** Buttons that stay in view below content that scrolls. */
+  readonly footer?: ReactNode;
   /** Rendered in a portal, outside the screen's navigation context, and only while visible. */
   readonly children: ReactNode;
 }
@@ -28,16 +37,22 @@ export function Sheet({ isVisible, ...props }: SheetProps) {
   if (!isVisible) return null;
   return (
     <Portal>
-      <OpenSheet {...props} />
+      <FooterContext value={props.footer}>
+        <OpenSheet {...props} />
+      </FooterContext>
     </Portal>
   );
 }
 
-function OpenSheet({ title, subtitle, onClose, children }: Omit<SheetProps, 'isVisible'>) {
+function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetProps, 'isVisible'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasFooter = Boolean(footer);
+  const paddingBottom = spacing.lg + (hasFooter ? 0 : insets.bottom);
   useAndroidBackButton(onClose);
+  // An earlier toast would cover the last rows.
+  useEffect(hideToast, []);
 
   return (
     <KeyboardAvoidingView
@@ -52,12 +67,16 @@ function OpenSheet({ title, subtitle, onClose, children }: Omit<SheetProps, 'isV
           enablePanDownToClose
           topInset={insets.top + spacing.xl}
           backdropComponent={Backdrop}
+          footerComponent={hasFooter ? Footer : undefined}
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handle}
           onClose={onClose}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+          <BottomSheetScrollView
+            enableFooterMarginAdjustment={hasFooter}
+            keyboardShouldPersistTaps="handled"
+          >
+            <View style={[styles.content, { paddingBottom }]}>
               <Row>
                 <View style={styles.container}>
                   <Text role="heading" variant="section">
@@ -83,6 +102,14 @@ function OpenSheet({ title, subtitle, onClose, children }: Omit<SheetProps, 'isV
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+function Footer(props: BottomSheetFooterProps) {
+  return (
+    <BottomSheetFooter {...props}>
+      <Toolbar>{use(FooterContext)}</Toolbar>
+    </BottomSheetFooter>
   );
 }
 

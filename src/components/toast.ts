@@ -15,6 +15,10 @@ export function showToast(message: string, tone: Tone = 'success'): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showErrorToast(error: unknown): void {
   showToast(describeError(error), 'danger');
 }

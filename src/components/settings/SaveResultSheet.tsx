@@ -34,11 +34,11 @@ export function SaveResultSheet({ result, isRestart, onClose }: SaveResultSheetP
       isVisible
       title={t(`saveFlow.result.${getOutcome(result, isRestart)}`)}
       subtitle={counts.count > 0 ? t('saveFlow.result.verifiedCount', counts) : undefined}
+      footer={<Button isFlexible label={t('saveFlow.result.done')} onPress={onClose} />}
       onClose={onClose}
     >
       {error && <Banner tone="warning" message={describeError(error)} />}
       <UnverifiedChanges changeResults={changeResults} otherChanges={otherChanges} />
-      <Button label={t('saveFlow.result.done')} onPress={onClose} />
     </Sheet>
   );
 }
