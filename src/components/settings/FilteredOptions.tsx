@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Choice } from '../ChoiceList';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
+import { useStagedItems } from '../useStagedItems';
 
 const MAX_OPTION_COUNT_WITHOUT_FILTER = 10;
+/** Enough to fill the tallest sheet. */
+const INITIAL_OPTION_COUNT = 14;
 
 interface FilteredOptionsProps<Value> {
   readonly options: readonly Choice<Value>[];
@@ -18,6 +21,7 @@ export function FilteredOptions<Value>({ options, children }: FilteredOptionsPro
   const matchingOptions = options.filter(({ label, description = '' }) =>
     `${label} ${description}`.toLowerCase().includes(query.trim().toLowerCase()),
   );
+  const shownOptions = useStagedItems(matchingOptions, INITIAL_OPTION_COUNT);
 
   return (
     <>
@@ -33,7 +37,7 @@ export function FilteredOptions<Value>({ options, children }: FilteredOptionsPro
           onChangeText={setQuery}
         />
       )}
-      {children(matchingOptions)}
+      {children(shownOptions)}
       {matchingOptions.length === 0 && (
         <Text color="textSecondary" align="center">
           {t('settingsPage.picker.noMatch', { query })}

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PageGroup } from '../../domain/settings/pages/pageGroups';
 import type { GroupId } from '../../domain/settings/pages/pageLayouts';
@@ -6,6 +6,7 @@ import type { SettingKey } from '../../domain/settings/settingValues';
 import { getGroupTitle } from '../../i18n/settingText';
 import { Accordion } from '../Accordion';
 import { Section } from '../Section';
+import { useStagedItems } from '../useStagedItems';
 import { SettingAnchor } from './SettingAnchor';
 import { SettingRow } from './SettingRow';
 import { useSettingsPage } from './settingsPageContext';
@@ -28,14 +29,10 @@ interface SettingGroupsProps {
   readonly isSettingShown?: (key: SettingKey) => boolean;
 }
 
-/**
- * Returns the first `initialCount` items on mount, and all of them in a later, interruptible
- * render, so that a long page appears at once. A page that scrolls to a setting needs all at once.
- */
-function useStagedItems<Item>(items: readonly Item[], initialCount: number): readonly Item[] {
+/** A page that scrolls to a setting needs all its items at once. */
+function usePageItems<Item>(items: readonly Item[], initialCount: number): readonly Item[] {
   const { targetKey } = useSettingsPage();
-  const isComplete = useDeferredValue(true, targetKey !== undefined);
-  return isComplete ? items : items.slice(0, initialCount);
+  return useStagedItems(items, targetKey === undefined ? initialCount : Infinity);
 }
 
 /** The groups of the enclosing page, in the order of its layout. */
@@ -52,14 +49,14 @@ export function SettingGroups({
       rows: group.rows.filter(({ key }) => key === targetKey || isSettingShown(key)),
     }))
     .filter((group) => group.rows.length > 0);
-  return useStagedItems(shownGroups, INITIAL_GROUP_COUNT).map((group) => (
+  return usePageItems(shownGroups, INITIAL_GROUP_COUNT).map((group) => (
     <SettingGroup key={group.id} group={group} Editor={editors?.[group.id]} />
   ));
 }
 
 export function GroupRows({ group }: GroupEditorProps) {
   const { bank } = useSettingsPage();
-  return useStagedItems(group.rows, INITIAL_ROW_COUNT).map(({ key }) => (
+  return usePageItems(group.rows, INITIAL_ROW_COUNT).map(({ key }) => (
     <SettingRow key={`${key} ${bank}`} settingKey={key} />
   ));
 }
