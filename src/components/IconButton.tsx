@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
@@ -15,7 +16,8 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   readonly size?: number;
 }
 
-export function IconButton({
+/** Memoised, because every move of a slider renders a row that has three. */
+export const IconButton = memo(function IconButton({
   icon,
   label,
   color,
@@ -40,7 +42,7 @@ export function IconButton({
       <Icon name={icon} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },

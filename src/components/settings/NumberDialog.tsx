@@ -23,6 +23,8 @@ export function getKeyboardType({ min, decimalCount }: NumberField): KeyboardTyp
 /** Typed entry of a number. It submits only a value within the field's limits. */
 export function NumberDialog({ field, value, onSubmit, ...dialogProps }: NumberDialogProps) {
   const { t } = useTranslation();
+  if (!dialogProps.isVisible) return null;
+
   const min = round(field.min, field.decimalCount);
   const max = round(field.max, field.decimalCount);
   const range = t('settingsPage.entry.range', { min, max: `${max} ${field.unit}`.trim() });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/tokens';
@@ -36,6 +36,7 @@ export function SettingHeading({
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const [isHelpVisible, setIsHelpVisible] = useState(false);
+  const showHelp = useCallback(() => setIsHelpVisible(true), []);
 
   return (
     <>
@@ -50,7 +51,7 @@ export function SettingHeading({
           icon="help-circle-outline"
           color="textSecondary"
           label={t('settingsPage.row.help', { label })}
-          onPress={() => setIsHelpVisible(true)}
+          onPress={showHelp}
           style={styles.helpButton}
         />
       </Row>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../Text';
 
@@ -9,7 +10,11 @@ interface SettingLabelProps {
 }
 
 /** "Effect (firmware term)". A term that does not fit moves to the next line as a whole. */
-export function SettingLabel({ label, term, bankLabel }: SettingLabelProps) {
+export const SettingLabel = memo(function SettingLabel({
+  label,
+  term,
+  bankLabel,
+}: SettingLabelProps) {
   return (
     <View style={styles.container}>
       <Text variant="label" style={styles.text}>
@@ -20,7 +25,7 @@ export function SettingLabel({ label, term, bankLabel }: SettingLabelProps) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },

@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../state/useAppState';
 import type { ColorName } from '../../theme/colors';
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
+import { useLatestCallback } from '../useLatestCallback';
 
 const REPEAT_INTERVAL_MS = 90;
 
@@ -64,6 +65,9 @@ export function StepButton({ onStep, ...props }: StepButtonProps) {
   const { clock } = useServices();
   const [isHeld, setIsHeld] = useState(false);
   if (isHeld && props.isDisabled) setIsHeld(false);
+  const handlePress = useLatestCallback(onStep);
+  const startRepeating = useCallback(() => setIsHeld(true), []);
+  const stopRepeating = useCallback(() => setIsHeld(false), []);
 
   useEffect(
     () => (isHeld ? clock.setTimer(onStep, REPEAT_INTERVAL_MS) : undefined),
@@ -73,9 +77,9 @@ export function StepButton({ onStep, ...props }: StepButtonProps) {
   return (
     <IconButton
       fill="page"
-      onPress={onStep}
-      onLongPress={() => setIsHeld(true)}
-      onPressOut={() => setIsHeld(false)}
+      onPress={handlePress}
+      onLongPress={startRepeating}
+      onPressOut={stopRepeating}
       {...props}
     />
   );

@@ -1,19 +1,18 @@
 import Slider from '@react-native-community/slider';
 import { clamp, isEqual } from 'es-toolkit';
-import { useState } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { memo, useRef, useState } from 'react';
+import { useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/theme';
 import { sizes, spacing } from '../../theme/tokens';
 import { Row } from '../Stack';
 import { Text } from '../Text';
-import { useLayoutWidth } from '../useLayoutWidth';
 import { computeDraggedValue, getFraction, widenRange, type SliderRange } from './sliderRange';
+import { useDragGesture } from './useDragGesture';
 
 const THUMB_SIZE = 20;
 const POSITION_COUNT = 200;
-const DRAG_THRESHOLD = spacing.sm;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ValueSliderProps {
@@ -58,24 +57,23 @@ export function ValueSlider({
 }: ValueSliderProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { width, onLayout } = useLayoutWidth();
   const range = useWidenedRange(preferredRange, [value, savedValue ?? value]);
-  const [dragStartValue, setDragStartValue] = useState<number | null>(null);
-  const trackWidth = Math.max(width - THUMB_SIZE, 1);
+  const width = useRef(useWindowDimensions().width);
+  const dragStartValue = useRef(value);
   const activeColor = isDisabled ? colors.outline : colors.accent;
 
-  const dragGesture = Gesture.Pan()
-    .withTestId(label)
-    .runOnJS(true)
-    .enabled(!isDisabled)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onStart(() => setDragStartValue(value))
-    .onUpdate(({ translationX }) => {
-      const drag = { range, step, savedValue, startValue: dragStartValue ?? value };
-      onValueChange(computeDraggedValue({ ...drag, fraction: translationX / trackWidth }));
-    })
-    .onFinalize(() => setDragStartValue(null));
+  const dragGesture = useDragGesture({
+    label,
+    isDisabled,
+    onStart: () => {
+      dragStartValue.current = value;
+    },
+    onMove(distance) {
+      const fraction = distance / Math.max(width.current - THUMB_SIZE, 1);
+      const startValue = dragStartValue.current;
+      onValueChange(computeDraggedValue({ range, step, savedValue, startValue, fraction }));
+    },
+  });
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const change = nativeEvent.actionName === 'increment' ? step : -step;
@@ -92,11 +90,15 @@ export function ValueSlider({
         aria-disabled={isDisabled}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
-        onLayout={onLayout}
+        onLayout={({ nativeEvent }) => {
+          width.current = nativeEvent.layout.width;
+        }}
       >
         <View aria-hidden style={styles.track}>
           {savedValue !== undefined && savedValue !== value && (
-            <View style={[styles.mark, { left: getFraction(range, savedValue) * trackWidth }]} />
+            <View style={styles.markTrack}>
+              <View style={[styles.mark, { left: `${100 * getFraction(range, savedValue)}%` }]} />
+            </View>
           )}
           <Slider
             maximumValue={POSITION_COUNT}
@@ -108,28 +110,36 @@ export function ValueSlider({
             maximumTrackTintColor={colors.divider}
           />
         </View>
-        {lowEnd !== undefined && (
-          <Row justify="space-between" align="flex-start" style={styles.endWords}>
-            <Text variant="caption" color="textSecondary" style={styles.endWord}>
-              {lowEnd}
-            </Text>
-            <Text variant="caption" color="textSecondary" align="right" style={styles.endWord}>
-              {highEnd}
-            </Text>
-          </Row>
-        )}
+        {lowEnd !== undefined && <EndWords lowEnd={lowEnd} highEnd={highEnd} />}
       </View>
     </GestureDetector>
   );
 }
 
+const EndWords = memo(function EndWords({
+  lowEnd,
+  highEnd,
+}: Pick<ValueSliderProps, 'lowEnd' | 'highEnd'>) {
+  const styles = useStyles();
+  return (
+    <Row justify="space-between" align="flex-start" style={styles.endWords}>
+      <Text variant="caption" color="textSecondary" style={styles.endWord}>
+        {lowEnd}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="right" style={styles.endWord}>
+        {highEnd}
+      </Text>
+    </Row>
+  );
+});
+
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { height: sizes.touchTarget, justifyContent: 'center', pointerEvents: 'none' },
+  markTrack: { position: 'absolute', left: THUMB_SIZE / 2, right: THUMB_SIZE / 2 },
   mark: {
-    position: 'absolute',
     width: 2,
     height: spacing.lg,
-    marginLeft: THUMB_SIZE / 2 - 1,
+    marginLeft: -1,
     backgroundColor: colors.textSecondary,
   },
   endWords: { marginTop: -spacing.sm },
