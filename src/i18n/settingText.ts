@@ -34,8 +34,10 @@ const translateText = memoize(
   { getCacheKey: (request) => JSON.stringify([i18n.language, request]) },
 );
 
-function findText(textId: string, replace: Record<string, string> = {}): SettingText | undefined {
-  return isTextId(textId) ? translateText({ textId, replace }) : undefined;
+function findText(textId: string, replace?: Record<string, string>): SettingText | undefined {
+  if (!isTextId(textId)) return undefined;
+  if (replace) return translateText({ textId, replace });
+  return i18n.getResource(i18n.language, 'translation', `settings.${textId}`) as SettingText;
 }
 
 /** Returns whether the label and the term of `key` differ between rates types. */

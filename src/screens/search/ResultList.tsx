@@ -9,6 +9,10 @@ import type { SearchResults } from './createSearch';
 import { ResultRow } from './ResultRow';
 import type { SearchResult } from './searchEntries';
 
+/** Each keystroke replaces the rows, so few are mounted beyond those above the keyboard. */
+const INITIAL_ROW_COUNT = 7;
+const WINDOW_SCREEN_COUNT = 2;
+
 interface ResultListProps extends SearchResults {
   readonly query: string;
   readonly hasModel: boolean;
@@ -31,10 +35,10 @@ export const ResultList = memo(function ResultList({
   return (
     <FlatList
       data={results}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={WINDOW_SCREEN_COUNT}
       keyExtractor={(result) => (result.kind === 'tile' ? result.tile.id : result.key)}
-      renderItem={({ item }) => (
-        <ResultRow result={item} opensHelp={!hasModel} onPress={() => onOpen(item)} />
-      )}
+      renderItem={({ item }) => <ResultRow result={item} opensHelp={!hasModel} onOpen={onOpen} />}
       ListHeaderComponent={
         matchCount === 0 ? null : (
           <Text aria-live="polite" variant="captionStrong" color="textSecondary">

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -13,11 +14,12 @@ interface ResultRowProps {
   readonly result: SearchResult;
   /** True when a setting opens its help instead of its page. */
   readonly opensHelp: boolean;
-  readonly onPress: () => void;
+  readonly onOpen: (result: SearchResult) => void;
 }
 
-export function ResultRow({ result, opensHelp, onPress }: ResultRowProps) {
+export const ResultRow = memo(function ResultRow({ result, opensHelp, onOpen }: ResultRowProps) {
   const styles = useStyles();
+  const onPress = () => onOpen(result);
   if (result.kind === 'tile') {
     return <ListRow icon={result.tile.icon} title={result.tile.getTitle()} onPress={onPress} />;
   }
@@ -43,7 +45,7 @@ export function ResultRow({ result, opensHelp, onPress }: ResultRowProps) {
       <Icon name={opensHelp ? 'help-circle-outline' : 'chevron-right'} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {

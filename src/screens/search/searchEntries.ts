@@ -97,15 +97,15 @@ function formatLocation(pageId: PageId, groupId: GroupId): string {
 /** `defs` are the settings of one layout row. */
 function createSettingEntries(
   defs: readonly SettingDef[],
+  location: string,
   { values, rateBank }: SearchScope,
 ): SearchEntry<SearchTarget>[] {
   const [def] = defs;
   if (!def) return [];
 
   const { key } = def;
-  const { pageId, groupId, row } = getSettingLocation(key);
+  const { pageId, row } = getSettingLocation(key);
   const text = getSettingText(key, values, rateBank);
-  const location = formatLocation(pageId, groupId);
   const rows = defs.map((rowDef) => createRow(rowDef, row.key !== key));
 
   return [
@@ -137,10 +137,13 @@ export function* generateSearchEntries(scope: SearchScope): Generator<SearchEntr
     listDefs(scope.apiVersion),
     ({ key }) => getSettingLocation(key).row.key,
   );
-  const rows = difference(PAGE_IDS, scope.hiddenPageIds)
-    .flatMap(getPageLayout)
-    .flatMap((group) => group.rows);
-  for (const row of rows) {
-    yield* createSettingEntries(omitAbsentRows(defsByRowKey[row.key] ?? [], scope.values), scope);
+  for (const pageId of difference(PAGE_IDS, scope.hiddenPageIds)) {
+    for (const group of getPageLayout(pageId)) {
+      const location = formatLocation(pageId, group.id);
+      for (const row of group.rows) {
+        const defs = omitAbsentRows(defsByRowKey[row.key] ?? [], scope.values);
+        yield* createSettingEntries(defs, location, scope);
+      }
+    }
   }
 }
