@@ -12,7 +12,8 @@ interface TileProps {
   readonly title: string;
   readonly summary: string;
   readonly icon: IconName;
-  /** A full-width tile with an accent outline. */
+  readonly isFullWidth: boolean;
+  /** Has an accent outline. */
   readonly isFeatured?: boolean;
   readonly hasUnsavedEdits?: boolean;
   readonly isDisabled?: boolean;
@@ -23,6 +24,7 @@ export function Tile({
   title,
   summary,
   icon,
+  isFullWidth,
   isFeatured,
   hasUnsavedEdits,
   isDisabled,
@@ -41,7 +43,8 @@ export function Tile({
       onPress={onPress}
       style={[
         styles.tile,
-        isFeatured ? styles.featured : isCompact && styles.compact,
+        isFullWidth ? styles.fullWidth : isCompact && styles.compact,
+        isFeatured && styles.featured,
         isDisabled && styles.disabled,
       ]}
     >
@@ -54,7 +57,9 @@ export function Tile({
           {description}
         </Text>
       </View>
-      {isFeatured && <Icon name="chevron-right" color="accent" />}
+      {isFullWidth && !isDisabled && (
+        <Icon name="chevron-right" color={isFeatured ? 'accent' : 'text'} />
+      )}
       {hasUnsavedEdits && (
         <View style={styles.mark}>
           <Dot />
@@ -78,7 +83,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  featured: { gap: spacing.md, paddingRight: spacing.md, borderColor: colors.accent },
+  fullWidth: { gap: spacing.md, paddingRight: spacing.md },
+  featured: { borderColor: colors.accent },
   disabled: { borderColor: colors.divider, backgroundColor: colors.page },
   compact: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
   texts: { flexGrow: 1, flexShrink: 1 },

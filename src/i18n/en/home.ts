@@ -3,6 +3,7 @@ export const home = {
   armedStates: { armed: 'Armed', disarmed: 'Disarmed', unknown: 'Unknown' },
   bank: 'Bank {{bank}}',
   splitBanks: 'PID bank {{pid}} · rate bank {{rate}}',
+  shortFirmware: 'v{{version}}',
   boardFirmware: 'Board firmware {{version}}',
   needsNewerFirmware: 'Needs firmware 2.3',
   needsConnection: 'Needs a connection',

@@ -8,6 +8,7 @@ import { showErrorToast } from '../../components/toast';
 import { THEME_MODES, type Preferences } from '../../domain/preferences';
 import { updatePreferences, usePreferences } from '../../state/phone/preferences';
 import { useAppState } from '../../state/useAppState';
+import { useIsCompact } from '../../theme/useIsCompact';
 import { AccentPicker } from './AccentPicker';
 
 const THEME_ICONS = {
@@ -19,6 +20,7 @@ const THEME_ICONS = {
 export function AppearanceSection() {
   const { t } = useTranslation();
   const app = useAppState();
+  const isCompact = useIsCompact();
   const { themeMode, accentName, isHapticsEnabled } = usePreferences();
 
   function changePreferences(changes: Partial<Preferences>) {
@@ -35,7 +37,7 @@ export function AppearanceSection() {
           options={THEME_MODES.map((mode) => ({
             value: mode,
             label: t(`appSettings.appearance.themes.${mode}`),
-            icon: THEME_ICONS[mode],
+            icon: isCompact ? undefined : THEME_ICONS[mode],
           }))}
           value={themeMode}
           onChange={(mode) => changePreferences({ themeMode: mode })}

@@ -6,6 +6,7 @@ import { Row } from '../../components/Stack';
 import type { BankPair } from '../../domain/settings/settingValues';
 import { useSessionState, useWorkspace } from '../../state/useWorkspace';
 import type { ColorName } from '../../theme/colors';
+import { useIsCompact } from '../../theme/useIsCompact';
 
 const ARMED_STATE_CHIPS = {
   armed: { icon: 'alert', color: 'danger' },
@@ -17,6 +18,9 @@ export function StatusChips() {
   const { t } = useTranslation();
   const { session, openModel } = useWorkspace();
   const state = useSessionState((sessionState) => sessionState);
+  // Four chips fit one line of a narrow phone only with the short text.
+  const firmwareTextKey =
+    useIsCompact() && session?.isDemo ? 'home.shortFirmware' : 'session.firmware';
 
   function formatBanks({ pid, rate }: BankPair): string {
     if (pid === rate) return t('home.bank', { bank: pid + 1 });
@@ -33,7 +37,7 @@ export function StatusChips() {
       )}
       {state?.activeBanks && <Chip icon="access-point" label={formatBanks(state.activeBanks)} />}
       {openModel && (
-        <Chip label={t('session.firmware', { version: openModel.model.firmwareVersion })} />
+        <Chip label={t(firmwareTextKey, { version: openModel.model.firmwareVersion })} />
       )}
       {state && !openModel && (
         <Chip

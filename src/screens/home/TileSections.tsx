@@ -28,19 +28,23 @@ export function TileSections() {
   const isApplicable = ({ requirement }: HomeTile) =>
     (requirement === 'board' ? session : openModel) !== null;
 
-  return HOME_SECTIONS.filter(({ tiles }) => tiles.some(isApplicable)).map(({ id, tiles }) => (
-    <Section key={id} title={t(`home.sections.${id}`)}>
-      {arrangeRows(tiles.filter(isApplicable), columnCount).map((rowTiles) => (
-        <Row key={rowTiles[0]?.id} align="stretch">
-          {rowTiles.map((tile) => (
-            <Stack key={tile.id} isFlexible>
-              <GatedTile tile={tile} />
-            </Stack>
-          ))}
-        </Row>
-      ))}
-    </Section>
-  ));
+  return HOME_SECTIONS.filter(({ tiles }) => tiles.some(isApplicable)).map(
+    ({ id, tiles, isSingleColumn }) => (
+      <Section key={id} title={t(`home.sections.${id}`)}>
+        {arrangeRows(tiles.filter(isApplicable), isSingleColumn ? 1 : columnCount).map(
+          (rowTiles) => (
+            <Row key={rowTiles[0]?.id} align="stretch">
+              {rowTiles.map((tile) => (
+                <Stack key={tile.id} isFlexible>
+                  <GatedTile tile={tile} isFullWidth={rowTiles.length === 1} />
+                </Stack>
+              ))}
+            </Row>
+          ),
+        )}
+      </Section>
+    ),
+  );
 }
 
 function useDisabledReason({ requirement, minimumApiVersion }: HomeTile): string | null {
@@ -65,13 +69,26 @@ function useHasUnsavedEdits(pageId: PageId | undefined): boolean {
   });
 }
 
-function GatedTile({ tile }: { readonly tile: HomeTile }) {
-  const disabledReason = useDisabledReason(tile);
-  if (disabledReason === null) return <EnabledTile tile={tile} />;
-  return <Tile isDisabled icon={tile.icon} title={tile.getTitle()} summary={disabledReason} />;
+interface HomeTileProps {
+  readonly tile: HomeTile;
+  readonly isFullWidth: boolean;
 }
 
-function EnabledTile({ tile }: { readonly tile: HomeTile }) {
+function GatedTile({ tile, isFullWidth }: HomeTileProps) {
+  const disabledReason = useDisabledReason(tile);
+  if (disabledReason === null) return <EnabledTile tile={tile} isFullWidth={isFullWidth} />;
+  return (
+    <Tile
+      isDisabled
+      isFullWidth={isFullWidth}
+      icon={tile.icon}
+      title={tile.getTitle()}
+      summary={disabledReason}
+    />
+  );
+}
+
+function EnabledTile({ tile, isFullWidth }: HomeTileProps) {
   const navigation = useNavigation();
   const summary = tile.useSummary();
   const hasUnsavedEdits = useHasUnsavedEdits(tile.pageId);
@@ -80,6 +97,7 @@ function EnabledTile({ tile }: { readonly tile: HomeTile }) {
       icon={tile.icon}
       title={tile.getTitle()}
       summary={summary}
+      isFullWidth={isFullWidth}
       isFeatured={tile.isFeatured}
       hasUnsavedEdits={hasUnsavedEdits}
       onPress={() => tile.openScreen(navigation)}

@@ -36,6 +36,8 @@ export interface HomeTile {
 
 interface HomeSection {
   readonly id: 'tune' | 'flights' | 'setUp' | 'radio' | 'manage' | 'board';
+  /** For titles that are too long for half the width. */
+  readonly isSingleColumn?: boolean;
   readonly tiles: readonly HomeTile[];
 }
 
@@ -171,6 +173,7 @@ export const HOME_SECTIONS: readonly HomeSection[] = [
   },
   {
     id: 'board',
+    isSingleColumn: true,
     tiles: [
       {
         id: 'channelMonitor',
