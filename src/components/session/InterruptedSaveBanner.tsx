@@ -18,6 +18,9 @@ interface InterruptedSaveBannerProps {
 export function InterruptedSaveBanner({ openModel, style }: InterruptedSaveBannerProps) {
   const { t } = useTranslation();
   const interruptedSave = useStore(openModel.store, (state) => state.interruptedSave);
+  const hasUnstoredWrites = useStore(openModel.store, (state) =>
+    state.safetyWarnings.includes('unstoredWrites'),
+  );
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (!interruptedSave) return null;
 
@@ -41,9 +44,9 @@ export function InterruptedSaveBanner({ openModel, style }: InterruptedSaveBanne
   return (
     <>
       <Banner
-        tone="warning"
+        tone={hasUnstoredWrites ? 'danger' : 'warning'}
         title={title}
-        message={message}
+        message={hasUnstoredWrites ? t('safetyWarnings.unstoredWrites.advice') : message}
         action={{
           label: t('session.interruptedSave.details'),
           onPress: () => setIsSheetVisible(true),
@@ -54,6 +57,7 @@ export function InterruptedSaveBanner({ openModel, style }: InterruptedSaveBanne
         isVisible={isSheetVisible}
         title={title}
         subtitle={message}
+        footer={<Button isFlexible label={t('controls.dismiss')} onPress={dismissBanner} />}
         onClose={() => setIsSheetVisible(false)}
       >
         {groups
@@ -67,7 +71,6 @@ export function InterruptedSaveBanner({ openModel, style }: InterruptedSaveBanne
               />
             </Section>
           ))}
-        <Button label={t('controls.dismiss')} onPress={dismissBanner} />
       </Sheet>
     </>
   );

@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
@@ -16,6 +17,7 @@ interface SafetyBannersProps {
 export function SafetyBanners({ openModel, bannerStyle }: SafetyBannersProps) {
   const { t } = useTranslation();
   const warnings = useStore(openModel.store, (state) => state.safetyWarnings);
+  const hasInterruptedSave = useStore(openModel.store, (state) => state.interruptedSave !== null);
   const isLocked = useWriteLock() !== null;
   const link = openModel.session?.link;
 
@@ -29,7 +31,9 @@ export function SafetyBanners({ openModel, bannerStyle }: SafetyBannersProps) {
     };
   }
 
-  return warnings.map((warning) => (
+  // `InterruptedSaveBanner` gives this warning, with its details, until the pilot dismisses it.
+  const shownWarnings = hasInterruptedSave ? without(warnings, 'unstoredWrites') : warnings;
+  return shownWarnings.map((warning) => (
     <Banner
       key={warning}
       tone={warning === 'armingBlocked' ? 'warning' : 'danger'}

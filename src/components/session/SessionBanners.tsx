@@ -1,22 +1,35 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { describeError } from '../../i18n/describeError';
 import { formatMoment } from '../../i18n/formatMoment';
 import type { OpenModel } from '../../state/openModel';
 import type { Session } from '../../state/session/session';
 import { useWorkspace } from '../../state/useWorkspace';
+import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 import { Banner, type BannerProps } from '../Banner';
 import { ArchivedEditsBanner } from './ArchivedEditsBanner';
 import { InterruptedSaveBanner } from './InterruptedSaveBanner';
 import { SafetyBanners } from './SafetyBanners';
 
+const MAX_HEIGHT_FRACTION = 0.36;
+
 /** The banners of every model page. They scroll rather than push the page off the screen. */
 export function SessionBanners() {
   const { session, openModel } = useWorkspace();
+  const { colors } = useTheme();
+  const maxHeight = MAX_HEIGHT_FRACTION * useWindowDimensions().height;
+  const [isOverflowing, setIsOverflowing] = useState(false);
+  const edgeStyle = [styles.edge, { borderBottomColor: colors.outline }];
+
   return (
-    <ScrollView style={styles.container} contentContainerStyle={styles.content}>
+    <ScrollView
+      style={[styles.container, { maxHeight }, isOverflowing && edgeStyle]}
+      contentContainerStyle={styles.content}
+      onContentSizeChange={(_width, height) => setIsOverflowing(height - spacing.md > maxHeight)}
+    >
       {session && <ConnectionBanner session={session} />}
       {!session && openModel && !openModel.isPreparing && <ReviewBanner openModel={openModel} />}
       {openModel?.isPreparing && <PreparingBanner openModel={openModel} />}
@@ -49,7 +62,7 @@ function useConnectionBanner(session: Session): BannerProps | null {
       tone: 'warning',
       isBusy: true,
       title: t('session.reconnecting'),
-      message: t('session.editsKept'),
+      message: t('session.reconnectingMessage'),
     };
   }
   if (connectionState === 'disconnected') {
@@ -101,7 +114,8 @@ function PreparingBanner({ openModel }: { readonly openModel: OpenModel }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
+  container: { flexGrow: 0, flexShrink: 0 },
+  edge: { marginBottom: spacing.sm, borderBottomWidth: 1 },
   content: { paddingHorizontal: spacing.lg },
   banner: { marginBottom: spacing.md },
 });
