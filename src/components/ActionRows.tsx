@@ -12,7 +12,12 @@ export function RenameRow({ onPress }: ActionRowProps) {
   );
 }
 
-export function DeleteRow({ title, onPress }: ActionRowProps & { readonly title?: string }) {
+interface DeleteRowProps extends ActionRowProps {
+  readonly title?: string;
+  readonly isDisabled?: boolean;
+}
+
+export function DeleteRow({ title, isDisabled, onPress }: DeleteRowProps) {
   const { t } = useTranslation();
   return (
     <ListRow
@@ -20,6 +25,7 @@ export function DeleteRow({ title, onPress }: ActionRowProps & { readonly title?
       iconColor="danger"
       title={title ?? t('common.delete')}
       titleColor="danger"
+      isDisabled={isDisabled}
       trailing={null}
       onPress={onPress}
     />

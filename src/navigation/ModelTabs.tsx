@@ -6,7 +6,8 @@ import { HelpTab } from '../screens/help/HelpScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { useWorkspace } from '../state/useWorkspace';
-import type { ModelTabRoutes } from './routes';
+import type { ModelTabRoutes, ScreenProps } from './routes';
+import { useWorkspaceExit } from './useWorkspaceExit';
 
 const Tabs = createBottomTabNavigator<ModelTabRoutes>();
 
@@ -17,9 +18,10 @@ const TAB_ICONS = {
   Settings: 'cog-outline',
 } as const;
 
-export function ModelTabs() {
+export function ModelTabs({ navigation }: ScreenProps<'Model'>) {
   const { t } = useTranslation();
   const { session, openModel } = useWorkspace();
+  useWorkspaceExit(navigation);
   if (!session && !openModel) return null;
 
   return (

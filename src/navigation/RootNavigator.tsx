@@ -29,9 +29,7 @@ import { TracesScreen } from '../screens/traces/TracesScreen';
 import { WizardScreen } from '../screens/wizard/WizardScreen';
 import { SymptomScreen } from '../screens/tuning/SymptomScreen';
 import { TuningScreen } from '../screens/tuning/TuningScreen';
-import { useAppState } from '../state/useAppState';
 import { useWorkspace } from '../state/useWorkspace';
-import { closeWorkspace } from '../state/session/workspace';
 import { ModelTabs } from './ModelTabs';
 import { RootStack } from './routes';
 
@@ -46,8 +44,6 @@ function OpenModelGuard({ children }: { readonly children: ReactNode }) {
 }
 
 export function RootNavigator() {
-  const app = useAppState();
-
   return (
     <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
       <RootStack.Screen name="Front" component={FrontScreen} />
@@ -58,12 +54,7 @@ export function RootNavigator() {
       <RootStack.Screen name="AppHelp" component={HelpScreen} />
       <RootStack.Screen name="Licences" component={LicencesScreen} />
       <RootStack.Screen name="FirmwareUpdate" component={FirmwareUpdateScreen} />
-      <RootStack.Screen
-        name="Model"
-        component={ModelTabs}
-        options={{ gestureEnabled: false }}
-        listeners={{ beforeRemove: () => void closeWorkspace(app) }}
-      />
+      <RootStack.Screen name="Model" component={ModelTabs} options={{ gestureEnabled: false }} />
       <RootStack.Screen name="ChannelMonitor" component={ChannelMonitorScreen} />
       <RootStack.Group screenLayout={({ children }) => <OpenModelGuard>{children}</OpenModelGuard>}>
         <RootStack.Screen name="SettingsPage" component={SettingsPageScreen} />

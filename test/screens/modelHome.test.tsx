@@ -8,10 +8,25 @@ const MSP_SET_RC_TUNING = 204;
 async function openModelHome(options = {}) {
   jest.useFakeTimers();
   const hardware = createFakeLink({ clock: systemClock, ...options });
-  await renderApp({ hardware });
+  const { phone } = await renderApp({ hardware });
   await pressControl('Connect to Red-700');
   await waitForText('Disarmed');
-  return hardware.simulator;
+  return { simulator: hardware.simulator, phone };
+}
+
+async function openEditedRates(options = {}) {
+  const opened = await openModelHome(options);
+  await pressControl('Rates');
+  await waitForText('No changes');
+  await pressControl('Increase Roll speed at full stick');
+  return opened;
+}
+
+async function interruptSave() {
+  const { simulator } = await openEditedRates();
+  simulator.injectFault({ kind: 'dropBeforeReply' }, MSP_SET_RC_TUNING);
+  await pressControl('Save');
+  await waitForText('A save was interrupted');
 }
 
 async function openDemo(name: string) {
@@ -43,7 +58,7 @@ test('the summaries follow the bank switch of the demo controls', async () => {
 });
 
 test('the armed banner stays after arming switches Bluetooth off', async () => {
-  const simulator = await openModelHome();
+  const { simulator } = await openModelHome();
 
   act(() => simulator.arm());
   await waitForText(/Bluetooth is off in flight/);
@@ -52,7 +67,7 @@ test('the armed banner stays after arming switches Bluetooth off', async () => {
 });
 
 test('Retry reconnects after the automatic attempts have ended', async () => {
-  const simulator = await openModelHome();
+  const { simulator } = await openModelHome();
   act(() => simulator.setInRange(false));
   await waitForText('Reconnecting…');
   await waitForText('Disconnected', 90_000);
@@ -64,17 +79,42 @@ test('Retry reconnects after the automatic attempts have ended', async () => {
 });
 
 test('after an interrupted save the banner lists the change that became active', async () => {
-  const simulator = await openModelHome();
-  await pressControl('Rates');
-  await waitForText('No changes');
-  await pressControl('Increase Roll speed at full stick');
-  simulator.injectFault({ kind: 'dropBeforeReply' }, MSP_SET_RC_TUNING);
-  await pressControl('Save');
-  await waitForText('1 of 1 change confirmed active.');
+  await interruptSave();
 
   await pressControl('Details');
 
+  expect(screen.getByText('1 of 1 change confirmed active.')).toBeOnTheScreen();
   expect(screen.getByText('Active, but maybe not stored')).toBeOnTheScreen();
+});
+
+test('the warning of an interrupted save stays after its details are dismissed', async () => {
+  await interruptSave();
+  await pressControl('Details');
+
+  await pressControl('Dismiss');
+
+  expect(screen.getByText('A save did not finish')).toBeOnTheScreen();
+});
+
+test('Model home cannot be left while a save is being written', async () => {
+  await openEditedRates({ linkType: 'crsfStandard' });
+  await pressControl('Save');
+  await pressControl('Back');
+
+  await pressControl('Disconnect');
+
+  expect(screen.getByText('Still saving. Stay connected until it has finished.')).toBeOnTheScreen();
+  expect(await waitForText('Saved and verified')).toBeOnTheScreen();
+});
+
+test('the screen stays awake only while a save is being written', async () => {
+  const { phone } = await openEditedRates({ linkType: 'crsfStandard' });
+
+  await pressControl('Save');
+  const countDuringSave = phone.awakeRequestCount;
+  await waitForText('Saved and verified');
+
+  expect([countDuringSave, phone.awakeRequestCount]).toEqual([1, 0]);
 });
 
 test('the simulator interface has no settings pages', async () => {

@@ -36,6 +36,7 @@ export const saveFlow = {
       cancel: 'Later',
     },
   },
+  stayConnected: 'Still saving. Stay connected until it has finished.',
   verified: 'Saved and verified',
   restartVerified: 'Restarted and verified',
   restartPending: 'Saved changes take effect after a restart',

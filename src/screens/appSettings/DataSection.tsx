@@ -11,6 +11,7 @@ import { showErrorToast, showToast } from '../../components/toast';
 import { formatByteCount } from '../../i18n/flightText';
 import { useStoredData } from '../../state/useStoredData';
 import { deleteAllData, measureStorage } from '../../state/phone/phoneData';
+import { useIsWriting } from '../../state/edits/useIsWriting';
 import { useAppState } from '../../state/useAppState';
 
 export function DataSection() {
@@ -54,6 +55,7 @@ function DeleteAllDataRow() {
   const { t } = useTranslation();
   const app = useAppState();
   const navigation = useNavigation();
+  const isWriting = useIsWriting();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function deleteData() {
@@ -64,7 +66,11 @@ function DeleteAllDataRow() {
 
   return (
     <>
-      <DeleteRow title={t('appSettings.data.delete')} onPress={() => setIsConfirming(true)} />
+      <DeleteRow
+        title={t('appSettings.data.delete')}
+        isDisabled={isWriting}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmDialog
         isDestructive
         isVisible={isConfirming}
