@@ -4,17 +4,20 @@ import { SegmentedControl } from '../SegmentedControl';
 
 interface AxisSelectorProps {
   readonly axis: Axis;
+  /** Replaces "Axis" as the accessible name. */
+  readonly label?: string;
+  readonly isOnCard?: boolean;
   readonly onChange: (axis: Axis) => void;
 }
 
-export function AxisSelector({ axis, onChange }: AxisSelectorProps) {
+export function AxisSelector({ axis, label, ...props }: AxisSelectorProps) {
   const { t } = useTranslation();
   return (
     <SegmentedControl
-      label={t('vibration.axis')}
+      label={label ?? t('flights.axis')}
       options={AXES.map((value) => ({ value, label: t(`flights.axes.${value}`) }))}
       value={axis}
-      onChange={onChange}
+      {...props}
     />
   );
 }

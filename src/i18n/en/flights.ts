@@ -7,6 +7,7 @@ export const flights = {
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   kilobytes: '{{size}} kB',
   megabytes: '{{size}} MB',
+  axis: 'Axis',
   axes: { roll: 'Roll', pitch: 'Pitch', yaw: 'Yaw' },
   list: 'Flights',
   gone: 'This flight is no longer on your phone or the controller',

@@ -2,7 +2,6 @@ export const vibration = {
   steadyAt: 'steady at {{rpm}} rpm',
   headSpeed: 'Head speed',
   rpm: '{{rpm}} rpm',
-  axis: 'Axis',
   otherModel: 'This log was recorded by “{{name}}”. Its advice may not fit this helicopter.',
   chart: {
     label: '{{axis}} vibration by frequency, before and after the filters',

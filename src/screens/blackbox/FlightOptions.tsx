@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteRow } from '../../components/ActionRows';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { FlightLinks, type FlightRouteName } from '../../components/flights/FlightLinks';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
@@ -16,8 +17,6 @@ import { formatFlightDuration, getFlightTitle } from '../../i18n/flightText';
 import { removeLog, shareLog } from '../../state/logs/logActions';
 import { useServices } from '../../state/useAppState';
 import { useOpenModel } from '../../state/useWorkspace';
-import { FlightLinks } from './FlightLinks';
-import type { FlightRouteName } from './useOpenFlight';
 
 interface FlightOptionsProps {
   readonly log: StoredLog;

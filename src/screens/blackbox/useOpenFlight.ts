@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { FlightRouteName } from '../../components/flights/FlightLinks';
 import type { StoredLog } from '../../domain/blackbox/storedLog';
 import { useOverviewDownload } from '../../state/logs/useOverviewDownload';
-
-export type FlightRouteName =
-  'Vibration' | 'Traces' | 'StickResponse' | 'FlightComparison' | 'FlightTune';
 
 /** Opening a flight starts its first download, unless that would take impractically long. */
 export function useOpenFlight() {

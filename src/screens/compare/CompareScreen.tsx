@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { BackupRow } from '../../components/backup/BackupRow';
-import { PagedListView } from '../../components/backup/PagedListView';
+import { PagedListView } from '../../components/lists/PagedListView';
 import { useBackupImport } from '../../components/backup/useBackupImport';
 import { Button } from '../../components/Button';
 import { ModelScreen } from '../../components/ModelScreen';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedListView } from '../../components/backup/PagedListView';
+import { PagedListView } from '../../components/lists/PagedListView';
 import { ModelScreen } from '../../components/ModelScreen';
 import { EmptyState } from '../../components/StateViews';
 import { listUnitValues } from '../../domain/backup/planUndo';
@@ -9,7 +9,7 @@ import { useHistoryEntries } from '../../state/backup/backupQueries';
 import { useSavedValues } from '../../state/edits/edits';
 import { useWriteLock } from '../../state/useWorkspace';
 import { HistoryEntryCard } from './HistoryEntryCard';
-import { UndoSheet } from './UndoSheet';
+import { UndoSheet } from '../../components/backup/UndoSheet';
 import { useUndo } from './useUndo';
 
 export function HistoryScreen() {

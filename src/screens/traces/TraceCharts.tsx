@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { AxisSelector } from '../../components/flights/AxisSelector';
 import { Stack } from '../../components/Stack';
 import { useLayoutWidth } from '../../components/useLayoutWidth';
-import { AXES, type Axis, type Flight } from '../../domain/blackbox/flight';
+import type { Axis, Flight } from '../../domain/blackbox/flight';
 import { getTraceValue, type Traces } from '../../domain/blackbox/traces/traces';
 import type { Timeline } from './timeline';
 import { PLOT_INSET, TraceCard } from './TraceCard';
@@ -55,10 +55,9 @@ export function TraceCharts({ flight, traces, timeline, onUpdate }: TraceChartsP
         </Stack>
       </GestureDetector>
       {traces.channels.roll && (
-        <SegmentedControl
+        <AxisSelector
           label={t('traces.attitudeAxis')}
-          options={AXES.map((value) => ({ value, label: t(`flights.axes.${value}`) }))}
-          value={attitudeAxis}
+          axis={attitudeAxis}
           onChange={setAttitudeAxis}
         />
       )}

@@ -1,10 +1,10 @@
 import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { ChangeList } from '../../components/settings/ChangeList';
-import { Sheet } from '../../components/Sheet';
-import { Row } from '../../components/Stack';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { ChangeList } from '../settings/ChangeList';
+import { Sheet } from '../Sheet';
+import { Row } from '../Stack';
 import type { UndoPlan } from '../../domain/backup/planUndo';
 import { getSettingText } from '../../i18n/settingText';
 import { useSavedValues } from '../../state/edits/edits';

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/ListRow';
-import type { FlightRouteName } from './useOpenFlight';
+import { ListRow } from '../ListRow';
+
+export type FlightRouteName =
+  'Vibration' | 'Traces' | 'StickResponse' | 'FlightComparison' | 'FlightTune';
 
 /** The rows that lead from a flight to its stick response, comparison and tune. */
 export function FlightLinks({ onOpen }: { readonly onOpen: (routeName: FlightRouteName) => void }) {

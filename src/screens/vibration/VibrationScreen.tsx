@@ -5,6 +5,7 @@ import { Chip } from '../../components/Chip';
 import { DownloadCard } from '../../components/flights/DownloadCard';
 import { FlightGate } from '../../components/flights/FlightGate';
 import { FlightHeading } from '../../components/flights/FlightHeading';
+import { FlightLinks } from '../../components/flights/FlightLinks';
 import { OtherModelWarning } from '../../components/flights/OtherModelWarning';
 import { ModelScreen } from '../../components/ModelScreen';
 import { Section } from '../../components/Section';
@@ -13,7 +14,6 @@ import { hasDownloadedBytes, type StoredLog } from '../../domain/blackbox/stored
 import { describeError } from '../../i18n/describeError';
 import { formatQuantity } from '../../i18n/formatQuantity';
 import type { ScreenProps } from '../../navigation/routes';
-import { FlightLinks } from './FlightLinks';
 import { SpectrumPanel } from './SpectrumPanel';
 import { SuggestionToolbar } from './SuggestionToolbar';
 import { useDiagnosis } from './useDiagnosis';

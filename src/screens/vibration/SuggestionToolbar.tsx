@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Toolbar } from '../../components/Toolbar';
 import { useWriteLock } from '../../state/useWorkspace';
-import { UndoSheet } from '../history/UndoSheet';
+import { UndoSheet } from '../../components/backup/UndoSheet';
 import type { SuggestionActions } from './useSuggestionActions';
 
 interface SuggestionToolbarProps {
