@@ -21,6 +21,7 @@ import type { SettingDef } from './settingDef';
 import {
   type BankPair,
   formatAddressId,
+  MAX_BANK_COUNT,
   type SettingAddress,
   type SettingKey,
   type SettingValues,
@@ -44,7 +45,7 @@ const SETTING_SPECS = [
   ...SYSTEM_SETTINGS,
 ];
 
-const MAX_BANK_COUNTS: BankPair = { pid: 6, rate: 6 };
+const MAX_BANK_COUNTS: BankPair = { pid: MAX_BANK_COUNT, rate: MAX_BANK_COUNT };
 
 /** Returns every setting that MSP reaches. A board can lack some servos, ports and channels. */
 export const getCatalog: (apiVersion: ApiVersion) => ReadonlyMap<SettingKey, SettingDef> = memoize(

@@ -6,12 +6,11 @@ import { countDecimals } from './definitions/settingSpec';
 import { listAdjustmentFunctions } from './identifiers/adjustmentFunctions';
 import { getRateScale, type RateKeySuffix } from './rateScales';
 import type { SettingDef } from './settingDef';
-import { getNumber, type SettingKey, type SettingValues } from './settingValues';
+import { getNumber, MAX_BANK_COUNT, type SettingKey, type SettingValues } from './settingValues';
 
 const RATE_KEY_SUFFIXES: readonly RateKeySuffix[] = ['rc_rate', 'srate', 'expo'];
 const TAIL_TRAVEL_KEYS = ['mixer_input.SY.min', 'mixer_input.SY.max', 'tail_center_trim'];
 const ADJUSTMENT_VALUE_PATTERN = /^(adjfunc\.\d+)\.(?:min|max|step)$/;
-const MAX_BANK_COUNT = 6;
 
 const VARIABLE_PITCH_TAIL_MODE = 0;
 const FINE_PRECOMP_CUTOFF_PID_MODE = 4;
@@ -53,7 +52,7 @@ function resolveRateDef(
   bank: number | null,
   apiVersion: ApiVersion,
 ): SettingDef {
-  const ratesType = RATES_TYPES[getNumber(values, 'rates_type', bank) ?? -1];
+  const ratesType = RATES_TYPES[getNumber(values, RATES_TYPE_KEY, bank) ?? -1];
   const axis = RATE_AXES.find((candidate) => def.key.startsWith(`${candidate}_`));
   if (!ratesType || !axis) return def;
   const parameter = RATE_KEY_SUFFIXES.find((candidate) => def.key === `${axis}_${candidate}`);

@@ -13,6 +13,9 @@ export type SettingValue = number | string;
 
 export type BankKind = 'pid' | 'rate';
 
+/** A controller reports its own counts, which can be lower. */
+export const MAX_BANK_COUNT = 6;
+
 /** PID and rate banks are independent. Holds 0-based bank indexes, or bank counts. */
 export type BankPair = Readonly<Record<BankKind, number>>;
 

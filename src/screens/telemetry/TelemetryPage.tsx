@@ -10,8 +10,7 @@ export function TelemetryPage(parameters: SettingsPageParameters) {
   return (
     <SettingsPage {...parameters}>
       <FastTelemetryOffer />
-      <SettingGroups editors={EDITORS} isGroupShown={(id) => id === 'telemetrySensors'} />
-      <SettingGroups isGroupShown={(id) => id !== 'telemetrySensors'} />
+      <SettingGroups editors={EDITORS} />
     </SettingsPage>
   );
 }

@@ -2,66 +2,34 @@ import type { SettingSpec } from './settingSpec';
 
 const METER_SOURCES = ['NONE', 'ADC', 'ESC'];
 
+const METER = {
+  options: METER_SOURCES,
+  defaultValue: 'NONE',
+  needsRestart: true,
+  revisions: {
+    '12.9': { options: [...METER_SOURCES, 'FBUS'] },
+    '12.10': { options: [...METER_SOURCES, 'FBUS', 'CRSF'], defaultValue: 'ESC' },
+  },
+};
+
+const CELL_VOLTAGE = {
+  min: 100,
+  max: 500,
+  scale: 0.01,
+  unit: 'V',
+  revisions: { '12.10': { length: 6 } },
+};
+
 export const BATTERY_SETTINGS: SettingSpec[] = [
   { key: 'bat_profile', max: 5, offset: 1, since: '12.9' },
   { key: 'bat_capacity', max: 20000, unit: 'mAh', revisions: { '12.9': { length: 6 } } },
   { key: 'battery_cell_count', max: 24, revisions: { '12.10': { length: 6 } } },
-  {
-    key: 'battery_meter',
-    options: METER_SOURCES,
-    defaultValue: 'NONE',
-    needsRestart: true,
-    revisions: {
-      '12.9': { options: [...METER_SOURCES, 'FBUS'] },
-      '12.10': { options: [...METER_SOURCES, 'FBUS', 'CRSF'], defaultValue: 'ESC' },
-    },
-  },
-  {
-    key: 'current_meter',
-    options: METER_SOURCES,
-    defaultValue: 'NONE',
-    needsRestart: true,
-    revisions: {
-      '12.9': { options: [...METER_SOURCES, 'FBUS'] },
-      '12.10': { options: [...METER_SOURCES, 'FBUS', 'CRSF'], defaultValue: 'ESC' },
-    },
-  },
-  {
-    key: 'vbat_min_cell_voltage',
-    min: 100,
-    max: 500,
-    scale: 0.01,
-    unit: 'V',
-    defaultValue: 330,
-    revisions: { '12.10': { length: 6 } },
-  },
-  {
-    key: 'vbat_max_cell_voltage',
-    min: 100,
-    max: 500,
-    scale: 0.01,
-    unit: 'V',
-    defaultValue: 430,
-    revisions: { '12.10': { length: 6 } },
-  },
-  {
-    key: 'vbat_full_cell_voltage',
-    min: 100,
-    max: 500,
-    scale: 0.01,
-    unit: 'V',
-    defaultValue: 410,
-    revisions: { '12.10': { length: 6 } },
-  },
-  {
-    key: 'vbat_warning_cell_voltage',
-    min: 100,
-    max: 500,
-    scale: 0.01,
-    unit: 'V',
-    defaultValue: 350,
-    revisions: { '12.10': { length: 6 } },
-  },
+  { ...METER, key: 'battery_meter' },
+  { ...METER, key: 'current_meter' },
+  { ...CELL_VOLTAGE, key: 'vbat_min_cell_voltage', defaultValue: 330 },
+  { ...CELL_VOLTAGE, key: 'vbat_max_cell_voltage', defaultValue: 430 },
+  { ...CELL_VOLTAGE, key: 'vbat_full_cell_voltage', defaultValue: 410 },
+  { ...CELL_VOLTAGE, key: 'vbat_warning_cell_voltage', defaultValue: 350 },
   { key: 'vbat_cutoff_percent', max: 100, unit: '%', defaultValue: 100 },
   {
     key: 'cbat_alert_percent',

@@ -17,6 +17,12 @@ const LOW_PASS_TYPES = [
 ];
 
 const HARMONIC_COUNT = 8;
+const NOTCH_COUNT = 16;
+
+/** The firmware's default notches. */
+const NOTCH_SOURCES = [11, 12, 13, 14, 21, 22];
+const CYCLIC_NOTCH_QS = [80, 30, 80, 60, 60, 50];
+const YAW_NOTCH_QS = [80, 40, 80, 80, 60, 50];
 
 function listNotchSources(): SettingOption[] {
   const listHarmonics = (rotorName: string, motorValue: number) =>
@@ -30,6 +36,36 @@ function listNotchSources(): SettingOption[] {
     ...listHarmonics('MAIN_ROTOR', 10),
     { value: 20, name: 'TAIL_MOTOR' },
     ...listHarmonics('TAIL_ROTOR', 20),
+  ];
+}
+
+/** From API 12.9 the defaults end with a notch on the main motor. */
+function defineNotches(axis: string, defaultQs: readonly number[]): SettingSpec[] {
+  const length = NOTCH_COUNT;
+  return [
+    {
+      key: `gyro_rpm_notch_source_${axis}`,
+      length,
+      options: listNotchSources,
+      defaultValue: NOTCH_SOURCES,
+      revisions: { '12.9': { defaultValue: [...NOTCH_SOURCES, 10] } },
+    },
+    {
+      key: `gyro_rpm_notch_center_${axis}`,
+      length,
+      min: -10000,
+      max: 10000,
+      scale: 0.01,
+      unit: '%',
+    },
+    {
+      key: `gyro_rpm_notch_q_${axis}`,
+      length,
+      max: 250,
+      scale: 0.1,
+      defaultValue: defaultQs,
+      revisions: { '12.9': { defaultValue: [...defaultQs, 80] } },
+    },
   ];
 }
 
@@ -67,67 +103,7 @@ export const FILTER_SETTINGS: SettingSpec[] = [
     defaultValue: 'MEDIUM',
   },
   { key: 'gyro_rpm_notch_min_hz', min: 1, max: 100, unit: 'Hz', defaultValue: 20 },
-
-  {
-    key: 'gyro_rpm_notch_source_pitch',
-    length: 16,
-    options: listNotchSources,
-    defaultValue: [11, 12, 13, 14, 21, 22],
-    revisions: { '12.9': { defaultValue: [11, 12, 13, 14, 21, 22, 10] } },
-  },
-  {
-    key: 'gyro_rpm_notch_center_pitch',
-    length: 16,
-    min: -10000,
-    max: 10000,
-    scale: 0.01,
-    unit: '%',
-  },
-  {
-    key: 'gyro_rpm_notch_q_pitch',
-    length: 16,
-    max: 250,
-    scale: 0.1,
-    defaultValue: [80, 30, 80, 60, 60, 50],
-    revisions: { '12.9': { defaultValue: [80, 30, 80, 60, 60, 50, 80] } },
-  },
-  {
-    key: 'gyro_rpm_notch_source_roll',
-    length: 16,
-    options: listNotchSources,
-    defaultValue: [11, 12, 13, 14, 21, 22],
-    revisions: { '12.9': { defaultValue: [11, 12, 13, 14, 21, 22, 10] } },
-  },
-  {
-    key: 'gyro_rpm_notch_center_roll',
-    length: 16,
-    min: -10000,
-    max: 10000,
-    scale: 0.01,
-    unit: '%',
-  },
-  {
-    key: 'gyro_rpm_notch_q_roll',
-    length: 16,
-    max: 250,
-    scale: 0.1,
-    defaultValue: [80, 30, 80, 60, 60, 50],
-    revisions: { '12.9': { defaultValue: [80, 30, 80, 60, 60, 50, 80] } },
-  },
-  {
-    key: 'gyro_rpm_notch_source_yaw',
-    length: 16,
-    options: listNotchSources,
-    defaultValue: [11, 12, 13, 14, 21, 22],
-    revisions: { '12.9': { defaultValue: [11, 12, 13, 14, 21, 22, 10] } },
-  },
-  { key: 'gyro_rpm_notch_center_yaw', length: 16, min: -10000, max: 10000, scale: 0.01, unit: '%' },
-  {
-    key: 'gyro_rpm_notch_q_yaw',
-    length: 16,
-    max: 250,
-    scale: 0.1,
-    defaultValue: [80, 40, 80, 80, 60, 50],
-    revisions: { '12.9': { defaultValue: [80, 40, 80, 80, 60, 50, 80] } },
-  },
+  ...defineNotches('pitch', CYCLIC_NOTCH_QS),
+  ...defineNotches('roll', CYCLIC_NOTCH_QS),
+  ...defineNotches('yaw', YAW_NOTCH_QS),
 ];

@@ -29,34 +29,18 @@ const ESC_PROTOCOLS = [
   'XDFLY',
 ];
 
+const THROTTLE_PULSE = {
+  min: 50,
+  max: 2250,
+  unit: 'µs',
+  hazard: 'motor',
+  revisions: { '12.9': { max: 2500 } },
+} as const;
+
 export const MOTOR_SETTINGS = defineSettings({ needsRestart: true }, [
-  {
-    key: 'min_throttle',
-    min: 50,
-    max: 2250,
-    unit: 'µs',
-    defaultValue: 1070,
-    hazard: 'motor',
-    revisions: { '12.9': { max: 2500 } },
-  },
-  {
-    key: 'max_throttle',
-    min: 50,
-    max: 2250,
-    unit: 'µs',
-    defaultValue: 2000,
-    hazard: 'motor',
-    revisions: { '12.9': { max: 2500 } },
-  },
-  {
-    key: 'min_command',
-    min: 50,
-    max: 2250,
-    unit: 'µs',
-    defaultValue: 1000,
-    hazard: 'motor',
-    revisions: { '12.9': { max: 2500 } },
-  },
+  { ...THROTTLE_PULSE, key: 'min_throttle', defaultValue: 1070 },
+  { ...THROTTLE_PULSE, key: 'max_throttle', defaultValue: 2000 },
+  { ...THROTTLE_PULSE, key: 'min_command', defaultValue: 1000 },
   {
     key: 'motor_poles',
     length: 4,

@@ -4,6 +4,7 @@ import {
   CHANNEL_MAP_LETTERS,
   CONTROL_CHANNEL_COUNT,
   RX_CHANNEL_COUNT,
+  THROTTLE_CHANNEL,
 } from '../identifiers/channels';
 import { listTelemetrySensors } from '../identifiers/telemetrySensors';
 import { defineRows, defineSettings, type SettingSpec } from './settingSpec';
@@ -31,7 +32,6 @@ const RECEIVER_PROTOCOLS = [
 ];
 
 const DEFAULT_CHANNEL_ORDER = 'AETRC123';
-const THROTTLE_CHANNEL_INDEX = 4;
 
 /** A channel's mode is automatic (`a`), hold (`h`) or set (`s`). Only a control can be automatic. */
 function listFailsafeColumns(channelIndex: number): SettingSpec[] {
@@ -50,7 +50,7 @@ function listFailsafeColumns(channelIndex: number): SettingSpec[] {
       max: 2125,
       step: 5,
       unit: 'µs',
-      defaultValue: channelIndex === THROTTLE_CHANNEL_INDEX ? 885 : 1500,
+      defaultValue: channelIndex === THROTTLE_CHANNEL ? 885 : 1500,
     },
   ];
 }

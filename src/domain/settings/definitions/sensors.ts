@@ -51,6 +51,14 @@ const BAROMETERS = [
 
 const GPS_PROVIDERS = ['NMEA', 'UBLOX', 'MSP'];
 
+const BOARD_ANGLE = {
+  min: -180,
+  max: 360,
+  unit: '°',
+  needsRestart: true,
+  revisions: { '12.10': { needsRestart: false } },
+};
+
 const HARDWARE_SETTINGS = defineSettings({ needsRestart: true }, [
   { key: 'gyro_1_sensor_align', options: ALIGNMENTS, defaultValue: 'DEFAULT' },
   { key: 'gyro_2_sensor_align', options: ALIGNMENTS, defaultValue: 'DEFAULT' },
@@ -112,30 +120,9 @@ const HARDWARE_SETTINGS = defineSettings({ needsRestart: true }, [
 ]);
 
 export const SENSOR_SETTINGS: SettingSpec[] = [
-  {
-    key: 'align_board_roll',
-    min: -180,
-    max: 360,
-    unit: '°',
-    needsRestart: true,
-    revisions: { '12.10': { needsRestart: false } },
-  },
-  {
-    key: 'align_board_pitch',
-    min: -180,
-    max: 360,
-    unit: '°',
-    needsRestart: true,
-    revisions: { '12.10': { needsRestart: false } },
-  },
-  {
-    key: 'align_board_yaw',
-    min: -180,
-    max: 360,
-    unit: '°',
-    needsRestart: true,
-    revisions: { '12.10': { needsRestart: false } },
-  },
+  { ...BOARD_ANGLE, key: 'align_board_roll' },
+  { ...BOARD_ANGLE, key: 'align_board_pitch' },
+  { ...BOARD_ANGLE, key: 'align_board_yaw' },
   { key: 'acc_trim_pitch', min: -300, max: 300, scale: 0.1, unit: '°' },
   { key: 'acc_trim_roll', min: -300, max: 300, scale: 0.1, unit: '°' },
   ...HARDWARE_SETTINGS,

@@ -4,7 +4,7 @@ export const GOVERNOR_GROUPS = [
   {
     id: 'headSpeed',
     rows: [
-      { key: 'gov_headspeed', sliderRange: [800, 6000] },
+      { key: 'gov_headspeed', sliderRange: [800, 6000], stepperStep: 10 },
       { key: 'gov_max_throttle', sliderRange: [50, 100] },
       { key: 'gov_min_throttle', sliderRange: [10, 60] },
     ],
@@ -86,7 +86,6 @@ export const GOVERNOR_GROUPS = [
   {
     id: 'bypassCurve',
     isCollapsed: true,
-    editor: 'bypassCurve',
     rows: [{ key: 'gov_bypass_throttle[*]' }],
   },
   {
@@ -110,21 +109,21 @@ export const RESCUE_GROUPS = [
   {
     id: 'rescuePullUp',
     rows: [
-      { key: 'rescue_pull_up_collective', sliderRange: [300, 1000] },
+      { key: 'rescue_pull_up_collective', sliderRange: [300, 1000], stepperStep: 10 },
       { key: 'rescue_pull_up_time', sliderRange: [0, 20] },
     ],
   },
   {
     id: 'rescueClimb',
     rows: [
-      { key: 'rescue_climb_collective', sliderRange: [200, 1000] },
+      { key: 'rescue_climb_collective', sliderRange: [200, 1000], stepperStep: 10 },
       { key: 'rescue_climb_time', sliderRange: [0, 50] },
     ],
   },
   {
     id: 'rescueHover',
     rows: [
-      { key: 'rescue_hover_collective', sliderRange: [150, 700] },
+      { key: 'rescue_hover_collective', sliderRange: [150, 700], stepperStep: 10 },
       { key: 'rescue_exit_time', sliderRange: [0, 30] },
     ],
   },
@@ -135,19 +134,19 @@ export const RESCUE_GROUPS = [
       { key: 'rescue_level_gain', sliderRange: [40, 200] },
       { key: 'rescue_flip_gain', sliderRange: [50, 250] },
       { key: 'rescue_flip_time', sliderRange: [5, 50] },
-      { key: 'rescue_max_sp_rate', sliderRange: [100, 600] },
-      { key: 'rescue_max_sp_accel', sliderRange: [500, 6000] },
+      { key: 'rescue_max_sp_rate', sliderRange: [100, 600], stepperStep: 10 },
+      { key: 'rescue_max_sp_accel', sliderRange: [500, 6000], stepperStep: 100 },
     ],
   },
   {
     id: 'rescueAltitude',
     isCollapsed: true,
     rows: [
-      { key: 'rescue_hover_altitude', sliderRange: [200, 5000] },
+      { key: 'rescue_hover_altitude', sliderRange: [200, 5000], stepperStep: 50 },
       { key: 'rescue_alt_p_gain', sliderRange: [0, 100] },
       { key: 'rescue_alt_i_gain', sliderRange: [0, 100] },
       { key: 'rescue_alt_d_gain', sliderRange: [0, 100] },
-      { key: 'rescue_max_collective', sliderRange: [300, 1000] },
+      { key: 'rescue_max_collective', sliderRange: [300, 1000], stepperStep: 10 },
     ],
   },
 ] as const satisfies readonly GroupLayout[];
@@ -178,7 +177,7 @@ export const FILTERS_GROUPS = [
   {
     id: 'rpmNotches',
     isCollapsed: true,
-    editor: 'rpmNotches',
+    isTable: true,
     rows: [
       { key: 'gyro_rpm_notch_source_roll[*]' },
       { key: 'gyro_rpm_notch_center_roll[*]' },
@@ -217,7 +216,7 @@ export const FILTERS_GROUPS = [
 export const ADJUSTMENTS_GROUPS = [
   {
     id: 'adjustments',
-    editor: 'adjustments',
+    isTable: true,
     rows: [
       { key: 'adjfunc.*.function' },
       { key: 'adjfunc.*.enable_channel' },

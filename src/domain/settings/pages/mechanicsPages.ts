@@ -7,7 +7,7 @@ export const SERVOS_GROUPS = [
   },
   {
     id: 'servos',
-    editor: 'servos',
+    isTable: true,
     rows: [
       { key: 'servo.*.mid' },
       { key: 'servo.*.min', sliderRange: [-1000, 0] },
@@ -41,7 +41,7 @@ export const SERVOS_GROUPS = [
   {
     id: 'mixerRules',
     isCollapsed: true,
-    editor: 'mixerRules',
+    isTable: true,
     rows: [
       { key: 'mixer_rule.*.operation' },
       { key: 'mixer_rule.*.input' },
@@ -53,7 +53,7 @@ export const SERVOS_GROUPS = [
   {
     id: 'busServos',
     isCollapsed: true,
-    editor: 'busServos',
+    isTable: true,
     rows: [
       { key: 'bus_servo_source_type[*]' },
       { key: 'sbus_out_source_type[*]' },
@@ -104,7 +104,7 @@ export const TRAVEL_GROUPS = [
   {
     id: 'mixerInputs',
     isCollapsed: true,
-    editor: 'mixerInputs',
+    isTable: true,
     rows: [
       { key: 'mixer_input.*.rate', sliderRange: [-2000, 2000] },
       { key: 'mixer_input.*.min', sliderRange: [-1500, 0] },
@@ -115,10 +115,19 @@ export const TRAVEL_GROUPS = [
 
 export const MOTOR_GROUPS = [
   {
+    id: 'gearing',
+    rows: [
+      { key: 'main_rotor_gear_ratio[0]' },
+      { key: 'main_rotor_gear_ratio[1]' },
+      { key: 'tail_rotor_gear_ratio[0]' },
+      { key: 'tail_rotor_gear_ratio[1]' },
+    ],
+  },
+  {
     id: 'escSignal',
     rows: [
       { key: 'motor_pwm_protocol' },
-      { key: 'motor_pwm_rate', sliderRange: [50, 480] },
+      { key: 'motor_pwm_rate', sliderRange: [50, 480], stepperStep: 10 },
       { key: 'min_command', sliderRange: [900, 1100] },
       { key: 'min_throttle', sliderRange: [1000, 1200] },
       { key: 'max_throttle', sliderRange: [1800, 2100] },
@@ -132,16 +141,6 @@ export const MOTOR_GROUPS = [
       { key: 'dshot_bidir' },
       { key: 'motor_poles[0]' },
       { key: 'motor_poles[1]' },
-    ],
-  },
-  {
-    id: 'gearing',
-    editor: 'gearRatios',
-    rows: [
-      { key: 'main_rotor_gear_ratio[0]' },
-      { key: 'main_rotor_gear_ratio[1]' },
-      { key: 'tail_rotor_gear_ratio[0]' },
-      { key: 'tail_rotor_gear_ratio[1]' },
     ],
   },
   {
@@ -164,7 +163,7 @@ export const MOTOR_GROUPS = [
       { key: 'esc_sensor_voltage_correction', sliderRange: [-25, 25] },
       { key: 'esc_sensor_current_correction', sliderRange: [-50, 50] },
       { key: 'esc_sensor_consumption_correction', sliderRange: [-50, 50] },
-      { key: 'esc_sensor_current_offset', sliderRange: [0, 3000] },
+      { key: 'esc_sensor_current_offset', sliderRange: [0, 3000], stepperStep: 50 },
       { key: 'esc_sensor_hw4_voltage_gain' },
       { key: 'esc_sensor_hw4_current_gain' },
       { key: 'esc_sensor_hw4_current_offset' },

@@ -13,8 +13,7 @@ interface MatchedKey {
 }
 
 function getGroupRows(group: GroupLayout, matchedKeys: readonly MatchedKey[]): RowLayout[] {
-  // A table keeps the order of the available keys, so that the cells of one row stay together.
-  const orderedKeys = group.editor
+  const orderedKeys = group.isTable
     ? matchedKeys.filter(({ row }) => group.rows.includes(row))
     : group.rows.flatMap((layoutRow) => matchedKeys.filter(({ row }) => row === layoutRow));
   return orderedKeys.map(({ key, row }) => ({ ...row, key }));

@@ -3,7 +3,7 @@ import type { GroupLayout } from './groupLayout';
 export const SWITCHES_GROUPS = [
   {
     id: 'modes',
-    editor: 'modes',
+    isTable: true,
     rows: [
       { key: 'aux.*.mode_id' },
       { key: 'aux.*.aux_channel' },
@@ -22,6 +22,10 @@ export const SWITCHES_GROUPS = [
 
 export const TELEMETRY_GROUPS = [
   {
+    id: 'telemetrySensors',
+    rows: [{ key: 'telemetry_sensors[*]' }],
+  },
+  {
     id: 'telemetryLink',
     rows: [
       { key: 'feature.TELEMETRY' },
@@ -29,11 +33,6 @@ export const TELEMETRY_GROUPS = [
       { key: 'crsf_telemetry_link_rate' },
       { key: 'crsf_telemetry_link_ratio' },
     ],
-  },
-  {
-    id: 'telemetrySensors',
-    editor: 'telemetrySensors',
-    rows: [{ key: 'telemetry_sensors[*]' }],
   },
   {
     id: 'telemetryWiring',
@@ -45,7 +44,7 @@ export const TELEMETRY_GROUPS = [
 export const PORTS_GROUPS = [
   {
     id: 'ports',
-    editor: 'ports',
+    isTable: true,
     rows: [
       { key: 'serial.*.function_mask' },
       { key: 'serial.*.msp_baud' },
@@ -68,7 +67,6 @@ export const RECEIVER_GROUPS = [
   },
   {
     id: 'channelMap',
-    editor: 'channelMap',
     rows: [
       { key: 'map.A' },
       { key: 'map.E' },
@@ -99,7 +97,7 @@ export const RECEIVER_GROUPS = [
   },
   {
     id: 'channelFailsafe',
-    editor: 'channelFailsafe',
+    isTable: true,
     rows: [{ key: 'rxfail.*.mode' }, { key: 'rxfail.*.value', sliderRange: [875, 2125] }],
   },
   {

@@ -3,10 +3,10 @@ import type { GroupLayout } from './groupLayout';
 export const BATTERY_GROUPS = [
   {
     id: 'batteryProfiles',
-    editor: 'batteryProfiles',
+    isTable: true,
     rows: [
       { key: 'bat_profile' },
-      { key: 'bat_capacity[*]', sliderRange: [0, 8000] },
+      { key: 'bat_capacity[*]', sliderRange: [0, 8000], stepperStep: 50 },
       { key: 'battery_cell_count[*]' },
       { key: 'vbat_warning_cell_voltage[*]', sliderRange: [320, 390] },
       { key: 'vbat_min_cell_voltage[*]', sliderRange: [280, 370] },
@@ -16,7 +16,10 @@ export const BATTERY_GROUPS = [
   },
   {
     id: 'batteryPack',
-    rows: [{ key: 'bat_capacity', sliderRange: [0, 8000] }, { key: 'battery_cell_count' }],
+    rows: [
+      { key: 'bat_capacity', sliderRange: [0, 8000], stepperStep: 50 },
+      { key: 'battery_cell_count' },
+    ],
   },
   {
     id: 'batteryWarnings',
@@ -75,7 +78,7 @@ export const BLACKBOX_GROUPS = [
     id: 'recordingSpace',
     isCollapsed: true,
     rows: [
-      { key: 'blackbox_initial_erase_kb', sliderRange: [0, 32768] },
+      { key: 'blackbox_initial_erase_kb', sliderRange: [0, 32768], stepperStep: 1024 },
       { key: 'blackbox_grace_period', sliderRange: [0, 30] },
     ],
   },
