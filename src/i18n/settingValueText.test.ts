@@ -40,6 +40,10 @@ test.each([
   ['servo.1.flags', 3, 'Reversed, geometry corrected'],
   ['serial.0.function_mask', 0, 'None'],
   ['serial.0.function_mask', 0b1000_0001, 'Configurator link (MSP), External logger'],
+  ['battery_cell_count', 0, 'Automatic'],
+  ['battery_cell_count', 6, '6'],
+  ['servo.1.speed', 0, 'No limit'],
+  ['pid_mode', 2, 'No stabilisation (2)'],
   ['gov_mode', 9, 'Unknown (9)'],
 ])('%s with the wire value %p reads "%s"', (key, value, expectedText) => {
   expect(formatSettingValue(getSettingDef('12.9', key), value)).toBe(expectedText);

@@ -9,6 +9,7 @@ import { formatDecimal, formatQuantity } from './formatQuantity';
 import { i18n } from './i18n';
 import { findOptionListId } from './optionLists';
 import { getOptionText } from './optionText';
+import { getSettingText } from './settingText';
 
 /** Pulse widths and gains stay ungrouped, as a transmitter shows them. */
 const GROUPED_UNITS = ['rpm', 'mAh'];
@@ -53,11 +54,19 @@ export function formatSettingNumber(def: SettingDef, value: number): string {
   return format(toDisplayValue(def, value), def.decimalCount);
 }
 
+/** Returns the name of a number that is not a quantity, such as a cell count of 0. */
+export function findValueName(def: SettingDef, value: number): string | undefined {
+  return getSettingText(def.key).valueNames?.[value];
+}
+
 /** Returns a wire value as the pilot reads it: `420 °/s`, `On` or `Electric governor`. */
 export function formatSettingValue(def: SettingDef, value: SettingValue): string {
   if (typeof value === 'string') return value === '' ? i18n.t('settingWords.noText') : value;
   if (def.type === 'bool') return i18n.t(value === 0 ? 'settingWords.off' : 'settingWords.on');
   if (def.type === 'enum') return getOptionLabel(def, value);
+
+  const valueName = findValueName(def, value);
+  if (valueName !== undefined) return valueName;
 
   const keyPattern = getKeyPattern(def.key);
   if (keyPattern === 'servo.*.flags') return formatServoFlags(value);

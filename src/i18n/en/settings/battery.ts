@@ -12,11 +12,13 @@ export const battery = {
     help: 'The capacity on the pack’s label. With a current sensor it gives the charge left; at 0 the charge is estimated from the voltage. Enter less for an ageing pack.',
     lowEnd: 'Smaller',
     highEnd: 'Larger',
+    valueNames: { 0: 'Not set' },
   },
   battery_cell_count: {
     label: 'Cells in the pack',
     term: 'cell count',
-    help: '0 counts the cells from the voltage when you plug in. Enter the number for large packs, where a part-charged one can be mistaken for fewer cells.',
+    help: 'Automatic (0) counts the cells from the voltage when you plug in. Enter the number for large packs, where a part-charged one can be mistaken for fewer cells.',
+    valueNames: { 0: 'Automatic' },
   },
   bat_capacity_row: {
     label: 'Pack {{row}} size',
@@ -24,11 +26,13 @@ export const battery = {
     help: 'The capacity on this pack’s label. With a current sensor it gives the charge left; at 0 the charge is estimated from the voltage.',
     lowEnd: 'Smaller',
     highEnd: 'Larger',
+    valueNames: { 0: 'Not set' },
   },
   battery_cell_count_row: {
     label: 'Pack {{row}} cells',
     term: 'cell count',
-    help: 'The number of cells in series in this pack; 0 counts them from the voltage when you plug in, which can go wrong with a part-charged pack.',
+    help: 'The number of cells in series in this pack; Automatic (0) counts them from the voltage when you plug in, which can go wrong with a part-charged pack.',
+    valueNames: { 0: 'Automatic' },
   },
   cbat_alert_percent: {
     label: 'Warn at charge left',

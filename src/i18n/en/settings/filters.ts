@@ -29,6 +29,7 @@ export const filters = {
     help: 'Vibration faster than this is weakened before the stabiliser sees it. Lower it if the servos buzz; raise it on a smooth model for tighter control. Below 60 Hz the delay can cause wobble.',
     lowEnd: 'Smoother',
     highEnd: 'Quicker',
+    valueNames: { 0: 'Off' },
   },
   gyro_lpf1_dyn_min_hz: {
     label: 'Smoothing at low head speed',
@@ -36,6 +37,7 @@ export const filters = {
     help: 'Lets the overall smoothing follow head speed, down to this frequency. It must not be above the lowpass 1 cutoff. Set both ends to 0 to keep the smoothing fixed.',
     lowEnd: 'Smoother',
     highEnd: 'Quicker',
+    valueNames: { 0: 'Off' },
   },
   gyro_lpf1_dyn_max_hz: {
     label: 'Smoothing at high head speed',
@@ -43,6 +45,7 @@ export const filters = {
     help: 'The highest frequency the overall smoothing reaches as it follows head speed. It must not be below the lowpass 1 cutoff, or the controller clears both ends.',
     lowEnd: 'Smoother',
     highEnd: 'Quicker',
+    valueNames: { 0: 'Off' },
   },
   gyro_lpf2_type: {
     label: 'Kind of extra smoothing',
@@ -55,6 +58,7 @@ export const filters = {
     help: 'Where the second layer of smoothing begins. Its delay adds to the first, so use the highest value that keeps the servos quiet.',
     lowEnd: 'Smoother',
     highEnd: 'Quicker',
+    valueNames: { 0: 'Off' },
   },
   gyro_hardware_lpf: {
     label: 'Smoothing inside the gyro',
@@ -100,6 +104,7 @@ export const filters = {
     help: 'Removes one vibration that stays put whatever the head speed, such as a ringing tail fin. Set it to the peak in your log; 0 is off.',
     lowEnd: 'Lower',
     highEnd: 'Higher',
+    valueNames: { 0: 'Off' },
   },
   gyro_notch1_cutoff: {
     label: 'First fixed notch’s lower edge',
@@ -107,6 +112,7 @@ export const filters = {
     help: 'Where the first fixed notch begins. Further below its centre is wider and delays control more. At or above the centre, the notch is switched off.',
     lowEnd: 'Wider',
     highEnd: 'Narrower',
+    valueNames: { 0: 'Off' },
   },
   gyro_notch2_hz: {
     label: 'Second fixed vibration',
@@ -114,6 +120,7 @@ export const filters = {
     help: 'Removes a second vibration that does not move with head speed. Look for a loose part first, and use this only if the peak remains; 0 is off.',
     lowEnd: 'Lower',
     highEnd: 'Higher',
+    valueNames: { 0: 'Off' },
   },
   gyro_notch2_cutoff: {
     label: 'Second fixed notch’s lower edge',
@@ -121,6 +128,7 @@ export const filters = {
     help: 'Where the second fixed notch begins. Start about a fifth below its centre, and lower it only if the peak still shows.',
     lowEnd: 'Wider',
     highEnd: 'Narrower',
+    valueNames: { 0: 'Off' },
   },
   gyro_rpm_notch_source_roll_row: {
     label: 'Roll notch {{row}} follows',

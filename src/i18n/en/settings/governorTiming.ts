@@ -77,6 +77,7 @@ export const governorTiming = {
     help: 'How long into an autorotation the fast restart stays available; 0 switches it off. Cover your longest descent. Until it ends, opening the throttle after landing is just as fast.',
     lowEnd: 'Off',
     highEnd: 'Longer',
+    valueNames: { 0: 'Off' },
   },
   gov_autorotation_bailout_time: {
     label: 'Bail-out spool-up time',
@@ -84,6 +85,7 @@ export const governorTiming = {
     help: 'How fast power returns when you abort an autorotation; 0 switches bail-out off. Too quick can strip the main gear; too slow costs height.',
     lowEnd: 'Quicker',
     highEnd: 'Gentler',
+    valueNames: { 0: 'Off' },
   },
   gov_autorotation_min_entry_time: {
     label: 'Flying time before bail-out',
@@ -105,6 +107,7 @@ export const governorTiming = {
     help: 'Smooths the rpm signal for the governor. Lower it if a noisy signal makes the throttle rough; raise it with a clean signal to allow more gain. 0 is no smoothing.',
     lowEnd: 'Smoother',
     highEnd: 'Quicker',
+    valueNames: { 0: 'Off' },
   },
   gov_pwr_filter: {
     label: 'Voltage sensing quickness',
@@ -112,6 +115,7 @@ export const governorTiming = {
     help: 'Smooths the pack voltage used to make up for battery sag. Lower it if that compensation makes the throttle pulse. 0 is no smoothing.',
     lowEnd: 'Smoother',
     highEnd: 'Quicker',
+    valueNames: { 0: 'Off' },
   },
   gov_ff_filter: {
     label: 'Load response quickness',
@@ -119,6 +123,7 @@ export const governorTiming = {
     help: 'How quickly the power ahead of load follows your sticks. Lower it if throttle jumps kick the tail; raise it if the power arrives late. 0 is no smoothing.',
     lowEnd: 'Smoother',
     highEnd: 'Quicker',
+    valueNames: { 0: 'Off' },
   },
   gov_tta_filter: {
     label: 'Tail assist quickness',
@@ -126,6 +131,7 @@ export const governorTiming = {
     help: 'Smooths the tail’s demand before it changes the head speed. Try a value if tail assist makes the motor warble. 0 is no smoothing.',
     lowEnd: 'Smoother',
     highEnd: 'Quicker',
+    valueNames: { 0: 'Off' },
   },
   gov_d_filter: {
     label: 'Speed damping quickness',

@@ -54,16 +54,19 @@ export const motor = {
     term: 'pole count',
     alias: 'motor poles',
     help: 'Count the magnets in the main motor’s bell, or see its data sheet. For an engine, enter twice the number of sensor magnets. A wrong count gives a wrong head speed, and 0 gives none.',
+    valueNames: { 0: 'Not set' },
   },
   motor_poles_1: {
     label: 'Magnets in the tail motor',
     term: 'tail pole count',
     help: 'The number of magnets in the tail motor, so the RPM filter can follow it. It is unused with a tail servo.',
+    valueNames: { 0: 'Not set' },
   },
   motor_poles_row: {
     label: 'Magnets in motor {{row}}',
     term: 'pole count',
     help: 'The number of magnets in a further motor driven by a custom mix. An ordinary helicopter does not use it.',
+    valueNames: { 0: 'Not set' },
   },
   motor_rpm_lpf_row: {
     label: 'Motor {{row}} rpm sensing quickness',
@@ -151,11 +154,13 @@ export const motor = {
     label: 'Hobbywing V4 voltage scale',
     term: 'HW4 voltage gain',
     help: 'Replaces the voltage scale of a Hobbywing V4 ESC; 0 is automatic. A higher number shows a higher voltage. Set it only if the automatic reading is far out.',
+    valueNames: { 0: 'Automatic' },
   },
   esc_sensor_hw4_current_gain: {
     label: 'Hobbywing V4 current scale',
     term: 'HW4 current gain',
     help: 'Replaces the current scale of a Hobbywing V4 ESC; 0 is automatic. A higher number shows less current.',
+    valueNames: { 0: 'Automatic' },
   },
   esc_sensor_hw4_current_offset: {
     label: 'Hobbywing V4 current zero',

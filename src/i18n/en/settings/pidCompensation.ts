@@ -43,6 +43,7 @@ export const pidCompensation = {
     help: 'Caps how much roll error the hold at speed can store. Raise it only if the disc still tips in very fast sideways flight; 0 switches that hold off.',
     lowEnd: 'Less',
     highEnd: 'More',
+    valueNames: { 0: 'Off' },
   },
   offset_limit_1: {
     label: 'Most nose correction at speed',
@@ -50,6 +51,7 @@ export const pidCompensation = {
     help: 'Caps how much nose error the hold at speed can store. Raise it only if the nose still rises in the fastest passes; 0 switches that hold off.',
     lowEnd: 'Less',
     highEnd: 'More',
+    valueNames: { 0: 'Off' },
   },
   pitch_collective_ff_gain: {
     label: 'Keep nose level in climbs',
@@ -118,5 +120,17 @@ export const pidCompensation = {
     label: 'Stabiliser version',
     term: 'PID mode',
     help: 'Mode 3 is the normal stabiliser. Mode 4 is experimental and scales several gains differently. Any other number turns stabilisation off and passes the sticks through, so leave it at 3.',
+    valueNames: {
+      0: 'No stabilisation (0)',
+      1: 'No stabilisation (1)',
+      2: 'No stabilisation (2)',
+      3: 'Normal (3)',
+      4: 'Experimental (4)',
+      5: 'No stabilisation (5)',
+      6: 'No stabilisation (6)',
+      7: 'No stabilisation (7)',
+      8: 'No stabilisation (8)',
+      9: 'No stabilisation (9)',
+    },
   },
 } satisfies SettingTexts;

@@ -33,6 +33,7 @@ export const pidResponse = {
     help: 'How long the hold takes to let go before take-off, so the disc cannot lean and tip the model over. Lower it if the swashplate creeps during spool-up. 0 turns this protection off.',
     lowEnd: 'Quicker',
     highEnd: 'Slower',
+    valueNames: { 0: 'Off' },
   },
   error_decay_time_cyclic: {
     label: 'How long attitude is remembered',
@@ -40,6 +41,7 @@ export const pidResponse = {
     help: 'How slowly roll and nose errors fade in flight; 0 never forgets. Lower it for a freer, flybar-like hover; raise it for a locked-in feel.',
     lowEnd: 'Shorter',
     highEnd: 'Longer',
+    valueNames: { 0: 'Forever' },
   },
   error_decay_limit_cyclic: {
     label: 'Fastest attitude forgetting',
@@ -47,6 +49,7 @@ export const pidResponse = {
     help: 'Caps how many degrees of roll and nose error fade each second; 0 is no cap. Lower it if the model drifts while holding against a strong wind.',
     lowEnd: 'Slower',
     highEnd: 'Faster',
+    valueNames: { 0: 'No limit' },
   },
   error_decay_gain_cyclic: {
     label: 'Forget faster with stick input',
@@ -61,6 +64,7 @@ export const pidResponse = {
     help: 'How slowly heading error fades in flight. 0 never forgets, which is true heading hold and suits nearly every model. Any other value lets the tail drift into the wind.',
     lowEnd: 'Shorter',
     highEnd: 'Longer',
+    valueNames: { 0: 'Forever' },
   },
   error_decay_limit_yaw: {
     label: 'Fastest heading forgetting',
@@ -68,6 +72,7 @@ export const pidResponse = {
     help: 'Caps how many degrees of heading error fade each second; 0 is no cap. It matters only when the heading is allowed to fade.',
     lowEnd: 'Slower',
     highEnd: 'Faster',
+    valueNames: { 0: 'No limit' },
   },
   error_rotation: {
     label: 'Keep disc steady in pirouettes',

@@ -119,11 +119,13 @@ export const receiver = {
     label: 'Channel value for no throttle',
     term: 'RC min throttle',
     help: 'The throttle channel value that counts as 0%. Throttle hold must be at least 10 µs below it, or the model will not arm. On firmware 2.3 and later, 0 works it out from the stick travel.',
+    valueNames: { 0: 'Automatic' },
   },
   rc_max_throttle: {
     label: 'Channel value for full throttle',
     term: 'RC max throttle',
     help: 'The throttle channel value that counts as 100%. If your radio cannot reach it, neither can the head speed. On firmware 2.3 and later, 0 works it out from the stick travel.',
+    valueNames: { 0: 'Automatic' },
   },
   rc_arm_throttle: {
     label: 'Highest throttle for arming',
@@ -136,6 +138,7 @@ export const receiver = {
     label: 'Channel with signal strength',
     term: 'RSSI channel',
     help: 'For a receiver that reports its signal strength on a channel; 0 is none. CRSF and FrSky’s two-way links report it by themselves.',
+    valueNames: { 0: 'None' },
   },
   feature_RSSI_ADC: {
     label: 'Signal strength from a wire',

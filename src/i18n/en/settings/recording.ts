@@ -29,6 +29,7 @@ export const recording = {
     help: 'Erases old data until this much is free when recording starts; 0 is off. It avoids gaps from erasing in flight, but delays the start of the log.',
     lowEnd: 'None',
     highEnd: 'More',
+    valueNames: { 0: 'Off' },
   },
   blackbox_grace_period: {
     label: 'Keep recording after disarming',
@@ -161,5 +162,6 @@ export const recording = {
     label: 'Axis of the extra data',
     term: 'debug axis',
     help: 'For developer data that covers one axis at a time: 0 is roll, 1 pitch, 2 yaw and 3 collective.',
+    valueNames: { 0: 'Roll', 1: 'Pitch', 2: 'Yaw', 3: 'Collective' },
   },
 } satisfies SettingTexts;

@@ -64,6 +64,7 @@ export const servos = {
     help: 'The least time for 60° of movement; 0 is no limit. Use it to slow retracts. On the swashplate, entering the servos’ real speed keeps them in step during fast moves.',
     lowEnd: 'Full speed',
     highEnd: 'Slower',
+    valueNames: { 0: 'No limit' },
   },
   servo_row_flags: {
     label: 'Servo {{row}} direction and geometry',

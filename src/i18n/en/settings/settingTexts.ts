@@ -9,6 +9,8 @@ export interface SettingText {
   /** The words at the ends of the slider. A number without them has no slider. */
   readonly lowEnd?: string;
   readonly highEnd?: string;
+  /** Shown instead of a number that is not a quantity, by wire value: `{ 0: 'Automatic' }`. */
+  readonly valueNames?: Readonly<Record<number, string>>;
 }
 
 /**

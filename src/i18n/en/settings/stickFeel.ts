@@ -7,6 +7,7 @@ export const stickFeel = {
     help: 'Rounds off sudden aileron movements; 0 is off. Raise it for a smooth, scale-like look. It delays every input, so 3D pilots keep it low.',
     lowEnd: 'Instant',
     highEnd: 'Softer',
+    valueNames: { 0: 'Off' },
   },
   pitch_response: {
     label: 'Elevator input smoothing',
@@ -14,6 +15,7 @@ export const stickFeel = {
     help: 'Rounds off sudden elevator movements; 0 is off. Raise it if the nose jerks at the start of a flip; lower it if the model lags behind your thumb.',
     lowEnd: 'Instant',
     highEnd: 'Softer',
+    valueNames: { 0: 'Off' },
   },
   yaw_response: {
     label: 'Rudder input smoothing',
@@ -21,6 +23,7 @@ export const stickFeel = {
     help: 'Rounds off sudden rudder movements; 0 is off. A little eases the load on the tail drive at the start and end of a pirouette.',
     lowEnd: 'Instant',
     highEnd: 'Softer',
+    valueNames: { 0: 'Off' },
   },
   collective_response: {
     label: 'Collective input smoothing',
@@ -28,6 +31,7 @@ export const stickFeel = {
     help: 'Rounds off sudden collective movements; 0 is off. Raise it to give the governor and tail more time; lower it for sharper pops.',
     lowEnd: 'Instant',
     highEnd: 'Softer',
+    valueNames: { 0: 'Off' },
   },
   roll_accel_limit: {
     label: 'Roll build-up time',
@@ -35,6 +39,7 @@ export const stickFeel = {
     help: 'The least time, in milliseconds, that the roll command takes from centre to full stick; 0 is no limit. Raise it to spare a heavy model from abrupt inputs. It slows stops too.',
     lowEnd: 'Instant',
     highEnd: 'Slower',
+    valueNames: { 0: 'No limit' },
   },
   pitch_accel_limit: {
     label: 'Flip build-up time',
@@ -42,6 +47,7 @@ export const stickFeel = {
     help: 'The least time, in milliseconds, that the elevator command takes from centre to full stick; 0 is no limit. Raise it if hard inputs bring the blades near the boom.',
     lowEnd: 'Instant',
     highEnd: 'Slower',
+    valueNames: { 0: 'No limit' },
   },
   yaw_accel_limit: {
     label: 'Pirouette build-up time',
@@ -49,6 +55,7 @@ export const stickFeel = {
     help: 'The least time, in milliseconds, that the rudder command takes from centre to full stick; 0 is no limit. Raise it to protect tail gears from slammed inputs.',
     lowEnd: 'Instant',
     highEnd: 'Slower',
+    valueNames: { 0: 'No limit' },
   },
   collective_accel_limit: {
     label: 'Collective build-up time',
@@ -56,6 +63,7 @@ export const stickFeel = {
     help: 'The least time, in milliseconds, that the collective takes from centre to full stick; 0 is no limit. Raise it if sudden punches bog the motor or kick the tail.',
     lowEnd: 'Instant',
     highEnd: 'Slower',
+    valueNames: { 0: 'No limit' },
   },
   setpoint_boost_gain_0: {
     label: 'Roll kick on quick inputs',
@@ -140,6 +148,7 @@ export const stickFeel = {
     help: 'Caps roll and flip speed together, as a share of the full-stick speed. At 100% a diagonal is no faster than a straight input, which evens out piro flips. 0 removes the cap.',
     lowEnd: 'Tighter',
     highEnd: 'Looser',
+    valueNames: { 0: 'No limit' },
   },
   cyclic_polar: {
     label: 'Same feel in every direction',

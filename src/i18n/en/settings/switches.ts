@@ -42,6 +42,7 @@ export const switches = {
     help: 'When arming with the sticks, the model disarms after this long with the throttle cut; 0 is never. It has no effect with an arm switch.',
     lowEnd: 'Never',
     highEnd: 'Later',
+    valueNames: { 0: 'Never' },
   },
   adjfunc_row_function: {
     label: 'Adjustment {{row}} changes',

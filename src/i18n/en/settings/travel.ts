@@ -22,6 +22,7 @@ export const travel = {
     help: 'Takes away cyclic at high collective so the two together stay within this angle; 0 is no limit. Lower it if the head binds in the corners. The controller keeps it at least 6° above the collective limit.',
     lowEnd: 'Less',
     highEnd: 'More',
+    valueNames: { 0: 'No limit' },
   },
   mixer_input_SR_max: {
     label: 'Most swash tilt to the right',
