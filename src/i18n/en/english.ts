@@ -20,16 +20,19 @@ import { help } from './help';
 import { history } from './history';
 import { home } from './home';
 import { radio } from './radio';
-import {
-  adjustments,
-  liveStatus,
-  orientation,
-  ports,
-  receiver,
-  switches,
-  telemetry,
-} from './radioPages';
-import { battery, filters, governor, motor, otherPage, rescuePage } from './power';
+import { adjustments } from './adjustments';
+import { battery } from './battery';
+import { filters } from './filters';
+import { governor } from './governor';
+import { liveStatus } from './liveStatus';
+import { motor } from './motor';
+import { orientation } from './orientation';
+import { otherPage } from './otherPage';
+import { ports } from './ports';
+import { receiver } from './receiver';
+import { rescuePage } from './rescuePage';
+import { switches } from './switches';
+import { telemetry } from './telemetry';
 import { prepare } from './prepare';
 import { restore } from './restore';
 import { safetyWarnings } from './safetyWarnings';

@@ -1,0 +1,7 @@
+export const otherPage = {
+  controller: 'Flight controller',
+  firmware: 'Rotorflight',
+  banks: 'Banks',
+  bankCounts: '{{pid}} tuning, {{rate}} rates',
+  serialNumber: 'Serial number',
+} as const;
