@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { RED_700 } from '../../dev/simulator/helicopter/red700';
-import { disconnectFromModel, openReview } from '../support/openReview';
+import { RED_700 } from '../../../dev/simulator/helicopter/red700';
+import { disconnectFromModel, openReview } from '../../support/openReview';
 import {
   connectToBoard,
   moveSlider,
   openSettingsPage,
   renderConnectedApp,
   typeValue,
-} from '../support/openSettingsPage';
-import { advanceTime, pressControl, waitForText } from '../support/renderApp';
+} from '../../support/openSettingsPage';
+import { advanceTime, pressControl, waitForText } from '../../support/renderApp';
 
 const HEAD_SPEED = 'Rotor speed at full throttle';
 const STORE_COMMAND = 250;
