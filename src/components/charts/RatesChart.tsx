@@ -6,6 +6,7 @@ import { computeAxisOutput } from '../../domain/rates/rateCurve';
 import { RATE_AXES, type RateAxis, type RateProfile } from '../../domain/rates/rateProfile';
 import { formatAxisOutput } from '../../i18n/rateText';
 import { spacing } from '../../theme/tokens';
+import { StickMarker } from '../live/StickMarker';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { ChartFrame, type ChartAxis, type ChartScales } from './ChartFrame';
@@ -28,6 +29,8 @@ interface RatesChartProps {
   /** Its curves are dashed, where they differ: the saved rates, or another model's. */
   readonly referenceProfile?: RateProfile;
   readonly referenceLabel?: string;
+  /** Draws a `StickMarker` on each curve. */
+  readonly hasStickMarkers?: boolean;
 }
 
 function createValueAxis(intervals: readonly number[], outputs: readonly number[]): ChartAxis {
@@ -37,12 +40,18 @@ function createValueAxis(intervals: readonly number[], outputs: readonly number[
   return { domain: [0, INTERVAL_COUNT * interval], ticks };
 }
 
-function getPoints(profile: RateProfile, axis: RateAxis, { x, y, rightY }: ChartScales) {
+function getPoint(
+  profile: RateProfile,
+  axis: RateAxis,
+  stick: number,
+  { x, y, rightY }: ChartScales,
+): [number, number] {
   const valueScale = axis === 'collective' ? rightY : y;
-  return STICKS.map((stick): [number, number] => [
-    x(stick),
-    valueScale(computeAxisOutput(profile, axis, stick)),
-  ]);
+  return [x(stick), valueScale(computeAxisOutput(profile, axis, stick))];
+}
+
+function getPoints(profile: RateProfile, axis: RateAxis, scales: ChartScales) {
+  return STICKS.map((stick) => getPoint(profile, axis, stick, scales));
 }
 
 /** The four stick curves from centre to full stick: °/s at the left, blade pitch at the right. */
@@ -50,6 +59,7 @@ export const RatesChart = memo(function RatesChart({
   profile,
   referenceProfile = profile,
   referenceLabel,
+  hasStickMarkers = false,
 }: RatesChartProps) {
   const { t } = useTranslation();
   const getFullStickOutputs = (axis: RateAxis) =>
@@ -112,6 +122,14 @@ export const RatesChart = memo(function RatesChart({
                 color={axis}
               />
             ))}
+            {hasStickMarkers &&
+              RATE_AXES.map((axis) => (
+                <StickMarker
+                  key={axis}
+                  axis={axis}
+                  getPoint={(stick) => getPoint(profile, axis, stick, scales)}
+                />
+              ))}
           </>
         )}
       </ChartFrame>

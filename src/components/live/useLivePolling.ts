@@ -14,14 +14,14 @@ function useIsSaving(): boolean {
 }
 
 /** Polls `source` while the calling screen is in view and the link has no save to make. */
-export function useLivePolling<Value>(source: LiveSource<Value>): void {
+export function useLivePolling<Value>(source: LiveSource<Value>, isNeeded = true): void {
   const { clock } = useServices();
   const link = useWorkspace().session?.link;
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
   const isSaving = useIsSaving();
   const isLinkAvailable = useSessionState(canReadController);
-  const isEnabled = isFocused && isInForeground && isLinkAvailable && !isSaving;
+  const isEnabled = isNeeded && isFocused && isInForeground && isLinkAvailable && !isSaving;
 
   useEffect(
     () => (isEnabled && link ? source(link).startPolling(clock) : undefined),

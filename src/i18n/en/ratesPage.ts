@@ -2,6 +2,7 @@ export const ratesPage = {
   axes: { roll: 'Roll', pitch: 'Pitch', yaw: 'Yaw', collective: 'Collective' },
   rotationRate: '{{value}} °/s',
   bladePitch: '{{value}}°',
+  rollUnused: 'Roll follows the pitch curve while “{{label}}” is on, so these values do nothing.',
   chart: {
     label: 'Stick curves. At full stick: {{values}}',
     centre: 'Centre',
@@ -15,7 +16,7 @@ export const ratesPage = {
     choose: 'Your curves are converted, so the helicopter feels the same.',
     help: 'About rates types',
     helpIntroduction:
-      'Each type is a different way to describe how fast the helicopter turns for each stick position. The same curve flies the same in all of them, so choose the one whose numbers you find clearest.',
+      'Each type is a different way to describe how fast the helicopter turns for each stick position. The same curve flies the same in all of them, so choose the one whose numbers you find clearest. With the transmitter on, a dot on each curve follows your stick.',
     current: 'In use',
     nothingToSet: 'This rates type has nothing to set.',
     converted:

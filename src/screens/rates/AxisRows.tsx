@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { SettingRow } from '../../components/settings/SettingRow';
 import { useSettingsPage } from '../../components/settings/settingsPageContext';
+import { useSetting } from '../../components/settings/useSetting';
 import { Text } from '../../components/Text';
 import { getRateKey, getRateProfile, type RateAxis } from '../../domain/rates/rateProfile';
 import { getRateSliderRange } from '../../domain/rates/rateSliderRange';
@@ -26,8 +28,24 @@ function AxisRows({ axis }: { readonly axis: RateAxis }) {
   ));
 }
 
+function RollRows() {
+  const { t } = useTranslation();
+  const polarSetting = useSetting('cyclic_polar');
+  return (
+    <>
+      {polarSetting?.value === 1 && (
+        <Banner
+          tone="warning"
+          message={t('ratesPage.rollUnused', { label: polarSetting.text.label })}
+        />
+      )}
+      <AxisRows axis="roll" />
+    </>
+  );
+}
+
 export const AXIS_EDITORS = {
-  rollRates: () => <AxisRows axis="roll" />,
+  rollRates: RollRows,
   pitchRates: () => <AxisRows axis="pitch" />,
   yawRates: () => <AxisRows axis="yaw" />,
   collectiveRates: () => <AxisRows axis="collective" />,

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { use, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -7,9 +7,11 @@ import { RatesChart } from '../../components/charts/RatesChart';
 import { Dot } from '../../components/Dot';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { useLivePolling } from '../../components/live/useLivePolling';
 import { PickerSheet } from '../../components/settings/PickerSheet';
 import { SettingAnchor } from '../../components/settings/SettingAnchor';
 import { SettingLabel } from '../../components/settings/SettingLabel';
+import { UnconfirmedValuesContext } from '../../components/settings/settingsPageContext';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -17,6 +19,8 @@ import { computeMaxDifference } from '../../domain/rates/convertRates';
 import { mapAxes, RATES_TYPE_KEY, type RatesType } from '../../domain/rates/rateProfile';
 import { getOptionText } from '../../i18n/optionText';
 import { formatAxisOutput } from '../../i18n/rateText';
+import { radioInputSource } from '../../state/controller/liveData';
+import { useSessionState } from '../../state/useWorkspace';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { ConversionSheet } from './ConversionSheet';
 import { RatesHelpSheet } from './RatesHelpSheet';
@@ -51,7 +55,7 @@ export function CurvesCard() {
             onPress={() => setIsHelpVisible(true)}
           />
         </Row>
-        <DeferredChart profiles={profiles} />
+        <LiveChart profiles={profiles} />
         {edited.type !== saved.type && <ConversionNote profiles={profiles} />}
       </Card>
       <RatesHelpSheet
@@ -64,9 +68,18 @@ export function CurvesCard() {
 }
 
 /** During a drag the slider's row renders first, and the chart follows as the phone has time. */
-function DeferredChart({ profiles: { saved, edited } }: ProfilesProps) {
+function LiveChart({ profiles: { saved, edited } }: ProfilesProps) {
+  // The page's own read goes first, and a transmitter that is off has no sticks to show.
+  const isUnconfirmed = use(UnconfirmedValuesContext);
+  const isTransmitterOff = useSessionState((state) => state?.device.transmitter === 'off');
+  useLivePolling(radioInputSource, !isUnconfirmed && !isTransmitterOff);
+
   return (
-    <RatesChart profile={useDeferredValue(edited)} referenceProfile={useDeferredValue(saved)} />
+    <RatesChart
+      hasStickMarkers
+      profile={useDeferredValue(edited)}
+      referenceProfile={useDeferredValue(saved)}
+    />
   );
 }
 

@@ -4,6 +4,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { SettingGroups } from '../../components/settings/SettingGroups';
 import { SettingsPage } from '../../components/settings/SettingsPage';
 import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
+import { STICK_ADDRESSES } from '../../domain/settings/stickDeflection';
 import type { SettingsPageParameters } from '../../navigation/routes';
 import { AXIS_EDITORS } from './AxisRows';
 import { CurvesCard } from './CurvesCard';
@@ -17,7 +18,7 @@ export function RatesPage(parameters: SettingsPageParameters) {
   const [mode, setMode] = useState<(typeof TUNING_MODES)[number]>('every');
 
   return (
-    <SettingsPage {...parameters}>
+    <SettingsPage {...parameters} extraAddresses={STICK_ADDRESSES}>
       <CurvesCard />
       {!isReadOnly && (
         <SegmentedControl
