@@ -3,9 +3,10 @@ import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, use, useEffect, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -37,9 +38,7 @@ export function Sheet({ isVisible, ...props }: SheetProps) {
   if (!isVisible) return null;
   return (
     <Portal>
-      <FooterContext value={props.footer}>
-        <OpenSheet {...props} />
-      </FooterContext>
+      <OpenSheet {...props} />
     </Portal>
   );
 }
@@ -48,11 +47,17 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetPro
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const hasFooter = Boolean(footer);
-  const paddingBottom = spacing.lg + (hasFooter ? 0 : insets.bottom);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = spacing.lg + (footer ? footerHeight : insets.bottom);
   useAndroidBackButton(onClose);
   // An earlier toast would cover the last rows.
   useEffect(hideToast, []);
+
+  const toolbar = footer && (
+    <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+      <Toolbar>{footer}</Toolbar>
+    </View>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -62,38 +67,48 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetPro
       style={StyleSheet.absoluteFill}
     >
       <View style={styles.container}>
-        <BottomSheet
-          accessible={false}
-          enablePanDownToClose
-          topInset={insets.top + spacing.xl}
-          backdropComponent={Backdrop}
-          footerComponent={hasFooter ? Footer : undefined}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView
-            enableFooterMarginAdjustment={hasFooter}
-            keyboardShouldPersistTaps="handled"
+        <FooterContext value={toolbar}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            topInset={insets.top + spacing.xl}
+            backdropComponent={Backdrop}
+            footerComponent={footer ? Footer : undefined}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            onClose={onClose}
           >
-            <View style={[styles.content, { paddingBottom }]}>
-              <Row>
-                <View style={styles.container}>
-                  <Text role="heading" variant="section">
-                    {title}
-                  </Text>
-                  {subtitle !== undefined && (
-                    <Text variant="caption" color="textSecondary">
-                      {subtitle}
+            <BottomSheetScrollView
+              stickyHeaderIndices={[0]}
+
+              keyboardShouldPersistTaps="handled"
+            >
+              <View style={styles.header}>
+                <Row>
+                  <View style={styles.container}>
+                    <Text role="heading" variant="section">
+                      {title}
                     </Text>
-                  )}
-                </View>
-                <IconButton icon="close" label={t('common.close')} fill="card" onPress={onClose} />
-              </Row>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+                    {subtitle !== undefined && (
+                      <Text variant="caption" color="textSecondary">
+                        {subtitle}
+                      </Text>
+                    )}
+                  </View>
+                  <IconButton
+                    icon="close"
+                    label={t('common.close')}
+                    fill="card"
+                    onPress={onClose}
+                  />
+                </Row>
+              </View>
+              <View style={[styles.content, { paddingBottom }]}>{children}</View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </FooterContext>
       </View>
     </KeyboardAvoidingView>
   );
@@ -105,12 +120,17 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+/** The library's background and handle are adjustable controls without a value or an action. */
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
 function Footer(props: BottomSheetFooterProps) {
-  return (
-    <BottomSheetFooter {...props}>
-      <Toolbar>{use(FooterContext)}</Toolbar>
-    </BottomSheetFooter>
-  );
+  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
 }
 
 function useAndroidBackButton(onPress: () => void) {
@@ -124,16 +144,26 @@ function useAndroidBackButton(onPress: () => void) {
   }, [onPress]);
 }
 
-const useStyles = createThemedStyles(({ colors, scheme }) => ({
-  container: { flex: 1 },
-  background: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-    // Cards must stand out from the sheet, and the light toolbar has the colour of a card.
-    backgroundColor: scheme === 'dark' ? colors.toolbar : colors.page,
-  },
-  handle: { width: 36, backgroundColor: colors.outline },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-}));
+const useStyles = createThemedStyles(({ colors, scheme }) => {
+  // Cards must stand out from the sheet, and the light toolbar has the colour of a card.
+  const backgroundColor = scheme === 'dark' ? colors.toolbar : colors.page;
+  return {
+    container: { flex: 1 },
+    background: {
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+      pointerEvents: 'none',
+      backgroundColor,
+    },
+    handle: {
+      alignSelf: 'center',
+      width: 36,
+      height: spacing.xs,
+      marginVertical: spacing.sm + 2,
+      borderRadius: radii.pill,
+      backgroundColor: colors.outline,
+    },
+    header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, backgroundColor },
+    content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  };
+});
