@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { range } from 'es-toolkit';
 import type { BrowserContextOptions, Page, ViewportSize } from 'playwright-core';
 import { startPreview, type Preview } from '../../e2e/support/preview';
+import { findControlDefects } from './findControlDefects';
 import type { Scene } from './scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
@@ -75,6 +76,9 @@ async function captureVariants(
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), animations: 'disabled' });
   }
   await applyVariant(page, DEFAULT_VARIANT);
+  const defects = await findControlDefects(page);
+  if (defects.length > 0)
+    throw new Error(`Inaccessible controls in ${name}:\n${defects.join('\n')}`);
 }
 
 /** Opens the scene once, and captures every variant from that state. */

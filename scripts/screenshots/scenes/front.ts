@@ -8,6 +8,8 @@ import {
 } from '../../../e2e/support/actions';
 import type { Scene } from '../scene';
 
+const LONG_MODEL_NAME = 'Competition 700 with the long tail boom';
+
 async function saveModel(page: Page, boardName: string) {
   await connectBoard(page, boardName);
   await waitForText(page, 'Backed up today');
@@ -46,6 +48,7 @@ export const scenes: Scene[] = [
   defineFaultScene('front-nothing-nearby', 'outOfRange', 'Nothing nearby yet'),
   defineFaultScene('front-bluetooth-off', 'bluetoothOff', 'Bluetooth is off'),
   defineFaultScene('front-bluetooth-blocked', 'bluetoothBlocked', 'Bluetooth is blocked'),
+  defineFaultScene('front-bluetooth-denied', 'bluetoothDenied', 'Bluetooth permission needed'),
   { name: 'front-board-picker', open: (page) => pressButton(page, 'Connect') },
   {
     name: 'front-models',
@@ -60,6 +63,19 @@ export const scenes: Scene[] = [
     async open(page) {
       await openModelOptions(page);
       await pressButton(page, 'Rename');
+    },
+  },
+  {
+    name: 'front-long-name',
+    async open(page, captureState) {
+      await openModelOptions(page);
+      await pressButton(page, 'Rename');
+      await getControl(page, 'textbox', 'Model name').fill(LONG_MODEL_NAME);
+      await pressButton(page, 'Save');
+      await connectBoard(page, 'Red-700');
+      await captureState('home-long-name');
+      await pressButton(page, 'Disconnect');
+      await waitForText(page, 'Your models');
     },
   },
   {

@@ -37,7 +37,26 @@ export const scenes: Scene[] = [
       await waitForText(page, 'Couldn’t read these settings');
     },
   },
+  {
+    name: 'fault-slow-save',
+    async open(page) {
+      await openPageWithFault(page, 'slowBoard', 'Rates');
+      await waitForText(page, 'No changes');
+      await pressButton(page, 'Increase Roll speed at full stick');
+      await pressButton(page, 'Save');
+      await waitForText(page, 'Saving…');
+    },
+  },
   { name: 'fault-interrupted-save', open: interruptSave },
+  {
+    name: 'fault-warning-on-front-screen',
+    async open(page) {
+      await interruptSave(page);
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Disconnect');
+      await waitForText(page, 'Check Red 700 before you fly');
+    },
+  },
   {
     name: 'fault-interrupted-save-details',
     async open(page) {
