@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ErrorState } from '../../components/StateViews';
+import { CodedError } from '../../domain/codedError';
 import { describeError } from '../../i18n/describeError';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
@@ -13,9 +15,11 @@ interface FailureScreenProps {
 
 /** Shown when the app cannot start. */
 export function FailureScreen({ error, onRetry }: FailureScreenProps) {
+  const { t } = useTranslation();
+  const message = error instanceof CodedError ? describeError(error) : t('failure.start.message');
   return (
     <FailurePage>
-      <ErrorState message={describeError(error)} onRetry={onRetry} />
+      <ErrorState title={t('failure.start.title')} message={message} onRetry={onRetry} />
     </FailurePage>
   );
 }
