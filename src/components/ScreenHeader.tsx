@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing } from '../theme/tokens';
+import { radii, sizes, spacing, type TextVariant } from '../theme/tokens';
 import { useIsCompact } from '../theme/useIsCompact';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -28,6 +28,11 @@ export interface ScreenHeaderProps {
   /** Icon buttons after Search. */
   readonly actions?: ReactNode;
   readonly hasSearch?: boolean;
+}
+
+function getTabTitleVariant({ length }: string, isCrowded: boolean): TextVariant {
+  if (length > MAX_TAB_TITLE_LENGTH) return isCrowded ? 'section' : 'title';
+  return isCrowded && length > MAX_COMPACT_TAB_TITLE_LENGTH ? 'title' : 'tabTitle';
 }
 
 export function ScreenHeader({
@@ -57,13 +62,11 @@ export function ScreenHeader({
   );
 
   if (variant === 'tab') {
-    const maxTabTitleLength =
-      isCompact && indicator ? MAX_COMPACT_TAB_TITLE_LENGTH : MAX_TAB_TITLE_LENGTH;
     return (
       <View style={[styles.header, styles.tabHeader]}>
         <Text
           role="heading"
-          variant={title.length > maxTabTitleLength ? 'title' : 'tabTitle'}
+          variant={getTabTitleVariant(title, isCompact && Boolean(indicator))}
           numberOfLines={2}
           style={styles.tabTitle}
         >

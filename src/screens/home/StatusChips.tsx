@@ -18,9 +18,9 @@ export function StatusChips() {
   const { t } = useTranslation();
   const { session, openModel } = useWorkspace();
   const state = useSessionState((sessionState) => sessionState);
-  // Four chips fit one line of a narrow phone only with the short text.
-  const firmwareTextKey =
-    useIsCompact() && session?.isDemo ? 'home.shortFirmware' : 'session.firmware';
+  // Four chips fit one line of a narrow phone only in their short form.
+  const isShort = useIsCompact() && session?.isDemo;
+  const firmwareTextKey = isShort ? 'home.shortFirmware' : 'session.firmware';
 
   function formatBanks({ pid, rate }: BankPair): string {
     if (pid === rate) return t('home.bank', { bank: pid + 1 });
@@ -35,7 +35,9 @@ export function StatusChips() {
           {...ARMED_STATE_CHIPS[state.armedState]}
         />
       )}
-      {state?.activeBanks && <Chip icon="access-point" label={formatBanks(state.activeBanks)} />}
+      {state?.activeBanks && (
+        <Chip icon={isShort ? undefined : 'access-point'} label={formatBanks(state.activeBanks)} />
+      )}
       {openModel && (
         <Chip label={t(firmwareTextKey, { version: openModel.model.firmwareVersion })} />
       )}
