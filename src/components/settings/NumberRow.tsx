@@ -1,9 +1,14 @@
 import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import type { RowLayout } from '../../domain/settings/pages/groupLayout';
+import { findSettingLocation } from '../../domain/settings/pages/settingLocation';
 import type { SettingDef } from '../../domain/settings/settingDef';
 import { toDisplayValue, toWireValue } from '../../domain/settings/valueConversion';
-import { formatSettingNumber, formatSettingValue } from '../../i18n/settingValueText';
+import {
+  findValueName,
+  formatSettingNumber,
+  formatSettingValue,
+} from '../../i18n/settingValueText';
 import { sizes } from '../../theme/tokens';
 import { Row } from '../Stack';
 import { NumberDialog } from './NumberDialog';
@@ -31,12 +36,15 @@ export function NumberRow({ setting, sliderRange }: NumberRowProps) {
   const value = Number(setting.value);
   const savedValue = Number(setting.savedValue);
   const hasSameUnits = savedDef.scale === def.scale && savedDef.unit === def.unit;
-  const formatOldValue = hasSameUnits ? formatSettingNumber : formatSettingValue;
+  const isUnitOmitted =
+    hasSameUnits && [value, savedValue].every((number) => !findValueName(def, number));
+  const formatOldValue = isUnitOmitted ? formatSettingNumber : formatSettingValue;
   // An interrupted save leaves an edit whose value the controller already holds.
   const isValueChanged = value !== savedValue || !hasSameUnits;
   const [sliderMin, sliderMax] = sliderRange ?? [def.min, def.max];
   const hasSlider = text.lowEnd !== undefined;
-  const controlProps = { label: text.label, value, step: def.step, isDisabled: isLocked };
+  const step = findSettingLocation(def.key)?.row.stepperStep ?? def.step;
+  const controlProps = { label: text.label, value, step, isDisabled: isLocked };
 
   function submitDisplayValue(displayValue: number) {
     setIsTyping(false);
@@ -47,6 +55,7 @@ export function NumberRow({ setting, sliderRange }: NumberRowProps) {
     <ValueReadout
       label={text.label}
       valueText={valueText}
+      isInHeading={hasSlider}
       oldValueText={edit && isValueChanged ? formatOldValue(savedDef, savedValue) : undefined}
       onPress={isLocked ? undefined : () => setIsTyping(true)}
     />

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { describeError } from '../../i18n/describeError';
-import { listChangesAwaitingRestart } from '../../state/edits/saveFlow';
 import type { ValuesRefresh } from '../../state/controller/useValuesRefresh';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { Banner } from '../Banner';
 import { EmptyState, ErrorState, LoadingState } from '../StateViews';
-import { useSaveFlow } from './useSaveFlow';
 
 interface RefreshProps {
   readonly refresh: ValuesRefresh;
@@ -55,8 +53,6 @@ export function PageNotices({ refresh }: RefreshProps) {
   const openModel = useOpenModel();
   const isConnected = useWriteLock() === null;
   const hasStorageError = useStore(openModel.editsStore, (state) => state.storageError !== null);
-  const { offerRestart, isSaving } = useSaveFlow();
-  const canRestart = isConnected && !isSaving && listChangesAwaitingRestart(openModel).length > 0;
   const isOutdated = refresh.status === 'failed' || (refresh.status === 'cached' && isConnected);
 
   return (
@@ -74,13 +70,6 @@ export function PageNotices({ refresh }: RefreshProps) {
           tone="warning"
           title={t('settingsPage.values.storageFailed')}
           message={t('settingsPage.values.storageFailedMessage')}
-        />
-      )}
-      {canRestart && (
-        <Banner
-          icon="restart"
-          message={t('saveFlow.restartPending')}
-          action={{ label: t('saveFlow.restart'), onPress: offerRestart }}
         />
       )}
     </>

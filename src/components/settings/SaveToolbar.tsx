@@ -57,12 +57,14 @@ export function SaveToolbar({ settingKeys, refreshStatus }: SaveToolbarProps) {
           </Text>
         </Touchable>
       )}
-      <Button
-        variant="secondary"
-        label={t('common.discard')}
-        isDisabled={editCount === 0 || isSaving}
-        onPress={() => removeEdits(editsStore, listPageEdits().map(formatAddressId))}
-      />
+      {!progress && (
+        <Button
+          variant="secondary"
+          label={t('common.discard')}
+          isDisabled={editCount === 0 || isSaving}
+          onPress={() => removeEdits(editsStore, listPageEdits().map(formatAddressId))}
+        />
+      )}
       <Button
         label={t('common.save')}
         trailingIcon={isCompact ? undefined : saveIcon}

@@ -11,21 +11,23 @@ import { Text } from '../Text';
 import { SettingAnchor } from './SettingAnchor';
 import { SettingFacts } from './SettingFacts';
 import { SettingHeading } from './SettingHeading';
+import { useOptionalSettingsPage } from './settingsPageContext';
 import type { Setting } from './useSetting';
 
 interface SettingCardProps {
   readonly setting: Setting;
   /** Shown in the heading: the value. */
   readonly trailing?: ReactNode;
-  readonly toggle?: ReactNode;
+  readonly accessory?: ReactNode;
   /** The control. */
   readonly children?: ReactNode;
 }
 
 /** The frame of one setting's control: label, help, modified dot, mismatch and restart notes. */
-export function SettingCard({ setting, trailing, toggle, children }: SettingCardProps) {
+export function SettingCard({ setting, trailing, accessory, children }: SettingCardProps) {
   const { t } = useTranslation();
   const { def, savedDef, text, edit } = setting;
+  const isGlobalAmongBanks = useOptionalSettingsPage()?.hasBanks && def.bankKind === null;
 
   return (
     <SettingAnchor settingKeys={[def.key]}>
@@ -34,7 +36,7 @@ export function SettingCard({ setting, trailing, toggle, children }: SettingCard
           {...text}
           helpDetails={<SettingFacts def={def} />}
           isModified={edit !== undefined}
-          toggle={toggle}
+          accessory={accessory}
         >
           {trailing}
         </SettingHeading>
@@ -45,6 +47,11 @@ export function SettingCard({ setting, trailing, toggle, children }: SettingCard
               requested: setting.valueText,
               actual: formatSettingValue(savedDef, edit.actualValue ?? setting.savedValue),
             })}
+          </Note>
+        )}
+        {isGlobalAmongBanks && (
+          <Note icon="layers-triple-outline" color="textSecondary">
+            {t('settingsPage.row.appliesToEveryBank')}
           </Note>
         )}
         {edit && def.needsRestart && (

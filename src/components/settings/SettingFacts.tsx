@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { getUnitKey } from '../../domain/settings/resolveSettingDef';
 import type { SettingDef } from '../../domain/settings/settingDef';
 import { formatSettingNumber, formatSettingValue } from '../../i18n/settingValueText';
 import { Card } from '../Card';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 
-/** The limits and the firmware's name of a setting, for its help sheet. */
+/** The limits, the default and the firmware's name of a setting, for its help sheet. */
 export function SettingFacts({ def }: { readonly def: SettingDef }) {
   const { t } = useTranslation();
+  // Such a default has a meaning only with the default of the setting that gives it its unit.
+  const hasFixedDefault = getUnitKey(def.key) === undefined;
   return (
     <Card>
       {def.type === 'number' && (
@@ -17,6 +20,12 @@ export function SettingFacts({ def }: { readonly def: SettingDef }) {
             min: formatSettingNumber(def, def.min),
             max: formatSettingValue(def, def.max),
           })}
+        />
+      )}
+      {hasFixedDefault && (
+        <Fact
+          name={t('settingsPage.help.default')}
+          value={formatSettingValue(def, def.defaultValue)}
         />
       )}
       <Fact name={t('settingsPage.help.cliName')} value={def.key} />

@@ -17,8 +17,8 @@ interface SettingHeadingProps {
   /** Shown in the help sheet, below `help`. */
   readonly helpDetails?: ReactNode;
   readonly isModified: boolean;
-  /** A switch, which is narrow enough to stay beside the label. */
-  readonly toggle?: ReactNode;
+  /** A switch or a read-only value, which is narrow enough to stay beside the label. */
+  readonly accessory?: ReactNode;
   /** The value; moves below the label when the screen is narrow. */
   readonly children?: ReactNode;
 }
@@ -30,7 +30,7 @@ export function SettingHeading({
   help,
   helpDetails,
   isModified,
-  toggle,
+  accessory,
   children,
 }: SettingHeadingProps) {
   const { t } = useTranslation();
@@ -43,9 +43,9 @@ export function SettingHeading({
       <Row gap="xs">
         <Row isFlexible>
           {isModified && <Dot label={t('settingsPage.row.modified')} />}
-          <SettingLabel label={label} term={term} />
+          <SettingLabel isStacked label={label} term={term} />
         </Row>
-        {toggle}
+        {accessory}
         {!isCompact && children}
         <IconButton
           icon="help-circle-outline"

@@ -7,6 +7,8 @@ interface SettingLabelProps {
   /** The firmware's name for the setting. */
   readonly term: string;
   readonly bankLabel?: string | null;
+  /** Always puts the term on its own line, so that the height does not depend on the width. */
+  readonly isStacked?: boolean;
 }
 
 /** "Effect (firmware term)". A term that does not fit moves to the next line as a whole. */
@@ -14,9 +16,10 @@ export const SettingLabel = memo(function SettingLabel({
   label,
   term,
   bankLabel,
+  isStacked,
 }: SettingLabelProps) {
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isStacked && styles.inline]}>
       <Text variant="label" style={styles.text}>
         {label}{' '}
       </Text>
@@ -28,6 +31,7 @@ export const SettingLabel = memo(function SettingLabel({
 });
 
 const styles = StyleSheet.create({
-  container: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  container: { flexShrink: 1 },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
   text: { maxWidth: '100%' },
 });

@@ -73,7 +73,7 @@ function ReadOnlyRow({ setting }: RowProps) {
     );
   }
   const readout = <ValueReadout label={text.label} valueText={valueText} />;
-  return <SettingCard setting={setting} trailing={readout} />;
+  return <SettingCard setting={setting} accessory={readout} />;
 }
 
 function BoolRow({ setting }: RowProps) {
@@ -87,7 +87,7 @@ function BoolRow({ setting }: RowProps) {
     />
   );
   return (
-    <SettingCard setting={setting} toggle={toggle}>
+    <SettingCard setting={setting} accessory={toggle}>
       {oldValueText !== undefined && (
         <Text color="textSecondary">
           {oldValueText} → <Text variant="button">{setting.valueText}</Text>

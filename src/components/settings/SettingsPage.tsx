@@ -11,6 +11,7 @@ import { ListRow } from '../ListRow';
 import { ModelScreen } from '../ModelScreen';
 import { BankSelector } from './BankSelector';
 import { MissingValues, PageNotices } from './PageNotices';
+import { RestartBanner } from './RestartBanner';
 import { PrepareToolbar, ReviewToolbar } from './ReviewToolbar';
 import { SaveToolbar } from './SaveToolbar';
 import { SettingGroups } from './SettingGroups';
@@ -50,8 +51,8 @@ export function SettingsPage({
   const isReview = writeLock === 'review';
   const isUnconfirmed = !isReview && refresh.status !== 'confirmed';
   const pageState = useMemo(
-    () => ({ bank, groups, targetKey: settingKey, scrollToView }),
-    [bank, groups, settingKey, scrollToView],
+    () => ({ bank, hasBanks: bankKind !== null, groups, targetKey: settingKey, scrollToView }),
+    [bank, bankKind, groups, settingKey, scrollToView],
   );
 
   const bankControls = bankKind && (
@@ -77,7 +78,12 @@ export function SettingsPage({
   function renderToolbar() {
     if (isPreparing) return <PrepareToolbar settingKeys={page.editKeys} />;
     if (isReview) return page.hasValues && <ReviewToolbar addresses={page.addresses} />;
-    return <SaveToolbar settingKeys={page.editKeys} refreshStatus={refresh.status} />;
+    return (
+      <>
+        <RestartBanner />
+        <SaveToolbar settingKeys={page.editKeys} refreshStatus={refresh.status} />
+      </>
+    );
   }
 
   return (

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { SettingKey, SettingValues } from '../../domain/settings/settingValues';
 import { useOpenModel } from '../../state/useWorkspace';
 import { spacing } from '../../theme/tokens';
-import { useIsCompact } from '../../theme/useIsCompact';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Dot } from '../Dot';
@@ -40,7 +39,6 @@ interface TableRowCardProps {
 export function TableRowCard(props: TableRowCardProps) {
   const { title, subtitle, settingKeys, detailKeys, state } = props;
   const { t } = useTranslation();
-  const isCompact = useIsCompact();
   const { valuesStore } = useOpenModel();
   const { targetKey } = useSettingsPage();
   const { editValues, isLocked, isReadOnly } = useSettingsEditor();
@@ -68,7 +66,7 @@ export function TableRowCard(props: TableRowCardProps) {
               {isRemoved ? t('radio.row.removed') : subtitle}
             </Text>
           </View>
-          {!isRemoved && !isCompact && props.status}
+          {!isRemoved && props.status}
           {!isReadOnly && (
             <IconButton
               icon={isRemoved ? 'undo' : 'trash-can-outline'}
@@ -80,7 +78,6 @@ export function TableRowCard(props: TableRowCardProps) {
             />
           )}
         </Row>
-        {!isRemoved && isCompact && <Row>{props.status}</Row>}
         {!isRemoved && props.children}
         {warning && (
           <Text role="alert" variant="captionStrong" color="warning">

@@ -6,6 +6,7 @@ import type { SettingKey } from '../../domain/settings/settingValues';
 export interface SettingsPageState {
   /** The selected bank; 0 on a page without per-bank settings. */
   readonly bank: number;
+  readonly hasBanks: boolean;
   /** The page's groups, with the settings that the controller has reported. */
   readonly groups: readonly PageGroup[];
   /** The setting that Search or a link asked for. */

@@ -34,12 +34,14 @@ export const settingsPage = {
     edit: 'Edit {{label}}',
     decrease: 'Decrease {{label}}',
     increase: 'Increase {{label}}',
+    appliesToEveryBank: 'Applies to every bank',
     needsRestart: 'Takes effect after a restart',
     mismatch: 'Not accepted: you asked for {{requested}}, the helicopter holds {{actual}}',
     refused: 'Not accepted: you asked for {{requested}}, the last value read is {{actual}}',
   },
   help: {
     range: 'Range',
+    default: 'Firmware default',
     cliName: 'Command-line name',
   },
   entry: {
