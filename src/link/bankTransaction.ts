@@ -20,6 +20,7 @@ import {
 import type { StatusReadResults } from './batchedReads';
 import { readWithStatus } from './batchedReads';
 import { hasBankGuard } from './boardState';
+import { waitForCalibrationStore } from './calibration';
 import type { ControllerSession } from './controllerSession';
 import { assertSafeToStore, hasArmingFlag } from './controllerSession';
 import { FIXED_READS } from './fixedReads';
@@ -136,6 +137,7 @@ export class BankTransaction {
 
   private async beginSelection(): Promise<BankSelection> {
     const pilotBanks = this.expectedBanks;
+    await waitForCalibrationStore(this.session);
     if (await isTransmitterKnownOff(this.session)) {
       this.bankGuard = { isWalk: true, homeBanks: pilotBanks };
     } else if (this.priority === 'pilot') {

@@ -16,13 +16,9 @@ import {
   decodeServoPulses,
 } from '../msp/liveData';
 import { getReply, readWithStatus } from './batchedReads';
+import { calibrateAccelerometer } from './calibration';
 import type { ControllerSession, OperationRunner } from './controllerSession';
-import {
-  assertSafeToStore,
-  hasArmingFlag,
-  readVerified,
-  verifyDisarmed,
-} from './controllerSession';
+import { hasArmingFlag, readVerified, verifyDisarmed } from './controllerSession';
 import { FIXED_READS } from './fixedReads';
 import type { ControllerCalls, LiveStatus, RadioInput } from './hardwareCalls';
 import { isLinkError, LinkError } from './linkError';
@@ -31,9 +27,6 @@ const POLL_INTERVAL_MS = 500;
 /** A controller that keeps answering for this long after the request has not restarted. */
 const SHUTDOWN_TIMEOUT_MS = 4000;
 const RESTART_TIMEOUT_MS = 40_000;
-/** The calibration flag can appear late, so an early status proves nothing. */
-const CALIBRATION_DURATION_MS = 3000;
-const CALIBRATION_TIMEOUT_MS = 15_000;
 /** Other modes enter a boot loader or USB storage. */
 const REBOOT_MODE_FIRMWARE = 0;
 
@@ -80,23 +73,6 @@ async function restartController(session: ControllerSession): Promise<void> {
   if (!(await waitForRestart(session))) {
     throw new LinkError('restartUnconfirmed', 'The controller kept answering after MSP_REBOOT');
   }
-}
-
-async function calibrateAccelerometer(session: ControllerSession): Promise<void> {
-  const { clock, msp } = session;
-  assertSafeToStore(session);
-  await verifyDisarmed(session);
-  await msp.sendWrite({ id: MSP.ACC_CALIBRATION, payload: new Uint8Array() });
-
-  const startTimeMs = clock.getTimeMs();
-  await waitForDuration(clock, CALIBRATION_DURATION_MS);
-  while (clock.getTimeMs() - startTimeMs < CALIBRATION_TIMEOUT_MS) {
-    await verifyDisarmed(session);
-    if (!hasArmingFlag(session, 'CALIBRATING') && !hasArmingFlag(session, 'ACC_CALIBRATION'))
-      return;
-    await waitForDuration(clock, POLL_INTERVAL_MS);
-  }
-  throw new LinkError('calibrationFailed', `Not done within timeoutMs=${CALIBRATION_TIMEOUT_MS}`);
 }
 
 async function readLiveStatus({ msp }: ControllerSession): Promise<LiveStatus> {

@@ -11,7 +11,12 @@ import type { OpenModel } from '../../src/state/openModel';
 import type { SqlConnection } from '../../src/storage/database';
 import { createSimulators, createSpareController } from './helicopters';
 import { ControllerMonitor, type ChangeCause } from './monitors/controllerMonitor';
-import { isCommand, isOverrideStart, RequestMonitor } from './monitors/requestMonitor';
+import {
+  isCommand,
+  isOverrideStart,
+  RequestMonitor,
+  TELEMETRY_SPEED_PATH,
+} from './monitors/requestMonitor';
 import { StorageMonitor } from './monitors/storageMonitor';
 import type { ExternalEvent, ScheduledFault, Setup } from './scenario';
 import { SimulatedPhone } from './simulatedPhone';
@@ -55,8 +60,10 @@ export class Environment {
     for (const simulator of this.simulators) this.observeSimulator(simulator);
   }
 
+  /** Null in Review, where the pilot stays only within one action. */
   get openModel(): OpenModel | null {
-    return this.phone.app?.workspaceStore.getState().openModel ?? null;
+    const openModel = this.phone.app?.workspaceStore.getState().openModel;
+    return openModel?.session ? openModel : null;
   }
 
   readonly reportViolation = (invariant: number, description: string): void => {
@@ -163,13 +170,16 @@ export class Environment {
     });
   }
 
-  private observeExchange(simulator: Simulator, { id, payload }: ControllerExchange): void {
+  private observeExchange(simulator: Simulator, { id, payload, reply }: ControllerExchange): void {
     const { controller, storage } = this.getMonitors(simulator.controller);
     const isStatus = id === Msp.status || (id === Msp.batch && payload.includes(Msp.status));
     // A board without the bank guard does not act on the banks of its own status reads.
     const isCompared = !this.setup.lacksBankGuard || simulator.requests.at(-1)?.msp?.id === id;
     if (isStatus && isCompared) this.hasSwitchMovedSinceStatus = false;
-    if (isConfigurationWrite(id)) {
+    if (reply !== 'silence') controller.checkCommand(id);
+    if (id === Msp.setTelemetryConfig && simulator.requests.at(-1).path === TELEMETRY_SPEED_PATH) {
+      controller.observeChanges('otherTool');
+    } else if (isConfigurationWrite(id)) {
       const cause: ChangeCause = this.hasSwitchMovedSinceStatus ? 'writeAcrossSwitchMove' : 'write';
       controller.observeChanges(cause);
       if (id === Msp.setRates) storage.checkRatesType();

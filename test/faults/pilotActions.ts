@@ -6,7 +6,6 @@ import { waitForDuration } from '../../src/domain/clock';
 import { formatAddressId, type SettingChange } from '../../src/domain/settings/settingValues';
 import type { ApplyResult } from '../../src/operations/applyChanges/applyResult';
 import { prepareUndo } from '../../src/operations/backup/prepareUndo';
-import type { AppState } from '../../src/state/appState';
 import { backUpNow } from '../../src/state/backup/backupActions';
 import { RestoreFlow } from '../../src/state/backup/restoreFlow';
 import { getBenchHold } from '../../src/state/controller/benchHold';
@@ -15,21 +14,13 @@ import { removeEdits } from '../../src/state/edits/editsStore';
 import { startLogDownload } from '../../src/state/logs/logActions';
 import { getLogStore } from '../../src/state/logs/logStore';
 import { getLogTransfers } from '../../src/state/logs/logTransfers';
-import { getOperationContext, type OpenModel } from '../../src/state/openModel';
+import { getOperationContext } from '../../src/state/openModel';
 import { getSaveFlowStore, runSaveFlow, type SaveRequest } from '../../src/state/edits/saveFlow';
-import { getWriteLock } from '../../src/state/session/sessionState';
 import { refreshValues } from '../../src/state/controller/useValuesRefresh';
 import { listBackups } from '../../src/storage/backupRepository';
 import { listHistoryEntries } from '../../src/storage/historyRepository';
-import type { Environment } from './environment';
+import { getMonitors, isWritable, type PilotContext } from './pilotContext';
 import type { Edit } from './scenario';
-
-/** What an action on the open model works with. */
-export interface PilotContext {
-  readonly environment: Environment;
-  readonly app: AppState;
-  readonly openModel: OpenModel;
-}
 
 const PROMPT_DELAY_MS = 300;
 const FIRST_PAGE = { offset: 0, limit: 10 };
@@ -39,16 +30,8 @@ const HOLD_TARGETS: Record<string, HoldTarget> = {
   servo: { kind: 'servo', servoNumber: 2, degrees: 20 },
 };
 
-const getMonitors = ({ environment, openModel }: PilotContext) =>
-  environment.monitors.get(openModel.model.controllerUid);
-
-/** The screens disable their controls while this is false. */
-function isWritable({ environment, openModel }: PilotContext): boolean {
-  return environment.openModel === openModel && !getWriteLock(openModel.session.store.getState());
-}
-
 /** Tells the monitor what the pilot asked for, answers the prompts, and has the result judged. */
-async function runWrite(
+export async function runWrite(
   context: PilotContext,
   changes: readonly SettingChange[],
   acceptsRestart: boolean,
@@ -204,8 +187,8 @@ async function downloadFlight({ app, openModel }: PilotContext): Promise<void> {
   getLogTransfers(openModel).startSearch();
 }
 
-/** The actions that need an open model, by kind. */
-export const MODEL_ACTIONS = {
+/** The actions on the open model's settings, holds and logs, by kind. */
+export const PILOT_ACTIONS = {
   edit: editValues,
   save: saveEdits,
   discard: discardEdits,

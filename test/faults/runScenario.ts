@@ -9,8 +9,10 @@ import { getLogStore } from '../../src/state/logs/logStore';
 import { getSaveFlowStore } from '../../src/state/edits/saveFlow';
 import { getWriteLock } from '../../src/state/session/sessionState';
 import { createSafetyRecordRepository } from '../../src/storage/safetyRecordRepository';
+import { COMMAND_ACTIONS } from './commandActions';
 import { Environment } from './environment';
-import { MODEL_ACTIONS } from './pilotActions';
+import { PILOT_ACTIONS } from './pilotActions';
+import { prepareAndWrite } from './preparedActions';
 import type { Action, Scenario, Step } from './scenario';
 import { prepareSession, SESSION_ACTIONS } from './sessionActions';
 import { DiskError } from './simulatedPhone';
@@ -20,6 +22,8 @@ import { Invariant } from './violation';
 const OPERATION_TIMEOUT_MS = 20 * 60_000;
 /** Enough for a release or a cleanup on the slowest link. */
 const CLEANUP_TIMEOUT_MS = 60_000;
+
+const MODEL_ACTIONS = { ...PILOT_ACTIONS, ...COMMAND_ACTIONS, prepareAndWrite };
 
 /** Resolves when `task` ends or the app is killed. Only an expected failure may end it early. */
 function runPilotTask(environment: Environment, task: () => Promise<void>): Promise<void> {

@@ -19,14 +19,14 @@ function leaveModel(environment: Environment): void {
   environment.forgetUnstorableEdits();
 }
 
-async function connectModel(environment: Environment): Promise<void> {
+export async function connectModel(environment: Environment): Promise<void> {
   const { phone, simulator } = environment;
   if (!phone.app) return;
   leaveModel(environment);
   await connectWorkspace(phone.app, { kind: 'device', deviceId: simulator.receiver.deviceId });
 }
 
-async function disconnectModel(environment: Environment): Promise<void> {
+export async function disconnectModel(environment: Environment): Promise<void> {
   leaveModel(environment);
   if (environment.phone.app) await closeWorkspace(environment.phone.app);
 }
@@ -82,7 +82,7 @@ async function changeElsewhere(environment: Environment, { bank }): Promise<void
 /** The update waits for WiFi or a connection until the pilot cancels it. */
 async function updateFirmware(environment: Environment, { hasUploadRoute }): Promise<void> {
   const { phone, openModel, simulator } = environment;
-  if (!openModel) return;
+  if (!openModel?.session) return;
   simulator.receiver.updater.hasUploadRoute = hasUploadRoute;
   const update = getFirmwareUpdate(phone.app, openModel.session);
   update.store.setState({ image: FIRMWARE_IMAGE });

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { createFlashContent } from '../../dev/simulator/controller/dataflash';
 import { connectObservedLink, HARDWARE_SETUPS, MSP_IDS } from './linkFixtures';
 
@@ -74,6 +75,17 @@ test('an erase is refused at once while the controller logs to an SD card', asyn
   await expect(runUntilSettled(link.flash.eraseFlash())).rejects.toMatchObject({
     code: 'flashNotSelected',
   });
+});
+
+test('a calibration whose reply is lost does not store another bank as the boot bank', async () => {
+  const { link, runUntilSettled, clock, simulator } = await connectObservedLink();
+  simulator.injectFault({ kind: 'controllerTimeout' }, MSP_IDS.calibrateAccelerometer);
+  await runUntilSettled(link.controller.calibrateAccelerometer()).catch(() => undefined);
+
+  await runUntilSettled(link.readSettings(range(6).map((bank) => ({ key: 'roll_p_gain', bank }))));
+  await clock.advanceBy(5000);
+
+  expect(simulator.getStoredBanks()).toEqual({ pid: 0, rate: 0 });
 });
 
 test('a calibration clears the arming flag of an uncalibrated accelerometer', async () => {

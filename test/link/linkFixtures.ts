@@ -20,6 +20,7 @@ export const MSP_IDS = {
   setMixerOverride: 191,
   setPidGains: 202,
   setRates: 204,
+  calibrateAccelerometer: 205,
   selectBank: 210,
   batch: 230,
   store: 250,

@@ -36,6 +36,10 @@ export class Dataflash {
     this.getContent = once(createContent);
   }
 
+  get usedBytes(): number {
+    return this.getContent().usedBytes;
+  }
+
   replaceContent(content: FlashContent): void {
     this.getContent = () => content;
   }
@@ -47,7 +51,7 @@ export class Dataflash {
 
   readSummary(): Uint8Array {
     const isReady = this.clock.getTimeMs() >= this.busyUntilMs;
-    const sizes = [SECTOR_COUNT, TOTAL_BYTES, this.getContent().usedBytes];
+    const sizes = [SECTOR_COUNT, TOTAL_BYTES, this.usedBytes];
     return Uint8Array.of(isReady ? 0b11 : 0b10, ...sizes.flatMap(encode32));
   }
 

@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 
 import type { SimulatedController } from '../../../dev/simulator/controller/simulatedController';
 import { hasOverride } from '../../../dev/simulator/controller/arming';
+import { Msp } from '../../../dev/simulator/messageIds';
 import type { SafetyWarning } from '../../../src/domain/safetyRecord';
 import {
   formatAddressId,
@@ -16,6 +17,8 @@ import { ConfigurationSnapshot } from './configurationSnapshot';
 const CORRECTED_KEY_PATTERN =
   /^(gyro_rpm_notch_\w+\[|swash_pitch_limit|gyro_lpf1_static_hz|gov_m(ax|in)_throttle)/;
 const BANK_SWITCH_CHANNEL_INDEX = 6;
+/** Each needs its own press, on this helicopter. */
+const SINGLE_USE_COMMAND_IDS: number[] = [Msp.dataflashErase, Msp.calibrateAccelerometer];
 
 /** What caused the changes that `observeChanges` finds. */
 export type ChangeCause = 'write' | 'writeAcrossSwitchMove' | 'firmware' | 'otherTool';
@@ -31,6 +34,9 @@ export class ControllerMonitor {
   readonly writtenChanges = new Map<string, SettingChange>();
   /** From a press of Hold until whatever must end the hold. */
   isHoldPressed = false;
+
+  /** The ids of `SINGLE_USE_COMMAND_IDS` that the pilot has asked for, and that have not arrived. */
+  readonly pressedCommandIds = new Set<number>();
 
   private readonly laterValues = new Set<string>();
   private readonly unreportedCorrections = new Set<string>();
@@ -65,6 +71,11 @@ export class ControllerMonitor {
     return (
       this.ram.initialValues[addressId] === value || this.laterValues.has(`${addressId}=${value}`)
     );
+  }
+
+  checkCommand(id: number): void {
+    if (!SINGLE_USE_COMMAND_IDS.includes(id) || this.pressedCommandIds.delete(id)) return;
+    this.reportChange(`sent id=${id} without a press`);
   }
 
   observeChanges(cause: ChangeCause): void {

@@ -1,7 +1,11 @@
 import { range } from 'es-toolkit';
 
 import { isPartialBackup, type Backup } from '../../../src/domain/backup/backup';
-import { formatAddressId, type SettingChange } from '../../../src/domain/settings/settingValues';
+import {
+  formatAddressId,
+  mergeChanges,
+  type SettingChange,
+} from '../../../src/domain/settings/settingValues';
 import { listBackups, loadBackup } from '../../../src/storage/backupRepository';
 import type { SqlExecutor } from '../../../src/storage/database';
 import type { FileStore } from '../../../src/storage/fileStore';
@@ -10,6 +14,7 @@ import { getLogPath } from '../../../src/storage/logFileStore';
 import { listStoredLogs } from '../../../src/storage/logRepository';
 import { findModelByControllerUid } from '../../../src/storage/modelRepository';
 import { loadPendingEdits } from '../../../src/storage/pendingEditRepository';
+import { loadPreparedChanges } from '../../../src/storage/preparedChangeRepository';
 import type { OpenModel } from '../../../src/state/openModel';
 import { Invariant, type ReportViolation } from '../violation';
 import type { ControllerMonitor } from './controllerMonitor';
@@ -26,6 +31,10 @@ const WHOLE_BACKUP_IDS = [
 export class StorageMonitor {
   /** The edits that the pilot has made, and neither discarded nor seen stored. */
   readonly expectedEdits = new Map<string, { value: number; ratesType?: number | string }>();
+  /** The changes that the pilot has prepared, and not seen stored. */
+  readonly expectedPreparedValues = new Map<string, number | string>();
+  /** The flash's content before any erase. */
+  private readonly logBytes: Uint8Array;
   private checkedValues: unknown;
   private readonly backups = new Map<string, Backup>();
 
@@ -33,7 +42,10 @@ export class StorageMonitor {
     private readonly monitor: ControllerMonitor,
     private readonly phone: { readonly disk: SqlExecutor; readonly files: FileStore },
     private readonly reportViolation: ReportViolation,
-  ) {}
+  ) {
+    const { dataflash } = monitor.controller;
+    this.logBytes = dataflash.readBytes(0, dataflash.usedBytes);
+  }
 
   /** `openModel` is null unless the app shows this controller's model. */
   async checkState(openModel: OpenModel | null): Promise<void> {
@@ -41,6 +53,7 @@ export class StorageMonitor {
     if (!model) return;
     await this.checkBackups(model.id);
     await this.checkEdits(model.id, openModel);
+    await this.checkPreparedChanges(model.id);
     await this.checkUndoRecords(model.id);
     await this.checkLogs(model.id);
     const shownValues = openModel?.valuesStore.getState().values;
@@ -110,6 +123,16 @@ export class StorageMonitor {
     }
   }
 
+  private async checkPreparedChanges(modelId: string): Promise<void> {
+    const preparedValues = mergeChanges({}, await loadPreparedChanges(this.phone.disk, modelId));
+    for (const [addressId, value] of this.expectedPreparedValues) {
+      if (preparedValues[addressId] === value) continue;
+      if (this.monitor.flash.values[addressId] === value)
+        this.expectedPreparedValues.delete(addressId);
+      else this.reportLoss(`The prepared change ${addressId}=${value} is gone`);
+    }
+  }
+
   private async checkUndoRecords(modelId: string): Promise<void> {
     const { ram, flash, writtenChanges } = this.monitor;
     if (writtenChanges.size === 0) return;
@@ -130,7 +153,7 @@ export class StorageMonitor {
     for (const log of await listStoredLogs(this.phone.disk, modelId)) {
       for (const { start, end } of log.downloadedRanges) {
         const bytes = await this.phone.files.readRange(getLogPath(log), start, end - start);
-        const expectedBytes = this.monitor.controller.dataflash.readBytes(start, end - start);
+        const expectedBytes = this.logBytes.subarray(start, end);
         if (Buffer.from(bytes).equals(expectedBytes)) continue;
         this.reportLoss(`The downloaded range ${start}-${end} differs from the flash`);
       }
