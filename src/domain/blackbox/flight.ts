@@ -1,3 +1,4 @@
+import { findFirstInteger } from '../binarySearch';
 import type { DecodeResult } from './decoder/decodeLog';
 import { EVENT } from './decoder/logFormat';
 import type { LogHeader } from './decoder/logHeader';
@@ -65,24 +66,13 @@ export interface Flight extends DecodeResult {
   readonly durationUs: number;
 }
 
-/** Returns the count of leading items for which `isBefore` holds, by binary search. */
-export function countLeadingItems(length: number, isBefore: (index: number) => boolean): number {
-  let low = 0;
-  let high = length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (isBefore(middle)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 /** Returns 0 before the state's first change, as every state starts there. */
 export function getStateAt(flight: Flight, state: StateName, frameIndex: number): number {
   const changes = flight.stateChanges[state];
-  const count = countLeadingItems(
+  const count = findFirstInteger(
+    0,
     changes.length,
-    (index) => (changes[index]?.frameIndex ?? 0) <= frameIndex,
+    (index) => (changes[index]?.frameIndex ?? 0) > frameIndex,
   );
   return changes[count - 1]?.value ?? 0;
 }
@@ -95,7 +85,7 @@ export function isPossiblyAirborne(flight: Flight, frameIndex: number): boolean 
 
 /** Returns the index of the first frame at or after `timeUs`. */
 export function findFrameIndex({ timesUs }: Flight, timeUs: number): number {
-  return countLeadingItems(timesUs.length, (index) => (timesUs[index] ?? 0) < timeUs);
+  return findFirstInteger(0, timesUs.length, (index) => (timesUs[index] ?? 0) >= timeUs);
 }
 
 export function getFrameTimeMs({ timesUs }: Flight, frameIndex: number): number {

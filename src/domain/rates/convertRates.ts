@@ -1,5 +1,6 @@
 import { isEqual, range } from 'es-toolkit';
 import type { ApiVersion } from '../apiVersion';
+import { findFirstInteger } from '../binarySearch';
 import { getRateScale } from '../settings/rateScales';
 import { computeAxisOutput, computeRate } from './rateCurve';
 import { mapAxes } from './rateProfile';
@@ -20,16 +21,25 @@ interface CurvePoint {
 const FIT_STICKS = range(1, 11).map((index) => index / 10);
 const DIFFERENCE_STICKS = range(1, 101).map((index) => index / 100);
 
-/** Binary search for the first integer that satisfies a monotonic predicate; `max` if none does. */
-function findFirstInteger({ min, max }: IntegerRange, predicate: (value: number) => boolean) {
-  let low = min;
-  let high = max;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (predicate(middle)) high = middle;
-    else low = middle + 1;
+/** Returns the lowest integer at which `computeError` is least. It must have a single minimum. */
+function findMinimum(
+  { min, max }: IntegerRange,
+  initialValue: number,
+  computeError: (value: number) => number,
+) {
+  let best = { value: initialValue, error: computeError(initialValue) };
+  for (let value = initialValue - 1; value >= min; value--) {
+    const error = computeError(value);
+    if (error > best.error) break;
+    best = { value, error };
   }
-  return low;
+  if (best.value < initialValue) return best;
+  for (let value = initialValue + 1; value <= max; value++) {
+    const error = computeError(value);
+    if (error >= best.error) break;
+    best = { value, error };
+  }
+  return best;
 }
 
 function computeSquaredError(type: RatesType, rates: AxisRates, points: readonly CurvePoint[]) {
@@ -56,21 +66,12 @@ function listFullStickMatches(type: RatesType, limits: RateLimits, fullStickRate
         : { rcRate: scale, superRate: shape, expo: 0 };
     const computeFullStickRate = (scale: number) => computeRate(type, createRates(scale), 1);
     const nearestScale = findFirstInteger(
-      scaleRange,
+      scaleRange.min,
+      scaleRange.max,
       (scale) => computeFullStickRate(scale) + computeFullStickRate(scale + 1) > 2 * fullStickRate,
     );
     return createRates(nearestScale);
   });
-}
-
-function fitExpo(type: RatesType, rates: AxisRates, limits: RateLimits, points: CurvePoint[]) {
-  const computeError = (expo: number) =>
-    computeSquaredError(type, { rcRate: rates.rcRate, superRate: rates.superRate, expo }, points);
-  const expo = findFirstInteger(
-    limits.expo,
-    (value) => computeError(value + 1) >= computeError(value),
-  );
-  return { rates: { ...rates, expo }, squaredError: computeError(expo) };
 }
 
 function fitAxis(source: RateProfile, axis: RateAxis, type: RatesType, apiVersion: ApiVersion) {
@@ -86,11 +87,18 @@ function fitAxis(source: RateProfile, axis: RateAxis, type: RatesType, apiVersio
   const fullStickRate = computeSourceRate(1);
 
   let best = { rates: source.axes[axis], squaredError: Infinity };
+  // Neighbouring shapes need nearly the same expo, so each search starts from the previous result.
+  let expo = limits.expo.min;
   for (const rates of listFullStickMatches(type, limits, fullStickRate)) {
-    // The error at full stick is a lower bound of the total, so most candidates need no expo fit.
+    // The error at full stick is a lower bound of the total, so such a shape needs no expo fit.
     if ((computeRate(type, rates, 1) - fullStickRate) ** 2 >= best.squaredError) continue;
-    const candidate = fitExpo(type, rates, limits, points);
-    if (candidate.squaredError < best.squaredError) best = candidate;
+    const { rcRate, superRate } = rates;
+    const { value, error } = findMinimum(limits.expo, expo, (candidateExpo) =>
+      computeSquaredError(type, { rcRate, superRate, expo: candidateExpo }, points),
+    );
+    expo = value;
+    if (error < best.squaredError)
+      best = { rates: { rcRate, superRate, expo }, squaredError: error };
   }
   return best.rates;
 }

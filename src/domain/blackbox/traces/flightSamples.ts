@@ -1,9 +1,9 @@
 import { sortBy } from 'es-toolkit';
 
+import { findFirstInteger } from '../../binarySearch';
 import { computeMean, getWindowSize } from '../columnWindows';
 import {
   type ColumnName,
-  countLeadingItems,
   findFrameIndex,
   type Flight,
   getFrameTimeMs,
@@ -72,9 +72,10 @@ async function createTargetEstimator(flight: Flight, yieldIfDue: YieldIfDue) {
     ['frameIndex'],
   );
   return ({ frameIndex }: FlightSample) => {
-    const next = countLeadingItems(
+    const next = findFirstInteger(
+      0,
       anchors.length,
-      (i) => (anchors[i]?.frameIndex ?? 0) < frameIndex,
+      (index) => (anchors[index]?.frameIndex ?? 0) >= frameIndex,
     );
     const targetRpm = anchors[next]?.headSpeedRpm;
     return anchors[next - 1]?.headSpeedRpm === targetRpm ? targetRpm : undefined;
