@@ -1,6 +1,6 @@
 import { findKey, sumBy } from 'es-toolkit';
 
-import { decodeLog, type LogData } from './decoder/decodeLog';
+import { decodeLog, getMaxFrameCount, type LogData } from './decoder/decodeLog';
 import { TIME_FIELD_INDEX } from './decoder/logFormat';
 import type { LogHeader } from './decoder/logHeader';
 import {
@@ -22,27 +22,12 @@ const GAP_STEP_RATIO = 1.5;
 const STEP_SAMPLE_COUNT = 1001;
 const FRAMES_PER_YIELD = 16_384;
 
-interface FieldChunks {
-  readonly name: ColumnName;
-  readonly fieldName: string;
-  readonly fieldIndex: number;
-  readonly chunks: Int16Array[];
-}
-
-function selectFields({ fieldNames }: LogHeader): FieldChunks[] {
+function createFieldColumns({ fieldNames }: LogHeader, capacity: number) {
   return (Object.keys(COLUMN_FIELDS) as ColumnName[])
     .flatMap((name) => COLUMN_FIELDS[name].map((fieldName) => ({ name, fieldName })))
-    .map((field) => ({ ...field, fieldIndex: fieldNames.indexOf(field.fieldName), chunks: [] }))
-    .filter(({ fieldIndex }) => fieldIndex >= 0);
-}
-
-/** Empties `chunks`, so that their memory can be collected column by column. */
-function moveChunks(chunks: ArrayLike<number>[], target: Int16Array | Uint32Array): void {
-  let offset = 0;
-  for (const chunk of chunks.splice(0)) {
-    target.set(chunk, offset);
-    offset += chunk.length;
-  }
+    .map((field) => ({ ...field, fieldIndex: fieldNames.indexOf(field.fieldName) }))
+    .filter(({ fieldIndex }) => fieldIndex >= 0)
+    .map((field) => ({ ...field, values: new Int16Array(capacity) }));
 }
 
 /** Samples the column: a working sensor does not read 0 for nearly a whole flight. */
@@ -88,8 +73,10 @@ async function normalizeTimes(timesUs: Uint32Array, yieldIfDue: YieldIfDue) {
 
 /** Decodes the columns that the analyses need: about 40 bytes per main frame. */
 export async function decodeFlight(log: LogData, yieldIfDue: YieldIfDue): Promise<Flight> {
-  const fields = selectFields(log.header);
-  const timeChunks: Int32Array[] = [];
+  const capacity = getMaxFrameCount(log);
+  const fields = createFieldColumns(log.header, capacity);
+  const timeValues = new Uint32Array(capacity);
+  let frameCount = 0;
   const stateChanges: Record<StateName, StateChange[]> = {
     flightMode: [],
     governor: [],
@@ -98,8 +85,10 @@ export async function decodeFlight(log: LogData, yieldIfDue: YieldIfDue): Promis
   };
 
   const onBlock = (getColumn: (fieldIndex: number) => Int32Array) => {
-    timeChunks.push(getColumn(TIME_FIELD_INDEX).slice());
-    for (const { fieldIndex, chunks } of fields) chunks.push(new Int16Array(getColumn(fieldIndex)));
+    const blockTimes = getColumn(TIME_FIELD_INDEX);
+    timeValues.set(blockTimes, frameCount);
+    for (const { fieldIndex, values } of fields) values.set(getColumn(fieldIndex), frameCount);
+    frameCount += blockTimes.length;
   };
   const onEvent = (type: number, value: number, frameIndex: number) => {
     const state = findKey(STATE_EVENT_TYPES, (stateType) => stateType === type);
@@ -111,14 +100,12 @@ export async function decodeFlight(log: LogData, yieldIfDue: YieldIfDue): Promis
   const result = await decodeLog(log, { fieldIndexes, onBlock, onEvent }, yieldIfDue);
 
   const columns: Partial<Record<ColumnName, Int16Array>> = {};
-  for (const { name, fieldName, chunks } of fields) {
-    const column = new Int16Array(result.mainFrameCount);
-    moveChunks(chunks, column);
+  for (const { name, fieldName, values } of fields) {
+    const column = values.subarray(0, frameCount);
     if (!SENSOR_FIELDS.includes(fieldName) || hasReadings(column)) columns[name] ??= column;
     await yieldIfDue();
   }
-  const timesUs = new Uint32Array(result.mainFrameCount);
-  moveChunks(timeChunks, timesUs);
+  const timesUs = timeValues.subarray(0, frameCount);
   const timing = await normalizeTimes(timesUs, yieldIfDue);
   return { ...result, ...timing, header: log.header, timesUs, columns, stateChanges };
 }

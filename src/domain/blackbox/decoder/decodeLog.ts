@@ -1,9 +1,10 @@
 import type { ByteSource } from '../../byteSource';
-import { type ByteRange, mergeRanges } from '../byteRanges';
+import { type ByteRange, countBytes, mergeRanges } from '../byteRanges';
 import type { YieldIfDue } from '../../timeSlicer';
 import { FrameDecoder, type FrameListener, WINDOW_BYTES } from './frameDecoder';
+import { getMinFrameBytes } from './frameLayout';
 import { MAX_FRAME_BYTES } from './logFormat';
-import type { LogHeader } from './logHeader';
+import { getHeaderNumbers, type LogHeader } from './logHeader';
 
 /** Less than a millisecond of work without a JIT. */
 const STEP_BYTES = 2048;
@@ -67,19 +68,35 @@ async function decodeRange(
   }
 }
 
-/** Streams the main frames and events of a log to `listener`, in time order. */
-export async function decodeLog(
-  { header, source, ranges = [{ start: 0, end: source.sizeBytes }] }: LogData,
-  listener: FrameListener,
-  yieldIfDue: YieldIfDue,
-): Promise<DecodeResult> {
-  const decoder = new FrameDecoder(header, listener);
-  const frameRanges = mergeRanges(
-    ranges.map(({ start, end }) => ({
+function listFrameRanges({ header, source, ranges }: LogData): ByteRange[] {
+  return mergeRanges(
+    (ranges ?? [{ start: 0, end: source.sizeBytes }]).map(({ start, end }) => ({
       start: Math.max(start, header.sizeBytes),
       end: Math.min(end, source.sizeBytes),
     })),
   );
+}
+
+/** An upper bound of the `mainFrameCount` that `decodeLog` returns. */
+export function getMaxFrameCount(log: LogData): number {
+  const minFrameBytes = Math.min(
+    getMinFrameBytes(getHeaderNumbers(log.header, 'Field I encoding')),
+    getMinFrameBytes(getHeaderNumbers(log.header, 'Field P encoding')),
+  );
+  // The limit is checked between steps, and a step holds at most one frame per byte.
+  const frameLimit = MAX_FRAME_COUNT + STEP_BYTES;
+  return Math.min(Math.floor(countBytes(listFrameRanges(log)) / minFrameBytes), frameLimit);
+}
+
+/** Streams the main frames and events of a log to `listener`, in time order. */
+export async function decodeLog(
+  log: LogData,
+  listener: FrameListener,
+  yieldIfDue: YieldIfDue,
+): Promise<DecodeResult> {
+  const { header, source } = log;
+  const decoder = new FrameDecoder(header, listener);
+  const frameRanges = listFrameRanges(log);
   const decodedRanges: DecodedRange[] = [];
   for (const range of frameRanges) {
     const startFrameIndex = decoder.frameCount;

@@ -129,3 +129,9 @@ export function createFrameReader(
     return offset;
   };
 }
+
+/** The size of a frame whose numbers are all 0, including its marker. No frame is smaller. */
+export function getMinFrameBytes(encodings: readonly number[]): number {
+  const buffers = { bytes: new Uint8Array(), values: new Int32Array() };
+  return createFrameReader(encodings, [], buffers)(1, 0);
+}
