@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import type { Axis } from '../../../src/domain/blackbox/flight';
 import { getDrivenTailOrder } from '../../../src/domain/blackbox/vibration/peakNames';
-import { isLineNotched } from '../../../src/domain/blackbox/vibration/rpmNotches';
+import { isLineNotched } from '../../../src/domain/blackbox/vibration/notchCoverage';
 import { getNumber, type SettingValues } from '../../../src/domain/settings/settingValues';
 
 const RPM_NOTCH_COUNT = 16;

@@ -1,4 +1,4 @@
-import { pick, pickBy, uniq } from 'es-toolkit';
+import { pick, uniq } from 'es-toolkit';
 import type { HistoryEntry } from '../history';
 import { RATE_PROFILE_KEYS, RATES_TYPE_KEY } from '../rates/rateProfile';
 import {
@@ -16,8 +16,6 @@ export interface UndoPlan {
   /** The changes that also overwrite something that happened after the entry. */
   readonly overwritingChanges: readonly SettingChange[];
 }
-
-const UNIT_ADDRESS = /^(rates_type@|pid_mode@|tail_rotor_mode$|adjfunc\.\d+\.function$)/;
 
 /** `entries` are oldest first. */
 function rewindValues(values: SettingValues, entries: readonly HistoryEntry[]): SettingValues {
@@ -50,20 +48,4 @@ export function planUndo(
     (change) => change.oldValue !== valuesAfterEntry[formatAddressId(change)],
   );
   return { changes, overwritingChanges };
-}
-
-/**
- * Returns, for each entry, the values that decided the units just before it.
- * `entries` are newest first, and start at the newest.
- */
-export function listUnitValues(
-  entries: readonly HistoryEntry[],
-  currentValues: SettingValues,
-): SettingValues[] {
-  let values = pickBy(currentValues, (_value, id) => UNIT_ADDRESS.test(id)) as SettingValues;
-  return entries.map((entry) => {
-    const changes = entry.changes.filter((change) => UNIT_ADDRESS.test(formatAddressId(change)));
-    if (changes.length > 0) values = mergeChanges(values, changes.map(invertChange));
-    return values;
-  });
 }

@@ -1,6 +1,7 @@
 import { minBy, range } from 'es-toolkit';
 
 import type { ApiVersion } from '../apiVersion';
+import { NOTCH_INDEXES } from '../filters/rpmNotches';
 import { getCatalog } from '../settings/catalog';
 import {
   type BankKind,
@@ -13,13 +14,12 @@ import {
 import { getHeaderNumbers, type LogHeader } from './decoder/logHeader';
 import { AXES } from './flight';
 
-const RPM_NOTCH_COUNT = 16;
-
 /** The setting keys of each header line, in the order of the line's numbers. */
 export type HeaderKeys = Readonly<Record<string, readonly SettingKey[]>>;
 
 const listAxisKeys = (suffix: string) => AXES.map((axis) => `${axis}_${suffix}`);
-const listArrayKeys = (name: string, length: number) => range(length).map((i) => `${name}[${i}]`);
+const listArrayKeys = (name: string, length: number) =>
+  range(length).map((index) => `${name}[${index}]`);
 const listGainKeys = (prefix: string, terms: string[]) => terms.map((term) => `${prefix}_${term}`);
 const mapNamesToThemselves = (names: string[]) =>
   Object.fromEntries(names.map((name) => [name, [name]]));
@@ -79,7 +79,7 @@ const FILTER_KEYS: HeaderKeys = {
   gyro_notch_hz: ['gyro_notch1_hz', 'gyro_notch2_hz'],
   gyro_notch_cutoff: ['gyro_notch1_cutoff', 'gyro_notch2_cutoff'],
   ...Object.fromEntries(
-    RPM_NOTCH_ARRAYS.map((name) => [name, listArrayKeys(name, RPM_NOTCH_COUNT)]),
+    RPM_NOTCH_ARRAYS.map((name) => [name, listArrayKeys(name, NOTCH_INDEXES.length)]),
   ),
 };
 

@@ -1,4 +1,4 @@
-import { range, sortBy, uniq } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 import type { ApiVersion } from '../apiVersion';
 import { getOptionNameAt } from '../settings/getOptionNameAt';
 import { getNumber, type SettingValues } from '../settings/settingValues';
@@ -8,6 +8,8 @@ export const MAX_FREQUENCY_HZ = 400;
 
 const FILTER_NUMBERS = [1, 2];
 const Q_UNITS = 10;
+/** A Bessel filter's natural frequency divided by its cutoff. */
+const BESSEL_FREQUENCY_FACTOR = 1.272;
 
 /** `gain` is the share of a vibration that passes, from 0 to 1. */
 export interface ResponsePoint {
@@ -26,30 +28,31 @@ interface ResponseOptions {
   readonly apiVersion: ApiVersion;
 }
 
+function computeCascadeGain(ratio: number, order: number): number {
+  return (1 + ratio ** 2 * (2 ** (1 / order) - 1)) ** (-order / 2);
+}
+
+function computeBiquadGain(ratio: number, q: number): number {
+  return 1 / Math.hypot(1 - ratio ** 2, ratio / q);
+}
+
 /** `ratio` is the frequency divided by the cutoff, at which every type passes 1/√2. */
 function computeLowPassGain(typeName: string | undefined, ratio: number): number {
-  const computeCascadeGain = (order: number) =>
-    (1 + ratio ** 2 * (2 ** (1 / order) - 1)) ** (-order / 2);
-  const computeBiquadGain = (q: number, cutoffFactor: number) => {
-    const scaledRatio = ratio / cutoffFactor;
-    return 1 / Math.hypot(1 - scaledRatio ** 2, scaledRatio / q);
-  };
-
   switch (typeName) {
     case 'FIRST_ORDER':
     case 'ORDER1':
     case 'PT1':
-      return computeCascadeGain(1);
+      return computeCascadeGain(ratio, 1);
     case 'PT2':
     case 'DAMPED':
-      return computeCascadeGain(2);
+      return computeCascadeGain(ratio, 2);
     case 'PT3':
-      return computeCascadeGain(3);
+      return computeCascadeGain(ratio, 3);
     case 'BUTTER':
-      return computeBiquadGain(Math.SQRT1_2, 1);
+      return computeBiquadGain(ratio, Math.SQRT1_2);
     case 'SECOND_ORDER':
     case 'BESSEL':
-      return computeBiquadGain(1 / Math.sqrt(3), 1.272);
+      return computeBiquadGain(ratio / BESSEL_FREQUENCY_FACTOR, 1 / Math.sqrt(3));
     default:
       return 1;
   }
@@ -98,16 +101,15 @@ export function computeFilterResponse(
   })).filter(({ cutoffHz }) => cutoffHz > 0);
 
   const centresHz = notches.map(({ centreHz }) => centreHz).filter((hz) => hz < MAX_FREQUENCY_HZ);
-  const points = uniq([...range(MAX_FREQUENCY_HZ + 1), ...centresHz]).map((frequencyHz) => {
-    const gains = [
-      ...lowPasses.map(({ typeName, cutoffHz }) =>
-        computeLowPassGain(typeName, frequencyHz / cutoffHz),
-      ),
-      ...notches.map((notch) => computeNotchGain(notch, frequencyHz)),
-    ];
-    return { frequencyHz, gain: gains.reduce((product, gain) => product * gain, 1) };
+  const frequenciesHz = uniq([...range(MAX_FREQUENCY_HZ + 1), ...centresHz]).sort((a, b) => a - b);
+  return frequenciesHz.map((frequencyHz) => {
+    let gain = 1;
+    for (const { typeName, cutoffHz } of lowPasses) {
+      gain *= computeLowPassGain(typeName, frequencyHz / cutoffHz);
+    }
+    for (const notch of notches) gain *= computeNotchGain(notch, frequencyHz);
+    return { frequencyHz, gain };
   });
-  return sortBy(points, ['frequencyHz']);
 }
 
 /** Returns the band that the dynamic notches search, or null if they are off. */

@@ -1,7 +1,5 @@
 import type { SettingChange } from '../settings/settingValues';
-import { CUSTOM_PRESET, PRESET_KEY } from './rpmNotches';
-
-const NOTCH_KEY_PATTERN = /^gyro_rpm_notch_(source|center|q)_/;
+import { CUSTOM_PRESET, isNotchTableKey, PRESET_KEY } from './rpmNotches';
 
 /** The firmware fills the notch table from any preset but the custom one. */
 export function replacesCustomNotches(changes: readonly SettingChange[]): boolean {
@@ -15,5 +13,5 @@ export function omitPresetNotches(
 ): readonly SettingChange[] {
   const hasPresetChanged = changes.some(({ key }) => key === PRESET_KEY);
   if (!hasPresetChanged || replacesCustomNotches(changes)) return sideEffects;
-  return sideEffects.filter(({ key }) => !NOTCH_KEY_PATTERN.test(key));
+  return sideEffects.filter(({ key }) => !isNotchTableKey(key));
 }

@@ -28,8 +28,8 @@ type PresetNotch = readonly [source: number, q: number, centre?: number];
 type Preset = Readonly<Record<NotchAxis, readonly PresetNotch[]>>;
 
 /** A rotor's harmonics count up from the source id of its motor. */
-const MAIN_MOTOR_SOURCE = 10;
-const TAIL_MOTOR_SOURCE = 20;
+export const MAIN_MOTOR_SOURCE = 10;
+export const TAIL_MOTOR_SOURCE = 20;
 const CENTRE_UNITS_PER_RATIO = 10000;
 
 function definePreset(cyclic: readonly PresetNotch[], yaw: readonly PresetNotch[]): Preset {
@@ -109,6 +109,10 @@ const PRESETS_12_9: readonly Preset[] = [
     [[11, 80], [12, 40], [13, 80], [14, 80], [21, 50], [22, 40], MOTOR],
   ),
 ];
+
+export function isNotchTableKey(key: SettingKey): boolean {
+  return /^gyro_rpm_notch_(source|center|q)_/.test(key);
+}
 
 export function getNotchKeys(axis: NotchAxis, index: number): Record<keyof RpmNotch, SettingKey> {
   return {

@@ -43,6 +43,10 @@ export function listModeRows(values: SettingValues): { index: number; row: ModeR
   });
 }
 
+export function hasArmSwitch(values: SettingValues): boolean {
+  return listModeRows(values).some(({ row }) => row.mode_id === ARM_MODE_ID && isModeRowUsed(row));
+}
+
 /** Returns the columns that make a row active in one position of a switch. */
 export function getSwitchCells({ auxChannel, position }: SwitchChoice): Partial<ModeRow> {
   const { start, end } = POSITION_RANGES[position];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedListView } from '../../components/lists/PagedListView';
 import { ModelScreen } from '../../components/ModelScreen';
 import { EmptyState } from '../../components/StateViews';
-import { listUnitValues } from '../../domain/backup/planUndo';
+import { listUnitValues } from '../../domain/backup/listUnitValues';
 import { useHistoryEntries } from '../../state/backup/backupQueries';
 import { useSavedValues } from '../../state/edits/edits';
 import { useWriteLock } from '../../state/useWorkspace';

@@ -20,7 +20,7 @@ function removeComment(text: string): string {
 }
 
 /** The firmware ignores case. `gyro_1_i2cBus` and `gyro_2_i2cBus` are its only mixed-case names. */
-function normaliseName(name: string): string {
+function normalizeName(name: string): string {
   return name.toLowerCase().replace(/i2cbus$/, 'i2cBus');
 }
 
@@ -46,7 +46,7 @@ export class CliInterpreter {
     const isValid =
       name === undefined || valueText === undefined
         ? this.runCommand(removeComment(line.text).split(/\s+/))
-        : this.runSet(normaliseName(name), valueText);
+        : this.runSet(normalizeName(name), valueText);
     if (!isValid) throw createLineError(line);
   }
 

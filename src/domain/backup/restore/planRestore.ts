@@ -1,4 +1,5 @@
 import { difference, omitBy, partition } from 'es-toolkit';
+import { CUSTOM_PRESET, isNotchTableKey, PRESET_KEY } from '../../filters/rpmNotches';
 import type { LinkType } from '../../hardware';
 import { getSettingDef } from '../../settings/catalog';
 import { diffValues, parseAddressId } from '../../settings/settingValues';
@@ -11,7 +12,7 @@ import { convertValues } from './convertValues';
 import { planCliRestore, type CliPlan } from './planCliRestore';
 import { findProtection, isFromController, type BackupOrigin } from './protectedSettings';
 import { skipSettings, type SkippedSetting } from './skippedSetting';
-import { convertRotorflightRates, crossesRedesign } from './versionRules';
+import { crossesRedesign, hasRotorflightRates } from './versionRules';
 
 /** The id that leaves the CLI's settings and commands out. */
 export const CLI_GROUP_ID = 'cli';
@@ -37,8 +38,6 @@ export interface RestorePlan {
   readonly notes: readonly RestoreNote[];
 }
 
-const RPM_NOTCH_TABLE_KEY = /^gyro_rpm_notch_\w+\[/;
-
 function getOrigin({ source, current, isReplacement }: RestoreInput): BackupOrigin {
   if (isFromController(source, current.controllerUid)) return 'sameController';
   return isReplacement ? 'replacedController' : 'otherHelicopter';
@@ -46,10 +45,8 @@ function getOrigin({ source, current, isReplacement }: RestoreInput): BackupOrig
 
 /** An RPM filter preset fills the notch tables itself, and its content differs between versions. */
 export function omitDerivedValues(values: SettingValues): SettingValues {
-  if ((values.gyro_rpm_notch_preset ?? 0) === 0) return values;
-  return omitBy(values, (_value, addressId) =>
-    RPM_NOTCH_TABLE_KEY.test(addressId),
-  ) as SettingValues;
+  if ((values[PRESET_KEY] ?? CUSTOM_PRESET) === CUSTOM_PRESET) return values;
+  return omitBy(values, (_value, addressId) => isNotchTableKey(addressId)) as SettingValues;
 }
 
 /** The values that the controller cannot hold. Those at their default carry no information. */
@@ -79,8 +76,7 @@ function listNotes({ source, current }: RestoreInput, groups: readonly ChangeGro
   if (!crossesRedesign(source.apiVersion, current.apiVersion)) return [];
   const notes: RestoreNote[] = [];
   const hasGroup = (pageId: string) => groups.some((group) => group.pageId === pageId);
-  const hasRotorflightRates = Object.keys(convertRotorflightRates(source.values)).length > 0;
-  if (hasGroup('rates') && hasRotorflightRates) notes.push('ratesConverted');
+  if (hasGroup('rates') && hasRotorflightRates(source.values)) notes.push('ratesConverted');
   if (hasGroup('governor')) notes.push('governorRedesigned');
   return notes;
 }

@@ -1,5 +1,6 @@
 import { omit, range } from 'es-toolkit';
 import type { ApiVersion } from '../../apiVersion';
+import { getThrottleRange } from '../../radio/throttleRange';
 import { convertRates } from '../../rates/convertRates';
 import { getProfileValues, getRateProfile } from '../../rates/rateProfile';
 import { getCatalog } from '../../settings/catalog';
@@ -11,7 +12,6 @@ const BANKS = range(6);
 const BATTERY_PROFILES = range(6);
 const FINE_PRECOMP_PID_MODE = 4;
 const DEFAULT_PID_MODE = 3;
-const AUTOMATIC_THROTTLE_SHARE = 0.9;
 
 /** Between 2.2 and later versions, these keep their name but have no equivalent value. */
 const REDEFINED_KEYS = ['cyclic_ring', 'pid_process_denom', 'filter_process_denom'];
@@ -52,8 +52,12 @@ export function findRenamedOption(key: SettingKey, optionName: string): string |
   return RENAMED_OPTIONS[key]?.[optionName];
 }
 
+export function hasRotorflightRates(values: SettingValues): boolean {
+  return BANKS.some((bank) => getRateProfile(values, bank)?.type === 'ROTORFLIGHT');
+}
+
 /** 2.2 lacks the Rotorflight rates type. Actual rates come nearest to its curves. */
-export function convertRotorflightRates(values: SettingValues): SettingValues {
+function convertRotorflightRates(values: SettingValues): SettingValues {
   const entries = BANKS.flatMap((bank) => {
     const profile = getRateProfile(values, bank);
     if (profile?.type !== 'ROTORFLIGHT') return [];
@@ -64,14 +68,9 @@ export function convertRotorflightRates(values: SettingValues): SettingValues {
 
 /** From 2.3, an end of 0 follows from the stick's centre and deflection. 2.2 needs the pulse. */
 function resolveAutomaticThrottleRange(values: SettingValues): SettingValues {
-  const center = getNumber(values, 'rc_center');
-  const deflection = getNumber(values, 'rc_deflection');
-  if (center === undefined || deflection === undefined) return {};
-  const halfRange = Math.round(deflection * AUTOMATIC_THROTTLE_SHARE);
-  return {
-    ...(values.rc_min_throttle === 0 && { rc_min_throttle: center - halfRange }),
-    ...(values.rc_max_throttle === 0 && { rc_max_throttle: center + halfRange }),
-  };
+  const throttleRange = getThrottleRange(values);
+  if (!throttleRange) return {};
+  return { rc_min_throttle: throttleRange.minUs, rc_max_throttle: throttleRange.maxUs };
 }
 
 /** PID mode 4, which 2.2 lacks, counts this cutoff in 0.1 Hz instead of 1 Hz. */

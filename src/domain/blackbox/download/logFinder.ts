@@ -65,7 +65,9 @@ async function probeLog(
   for (let readOffset = offset; readOffset < end; readOffset += READ_BYTES) {
     const length = Math.min(READ_BYTES, lastFrame.offset - readOffset);
     bytes = concatBytes(bytes, await flash.readRange(readOffset, length));
-    const frame = findIntraCandidates(bytes, offset).find((c) => isInSameLog(c, sequence));
+    const frame = findIntraCandidates(bytes, offset).find((candidate) =>
+      isInSameLog(candidate, sequence),
+    );
     if (!frame) continue;
     const iterationCount = lastFrame.iteration - frame.iteration;
     return {

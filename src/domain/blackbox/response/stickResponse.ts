@@ -110,6 +110,10 @@ async function measureWindows(
   return windows;
 }
 
+function sumErrors(windows: readonly { errorSum: number }[]): number {
+  return sumBy(windows, ({ errorSum }) => errorSum);
+}
+
 /** Finds the best lag, and drops the windows that fit far worse, such as gusts and touchdowns. */
 async function measureTracking(
   signals: AxisSignals,
@@ -122,7 +126,7 @@ async function measureTracking(
   let windows = await measureWindows(signals, starts, size, lag, yieldIfDue);
   for (const candidateLag of range(lagStep, getMaxLag(signals) + 1, lagStep)) {
     const candidate = await measureWindows(signals, starts, size, candidateLag, yieldIfDue);
-    if (sumBy(candidate, (w) => w.errorSum) >= sumBy(windows, (w) => w.errorSum)) continue;
+    if (sumErrors(candidate) >= sumErrors(windows)) continue;
     lag = candidateLag;
     windows = candidate;
   }
@@ -131,7 +135,7 @@ async function measureTracking(
   const meanError = mean(errors);
   const deviation = Math.sqrt(meanBy(errors, (error) => (error - meanError) ** 2));
   const maxError = meanError + OUTLIER_DEVIATION_COUNT * deviation;
-  const errorRatio = sumBy(windows, (w) => w.errorSum) / sumBy(windows, (w) => w.setpointSum);
+  const errorRatio = sumErrors(windows) / sumBy(windows, ({ setpointSum }) => setpointSum);
   return {
     lagMs: (1000 * lag) / signals.sampleRateHz,
     trackingErrorPercent: 100 * Math.sqrt(errorRatio),

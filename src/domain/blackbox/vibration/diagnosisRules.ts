@@ -11,7 +11,7 @@ import {
   proposeRpmFilter,
   proposeStaticNotch,
 } from './proposals';
-import { isLineNotched, listFlownSources, listPresetSources, PRESETS } from './rpmNotches';
+import { isLineNotched, listFlownSources, listPresetSources, PRESETS } from './notchCoverage';
 import type { Spectrum } from './spectrum';
 import type { Verdict } from './verdict';
 
@@ -67,7 +67,9 @@ const findDisabledRpmFilter: Rule = ({ header, values, passingPeaks }) => {
 
 const findFadedNotch: Rule = ({ values, spectra, passingPeaks }) => {
   const fadeHz = NOTCH_FADE_RATIO * (getNumber(values, 'gyro_rpm_notch_min_hz') ?? 0);
-  const peak = passingPeaks.find((p) => isMainHarmonic(p, 1) && p.frequencyHz < fadeHz);
+  const peak = passingPeaks.find(
+    (candidate) => isMainHarmonic(candidate, 1) && candidate.frequencyHz < fadeHz,
+  );
   const lowestRpm = Math.min(...spectra.map(({ headSpeedRpm }) => headSpeedRpm ?? Infinity));
   return peak && { kind: 'lowerNotchMinimum', peak, ...proposeNotchMinimum(values, lowestRpm) };
 };

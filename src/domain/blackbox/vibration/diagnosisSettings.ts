@@ -1,4 +1,5 @@
 import type { ApiVersion } from '../../apiVersion';
+import { getGearKeys } from '../../power/gearing';
 import { getCatalog } from '../../settings/catalog';
 import type { SettingAddress } from '../../settings/settingValues';
 import type { LogHeader } from '../decoder/logHeader';
@@ -6,10 +7,8 @@ import { getHeaderFilterSettings } from '../headerSettings';
 
 /** What a log lacks: the drive train, and the source of the head speed. */
 const DRIVE_KEYS = [
-  'main_rotor_gear_ratio[0]',
-  'main_rotor_gear_ratio[1]',
-  'tail_rotor_gear_ratio[0]',
-  'tail_rotor_gear_ratio[1]',
+  ...getGearKeys('main'),
+  ...getGearKeys('tail'),
   'tail_rotor_mode',
   'dshot_bidir',
   'feature.FREQ_SENSOR',

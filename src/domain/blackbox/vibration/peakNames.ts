@@ -1,5 +1,6 @@
 import { orderBy } from 'es-toolkit';
 
+import { getGearRatio } from '../../power/gearing';
 import { getNumber, type SettingValues } from '../../settings/settingValues';
 import { AXES, type Axis } from '../flight';
 import type { Peak } from './peaks';
@@ -43,16 +44,10 @@ export interface NamedPeak extends Peak {
   readonly lines: readonly RotorLine[];
 }
 
-function getGearOrder(values: SettingValues, key: string): number | null {
-  const first = getNumber(values, `${key}[0]`);
-  const second = getNumber(values, `${key}[1]`);
-  return first && second ? second / first : null;
-}
-
 /** Null for a motorised tail, and for the default ratio of 1:1, which no driven tail has. */
 export function getDrivenTailOrder(values: SettingValues): number | null {
   const isDriven = (getNumber(values, 'tail_rotor_mode') ?? DRIVEN_TAIL_MODE) === DRIVEN_TAIL_MODE;
-  const order = getGearOrder(values, 'tail_rotor_gear_ratio');
+  const order = getGearRatio(values, 'tail') ?? null;
   return isDriven && order !== 1 ? order : null;
 }
 
@@ -67,7 +62,7 @@ function matchLines(peak: Peak, spectrum: Spectrum, values: SettingValues): Roto
   const fundamentalsHz = {
     main: rotorHz,
     tail: tailOrder === null ? (tailSpeedRpm ?? 0) / 60 : rotorHz * tailOrder,
-    motor: rotorHz * (getGearOrder(values, 'main_rotor_gear_ratio') ?? 0),
+    motor: rotorHz * (getGearRatio(values, 'main') ?? 0),
   };
 
   const matches = HARMONICS_BY_LIKELIHOOD.flatMap(([part, harmonics]) =>

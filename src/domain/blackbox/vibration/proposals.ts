@@ -1,11 +1,12 @@
 import { clamp } from 'es-toolkit';
 
+import { CUSTOM_PRESET } from '../../filters/rpmNotches';
 import { getNumber, type SettingKey, type SettingValues } from '../../settings/settingValues';
 import { getHeaderNumbers, type LogHeader } from '../decoder/logHeader';
-import { CUSTOM_PRESET, type Preset } from './rpmNotches';
+import { HEADER_FEATURE_BITS } from '../headerSettings';
+import type { Preset } from './notchCoverage';
 import type { Proposal, WithheldReason } from './verdict';
 
-const FREQUENCY_SENSOR_FEATURE_BIT = 28;
 const MEDIUM_PRESET = 2;
 const HIGHEST_PRESET = 3;
 const MIN_RPM_NOTCH_HZ = 10;
@@ -49,7 +50,8 @@ export function isRpmFilterEnabled(values: SettingValues): boolean {
 function hasFastRpmSource(header: LogHeader, values: SettingValues): boolean {
   const [features = 0] = getHeaderNumbers(header, 'features');
   const frequencySensor =
-    getNumber(values, 'feature.FREQ_SENSOR') ?? (features >>> FREQUENCY_SENSOR_FEATURE_BIT) & 1;
+    getNumber(values, 'feature.FREQ_SENSOR') ??
+    (features >>> HEADER_FEATURE_BITS['feature.FREQ_SENSOR']) & 1;
   const dshot = getNumber(values, 'dshot_bidir') ?? getHeaderNumbers(header, 'dshot_bidir')[0];
   return frequencySensor === 1 || dshot === 1;
 }

@@ -1,18 +1,14 @@
 import { uniq } from 'es-toolkit';
 
-import { listPresetNotches } from '../../filters/rpmNotches';
+import { listPresetNotches, MAIN_MOTOR_SOURCE, TAIL_MOTOR_SOURCE } from '../../filters/rpmNotches';
 import { getHeaderNumbers, type LogHeader } from '../decoder/logHeader';
 import type { Axis } from '../flight';
 import type { RotorLine } from './peakNames';
 
-export const CUSTOM_PRESET = 0;
 export const PRESETS = [1, 2, 3] as const;
 
 export type Preset = (typeof PRESETS)[number];
 
-/** Notch source ids: the motor is 10, and the rotors' harmonics count up from 11 and 21. */
-const MOTOR_SOURCE = 10;
-const TAIL_SOURCE_BASE = 20;
 const MAX_NOTCH_HARMONIC = 8;
 
 /** Rotorflight 2.2 reports firmware 4.5. */
@@ -37,7 +33,7 @@ export function isLineNotched(
   { part, harmonic }: Pick<RotorLine, 'part' | 'harmonic'>,
   sources: readonly number[],
 ): boolean {
-  if (part === 'motor') return harmonic === 1 && sources.includes(MOTOR_SOURCE);
-  const base = part === 'main' ? MOTOR_SOURCE : TAIL_SOURCE_BASE;
+  if (part === 'motor') return harmonic === 1 && sources.includes(MAIN_MOTOR_SOURCE);
+  const base = part === 'main' ? MAIN_MOTOR_SOURCE : TAIL_MOTOR_SOURCE;
   return harmonic <= MAX_NOTCH_HARMONIC && sources.includes(base + harmonic);
 }
