@@ -22,6 +22,14 @@ test.each(['1950', '1,950', '1.950', '1 950', "1'950", '1,950 RPM', '+1950', '1.
   },
 );
 
+test.each([
+  ['Arabic', '-٥٫٥'],
+  ['Persian', '-۵٫۵'],
+  ['full-width', '－５．５'],
+])('reads the %s digits of a keyboard', (_script, text) => {
+  expect(parseTypedNumber(text, angleField)).toEqual({ status: 'valid', value: -5.5 });
+});
+
 test('reads three decimals as a fraction when only the fraction is in range', () => {
   expect(parseTypedNumber('1,950', angleField)).toEqual({ status: 'valid', value: 1.95 });
 });

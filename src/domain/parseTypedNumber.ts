@@ -11,7 +11,10 @@ export type ParsedNumber =
   | { readonly status: 'empty' | 'invalid' }
   | { readonly status: 'ambiguous'; readonly decimalValue: number; readonly groupedValue: number };
 
-const MINUS_SIGNS = /[\u2010-\u2015\u2212]/g;
+const MINUS_SIGNS = /[\u2010-\u2015\u2212\uff0d]/g;
+/** Arabic, Persian and full-width digits. The low four bits of each code are its value. */
+const LOCAL_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
+const LOCAL_DECIMAL_SEPARATORS = /[\u066b\uff0c\uff0e]/g;
 const SIGN_AND_DIGITS = /^([+-]?)\s*(.*)$/;
 const DECIMAL_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
 
@@ -21,6 +24,13 @@ const GROUPED_NUMBER = /^([1-9]\d{0,2}([.,'’\s])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,
 function removeUnit(text: string, unit: string): string {
   const hasUnit = unit !== '' && text.toLowerCase().endsWith(unit.toLowerCase());
   return hasUnit ? text.slice(0, -unit.length).trim() : text;
+}
+
+function convertToAscii(text: string): string {
+  return text
+    .replace(MINUS_SIGNS, '-')
+    .replace(LOCAL_DECIMAL_SEPARATORS, '.')
+    .replace(LOCAL_DIGITS, (digit) => String(digit.charCodeAt(0) & 0xf));
 }
 
 function parseAsDecimal(digits: string): number | undefined {
@@ -54,7 +64,7 @@ export function parseTypedNumber(text: string, field: NumberField): ParsedNumber
   const trimmedText = text.trim();
   if (trimmedText === '') return { status: 'empty' };
 
-  const numberText = removeUnit(trimmedText, field.unit).replace(MINUS_SIGNS, '-');
+  const numberText = convertToAscii(removeUnit(trimmedText, field.unit));
   const [, sign, digits = ''] = SIGN_AND_DIGITS.exec(numberText) ?? [];
   const applySign = (value: number) => (sign === '-' && value !== 0 ? -value : value);
   const decimalValue = parseAsDecimal(digits);
