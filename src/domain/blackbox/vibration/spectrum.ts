@@ -123,7 +123,8 @@ async function computeSpectrum(
     binWidthHz,
     segmentCount: starts.length,
     headSpeedRpm,
-    tailSpeedRpm: tailSpeed ? meanBy(starts, (start) => tailSpeed[start] ?? 0) : null,
+    // A small tail motor exceeds the column's signed range; the firmware's value is unsigned.
+    tailSpeedRpm: tailSpeed ? meanBy(starts, (start) => (tailSpeed[start] ?? 0) & 0xffff) : null,
     axes: {
       roll: await computeAxis('roll'),
       pitch: await computeAxis('pitch'),
