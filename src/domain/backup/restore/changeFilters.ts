@@ -27,10 +27,11 @@ interface ChangeFilter {
   ) => readonly SettingChange[];
 }
 
-/** A table row, the channel map or a bank's curves are written whole or not at all. */
+/** A table row, a gear ratio, the channel map and a bank's curves are written whole or not at all. */
 function getUnitId(address: SettingAddress): string {
   if (RATE_PROFILE_KEYS.includes(address.key)) return formatAddressId({ ...address, key: 'rates' });
-  return address.key.includes('.') ? getRowId(address.key) : formatAddressId(address);
+  const isPartOfRow = /\.|_gear_ratio\[/.test(address.key);
+  return isPartOfRow ? getRowId(address.key) : formatAddressId(address);
 }
 
 function findUnsupportedChanges(changes: readonly SettingChange[], context: FilterContext) {

@@ -109,6 +109,12 @@ test('one invalid cell keeps its whole row', () => {
   expect(listChangedIds(plan)).toEqual([]);
 });
 
+test('one invalid tooth count keeps the whole gear ratio', () => {
+  const values = { 'main_rotor_gear_ratio[0]': 12, 'main_rotor_gear_ratio[1]': 0 };
+
+  expect(listChangedIds(createPlan({ values }))).toEqual([]);
+});
+
 test('another rates type is not written without all of its numbers', () => {
   const source = createBackupContent({ values: { 'rates_type@0': 4, 'roll_rc_rate@0': 18 } });
 
