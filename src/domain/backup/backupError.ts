@@ -9,6 +9,7 @@ type BackupErrorCode =
   | 'backupFileDamaged'
   | 'backupFileTooNew'
   | 'backupFileNoVersion'
+  | 'backupFileNoSettings'
   | 'backupLineInvalid'
   | 'backupNotFound'
   | 'cliCaptureIncomplete';

@@ -38,7 +38,7 @@ const backupFileSchema = z.object({
   firmwareVersion: z.string().regex(/^\d+\.\d+$/),
   apiVersion: z.enum(API_VERSIONS),
   gaps: z.array(z.enum(BACKUP_GAPS)),
-  values: z.record(addressIdSchema, z.union([z.int(), z.string()])),
+  values: z.record(addressIdSchema, z.union([z.int(), singleLineSchema])),
   cliSettings: z.record(addressIdSchema, singleLineSchema),
   cliCommands: z.array(singleLineSchema.refine(isOpaqueCommand)),
   activeBanks: z.object({ pid: bankSchema, rate: bankSchema }),

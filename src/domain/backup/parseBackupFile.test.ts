@@ -54,6 +54,20 @@ describe('CLI text', () => {
     expect((await parseText(text)).content.gaps).toEqual(['unlistedSettings']);
   });
 
+  test('a diff all without its "defaults" line does not pass for a whole dump', async () => {
+    const { content } = await parseText(DIFF_TEXT.replace('defaults nosave', ''));
+
+    expect(content.gaps).toEqual(['unlistedSettings']);
+  });
+
+  test('a few lines between a header and "save" imply no mixer rules', async () => {
+    const header = DIFF_TEXT.split('\n')[1];
+
+    const { content } = await parseText(`${header}\nset roll_p_gain = 60\nsave`);
+
+    expect(content.values).toEqual({ 'roll_p_gain@0': 60 });
+  });
+
   test.each([
     ['CRLF line ends', DIFF_TEXT.replaceAll('\n', '\r\n')],
     ['a byte order mark', `\uFEFF${DIFF_TEXT}`],
@@ -107,6 +121,11 @@ test.each([
     'backupFileCutOff',
   ],
   [
+    'a preset with no checked option',
+    '#$ FIRMWARE_VERSION: 4.6\n#$ OPTION BEGIN (UNCHECKED): A\nset roll_p_gain = 60\n#$ OPTION END',
+    'backupFileNoSettings',
+  ],
+  [
     'a row with a missing column',
     DIFF_TEXT.replace('250 250 333 0 0', '250 250'),
     'backupLineInvalid',
@@ -126,6 +145,11 @@ test.each([
   [
     'a stored command that runs a motor',
     JSON_TEXT.replace('beeper GYRO_CALIBRATED', 'motor 1 1500'),
+    'backupFileDamaged',
+  ],
+  [
+    'a line break in the craft name',
+    JSON_TEXT.replace('"name": "Demo 580"', '"name": "Demo\\nmotor 1 1500"'),
     'backupFileDamaged',
   ],
   [

@@ -11,6 +11,8 @@ export const backupErrors = {
   backupFileTooNew: 'That backup was made by a newer Swashlink. Update the app to open it.',
   backupFileNoVersion:
     'That text does not say which firmware it is for. Save the whole “diff all”, including the “# Rotorflight” line at the top.',
+  backupFileNoSettings:
+    'That file sets nothing. If it is a preset, change UNCHECKED to CHECKED for the options you want.',
   backupLineInvalid:
     'Line {{lineNumber}} of that file cannot be read: “{{text}}”. Correct it, or save the file again.',
   backupNotFound: 'That backup has been deleted.',

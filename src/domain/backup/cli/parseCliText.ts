@@ -1,6 +1,6 @@
 import { omitBy, pickBy } from 'es-toolkit';
 import { API_VERSIONS, type ApiVersion } from '../../apiVersion';
-import { getDefaultValues } from '../../settings/catalog';
+import { getCatalog, getDefaultValues } from '../../settings/catalog';
 import type { SettingValues } from '../../settings/settingValues';
 import { BACKUP_GAPS, type BackupContent, type BackupGap } from '../backup';
 import { isBusServoKey } from '../settingRows';
@@ -16,9 +16,18 @@ function findComment({ lines }: CliScript, comment: string): string | undefined 
   return lines.map((line) => line.text.toLowerCase()).find((text) => text.startsWith(comment));
 }
 
-function listGaps(script: CliScript, isDiff: boolean): BackupGap[] {
+/** A few lines or an edited diff can end with `save` too, but a dump lists most global names. */
+function isWholeDump({ kind, apiVersion }: CliScript, listedValues: SettingValues): boolean {
+  if (kind !== 'all' || apiVersion === undefined) return false;
+  const globalKeys = [...getCatalog(apiVersion).values()]
+    .filter(({ key, bankKind }) => bankKind === null && /^\w+$/.test(key))
+    .map(({ key }) => key);
+  return globalKeys.filter((key) => key in listedValues).length > globalKeys.length / 2;
+}
+
+function listGaps(script: CliScript, listedValues: SettingValues, isDiff: boolean): BackupGap[] {
   const gapsComment = findComment(script, GAPS_COMMENT) ?? '';
-  const isWhole = isDiff ? script.apiVersion !== undefined : script.kind === 'all';
+  const isWhole = isDiff ? script.apiVersion !== undefined : isWholeDump(script, listedValues);
   return BACKUP_GAPS.filter(
     (gap) =>
       gapsComment.includes(gap.toLowerCase()) ||
@@ -52,7 +61,7 @@ export function parseCliText(text: string): BackupContent {
 
   const isDiff =
     interpreter.hasResetToDefaults || findComment(script, IMPLIED_DEFAULTS_COMMENT) !== undefined;
-  const gaps = listGaps(script, isDiff);
+  const gaps = listGaps(script, interpreter.values, isDiff);
   const unlistedValues = omitBy(
     getUnlistedValues(script, isDiff, gaps),
     (_value, addressId) =>
