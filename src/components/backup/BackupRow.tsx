@@ -1,8 +1,8 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { isPartialBackup, type BackupKind, type BackupSummary } from '../../domain/backup/backup';
 import { formatBackupDetails } from '../../i18n/backupText';
 import { useServices } from '../../state/useAppState';
-import { Chip } from '../Chip';
 import type { IconName } from '../Icon';
 import { ListRow } from '../ListRow';
 
@@ -26,19 +26,18 @@ interface BackupRowProps {
 export function BackupRow({ backup, title, description, icon, onPress }: BackupRowProps) {
   const { t } = useTranslation();
   const details = formatBackupDetails(backup, useServices().clock.getTimeMs());
-  const subtitle = description === undefined ? details : `${description}\n${details}`;
   const isPartial = isPartialBackup(backup);
+  const firstLine = compact([isPartial && t('backups.partial'), description]).join(' · ');
+  const subtitle = compact([firstLine, details]).join('\n');
 
   return (
     <ListRow
       aria-label={title}
-      aria-valuetext={isPartial ? `${t('backups.partial')}, ${subtitle}` : subtitle}
-      icon={icon ?? KIND_ICONS[backup.kind]}
+      aria-valuetext={subtitle}
+      icon={isPartial ? 'circle-half-full' : (icon ?? KIND_ICONS[backup.kind])}
+      iconColor={isPartial ? 'warning' : 'accent'}
       title={title}
       subtitle={subtitle}
-      trailing={
-        isPartial ? <Chip label={t('backups.partial')} color="warning" isOnCard /> : undefined
-      }
       onPress={onPress}
     />
   );

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { dismissUnfinishedRestore } from '../../state/backup/backupActions';
 import { useHasUnfinishedRestore } from '../../state/backup/backupQueries';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
-import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
-import { Row, Stack } from '../Stack';
+import { NoticeCard } from '../NoticeCard';
+import { Row } from '../Stack';
 import { showErrorToast } from '../toast';
 
 /** Offers the ways out of an interrupted restore. Renders nothing if there is none. */
@@ -27,17 +27,17 @@ export function UnfinishedRestoreCard() {
   }
 
   return (
-    <Stack>
-      <Banner
-        tone="danger"
-        title={t('backups.unfinished.title')}
-        message={t('backups.unfinished.message')}
-      />
+    <NoticeCard
+      icon="alert-octagon"
+      color="danger"
+      title={t('backups.unfinished.title')}
+      message={t('backups.unfinished.message')}
+    >
       <Row isWrapping>
         {(['rollBack', 'finish'] as const).map((kind) => (
           <Button
             key={kind}
-            variant="secondary"
+            variant={kind === 'rollBack' ? 'primary' : 'secondary'}
             label={t(`backups.unfinished.${kind}`)}
             isFlexible
             isDisabled={isLocked}
@@ -46,7 +46,7 @@ export function UnfinishedRestoreCard() {
         ))}
       </Row>
       <Button
-        variant="text"
+        variant="danger"
         label={t('backups.unfinished.dismiss')}
         onPress={() => setChoice('dismiss')}
       />
@@ -67,6 +67,6 @@ export function UnfinishedRestoreCard() {
         onConfirm={confirmChoice}
         onCancel={() => setChoice(null)}
       />
-    </Stack>
+    </NoticeCard>
   );
 }

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
-import { FlatList, type ListRenderItem } from 'react-native';
+import type { ListRenderItem } from 'react-native';
 import { describeError } from '../../i18n/describeError';
 import type { PagedList } from '../../state/useStoredData';
-import { screenContentStyle } from '../Screen';
 import { ErrorState, LoadingState } from '../StateViews';
-
-/** The default of 21 keeps over a hundred rows mounted, and each reload renders them all. */
-const WINDOW_SCREEN_COUNT = 5;
+import { ScreenList } from './ScreenList';
 
 interface PagedListViewProps<Item> {
   readonly list: PagedList<Item>;
@@ -16,7 +13,7 @@ interface PagedListViewProps<Item> {
   readonly renderItem: ListRenderItem<Item>;
 }
 
-/** The body of a screen: a virtualised list with its loading, empty and error states. */
+/** A `ScreenList` that loads page by page, with its loading, empty and error states. */
 export function PagedListView<Item extends { readonly id: string }>({
   list: { items, failure, loadMore, retry },
   loadingMessage,
@@ -26,14 +23,11 @@ export function PagedListView<Item extends { readonly id: string }>({
 }: PagedListViewProps<Item>) {
   if (failure) return <ErrorState message={describeError(failure.error)} onRetry={retry} />;
   return (
-    <FlatList
+    <ScreenList
       data={items}
-      keyExtractor={(item) => item.id}
       renderItem={renderItem}
-      contentContainerStyle={screenContentStyle}
       ListHeaderComponent={header}
       ListEmptyComponent={items ? emptyState : <LoadingState message={loadingMessage} />}
-      windowSize={WINDOW_SCREEN_COUNT}
       onEndReached={loadMore}
     />
   );

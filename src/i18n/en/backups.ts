@@ -3,13 +3,14 @@ export const backups = {
   tile: { latest: 'Backed up {{day}}', running: 'Backing up…', none: 'No whole backup yet' },
   backUpNow: 'Back up now',
   import: 'Import',
+  importFile: 'Import a file',
   loading: 'Loading backups…',
   empty: {
     title: 'No backups yet',
-    message:
-      'Swashlink backs up by itself once a day when you connect. You can also back up now, or import a file.',
+    message: 'Back up now, or import a Swashlink backup or a “diff all” text.',
   },
-  demo: 'Demo backups end with the demo. Export one to keep it.',
+  schedule: 'Backs up once a day when you connect.',
+  demo: 'Export a demo backup to keep it.',
   kinds: {
     automatic: 'Automatic backup',
     manual: 'Manual backup',
@@ -29,9 +30,9 @@ export const backups = {
   done: 'Backup saved',
   failed: 'Backup incomplete — nothing was saved',
   usb: {
-    title: 'Include the command-line settings?',
+    title: 'Back up everything?',
     message:
-      'Over USB a backup can also hold the settings that only the command line reaches, and the pins. Reading them restarts the flight controller, and the servos can move as it does.',
+      'Over USB a backup can also hold the pins and rare settings. Reading them restarts the flight controller, so the servos can move.',
     everything: 'Back up everything and restart',
     withoutRestart: 'Back up without a restart',
   },
@@ -57,7 +58,7 @@ export const backups = {
   export: 'Export',
   formats: {
     json: { title: 'Swashlink backup', hint: 'To keep, or for another phone' },
-    diff: { title: 'CLI text (diff all)', hint: 'What differs from the defaults, to share' },
+    diff: { title: 'CLI text (diff all)', hint: 'Only what differs from the defaults' },
     dump: { title: 'CLI text (dump all)', hint: 'Every value, for the Configurator' },
   },
   diffNeedsWhole: 'Needs a whole backup',
@@ -68,6 +69,7 @@ export const backups = {
   deleteMessage: 'The backup from {{moment}} is removed from this phone. This cannot be undone.',
   keep: 'Keep it',
   deleted: 'Backup deleted',
+  bank: 'Bank {{bank}}',
   pageAndBank: '{{page}} · bank {{bank}}',
   changeCount_one: '{{count}} change',
   changeCount_other: '{{count}} changes',

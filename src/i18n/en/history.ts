@@ -4,7 +4,7 @@ export const history = {
   empty: {
     title: 'No changes yet',
     message:
-      'Every change appears here with its old value, so you can undo it. So do changes made on the transmitter or a computer, the next time you connect.',
+      'Every change appears here so that you can undo it, even one made on the transmitter or a computer.',
   },
   sources: {
     save: 'Saved',
@@ -20,14 +20,15 @@ export const history = {
   },
   externalMoment: 'Found {{moment}}',
   otherFirmware: 'Made on another firmware version, so it cannot be undone.',
-  commandLine:
-    'Written through the command line. To take it back, restore the backup made before this restore, over USB.',
+  commandLine: 'To take this back, restore the backup from just before it, over USB.',
   undo: 'Undo',
   alreadyUndone: 'These values are already back where they were',
   undoTitle: 'Undo this change?',
+  valueCount_one: '{{count}} value goes back',
+  valueCount_other: '{{count}} values go back',
   changedSince: {
     title: 'Changed again since',
-    message: 'Undoing also discards the later change of: {{names}}.',
+    message: 'Your later change to {{names}} is undone too.',
   },
   confirmUndo: 'Undo now',
   confirmUndoAnyway: 'Undo anyway',

@@ -40,11 +40,9 @@ export function BackupNotices() {
           action={{ label: t('common.close'), onPress: () => store.setState({ failure: null }) }}
         />
       )}
-      {openModel.model.isDemo && (
-        <Text variant="caption" color="textSecondary">
-          {t('backups.demo')}
-        </Text>
-      )}
+      <Text variant="caption" color="textSecondary">
+        {t(openModel.model.isDemo ? 'backups.demo' : 'backups.schedule')}
+      </Text>
     </Stack>
   );
 }

@@ -42,8 +42,9 @@ export function BackupSheet({ backup, onClose }: BackupSheetProps) {
     navigation.navigate('Comparison', { backupId });
   }
 
-  function submitName(name: string) {
-    renameBackup(openModel, backupId, name).then(onClose, showErrorToast);
+  async function submitName(name: string) {
+    await renameBackup(openModel, backupId, name);
+    onClose();
   }
 
   function confirmDeletion() {
@@ -86,7 +87,6 @@ export function BackupSheet({ backup, onClose }: BackupSheetProps) {
         label={t('backups.nameLabel')}
         initialValue={title}
         maxLength={MAX_BACKUP_NAME_LENGTH}
-        submitLabel={t('common.save')}
         onSubmit={submitName}
         onCancel={onClose}
       />

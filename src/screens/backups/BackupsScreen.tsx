@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackupRow } from '../../components/backup/BackupRow';
-import { PagedListView } from '../../components/lists/PagedListView';
 import { useBackupImport } from '../../components/backup/useBackupImport';
-import { Button } from '../../components/Button';
-import { ModelScreen } from '../../components/ModelScreen';
+import { ImportListScreen } from '../../components/lists/ImportListScreen';
+import { PagedListView } from '../../components/lists/PagedListView';
 import { EmptyState } from '../../components/StateViews';
-import { Toolbar } from '../../components/Toolbar';
 import type { BackupSummary } from '../../domain/backup/backup';
 import { getBackupTitle } from '../../i18n/backupText';
 import { useBackups } from '../../state/backup/backupQueries';
@@ -18,28 +16,17 @@ export function BackupsScreen() {
   const { t } = useTranslation();
   const backups = useBackups();
   const [selectedBackup, setSelectedBackup] = useState<BackupSummary | null>(null);
-  const { startImport, isImporting, errorBanner } = useBackupImport(setSelectedBackup);
+  const fileImport = useBackupImport(setSelectedBackup);
 
   function describeOrigin({ kind, modelName }: BackupSummary) {
     return kind === 'imported' && modelName ? t('backups.from', { name: modelName }) : undefined;
   }
 
   return (
-    <ModelScreen
+    <ImportListScreen
       title={t('backups.title')}
-      isScrollable={false}
-      pinned={errorBanner}
-      toolbar={
-        <Toolbar>
-          <Button
-            variant="secondary"
-            label={t('backups.import')}
-            isBusy={isImporting}
-            onPress={startImport}
-          />
-          <BackUpNowButton />
-        </Toolbar>
-      }
+      fileImport={fileImport}
+      action={<BackUpNowButton />}
     >
       <PagedListView
         list={backups}
@@ -64,6 +51,6 @@ export function BackupsScreen() {
       {selectedBackup && (
         <BackupSheet backup={selectedBackup} onClose={() => setSelectedBackup(null)} />
       )}
-    </ModelScreen>
+    </ImportListScreen>
   );
 }

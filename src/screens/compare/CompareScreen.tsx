@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { BackupRow } from '../../components/backup/BackupRow';
-import { PagedListView } from '../../components/lists/PagedListView';
 import { useBackupImport } from '../../components/backup/useBackupImport';
-import { Button } from '../../components/Button';
-import { ModelScreen } from '../../components/ModelScreen';
+import { ImportListScreen } from '../../components/lists/ImportListScreen';
+import { PagedListView } from '../../components/lists/PagedListView';
 import { Section } from '../../components/Section';
 import { EmptyState } from '../../components/StateViews';
-import { Toolbar } from '../../components/Toolbar';
 import type { BackupSummary } from '../../domain/backup/backup';
 import { getBackupTitle } from '../../i18n/backupText';
 import type { ScreenProps } from '../../navigation/routes';
@@ -21,26 +19,10 @@ export function CompareScreen({ navigation }: ScreenProps<'Compare'>) {
   const backups = useForeignBackups();
   const openComparison = ({ id }: BackupSummary) =>
     navigation.navigate('Comparison', { backupId: id });
-  const { startImport, isImporting, errorBanner } = useBackupImport(openComparison);
+  const fileImport = useBackupImport(openComparison);
 
   return (
-    <ModelScreen
-      title={t('compare.title')}
-      isScrollable={false}
-      pinned={errorBanner}
-      toolbar={
-        <Toolbar>
-          <Button
-            variant="secondary"
-            icon="file-import-outline"
-            label={t('compare.importFile')}
-            isFlexible
-            isBusy={isImporting}
-            onPress={startImport}
-          />
-        </Toolbar>
-      }
-    >
+    <ImportListScreen title={t('compare.title')} fileImport={fileImport}>
       <PagedListView
         list={backups}
         loadingMessage={t('backups.loading')}
@@ -66,6 +48,6 @@ export function CompareScreen({ navigation }: ScreenProps<'Compare'>) {
           />
         )}
       />
-    </ModelScreen>
+    </ImportListScreen>
   );
 }

@@ -1,49 +1,37 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Accordion } from '../../components/Accordion';
+import { ComparisonTable, type ComparisonColumn } from '../../components/lists/ComparisonTable';
 import type { ChangeGroup } from '../../domain/backup/changeGroups';
 import { getGroupHeading } from '../../i18n/backupText';
 import { describeChange, type ChangeContext } from '../../i18n/describeChange';
-import { TableHeading, TableRow, type ColumnNames } from './ComparisonTable';
-
-const INITIAL_ROW_COUNT = 8;
 
 interface DifferenceCardProps {
   readonly group: ChangeGroup;
-  readonly names: ColumnNames;
+  readonly columns: readonly ComparisonColumn[];
   readonly context: ChangeContext;
+  readonly isInitiallyExpanded: boolean;
 }
 
-export function DifferenceCard({ group, names, context }: DifferenceCardProps) {
+export function DifferenceCard({
+  group,
+  columns,
+  context,
+  isInitiallyExpanded,
+}: DifferenceCardProps) {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const { changes } = group;
-  const visibleChanges = isExpanded ? changes : changes.slice(0, INITIAL_ROW_COUNT);
+  const rows = group.changes.map((change) => {
+    const { label, term, oldText, newText } = describeChange(change, context);
+    return { label, term, texts: [oldText, newText] };
+  });
 
   return (
-    <Card>
-      <TableHeading title={getGroupHeading(group)} names={names} />
-      {visibleChanges.map((change) => {
-        const { label, term, oldText, newText } = describeChange(change, context);
-        return (
-          <TableRow
-            key={change.key}
-            label={label}
-            detail={`(${term})`}
-            names={names}
-            ownText={oldText}
-            otherText={newText}
-          />
-        );
-      })}
-      {visibleChanges.length < changes.length && (
-        <Button
-          variant="text"
-          label={t('settingsPage.changeList.showAll', { count: changes.length })}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-    </Card>
+    <Accordion
+      variant="card"
+      title={getGroupHeading(group)}
+      subtitle={t('compare.differenceCount', { count: rows.length })}
+      isInitiallyExpanded={isInitiallyExpanded}
+    >
+      <ComparisonTable columns={columns} rows={rows} />
+    </Accordion>
   );
 }

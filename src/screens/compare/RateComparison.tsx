@@ -1,13 +1,13 @@
+import { upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { RatesChart } from '../../components/charts/RatesChart';
+import { ComparisonTable } from '../../components/lists/ComparisonTable';
 import { Text } from '../../components/Text';
 import { computeAxisOutput } from '../../domain/rates/rateCurve';
 import { RATE_AXES, type RateProfile } from '../../domain/rates/rateProfile';
 import { getOptionText } from '../../i18n/optionText';
 import { formatAxisOutput } from '../../i18n/rateText';
-import { getPageTitle } from '../../i18n/settingText';
-import { TableHeading, TableRow, type ColumnNames } from './ComparisonTable';
 
 const STICK_POSITIONS = [
   { id: 'full', stick: 1 },
@@ -15,19 +15,35 @@ const STICK_POSITIONS = [
 ] as const;
 
 interface RateComparisonProps {
-  readonly names: ColumnNames;
+  readonly ownName: string;
+  readonly otherName: string;
   /** Undefined if the rates type or one of its numbers is missing. */
   readonly ownProfile: RateProfile | undefined;
   readonly otherProfile: RateProfile | undefined;
 }
 
 /** One bank's curves in one chart, and their values side by side. */
-export function RateComparison({ names, ownProfile, otherProfile }: RateComparisonProps) {
+export function RateComparison({
+  ownName,
+  otherName,
+  ownProfile,
+  otherProfile,
+}: RateComparisonProps) {
   const { t } = useTranslation();
-  const getTexts = (format: (profile: RateProfile) => string) => ({
-    ownText: ownProfile && format(ownProfile),
-    otherText: otherProfile && format(otherProfile),
-  });
+  const formatTexts = (format: (profile: RateProfile) => string) =>
+    [ownProfile, otherProfile].map((profile) => (profile ? format(profile) : null));
+  const typeRow = {
+    label: t('compare.ratesType'),
+    texts: formatTexts(({ type }) => getOptionText('ratesType', type)),
+  };
+  const listAxisRows = ({ id, stick }: (typeof STICK_POSITIONS)[number]) =>
+    RATE_AXES.map((axis) => ({
+      label: t(`ratesPage.axes.${axis}`),
+      accessibilityLabel: `${t(`ratesPage.axes.${axis}`)} ${t(`compare.sticks.${id}`)}`,
+      texts: formatTexts((profile) =>
+        formatAxisOutput(axis, computeAxisOutput(profile, axis, stick)),
+      ),
+    }));
 
   return (
     <>
@@ -36,33 +52,21 @@ export function RateComparison({ names, ownProfile, otherProfile }: RateComparis
           <RatesChart
             profile={ownProfile}
             referenceProfile={otherProfile}
-            referenceLabel={names.otherName}
+            referenceLabel={otherName}
           />
         ) : (
           <Text color="textSecondary">{t('compare.noCurves')}</Text>
         )}
       </Card>
-      <Card>
-        <TableHeading title={getPageTitle('rates')} names={names} />
-        <TableRow
-          label={t('compare.ratesType')}
-          names={names}
-          {...getTexts(({ type }) => getOptionText('ratesType', type))}
-        />
-        {RATE_AXES.flatMap((axis) =>
-          STICK_POSITIONS.map(({ id, stick }) => (
-            <TableRow
-              key={`${axis} ${id}`}
-              label={t(`ratesPage.axes.${axis}`)}
-              detail={t(`compare.sticks.${id}`)}
-              names={names}
-              {...getTexts((profile) =>
-                formatAxisOutput(axis, computeAxisOutput(profile, axis, stick)),
-              )}
-            />
-          )),
-        )}
-      </Card>
+      {STICK_POSITIONS.map((position, index) => (
+        <Card key={position.id}>
+          <ComparisonTable
+            title={upperFirst(t(`compare.sticks.${position.id}`))}
+            columns={[{ name: ownName }, { name: otherName }]}
+            rows={index === 0 ? [typeRow, ...listAxisRows(position)] : listAxisRows(position)}
+          />
+        </Card>
+      ))}
     </>
   );
 }

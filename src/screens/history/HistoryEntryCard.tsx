@@ -2,7 +2,7 @@ import { upperFirst } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CliChangeRows } from '../../components/backup/CliChangeRows';
-import { Button } from '../../components/Button';
+import { UndoButton } from '../../components/backup/UndoButton';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { ChangeRows } from '../../components/settings/ChangeRows';
@@ -16,7 +16,7 @@ import { useOpenModel } from '../../state/useWorkspace';
 const INITIAL_ROW_COUNT = 3;
 
 const SOURCE_ICONS: Record<ChangeSource, IconName> = {
-  save: 'check',
+  save: 'content-save-outline',
   prepared: 'playlist-check',
   copyBank: 'content-copy',
   filterSuggestion: 'filter-outline',
@@ -69,9 +69,7 @@ export function HistoryEntryCard({
           </Text>
         </Stack>
         {canUndo && (
-          <Button
-            variant="text"
-            label={t('history.undo')}
+          <UndoButton
             accessibilityHint={`${title}, ${moment}`}
             isBusy={isUndoing}
             isDisabled={isUndoDisabled}

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UndoSheet } from '../../components/backup/UndoSheet';
 import { PagedListView } from '../../components/lists/PagedListView';
 import { ModelScreen } from '../../components/ModelScreen';
 import { EmptyState } from '../../components/StateViews';
@@ -9,7 +10,6 @@ import { useHistoryEntries } from '../../state/backup/backupQueries';
 import { useSavedValues } from '../../state/edits/edits';
 import { useWriteLock } from '../../state/useWorkspace';
 import { HistoryEntryCard } from './HistoryEntryCard';
-import { UndoSheet } from '../../components/backup/UndoSheet';
 import { useUndo } from './useUndo';
 
 export function HistoryScreen() {
@@ -45,7 +45,7 @@ export function HistoryScreen() {
           />
         )}
       />
-      {undoPlan && writeLock === null && (
+      {undoPlan && (
         <UndoSheet plan={undoPlan} onConfirm={() => void confirmUndo()} onCancel={cancelUndo} />
       )}
     </ModelScreen>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackupContents } from '../../components/backup/BackupContents';
 import { BackupRow } from '../../components/backup/BackupRow';
@@ -5,7 +6,6 @@ import { Banner } from '../../components/Banner';
 import { ListRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
 import { SwitchRow } from '../../components/SwitchRow';
-import { Text } from '../../components/Text';
 import { isPartialBackup, type BackupSummary } from '../../domain/backup/backup';
 import type { RestorePlan } from '../../domain/backup/restore/planRestore';
 import { getBackupTitle } from '../../i18n/backupText';
@@ -16,22 +16,26 @@ interface PreviewHeaderProps {
   readonly source: RestoreSource;
   readonly backup: BackupSummary | null;
   readonly plan: RestorePlan;
-  readonly hasDifferences: boolean;
   readonly onReplacementChange: (isReplacement: boolean) => void;
+  /** The heading of the list. */
+  readonly children: ReactNode;
 }
 
 export function PreviewHeader({
   source,
   backup,
   plan,
-  hasDifferences,
   onReplacementChange,
+  children,
 }: PreviewHeaderProps) {
   const { t } = useTranslation();
+  const isForeign = plan.origin !== 'sameController';
+  const origin =
+    isForeign && backup?.modelName ? t('backups.from', { name: backup.modelName }) : undefined;
 
   return (
     <Stack gap="md">
-      {backup && <BackupRow backup={backup} title={getBackupTitle(backup)} />}
+      {backup && <BackupRow backup={backup} title={getBackupTitle(backup)} description={origin} />}
       {backup && isPartialBackup(backup) && <BackupContents backup={backup} />}
       {source.kind !== 'backup' && (
         <ListRow
@@ -45,7 +49,7 @@ export function PreviewHeader({
           message={t('restore.otherHelicopter.message')}
         />
       )}
-      {plan.origin !== 'sameController' && (
+      {isForeign && (
         <SwitchRow
           title={t('restore.replacement.title')}
           subtitle={t('restore.replacement.hint')}
@@ -54,11 +58,7 @@ export function PreviewHeader({
         />
       )}
       <RestoreWarnings plan={plan} />
-      {hasDifferences && (
-        <Text variant="caption" color="textSecondary">
-          {t('restore.legend')}
-        </Text>
-      )}
+      {children}
     </Stack>
   );
 }

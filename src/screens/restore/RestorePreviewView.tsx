@@ -2,6 +2,7 @@ import { xor } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { CliChangeRows } from '../../components/backup/CliChangeRows';
 import { Banner } from '../../components/Banner';
 import { screenContentStyle } from '../../components/Screen';
 import { ChangeRows } from '../../components/settings/ChangeRows';
@@ -20,12 +21,12 @@ import type { RestoreFlow, RestorePreview } from '../../state/backup/restoreFlow
 import { isRecoverySource, type RestoreSource } from '../../state/backup/restoreSource';
 import { useSavedValues } from '../../state/edits/edits';
 import { useSessionState, useWriteLock } from '../../state/useWorkspace';
-import { CliChangeRows } from '../../components/backup/CliChangeRows';
 import { CliOption } from './CliOption';
 import { GroupCard } from './GroupCard';
 import { PreviewHeader } from './PreviewHeader';
 import { RestoreFrame } from './RestoreFrame';
 import { RestoreToolbar } from './RestoreToolbar';
+import { SelectionHeading } from './SelectionHeading';
 import { SkippedSettings } from './SkippedSettings';
 
 const INITIAL_ROW_COUNT = 5;
@@ -49,7 +50,7 @@ export function RestorePreviewView({ flow, source, preview, onLeave }: RestorePr
   const isLocked = useWriteLock() !== null;
   const isOutdated = useIsOutdated(preview);
   const [isReplacement, setIsReplacement] = useState(false);
-  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const [excludedIds, setExcludedIds] = useState<readonly string[]>([]);
   const { content, current, linkType } = preview;
 
   const plan = useMemo(
@@ -65,7 +66,12 @@ export function RestorePreviewView({ flow, source, preview, onLeave }: RestorePr
     [current, plan],
   );
   const selectedPlan = excludeGroups(plan, excludedIds);
-  const hasDifferences = plan.groups.length > 0 || countCliChanges(plan) > 0;
+  const cliChangeCount = countCliChanges(plan);
+  const groupIds = [
+    ...plan.groups.map(({ id }) => id),
+    ...(cliChangeCount > 0 ? [CLI_GROUP_ID] : []),
+  ];
+  const hasDifferences = groupIds.length > 0;
   const getSelectionProps = (id: string) => ({
     isIncluded: !excludedIds.includes(id),
     onToggle: () => setExcludedIds(xor(excludedIds, [id])),
@@ -97,16 +103,22 @@ export function RestorePreviewView({ flow, source, preview, onLeave }: RestorePr
     >
       <FlatList
         data={plan.groups}
-        keyExtractor={(group) => group.id}
         contentContainerStyle={screenContentStyle}
         ListHeaderComponent={
           <PreviewHeader
             source={source}
             backup={preview.backup}
             plan={plan}
-            hasDifferences={hasDifferences}
             onReplacementChange={setIsReplacement}
-          />
+          >
+            {hasDifferences && (
+              <SelectionHeading
+                groupIds={groupIds}
+                excludedIds={excludedIds}
+                onChange={setExcludedIds}
+              />
+            )}
+          </PreviewHeader>
         }
         ListEmptyComponent={
           hasDifferences ? null : (
@@ -134,10 +146,10 @@ export function RestorePreviewView({ flow, source, preview, onLeave }: RestorePr
         )}
         ListFooterComponent={
           <Stack gap="md">
-            {countCliChanges(plan) > 0 && (
+            {cliChangeCount > 0 && (
               <GroupCard
                 title={t('restore.cli.title')}
-                changeCount={countCliChanges(plan)}
+                changeCount={cliChangeCount}
                 {...getSelectionProps(CLI_GROUP_ID)}
               >
                 <CliChangeRows changes={plan.cliChanges} commands={plan.cliCommands} />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { CliChangeRows } from '../../components/backup/CliChangeRows';
 import { UnfinishedRestoreCard } from '../../components/backup/UnfinishedRestoreCard';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -7,12 +8,12 @@ import { Section } from '../../components/Section';
 import { ChangeList } from '../../components/settings/ChangeList';
 import { UnverifiedChanges } from '../../components/settings/UnverifiedChanges';
 import { EmptyState } from '../../components/StateViews';
+import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
 import { countCliChanges, type RestorePlan } from '../../domain/backup/restore/planRestore';
 import { describeError } from '../../i18n/describeError';
 import type { RestoreResult } from '../../operations/backup/runRestore';
 import type { RestorePreview } from '../../state/backup/restoreFlow';
-import { CliChangeRows } from '../../components/backup/CliChangeRows';
 import { RestoreFrame } from './RestoreFrame';
 import { RestoreWarnings } from './RestoreWarnings';
 import { SkippedSettings } from './SkippedSettings';
@@ -51,7 +52,12 @@ export function RestoreResultView({ preview, plan, result, onLeave }: RestoreRes
     <RestoreFrame
       toolbar={
         <Toolbar>
-          <Button label={t('restore.result.done')} isFlexible onPress={onLeave} />
+          <Button
+            variant={result.isUnfinished ? 'secondary' : 'primary'}
+            label={t(result.isUnfinished ? 'restore.result.later' : 'restore.result.done')}
+            isFlexible
+            onPress={onLeave}
+          />
         </Toolbar>
       }
     >
@@ -72,7 +78,7 @@ export function RestoreResultView({ preview, plan, result, onLeave }: RestoreRes
       {cli.refusedCommands.length > 0 && (
         <Section title={t('restore.result.refusedCommands')}>
           <Card>
-            <CliChangeRows commands={cli.refusedCommands} />
+            <Text>{cli.refusedCommands.join('\n')}</Text>
           </Card>
         </Section>
       )}
@@ -82,6 +88,9 @@ export function RestoreResultView({ preview, plan, result, onLeave }: RestoreRes
           <ChangeList changes={restoredChanges} apiVersion={apiVersion} values={values} />
           {restoredCliCount > 0 && (
             <Card>
+              <Text role="heading" variant="captionStrong" color="textSecondary">
+                {t('restore.cli.title')}
+              </Text>
               <CliChangeRows changes={cli.restoredChanges} commands={cli.restoredCommands} />
             </Card>
           )}

@@ -2,7 +2,6 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { ActivityProgress } from '../../components/backup/ActivityProgress';
 import { ErrorState } from '../../components/StateViews';
 import { showToast } from '../../components/toast';
 import { describeError } from '../../i18n/describeError';
@@ -12,6 +11,7 @@ import type { RestoreSource } from '../../state/backup/restoreSource';
 import { useOpenModel } from '../../state/useWorkspace';
 import { RestoreFrame } from './RestoreFrame';
 import { RestorePreviewView } from './RestorePreviewView';
+import { RestoreProgress } from './RestoreProgress';
 import { RestoreResultView } from './RestoreResultView';
 
 export function RestoreScreen({ route, navigation }: ScreenProps<'Restore'>) {
@@ -55,11 +55,7 @@ function RestoreSteps({ source, onLeave }: RestoreStepsProps) {
           onRetry={() => void flow.readPreview()}
         />
       ) : (
-        <ActivityProgress
-          title={t(`restore.${step.name}`)}
-          detail={t(isWriting ? 'restore.writingDetail' : 'restore.readingDetail')}
-          onCancel={isWriting ? undefined : onLeave}
-        />
+        <RestoreProgress stepName={step.name} onCancel={onLeave} />
       )}
     </RestoreFrame>
   );

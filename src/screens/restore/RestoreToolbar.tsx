@@ -4,8 +4,11 @@ import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { showErrorToast } from '../../components/toast';
 import { Toolbar } from '../../components/Toolbar';
-import { countCliChanges, listPlannedChanges } from '../../domain/backup/restore/planRestore';
-import type { RestorePlan } from '../../domain/backup/restore/planRestore';
+import {
+  countCliChanges,
+  listPlannedChanges,
+  type RestorePlan,
+} from '../../domain/backup/restore/planRestore';
 import { dismissUnfinishedRestore } from '../../state/backup/backupActions';
 import { useOpenModel } from '../../state/useWorkspace';
 

@@ -1,11 +1,10 @@
-import { groupBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Accordion } from '../../components/Accordion';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { SKIP_REASONS, type SkippedSetting } from '../../domain/backup/restore/skippedSetting';
-import { getMinimumApiVersion } from '../../domain/settings/catalog';
-import { getSettingText } from '../../i18n/settingText';
+import { SkippedNames } from './SkippedNames';
 
 /** Lists what a restore leaves as it is, by reason. */
 export function SkippedSettings({ skipped }: { readonly skipped: readonly SkippedSetting[] }) {
@@ -26,25 +25,10 @@ export function SkippedSettings({ skipped }: { readonly skipped: readonly Skippe
             subtitle={t('restore.skipped.count', { count })}
           >
             <Text>{t(`restore.reasons.${reason}.detail`)}</Text>
-            <SettingNames settings={settings} />
+            <SkippedNames settings={settings} />
           </Accordion>
         );
       })}
     </Section>
-  );
-}
-
-function SettingNames({ settings }: { readonly settings: readonly SkippedSetting[] }) {
-  const { t } = useTranslation();
-  const names = Object.entries(groupBy(settings, ({ key }) => key)).map(([key, keySettings]) => {
-    const name = getMinimumApiVersion(key) ? getSettingText(key).label : key;
-    const banks = keySettings.flatMap(({ bank }) => (bank === null ? [] : [bank + 1]));
-    if (banks.length === 0) return name;
-    return t('restore.skipped.inBanks', { name, count: banks.length, banks: banks.join(', ') });
-  });
-  return (
-    <Text variant="caption" color="textSecondary">
-      {names.join('\n')}
-    </Text>
   );
 }
