@@ -1,6 +1,7 @@
-import { compact } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 import { EMPTY_FLIGHT_NOTE } from '../domain/blackbox/flightNote';
 import type { StoredLog } from '../domain/blackbox/storedLog';
+import { formatMoment } from './formatMoment';
 import { formatQuantity } from './formatQuantity';
 import { i18n } from './i18n';
 
@@ -21,6 +22,11 @@ export function formatFlightDuration(durationMs: number): string {
   const parts = { minutes: Math.floor(totalSeconds / 60), seconds: totalSeconds % 60 };
   if (parts.minutes === 0) return i18n.t('flights.seconds', parts);
   return i18n.t(parts.seconds === 0 ? 'flights.minutes' : 'flights.minutesAndSeconds', parts);
+}
+
+/** Returns "Today at 14:05", or null for a log without a date. */
+export function formatFlightMoment({ header: { startTimeMs } }: StoredLog, nowMs: number) {
+  return startTimeMs === null ? null : upperFirst(formatMoment(startTimeMs, nowMs));
 }
 
 /** Returns a rounded waiting time: "40 s", "9 min" or "1 h 20 min". */

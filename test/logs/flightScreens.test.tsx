@@ -4,7 +4,7 @@ import { createFlashContent } from '../../dev/simulator/controller/dataflash';
 import { openReview } from '../support/openReview';
 import { renderConnectedApp } from '../support/openSettingsPage';
 import { pressControl, waitForText, waitUntil } from '../support/renderApp';
-import { createShortLog } from './logFixtures';
+import { createShortLog, joinLogs } from './logFixtures';
 import { importLog, openImportedFlight, renderWithFlight } from './screenFixtures';
 
 const EMPTY_FLASH = { createFlashContent: () => createFlashContent() };
@@ -26,7 +26,34 @@ function fireGesture(testId: string, events) {
   act(() => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
+/** Lists a flight of 20 s, returns to Model home, and flies a second one of 30 s. */
+async function flyAfterListing() {
+  const firstLog = createShortLog(5, 20);
+  const { simulator } = await renderWithFlight({
+    createFlashContent: () => createFlashContent(firstLog),
+  });
+  await pressControl('Black box');
+  await waitForText('Flight 1');
+  await pressControl('Back');
+
+  simulator.arm();
+  await waitForText('Model armed — disarm to edit');
+  simulator.controller.dataflash.replaceContent(
+    createFlashContent(joinLogs(firstLog, createShortLog(60, 30))),
+  );
+  simulator.disarm();
+  await waitForText('Disarmed');
+}
+
 describe('Traces', () => {
+  test('finds and charts the flight that has just landed', async () => {
+    await flyAfterListing();
+
+    await pressControl('Traces');
+
+    expect(await waitForText(/^A flight of 30 s/)).toBeOnTheScreen();
+  });
+
   test('a pinch zooms in on the time under the fingers', async () => {
     await openTraces();
 
@@ -60,6 +87,15 @@ describe('Traces', () => {
 });
 
 describe('Black box', () => {
+  test('Latest flight opens the flight that has just landed', async () => {
+    await flyAfterListing();
+    await pressControl('Black box');
+
+    await pressControl('Latest flight');
+
+    expect(screen.getByText('30 s')).toBeOnTheScreen();
+  });
+
   test('Review shows the suggestion of a stored flight, but cannot apply it', async () => {
     const app = await renderWithFlight();
     await waitForText('Backed up today');

@@ -4,10 +4,8 @@ import { isApiVersionAtLeast } from '../../domain/apiVersion';
 import { enableFastTelemetry } from '../../state/controller/fastTelemetry';
 import { useOpenModel, useSessionState, useWriteLock } from '../../state/useWorkspace';
 import { Button } from '../Button';
-import { Card } from '../Card';
 import { ConfirmDialog } from '../ConfirmDialog';
-import { Icon } from '../Icon';
-import { Row, Stack } from '../Stack';
+import { NoticeCard } from '../NoticeCard';
 import { Text } from '../Text';
 import { showErrorToast, showToast } from '../toast';
 
@@ -26,16 +24,14 @@ export function FastTelemetryOffer({ consequence }: FastTelemetryOfferProps) {
 
   const remedy = t(canSwitch ? 'flights.fastTelemetry.offer' : 'flights.fastTelemetry.needsUsb');
   return (
-    <Card>
-      <Row gap="md">
-        <Icon name="speedometer-slow" color="warning" />
-        <Stack isFlexible>
-          <Text variant="label">{t('flights.fastTelemetry.title')}</Text>
-        </Stack>
-      </Row>
-      <Text color="textSecondary">{consequence ? `${consequence} ${remedy}` : remedy}</Text>
+    <NoticeCard
+      icon="speedometer-slow"
+      color="warning"
+      title={t('flights.fastTelemetry.title')}
+      message={consequence ? `${consequence} ${remedy}` : remedy}
+    >
       {canSwitch && <SwitchButton />}
-    </Card>
+    </NoticeCard>
   );
 }
 

@@ -16,12 +16,12 @@ export const blackBox = {
     importOnly: 'Imported flights appear here.',
   },
   search: {
-    running: 'Looking for flights…',
-    runningOlder: 'Looking for older flights…',
+    findingLatest: 'Looking for new flights…',
+    findingOlder: 'Looking for older flights…',
     failed: 'Couldn’t list the flights',
     start: 'Look for flights',
     slowLink:
-      'At this speed, finding each flight takes about {{searchDuration}} and its vibration check about {{verdictDuration}}.',
+      'Finding a flight takes about {{searchDuration}}, and its vibration check about {{verdictDuration}}.',
   },
   storage: {
     sdCard: {
@@ -58,7 +58,6 @@ export const blackBox = {
     options: 'Options for {{title}}',
   },
   options: {
-    vibration: 'Vibration',
     share: 'Share log file',
     shareNeedsWholeLog: 'Download the whole log first',
     delete: 'Delete from phone',
@@ -69,13 +68,13 @@ export const blackBox = {
     deleted: 'Deleted from your phone',
   },
   import: {
-    action: 'Import',
     failed: 'Couldn’t import that file',
     added_one: 'Imported {{count}} flight',
     added_other: 'Imported {{count}} flights',
     alreadyStored: 'Already on your phone',
   },
   latest: 'Latest flight',
+  showAll: 'Show all {{count}} flights',
   recording: {
     section: 'Recording',
     settings: 'Recording settings',

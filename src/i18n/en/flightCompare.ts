@@ -14,17 +14,15 @@ export const flightCompare = {
     title: 'What changed',
     none: 'No recorded setting changed',
     scope:
-      'A log records the PIDs, rates, filters and governor gains at arming, but not the head speed, servos or rescue.',
+      'Logs record PIDs, rates, filters and governor gains, but not head speed, servos or rescue.',
     otherFirmware: 'Flown on different firmware',
     otherFirmwareMessage:
       'Firmware {{from}}, then {{to}}. The same number can mean something else on each.',
     unknownFirmware: 'unknown',
   },
   sideBySide: 'Side by side',
-  missingValue: '—',
-  figure: '{{label}}: {{fromTitle}} {{fromText}}, {{toTitle}} {{toText}}',
   waiting: 'The charts appear once part of a flight is on your phone.',
-  partial: 'Measured on the parts that are on your phone.',
+  partial: 'From the downloaded parts.',
   downloadOf: 'Log of {{title}}',
   sticks: {
     title: 'Stick tracking',
@@ -35,10 +33,8 @@ export const flightCompare = {
     signal: 'Signal',
     label: '{{axis}} vibration of both flights, by frequency',
     none: 'Neither flight has a steady stretch with this signal.',
-    strongest: 'Strongest peak',
-    frequency: 'Its frequency',
-    amplitude: '{{value}} °/s',
-    hertz: '{{value}} Hz',
+    strongest: 'Top peak',
+    frequency: 'Frequency',
   },
   headSpeed: {
     title: 'Head speed hold',
@@ -46,19 +42,19 @@ export const flightCompare = {
     deviation: 'Held within',
     worstDip: 'Worst dip',
     noDip: 'None',
-    throttle: 'Usual throttle',
+    throttle: 'Throttle',
     needsWholeLog: 'The worst dip needs the whole log.',
   },
 } as const;
 
 export const flightTune = {
-  title: 'Tune',
+  title: 'Flight tune',
   link: 'Note and tune',
   summary: 'Mark it as good, or go back to it',
   more: 'More about this flight',
   good: 'Good flight',
   markGood: 'Mark as good',
-  markGoodHint: 'Its tune stays on your phone, even after an erase',
+  markGoodHint: 'Keeps its tune after an erase',
   note: {
     label: 'Note',
     add: 'Add a note',
@@ -70,10 +66,9 @@ export const flightTune = {
   action: 'Go back to this tune',
   needsConnection: 'Connect to go back',
   description:
-    'Puts back the PIDs, rates, filters and governor gains that it flew with. You see every difference before anything is written.',
+    'Puts back its PIDs, rates, filters and governor gains. You see the differences first.',
   banks: { pid: 'Into PID bank', rate: 'Into rate bank' },
-  bankHint:
-    'A log doesn’t name its banks, so the closest ones are picked to start with. Filters apply to every bank.',
+  bankHint: 'A log doesn’t name its banks, so the closest are picked. Filters apply to every bank.',
   restoreTitle: 'The tune of {{title}}',
   ratesLeftOut: {
     title: 'The rates stay as they are',

@@ -9,7 +9,8 @@ export const flights = {
   megabytes: '{{size}} MB',
   axis: 'Axis',
   axes: { roll: 'Roll', pitch: 'Pitch', yaw: 'Yaw' },
-  list: 'Flights',
+  choose: 'Choose a flight',
+  symptomHint: 'Felt it too? Try a small change',
   gone: 'This flight is no longer on your phone or the controller',
   loading: 'Opening the flight…',
   download: {
@@ -37,22 +38,31 @@ export const flights = {
       },
       wholeLog: {
         title: 'See every moment of the flight',
-        message:
-          'Short dips, rescues and sharing need the whole log. The other {{size}} take about {{duration}}.',
+        message: 'Short dips, rescues and sharing need {{size}} more: about {{duration}}.',
         action: 'Download whole log',
       },
     },
     fasterOptions:
       'Faster: connect the board to the flight controller by USB, or copy the log with a computer and import it.',
-    incomplete: 'This log is incomplete',
-    needsConnection: 'Connect to the model to download the rest.',
-    settingsOnly: 'Only this flight’s settings are kept',
-    settingsOnlyMessage: 'Its log is no longer on the flight controller.',
-    erased: 'The rest is no longer on the flight controller.',
+    unavailable: {
+      offline: { title: 'Not on your phone yet', message: 'Connect to the model to download it.' },
+      restOffline: {
+        title: 'This log is incomplete',
+        message: 'Connect to the model to download the rest.',
+      },
+      erased: {
+        title: 'Only this flight’s settings are kept',
+        message: 'Its log is no longer on the flight controller.',
+      },
+      restErased: {
+        title: 'This log is incomplete',
+        message: 'The rest is no longer on the flight controller.',
+      },
+    },
   },
   fastTelemetry: {
     title: 'The link to the flight controller is slow',
-    offer: 'Fast telemetry makes downloads and backups many times quicker.',
+    offer: 'Fast telemetry is many times quicker.',
     needsTransmitterOff: 'Switch the transmitter off first.',
     needsUsb:
       'Firmware 2.2 cannot switch to fast telemetry from here. Connect the board to the flight controller by USB, or update to 2.3.',

@@ -16,10 +16,10 @@ export const stickResponse = {
   percent: '{{value}}%',
   figures: {
     delay: { label: 'Delay', help: 'Time until it turns at half speed' },
-    overshoot: { label: 'Overshoot', help: 'How far it goes past the speed it settles at' },
+    overshoot: { label: 'Overshoot', help: 'How far past its final speed' },
     trackingError: {
       label: 'Tracking error',
-      help: 'How far it strays, apart from the delay',
+      help: 'How far it strays from the stick',
     },
   },
   readingLabel: 'Reading',
@@ -46,7 +46,6 @@ export const stickResponse = {
     },
     tooLittleData: { label: 'No reading' },
   },
-  symptomHint: 'If you felt this too, try one small change',
   openPage: 'Open {{page}}',
   noReading: {
     notDownloaded: {
@@ -55,8 +54,7 @@ export const stickResponse = {
     },
     stickMovement: {
       title: 'Too little stick movement',
-      message:
-        'A reading needs several seconds of clear moves on this axis, in the air and without self-levelling or rescue. Give the stick a few brisk pushes on the next flight.',
+      message: 'Next flight, give this stick a few brisk pushes, without self-levelling or rescue.',
     },
     notRecorded: {
       title: 'The sticks were not recorded',

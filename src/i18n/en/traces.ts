@@ -3,12 +3,11 @@ export const traces = {
   tile: { none: 'Flight charts', latest: 'Last: {{duration}}' },
   keywords: 'head speed droop governor throttle battery sag attitude chart graph flight summary',
   empty: {
-    title: 'No flight on your phone yet',
-    message: 'Download or import a flight to see its head speed, throttle, battery and attitude.',
+    title: 'No flights yet',
+    message: 'Fly, or import a log, to see head speed, throttle, battery and attitude.',
     action: 'Open Black box',
   },
   noFrames: 'This log holds no flight data.',
-  chooseFlight: 'Choose a flight',
   charts: {
     headRpm: 'Head speed',
     govPct: 'Governor',
@@ -39,17 +38,16 @@ export const traces = {
   summary: {
     headline: 'A flight of {{duration}}.',
     steadyHeadline: 'A steady flight of {{duration}}.',
-    partial: 'Only part of it is downloaded, so short dips and rescues may be missing.',
+    partial: 'Only part of it is downloaded, so dips and rescues may be missing.',
     hold: 'Head speed mostly stayed within {{percent}}% of {{rpm}} rpm.',
     partialHold: 'In that part, head speed mostly stayed within {{percent}}% of {{rpm}} rpm.',
     droop: {
       power: 'The worst dip was {{percent}}% at {{time}}, when the throttle ran out.',
-      tuning:
-        'The worst dip was {{percent}}% at {{time}}. There was throttle to spare, so the governor’s tuning is the likely cause.',
+      tuning: 'The worst dip was {{percent}}% at {{time}}, with throttle to spare.',
       unknown: 'The worst dip was {{percent}}% at {{time}}.',
     },
     typicalThrottle: 'The motor typically ran at {{percent}}%.',
-    reserve: 'The motor always had {{percent}}% in reserve.',
+    reserve: 'The motor kept {{percent}}% in reserve.',
     atLimit: 'The motor was at full power for {{seconds}} s.',
     sag: 'The battery sagged by {{sag}} V, to {{lowest}} V at {{time}}.',
     noRescue: 'No rescues.',

@@ -1,4 +1,5 @@
 export const vibration = {
+  title: 'Vibration',
   steadyAt: 'steady at {{rpm}} rpm',
   headSpeed: 'Head speed',
   rpm: '{{rpm}} rpm',
@@ -10,7 +11,7 @@ export const vibration = {
     amplitudeUnit: '°/s',
     frequencyUnit: 'Hz',
     waitingTitle: 'No spectrum yet',
-    waiting: 'The chart appears after a few seconds of steady flight have arrived.',
+    waiting: 'It appears once a few seconds of steady flight are downloaded.',
   },
   peaks: {
     count_one: '{{count}} peak',
@@ -118,14 +119,17 @@ export const vibration = {
     blackbox: 'Open recording settings',
   },
   suggestion: {
-    limits: 'Kept within the safe limits, {{min}} to {{max}}',
+    limits: 'Within the safe limits, {{min}} to {{max}}',
     replacesCustomNotches: 'This replaces your custom notches. Undo brings them back.',
     inspected: 'I have inspected the frame',
+    inspectFirst: 'Confirm your inspection above first',
     apply: 'Apply',
     reject: 'Not now',
     undo: 'Undo',
     reconsider: 'Reconsider',
     applied: 'Applied and verified',
+    appliedMessage:
+      'The chart shows the flight before this change. Your next flight will show its effect.',
     appliedStatus: 'Fly again to check it',
     undone: 'Undone and verified',
     undoneNote: 'You applied this earlier and took it back.',

@@ -1,21 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { Button } from '../../components/Button';
 import { LogGate } from '../../components/flights/LogGate';
+import { SearchStatus } from '../../components/flights/SearchStatus';
+import { useFlightSearch } from '../../components/flights/useFlightSearch';
 import { ListRow } from '../../components/ListRow';
-import { ModelScreen } from '../../components/ModelScreen';
-import { screenContentStyle } from '../../components/Screen';
+import { ImportListScreen } from '../../components/lists/ImportListScreen';
+import { ScreenList } from '../../components/lists/ScreenList';
 import { Stack } from '../../components/Stack';
-import { Toolbar } from '../../components/Toolbar';
 import type { StoredLog } from '../../domain/blackbox/storedLog';
 import { ControllerNotices } from './ControllerNotices';
 import { FlightOptions } from './FlightOptions';
 import { FlightRow } from './FlightRow';
+import { NoFlights } from './NoFlights';
 import { RecordingSection } from './RecordingSection';
-import { SearchStatus } from './SearchStatus';
 import { useLogImport } from './useLogImport';
 import { useOpenFlight } from './useOpenFlight';
+
+/** Keeps the recording settings and Erase, which follow the list, within reach. */
+const INITIAL_FLIGHT_COUNT = 8;
 
 export function BlackBoxScreen() {
   const { t } = useTranslation();
@@ -25,49 +28,45 @@ export function BlackBoxScreen() {
 function FlightList({ logs }: { readonly logs: readonly StoredLog[] }) {
   const { t } = useTranslation();
   const openFlight = useOpenFlight();
-  const { startImport, isImporting, errorBanner } = useLogImport();
+  const fileImport = useLogImport();
+  const phase = useFlightSearch();
+  const [isExpanded, setIsExpanded] = useState(false);
   const [selectedLogId, setSelectedLogId] = useState<string | null>(null);
   const selectedLog = logs.find(({ id }) => id === selectedLogId);
-  const [latestLog] = logs;
+  const visibleLogs = isExpanded ? logs : logs.slice(0, INITIAL_FLIGHT_COUNT);
+  const latestLog = phase === 'findingLatest' ? undefined : logs[0];
+  const canCompare = logs.length > 1 && phase !== 'findingOlder';
 
   return (
-    <ModelScreen
+    <ImportListScreen
       title={t('blackBox.title')}
-      isScrollable={false}
-      pinned={errorBanner}
-      toolbar={
-        <Toolbar>
-          <Button
-            variant="secondary"
-            icon="file-import-outline"
-            label={t('blackBox.import.action')}
-            isBusy={isImporting}
-            isFlexible={!latestLog}
-            onPress={startImport}
-          />
-          {latestLog && (
-            <Button
-              label={t('blackBox.latest')}
-              isFlexible
-              onPress={() => openFlight(latestLog, 'Vibration')}
-            />
-          )}
-        </Toolbar>
+      fileImport={fileImport}
+      action={
+        <Button
+          label={t('blackBox.latest')}
+          isFlexible
+          isDisabled={!latestLog}
+          onPress={() => latestLog && openFlight(latestLog, 'Vibration')}
+        />
       }
     >
-      <FlatList
-        data={logs}
-        contentContainerStyle={screenContentStyle}
+      <ScreenList
+        data={visibleLogs}
         ListHeaderComponent={
-          latestLog && logs.length > 1 ? (
-            <ListRow
-              icon="compare-horizontal"
-              title={t('flightCompare.title')}
-              subtitle={t('flightCompare.summary')}
-              onPress={() => openFlight(latestLog, 'FlightComparison')}
-            />
-          ) : null
+          <Stack gap="md">
+            <ControllerNotices />
+            <SearchStatus phase={phase} />
+            {latestLog && canCompare && (
+              <ListRow
+                icon="compare-horizontal"
+                title={t('flightCompare.title')}
+                subtitle={t('flightCompare.summary')}
+                onPress={() => openFlight(latestLog, 'FlightComparison')}
+              />
+            )}
+          </Stack>
         }
+        ListEmptyComponent={<NoFlights phase={phase} />}
         renderItem={({ item: log }) => (
           <FlightRow
             log={log}
@@ -77,8 +76,13 @@ function FlightList({ logs }: { readonly logs: readonly StoredLog[] }) {
         )}
         ListFooterComponent={
           <Stack gap="md">
-            <ControllerNotices />
-            <SearchStatus hasLogs={logs.length > 0} />
+            {visibleLogs.length < logs.length && (
+              <Button
+                variant="text"
+                label={t('blackBox.showAll', { count: logs.length })}
+                onPress={() => setIsExpanded(true)}
+              />
+            )}
             <RecordingSection />
           </Stack>
         }
@@ -90,6 +94,6 @@ function FlightList({ logs }: { readonly logs: readonly StoredLog[] }) {
           onClose={() => setSelectedLogId(null)}
         />
       )}
-    </ModelScreen>
+    </ImportListScreen>
   );
 }

@@ -71,7 +71,7 @@ export function FlightOptions({ log, onOpen, onClose }: FlightOptionsProps) {
       <Stack>
         <ListRow
           icon="waveform"
-          title={t('blackBox.options.vibration')}
+          title={t('vibration.title')}
           onPress={() => openView('Vibration')}
         />
         <ListRow

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { Icon, type IconName } from '../../components/Icon';
+import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import {
@@ -13,9 +13,9 @@ import {
   describeFlightNote,
   formatByteCount,
   formatFlightDuration,
+  formatFlightMoment,
   getFlightTitle,
 } from '../../i18n/flightText';
-import { formatMoment } from '../../i18n/formatMoment';
 import { useFlightNote } from '../../state/logs/flightNotes';
 import { type ActiveDownload, useLogState } from '../../state/logs/logStore';
 import { useServices } from '../../state/useAppState';
@@ -50,22 +50,21 @@ export function FlightRow({ log, onPress, onPressOptions }: FlightRowProps) {
   );
   const note = useFlightNote(log.id);
   const status = getStatus(log, download);
+  const statusColor = status === 'whole' ? 'success' : 'accent';
   const title = getFlightTitle(log);
-  const { startTimeMs } = log.header;
   const percent = Math.floor(100 * (download?.progress?.fraction ?? 0));
-  const moment = startTimeMs === null ? null : formatMoment(startTimeMs, clock.getTimeMs());
   const subtitleLines = [
-    [moment, formatByteCount(log.sizeBytes)],
+    [formatFlightMoment(log, clock.getTimeMs()), formatByteCount(log.sizeBytes)],
     [formatFlightDuration(log.durationMs), t(`blackBox.row.${status}`, { percent })],
+    [describeFlightNote(note)],
   ].map((parts) => compact(parts).join(' · '));
 
   return (
     <ListRow
-      icon={STATUS_ICONS[status]}
-      iconColor={status === 'whole' ? 'success' : 'accent'}
+      icon={note.isGood ? 'star' : STATUS_ICONS[status]}
+      iconColor={note.isGood ? 'warning' : statusColor}
       title={title}
-      subtitle={compact([...subtitleLines, describeFlightNote(note)]).join('\n')}
-      trailing={note.isGood && <Icon name="star" color="warning" />}
+      subtitle={compact(subtitleLines).join('\n')}
       accessory={
         <IconButton
           icon="dots-vertical"

@@ -2,14 +2,14 @@ import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dot } from '../../components/Dot';
+import { FlightPicker } from '../../components/flights/FlightPicker';
 import { Icon } from '../../components/Icon';
-import { PickerSheet } from '../../components/settings/PickerSheet';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { StoredLog } from '../../domain/blackbox/storedLog';
 import { describeFlightNote, formatFlightDuration, getFlightTitle } from '../../i18n/flightText';
-import { useLogState } from '../../state/logs/logStore';
+import { useFlightNote } from '../../state/logs/flightNotes';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
 import { type Side, SIDE_LINES } from './flightPair';
@@ -25,10 +25,8 @@ export function FlightSelector({ side, log, logs, onChange }: FlightSelectorProp
   const { t } = useTranslation();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const notes = useLogState((state) => state.notes);
+  const note = useFlightNote(log.id);
   const label = t(`flightCompare.choose.${side}`);
-  const describeLog = ({ id, durationMs }: StoredLog) =>
-    compact([formatFlightDuration(durationMs), describeFlightNote(notes[id])]).join(' · ');
 
   return (
     <>
@@ -51,21 +49,18 @@ export function FlightSelector({ side, log, logs, onChange }: FlightSelectorProp
           <Icon name="chevron-down" />
         </Row>
         <Text variant="caption" color="textSecondary" numberOfLines={3}>
-          {describeLog(log)}
+          {compact([formatFlightDuration(log.durationMs), describeFlightNote(note)]).join(' · ')}
         </Text>
       </Touchable>
-      <PickerSheet
-        isVisible={isOpen}
-        title={label}
-        options={logs.map((option) => ({
-          value: option.id,
-          label: getFlightTitle(option),
-          description: describeLog(option),
-        }))}
-        value={log.id}
-        onChange={onChange}
-        onClose={() => setIsOpen(false)}
-      />
+      {isOpen && (
+        <FlightPicker
+          title={label}
+          logs={logs}
+          logId={log.id}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AxisSelector } from '../../components/flights/AxisSelector';
 import { DownloadCard } from '../../components/flights/DownloadCard';
+import { useQueuedDownloads } from '../../components/flights/useQueuedDownloads';
 import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
 import { ErrorState, LoadingState } from '../../components/StateViews';
@@ -19,12 +20,11 @@ import { loadFlightAnalysis } from './flightAnalysis';
 import type { Pair } from './flightPair';
 import { HeadSpeedCard } from './HeadSpeedCard';
 import { StickTrackingCard } from './StickTrackingCard';
-import { usePairDownload } from './usePairDownload';
 import { VibrationCard } from './VibrationCard';
 
 export function SideBySide({ logs }: { readonly logs: Pair<StoredLog> }) {
   const { t } = useTranslation();
-  const pendingLog = usePairDownload(logs.to, logs.from);
+  const pendingLog = useQueuedDownloads([logs.to, logs.from]);
   const partialLogs = [logs.from, logs.to].filter((log) => !isWhollyDownloaded(log));
   const hasBytes = [logs.from, logs.to].some(hasDownloadedBytes);
   const partialDescription = partialLogs.length > 0 ? t('flightCompare.partial') : undefined;

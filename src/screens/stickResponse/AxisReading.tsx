@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ChartLegend } from '../../components/charts/ChartLegend';
 import { StepResponseChart } from '../../components/flights/StepResponseChart';
+import { SymptomLink } from '../../components/flights/SymptomLink';
 import { ListRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -19,7 +19,6 @@ interface AxisReadingProps {
 
 export function AxisReading({ axis, response }: AxisReadingProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { reading, step } = response;
   const symptom = findResponseSymptom(reading, axis);
 
@@ -30,14 +29,7 @@ export function AxisReading({ axis, response }: AxisReadingProps) {
         title={t(`stickResponse.readings.${reading}.title`, { axis: t(`flights.axes.${axis}`) })}
         message={t(`stickResponse.readings.${reading}.message`)}
       />
-      {symptom && (
-        <ListRow
-          icon="stethoscope"
-          title={t(`symptoms.${symptom.symptomId}.title`)}
-          subtitle={t('stickResponse.symptomHint')}
-          onPress={() => navigation.navigate('Symptom', symptom)}
-        />
-      )}
+      {symptom && <SymptomLink report={symptom} />}
       <Card>
         <Text role="heading" variant="label">
           {t('stickResponse.chart.title')}

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DownloadCard } from '../../components/flights/DownloadCard';
+import { SymptomLink } from '../../components/flights/SymptomLink';
 import { ModelScreen } from '../../components/ModelScreen';
 import { EmptyState, ErrorState, LoadingState } from '../../components/StateViews';
 import { Text } from '../../components/Text';
@@ -10,9 +11,14 @@ import type { FlightSummary } from '../../domain/blackbox/traces/flightSummary';
 import { describeError } from '../../i18n/describeError';
 import { describeFlight } from '../../i18n/flightSummaryText';
 import { type FlightData, useFlightData } from '../../state/logs/flightData';
+import { useLogState } from '../../state/logs/logStore';
 import { createTimeline, type Timeline } from './timeline';
 import { TimelineBar } from './TimelineBar';
 import { TraceCharts } from './TraceCharts';
+
+/** The first bytes of a download hold only the moment of arming, which gives no chart. */
+const MIN_CHARTED_FRACTION = 0.25;
+const DROOP_REPORT = { symptomId: 'headSpeedSags', answers: { headSpeedChange: 'sags' } } as const;
 
 interface FlightTracesProps {
   readonly log: StoredLog;
@@ -32,7 +38,9 @@ export function FlightTraces({ log, heading, backLabel }: FlightTracesProps) {
   const { t } = useTranslation();
   const { data, failure, retry } = useFlightData(log, loadTraceData);
   const [movedTimeline, setMovedTimeline] = useState<Timeline | null>(null);
-  const hasFrames = data !== undefined && data.traces.durationMs > 0;
+  const isDownloading = useLogState((state) => state.download?.logId === log.id);
+  const minDurationMs = isWhollyDownloaded(log) ? 0 : MIN_CHARTED_FRACTION * log.durationMs;
+  const hasFrames = data !== undefined && data.traces.durationMs > minDurationMs;
   const durationMs = Math.max(log.durationMs, data?.traces.durationMs ?? 0);
   const initialTimeline = createTimeline(durationMs, data?.summary.extremes?.worstDroop?.timeMs);
   const timeline = movedTimeline ?? initialTimeline;
@@ -46,6 +54,7 @@ export function FlightTraces({ log, heading, backLabel }: FlightTracesProps) {
       toolbar={hasFrames && <TimelineBar timeline={timeline} onUpdate={updateTimeline} />}
     >
       {heading}
+      {isDownloading && <DownloadCard log={log} />}
       {failure && <ErrorState message={describeError(failure.error)} onRetry={retry} />}
       {!data && !failure && <LoadingState message={t('flights.loading')} />}
       {data && !hasFrames && isWhollyDownloaded(log) && (
@@ -53,11 +62,14 @@ export function FlightTraces({ log, heading, backLabel }: FlightTracesProps) {
       )}
       {hasFrames && (
         <>
-          <SummaryCard summary={data.summary} durationMs={durationMs} />
+          {!isDownloading && <SummaryCard summary={data.summary} durationMs={durationMs} />}
           <TraceCharts {...data} timeline={timeline} onUpdate={updateTimeline} />
+          {data.summary.extremes?.worstDroop?.cause === 'tuning' && (
+            <SymptomLink report={DROOP_REPORT} />
+          )}
         </>
       )}
-      <DownloadCard log={log} />
+      {!isDownloading && <DownloadCard log={log} />}
     </ModelScreen>
   );
 }

@@ -49,7 +49,7 @@ export function TimelineBar({ timeline, onUpdate }: TimelineBarProps) {
         <Row>
           <IconButton
             icon="magnify-minus-outline"
-            fill="card"
+            fill="page"
             label={t('traces.timeline.zoomOut')}
             isDisabled={!isZoomed(timeline)}
             onPress={() => zoomAtCursor(1 / ZOOM_STEP)}
@@ -57,7 +57,7 @@ export function TimelineBar({ timeline, onUpdate }: TimelineBarProps) {
           <TimelineTrack timeline={timeline} onUpdate={onUpdate} />
           <IconButton
             icon="magnify-plus-outline"
-            fill="card"
+            fill="page"
             label={t('traces.timeline.zoomIn')}
             isDisabled={!canZoomIn(timeline)}
             onPress={() => zoomAtCursor(ZOOM_STEP)}
@@ -113,7 +113,13 @@ function TimelineTrack({ timeline, onUpdate }: TimelineBarProps) {
         style={styles.touchArea}
       >
         <View style={styles.track}>
-          <View style={[styles.window, { left: toPercent(startMs), width: toPercent(spanMs) }]} />
+          <View
+            style={[
+              styles.window,
+              isZoomed(timeline) && styles.zoomed,
+              { left: toPercent(startMs), width: toPercent(spanMs) },
+            ]}
+          />
           <View style={[styles.cursor, { left: toPercent(cursorMs) }]} />
         </View>
       </View>
@@ -124,7 +130,7 @@ function TimelineTrack({ timeline, onUpdate }: TimelineBarProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   hint: { flex: 1 },
   touchArea: { flex: 1, height: sizes.touchTarget, paddingVertical: spacing.xs },
-  track: { flex: 1, borderRadius: radii.card, backgroundColor: colors.divider },
+  track: { flex: 1, borderRadius: radii.card, backgroundColor: colors.page },
   window: {
     position: 'absolute',
     top: 0,
@@ -132,8 +138,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 2,
     borderRadius: radii.card,
     borderColor: colors.accent,
-    backgroundColor: applyOpacity(colors.accent, opacities.tint),
   },
+  zoomed: { backgroundColor: applyOpacity(colors.accent, opacities.tint) },
   cursor: {
     position: 'absolute',
     top: 2,

@@ -18,12 +18,15 @@ import { formatQuantity } from '../../i18n/formatQuantity';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
+import { listLineVertices } from './lineVertices';
 import { getCursorFraction, type Timeline } from './timeline';
 
 /** The distance from a card's edge to its plot. */
 export const PLOT_INSET = spacing.md;
 const PLOT_HEIGHT = 54;
 const LINE_WIDTH = 1.75;
+/** About a quarter of the distance between two points, which is 1 to 2 pt. */
+const VERTEX_OFFSET = 0.4;
 
 /** The smallest vertical range of each channel, so that noise does not fill the chart. */
 const MIN_RANGES: Readonly<Record<TraceChannel, number>> = {
@@ -133,20 +136,17 @@ const TraceLines = memo(function TraceLines(props: TraceLinesProps) {
     [PLOT_HEIGHT - LINE_WIDTH, LINE_WIDTH],
   );
 
-  // Each point spans its minimum and maximum, so a short dip shows at any zoom.
-  const projectPoint = ({ timeMs, minimum, maximum }: TracePoint): [number, number][] => [
-    [x(timeMs), y(minimum)],
-    [x(timeMs), y(maximum)],
-  ];
+  const offsetMs = (VERTEX_OFFSET * spanMs) / plotWidth;
+  const projectSegment = (points: readonly TracePoint[]) =>
+    listLineVertices(points, offsetMs).map(([timeMs, value]): [number, number] => [
+      x(timeMs),
+      y(value),
+    ]);
+
   return (
     <Svg width={plotWidth} height={PLOT_HEIGHT} style={styles.lines}>
       {segments.map((points, index) => (
-        <ChartLine
-          key={index}
-          points={points.flatMap(projectPoint)}
-          color={color}
-          width={LINE_WIDTH}
-        />
+        <ChartLine key={index} points={projectSegment(points)} color={color} width={LINE_WIDTH} />
       ))}
     </Svg>
   );

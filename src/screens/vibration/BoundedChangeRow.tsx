@@ -2,9 +2,8 @@ import { scaleLinear } from 'd3-scale';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
+import { DividedRow } from '../../components/lists/DividedRow';
 import { SettingLabel } from '../../components/settings/SettingLabel';
-import { ValueReadout } from '../../components/settings/ValueReadout';
-import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useLayoutWidth } from '../../components/useLayoutWidth';
 import type { BoundedChange } from '../../domain/blackbox/vibration/verdict';
@@ -14,7 +13,7 @@ import { formatSettingValue } from '../../i18n/settingValueText';
 import { useOpenModel } from '../../state/useWorkspace';
 import { applyOpacity } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
-import { opacities } from '../../theme/tokens';
+import { opacities, spacing } from '../../theme/tokens';
 
 const BAR_HEIGHT = 24;
 const TRACK_WIDTH = 5;
@@ -30,17 +29,11 @@ export function BoundedChangeRow({ change }: { readonly change: BoundedChange })
   const formatValue = (value: number) => formatSettingValue(def, value);
 
   return (
-    <Stack accessible gap="xs">
-      <Row isWrapping>
-        <SettingLabel label={label} term={term} />
-        <View style={styles.readout}>
-          <ValueReadout
-            label={label}
-            oldValueText={formatValue(change.oldValue)}
-            valueText={formatValue(change.newValue)}
-          />
-        </View>
-      </Row>
+    <DividedRow style={styles.row}>
+      <SettingLabel label={label} term={term} />
+      <Text color="textSecondary">
+        {formatValue(change.oldValue)} → <Text variant="value">{formatValue(change.newValue)}</Text>
+      </Text>
       {def.type !== 'bool' && (
         <>
           <LimitBar change={change} />
@@ -52,7 +45,7 @@ export function BoundedChangeRow({ change }: { readonly change: BoundedChange })
           </Text>
         </>
       )}
-    </Stack>
+    </DividedRow>
   );
 }
 
@@ -96,4 +89,4 @@ function LimitBar({ change }: { readonly change: BoundedChange }) {
   );
 }
 
-const styles = StyleSheet.create({ readout: { flexGrow: 1 } });
+const styles = StyleSheet.create({ row: { gap: spacing.xs } });

@@ -2,12 +2,14 @@ import { sortBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip';
+import { Button } from '../../components/Button';
+import { DividedRow } from '../../components/lists/DividedRow';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { NamedPeak } from '../../domain/blackbox/vibration/peakNames';
 import { formatQuantity } from '../../i18n/formatQuantity';
 import { getPeakName } from '../../i18n/verdictText';
+import { spacing } from '../../theme/tokens';
 
 const MAX_PEAK_COUNT = 10;
 
@@ -26,13 +28,15 @@ export function PeakList({ peaks, children }: PeakListProps) {
 
   return (
     <>
-      <Row justify="space-between" isWrapping>
-        {children}
+      <Row>
+        <View style={styles.fill}>{children}</View>
         {listedPeaks.length > 0 && (
-          <Chip
-            isOnCard
+          <Button
+            variant="text"
+            aria-expanded={isExpanded}
             label={t('vibration.peaks.count', { count: listedPeaks.length })}
             trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            style={styles.toggle}
             onPress={() => setIsExpanded(!isExpanded)}
           />
         )}
@@ -51,22 +55,32 @@ function PeakRow({ peak }: { readonly peak: NamedPeak }) {
   const filtered = formatQuantity(peak.filteredAmplitudeDps ?? 0, 1);
 
   return (
-    <Row accessible>
-      <View style={styles.name}>
-        <Text variant="bodyStrong">{getPeakName(peak)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {line?.isAlias
-            ? t('vibration.peaks.aliasFrequency', { frequency, trueFrequency })
-            : t('vibration.peaks.frequency', { frequency })}
+    <DividedRow>
+      <Row>
+        <View style={styles.fill}>
+          <Text variant="bodyStrong">{getPeakName(peak)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {line?.isAlias
+              ? t('vibration.peaks.aliasFrequency', { frequency, trueFrequency })
+              : t('vibration.peaks.frequency', { frequency })}
+          </Text>
+        </View>
+        <Text>
+          {peak.filteredAmplitudeDps === null
+            ? t('vibration.peaks.amplitude', { amplitude: raw })
+            : t('vibration.peaks.amplitudes', { raw, filtered })}
         </Text>
-      </View>
-      <Text>
-        {peak.filteredAmplitudeDps === null
-          ? t('vibration.peaks.amplitude', { amplitude: raw })
-          : t('vibration.peaks.amplitudes', { raw, filtered })}
-      </Text>
-    </Row>
+      </Row>
+    </DividedRow>
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  toggle: {
+    gap: 0,
+    marginVertical: -spacing.sm,
+    marginRight: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+});

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { UndoSheet } from '../../components/backup/UndoSheet';
 import { Button } from '../../components/Button';
+import { ChangeSummary } from '../../components/flights/ChangeSummary';
+import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
 import { useWriteLock } from '../../state/useWorkspace';
-import { UndoSheet } from '../../components/backup/UndoSheet';
 import type { SuggestionActions } from './useSuggestionActions';
 
 interface SuggestionToolbarProps {
@@ -50,6 +53,13 @@ export function SuggestionToolbar({ actions, isCurrent }: SuggestionToolbarProps
   const awaitsInspection = actions.needsInspection && !actions.isInspected;
   return (
     <Toolbar>
+      {awaitsInspection ? (
+        <Text variant="captionStrong" style={styles.fullRow}>
+          {t('vibration.suggestion.inspectFirst')}
+        </Text>
+      ) : (
+        <ChangeSummary changes={suggestion.verdict.changes} />
+      )}
       <Button
         variant="secondary"
         label={t('vibration.suggestion.reject')}
@@ -68,3 +78,5 @@ export function SuggestionToolbar({ actions, isCurrent }: SuggestionToolbarProps
     </Toolbar>
   );
 }
+
+const styles = StyleSheet.create({ fullRow: { width: '100%' } });

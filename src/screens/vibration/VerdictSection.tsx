@@ -4,20 +4,16 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CheckboxRow } from '../../components/CheckboxRow';
+import { ModelChangeRows } from '../../components/flights/ModelChangeRows';
 import { Icon } from '../../components/Icon';
 import { Section } from '../../components/Section';
-import { ChangeRows } from '../../components/settings/ChangeRows';
 import { Text } from '../../components/Text';
 import type { Verdict } from '../../domain/blackbox/vibration/verdict';
 import { replacesCustomNotches } from '../../domain/filters/presetChanges';
 import { describeVerdict, getVerdictTitle } from '../../i18n/verdictText';
-import { useSavedValues } from '../../state/edits/edits';
-import { useOpenModel } from '../../state/useWorkspace';
 import { BoundedChangeRow } from './BoundedChangeRow';
 import type { Finding } from './useDiagnosis';
 import type { SuggestionActions } from './useSuggestionActions';
-
-const INITIAL_DIFFERENCE_COUNT = 3;
 
 interface VerdictSectionProps {
   readonly finding: Finding;
@@ -27,10 +23,12 @@ interface VerdictSectionProps {
 
 export function VerdictSection({ finding, actions }: VerdictSectionProps) {
   const { t } = useTranslation();
+  const { verdict, shouldCheckTracking } = finding;
+  const namesTracking = verdict.kind === 'mechanical' && verdict.peak.source === 'main';
   return (
     <>
-      {actions ? <Suggestion actions={actions} /> : <Advice verdict={finding.verdict} />}
-      {finding.shouldCheckTracking && (
+      {actions ? <Suggestion actions={actions} /> : <Advice verdict={verdict} />}
+      {shouldCheckTracking && !namesTracking && (
         <Banner tone="warning" message={t('vibration.trackingNote')} />
       )}
     </>
@@ -47,7 +45,9 @@ function Suggestion({ actions }: { readonly actions: SuggestionActions }) {
       trailing={isApplied && <Icon name="check-circle" color="success" />}
     >
       <Card>
-        <Text>{describeVerdict(verdict)}</Text>
+        <Text>
+          {isApplied ? t('vibration.suggestion.appliedMessage') : describeVerdict(verdict)}
+        </Text>
         {verdict.changes.map((change) => (
           <BoundedChangeRow key={change.key} change={change} />
         ))}
@@ -82,21 +82,13 @@ function getRelatedPage(verdict: Verdict) {
 function Advice({ verdict }: { readonly verdict: Verdict }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { apiVersion } = useOpenModel().model;
-  const values = useSavedValues();
   const pageId = getRelatedPage(verdict);
 
   return (
     <Section title={getVerdictTitle(verdict)} trailing={<VerdictIcon kind={verdict.kind} />}>
       <Card>
         <Text>{describeVerdict(verdict)}</Text>
-        {verdict.kind === 'settingsChanged' && (
-          <ChangeRows
-            changes={verdict.differences}
-            context={{ apiVersion, oldValues: values, newValues: values }}
-            initialCount={INITIAL_DIFFERENCE_COUNT}
-          />
-        )}
+        {verdict.kind === 'settingsChanged' && <ModelChangeRows changes={verdict.differences} />}
         {pageId && (
           <Button
             variant="secondary"

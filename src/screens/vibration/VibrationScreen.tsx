@@ -23,7 +23,7 @@ import { VerdictSection } from './VerdictSection';
 export function VibrationScreen({ route }: ScreenProps<'Vibration'>) {
   const { t } = useTranslation();
   return (
-    <FlightGate title={t('blackBox.title')} logId={route.params.logId}>
+    <FlightGate title={t('vibration.title')} logId={route.params.logId}>
       {(log) => <FlightVibration log={log} />}
     </FlightGate>
   );
@@ -35,13 +35,13 @@ function FlightVibration({ log }: { readonly log: StoredLog }) {
   const { analysis, peaks, finding, refresh } = useDiagnosis(log);
   const actions = useSuggestionActions(finding?.suggestion ?? null);
   const spectra = analysis.data?.spectra ?? [];
-  const headSpeedRpm = spectra[0]?.headSpeedRpm;
+  const headSpeedRpm = spectra.length === 1 ? spectra[0]?.headSpeedRpm : null;
   const isOpening = !analysis.data && !analysis.failure && hasDownloadedBytes(log);
 
   return (
     <ModelScreen
-      title={t('blackBox.title')}
-      backLabel={t('flights.list')}
+      title={t('vibration.title')}
+      backLabel={t('blackBox.title')}
       toolbar={
         actions && (
           <SuggestionToolbar actions={actions} isCurrent={refresh.status === 'confirmed'} />
@@ -77,7 +77,7 @@ function FlightVibration({ log }: { readonly log: StoredLog }) {
         />
       )}
       {finding && <VerdictSection finding={finding} actions={actions} />}
-      <DownloadCard log={log} />
+      <DownloadCard log={log} isAwaitingVerdict={!finding} />
       <Section title={t('flightTune.more')}>
         <FlightLinks onOpen={(routeName) => navigation.navigate(routeName, { logId: log.id })} />
       </Section>

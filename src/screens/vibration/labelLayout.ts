@@ -1,52 +1,55 @@
 import { clamp } from 'es-toolkit';
 
-const CHARACTER_WIDTH = 6.4;
-const LINE_HEIGHT = 14;
 const PEAK_GAP = 6;
+const LABEL_GAP = 3;
 
-/** A text for the tip of a peak, in the coordinates of the SVG. */
-export interface PeakLabel {
-  readonly text: string;
+/** In the coordinates of the SVG. */
+interface Point {
   readonly x: number;
   readonly y: number;
 }
 
-function getHalfWidth({ text }: PeakLabel): number {
-  return (text.length * CHARACTER_WIDTH) / 2;
+/** The point is the middle of the baseline. */
+interface LabelBox extends Point {
+  readonly width: number;
+  readonly height: number;
 }
 
-function isOverlapping(first: PeakLabel, second: PeakLabel): boolean {
-  const minDistance = getHalfWidth(first) + getHalfWidth(second);
-  return Math.abs(first.x - second.x) < minDistance && Math.abs(first.y - second.y) < LINE_HEIGHT;
+function isOverlapping(first: LabelBox, second: LabelBox): boolean {
+  return (
+    Math.abs(first.x - second.x) < (first.width + second.width) / 2 + LABEL_GAP &&
+    Math.abs(first.y - second.y) < Math.max(first.height, second.height) + LABEL_GAP
+  );
 }
 
-function isCrossedBy(label: PeakLabel, tip: PeakLabel): boolean {
-  return tip.y < label.y && Math.abs(tip.x - label.x) < getHalfWidth(label);
+function isCrossedBy(label: LabelBox, peakTip: Point): boolean {
+  return peakTip.y < label.y && Math.abs(peakTip.x - label.x) < label.width / 2;
 }
 
 /**
- * Positions each label's centre and baseline above its peak, shifted sideways if needed. A label
- * that would cover an earlier label or a taller peak is left out, so pass the most important first.
+ * Moves each of `labels` from the tip of its peak to just above it, and sideways if needed. A label
+ * that would cover an earlier label or a taller peak is left out, except for the first.
  */
-export function layOutLabels<Label extends PeakLabel>(
-  tips: readonly Label[],
+export function layOutLabels<Label extends LabelBox>(
+  labels: readonly Label[],
+  peakTips: readonly Point[],
   { left, right }: { readonly left: number; readonly right: number },
 ): Label[] {
-  const labels: Label[] = [];
-  for (const tip of tips) {
-    const halfWidth = getHalfWidth(tip);
+  const positionedLabels: Label[] = [];
+  for (const label of labels) {
+    const halfWidth = label.width / 2;
     const candidates = [0, halfWidth - PEAK_GAP, PEAK_GAP - halfWidth].map((shift) => ({
-      ...tip,
-      x: clamp(tip.x + shift, left + halfWidth, right - halfWidth),
-      y: tip.y - PEAK_GAP,
+      ...label,
+      x: clamp(label.x + shift, left + halfWidth, right - halfWidth),
+      y: label.y - PEAK_GAP,
     }));
     const freeCandidate = candidates.find(
       (candidate) =>
-        !labels.some((label) => isOverlapping(label, candidate)) &&
-        !tips.some((other) => isCrossedBy(candidate, other)),
+        !positionedLabels.some((other) => isOverlapping(other, candidate)) &&
+        !peakTips.some((tip) => isCrossedBy(candidate, tip)),
     );
-    const label = freeCandidate ?? (labels.length === 0 ? candidates[0] : undefined);
-    if (label) labels.push(label);
+    const result = freeCandidate ?? (label === labels[0] ? candidates[0] : undefined);
+    if (result) positionedLabels.push(result);
   }
-  return labels;
+  return positionedLabels;
 }

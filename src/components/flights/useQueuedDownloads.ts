@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { getNextDownload } from '../../domain/blackbox/download/nextDownload';
 import { isOnController, type StoredLog } from '../../domain/blackbox/storedLog';
 import { useLogState } from '../../state/logs/logStore';
@@ -9,14 +9,14 @@ function needsOverview(log: StoredLog): boolean {
 }
 
 /**
- * Downloads the overview of both logs, one after the other, and returns the log that is next.
+ * Downloads the overview of each of `logs` in turn, and returns the log that is next.
  * Each starts once only, so a cancelled or failed download stops the sequence.
  */
-export function usePairDownload(first: StoredLog, second: StoredLog): StoredLog | undefined {
+export function useQueuedDownloads(logs: readonly StoredLog[]): StoredLog | undefined {
   const startOverviewDownload = useOverviewDownload();
   const runningLogId = useLogState((state) => state.download?.logId);
   const startedLogIds = useRef(new Set<string>());
-  const pendingLog = useMemo(() => [first, second].find(needsOverview), [first, second]);
+  const pendingLog = logs.find(needsOverview);
 
   useEffect(() => {
     if (runningLogId !== undefined) {
