@@ -11,7 +11,7 @@ async function connectModel() {
   await waitForText('Backed up today');
 }
 
-async function applyTailWagStep() {
+async function proposeTailWagStep() {
   jest.useFakeTimers();
   const hardware = createFakeLink({ clock: systemClock, values: { 'yaw_p_gain@0': 80 } });
   const app = await renderApp({ hardware });
@@ -20,9 +20,14 @@ async function applyTailWagStep() {
   await pressControl('Tune by symptom');
   await pressControl(/^Tail wags/);
   await pressControl('Fast', 'radio');
+  return { ...app, simulator: hardware.simulator, originalValues };
+}
+
+async function applyTailWagStep() {
+  const app = await proposeTailWagStep();
   await pressControl('Apply');
   await waitForText('Fly this change first');
-  return { ...app, simulator: hardware.simulator, originalValues };
+  return app;
 }
 
 async function flyAndReconnect(simulator) {
@@ -38,7 +43,7 @@ test('Apply stores one step in the chosen bank and nothing else', async () => {
   expect(simulator.getStoredValues()).toEqual({ ...originalValues, 'yaw_p_gain@0': 72 });
 });
 
-test('symptom, apply, reconnect, worse and undo end on the original values', async () => {
+test('Undo after a worse flight stores the original values', async () => {
   const { simulator, originalValues } = await applyTailWagStep();
   await flyAndReconnect(simulator);
 
@@ -47,6 +52,35 @@ test('symptom, apply, reconnect, worse and undo end on the original values', asy
   await waitForText('Undone and verified');
 
   expect(simulator.getStoredValues()).toEqual(originalValues);
+});
+
+test('Undo takes a step back before it is flown', async () => {
+  const { simulator, originalValues } = await applyTailWagStep();
+
+  await pressControl('Undo');
+
+  await waitForText('Undone and verified');
+  expect(simulator.getStoredValues()).toEqual(originalValues);
+});
+
+test('a step that History has undone no longer waits for a flight', async () => {
+  await applyTailWagStep();
+  await pressControl('Back');
+  await pressControl('Back');
+
+  await pressControl('History', 'tab');
+  await pressControl('Undo');
+  await pressControl('Undo now');
+  await waitForText('Undone and verified');
+  await pressControl('Home', 'tab');
+
+  expect(await waitForText('Say how it flew, get one change')).toBeOnTheScreen();
+});
+
+test('the toolbar names the change that Apply writes', async () => {
+  await proposeTailWagStep();
+
+  expect(await waitForText('Tail firmness · Bank 1')).toBeOnTheScreen();
 });
 
 test('one more step keeps the bound of the first', async () => {

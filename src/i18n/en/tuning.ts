@@ -47,7 +47,7 @@ export const tuning = {
   unanswered: 'Answer above to get a suggestion',
   bound: 'Steps stop at {{bound}}, from {{start}} at the start.',
   apply: 'Apply',
-  applied: 'Applied and verified. Go and fly it.',
+  applied: 'Applied and verified',
   reasons: {
     moreFirmness:
       'A firmer correction holds the helicopter against gusts. Go back if it starts to shake.',
@@ -103,6 +103,12 @@ export const tuning = {
     boundReached:
       'These steps have gone as far as they safely can. If the fault is still there, it is probably mechanical: go through the check above, and look at the vibration in Black box.',
   },
+  adviceLinks: {
+    governor: 'Open Governor',
+    tailMotor: 'Open Governor',
+    rescue: 'Open Rescue',
+    boundReached: 'Open Black box',
+  },
   followUp: {
     question: 'Better, same or worse?',
     waiting: 'Fly this change first',
@@ -119,6 +125,6 @@ export const tuning = {
     keep: 'Keep',
     oneMoreStep: 'One more step',
     undo: 'Undo',
-    undone: 'Undone and verified',
+    kept: 'Change kept',
   },
 } as const;

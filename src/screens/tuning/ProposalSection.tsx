@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
+import { ModelChangeRows } from '../../components/flights/ModelChangeRows';
 import { Section } from '../../components/Section';
 import { MissingValues, PageNotices } from '../../components/settings/PageNotices';
 import { ErrorState } from '../../components/StateViews';
@@ -12,16 +13,13 @@ import { describeError } from '../../i18n/describeError';
 import { formatSettingValue } from '../../i18n/settingValueText';
 import { reloadTrials, useTuningState } from '../../state/tuningTrials';
 import { useOpenModel } from '../../state/useWorkspace';
-import { TrialChanges } from './TrialChanges';
-import type { useProposal } from './useProposal';
+import type { ProposalState } from './useProposal';
 
-type ProposalState = ReturnType<typeof useProposal>;
-
-export function ProposalSection(proposalState: ProposalState) {
+export function ProposalSection({ state }: { readonly state: ProposalState }) {
   const { t } = useTranslation();
   return (
     <Section title={t('tuning.suggestedChange')}>
-      <ProposalContent {...proposalState} />
+      <ProposalContent {...state} />
     </Section>
   );
 }
@@ -49,7 +47,7 @@ function ProposalContent({ isComplete, proposal, refresh }: ProposalState) {
       <PageNotices refresh={refresh} />
       <Card>
         <Text>{t(`tuning.reasons.${proposal.reasonId}`)}</Text>
-        <TrialChanges changes={proposal.changes} />
+        <ModelChangeRows changes={proposal.changes} />
         {mainChange && <BoundNote change={mainChange} />}
       </Card>
     </>

@@ -5,13 +5,13 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { SYMPTOM_GROUPS, SYMPTOM_IDS, SYMPTOMS } from '../../domain/tuning/symptoms';
 import type { ScreenProps } from '../../navigation/routes';
-import { findOpenTrial, useTuningState } from '../../state/tuningTrials';
 import { FollowUp } from './FollowUp';
 import { SYMPTOM_ICONS } from './symptomIcons';
+import { useOpenTrial } from './useOpenTrial';
 
 export function TuningScreen({ navigation }: ScreenProps<'Tuning'>) {
   const { t } = useTranslation();
-  const openTrial = findOpenTrial(useTuningState());
+  const openTrial = useOpenTrial();
 
   return (
     <ModelScreen title={t('tuning.shortTitle')}>
