@@ -8,6 +8,7 @@ import {
   startDemo,
   waitForText,
 } from '../../../e2e/support/actions';
+import { importFile, openReviewWithFlights, waitForToastEnd } from '../flightSteps';
 import type { Scene } from '../scene';
 
 const DIFF_TEXT = readFileSync('test/fixtures/backups/diff-all-2.3.txt', 'utf8');
@@ -23,10 +24,7 @@ async function openBackups(page: Page, demoName?: 'Bench dongle') {
 }
 
 async function importText(page: Page, text: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Import');
-  const file = { name: 'Club 580.txt', mimeType: 'text/plain', buffer: Buffer.from(text) };
-  await (await fileChooser).setFiles(file);
+  await importFile(page, Buffer.from(text), 'Club 580.txt');
 }
 
 async function saveIncrease(page: Page, pageTitle: string, labels: readonly string[]) {
@@ -65,6 +63,7 @@ async function openHistory(page: Page) {
   await saveIncrease(page, 'PIDs', ['Roll firmness']);
   await pressControl(page, 'tab', 'History');
   await getControl(page, 'button', 'Undo').waitFor();
+  await waitForToastEnd(page);
 }
 
 export const scenes: Scene[] = [
@@ -114,7 +113,58 @@ export const scenes: Scene[] = [
       await waitForText(page, 'Nothing was imported');
     },
   },
+  {
+    name: 'backups-review',
+    async open(page, captureState) {
+      await openReviewWithFlights(page);
+      await pressButton(page, 'Compare');
+      await waitForText(page, 'Nothing to compare yet');
+      await captureState('compare-empty');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Backups');
+      await pressButton(page, 'Automatic backup');
+    },
+  },
+  {
+    name: 'backups-delete',
+    async open(page, captureState) {
+      await openBackups(page);
+      await pressButton(page, 'Automatic backup');
+      await pressButton(page, 'Rename');
+      await captureState('backups-rename');
+      await pressButton(page, 'Cancel');
+      await pressButton(page, 'Automatic backup');
+      await pressButton(page, 'Delete');
+    },
+  },
   { name: 'restore', open: openRestoreOfSavedChanges },
+  {
+    name: 'restore-done',
+    async open(page, captureState) {
+      await openRestoreOfSavedChanges(page);
+      await pressButton(page, 'Restore');
+      await captureState('restore-confirmation');
+      await pressButton(page, 'Restore now');
+      await waitForText(page, 'Restored and verified');
+    },
+  },
+  {
+    name: 'restore-writing',
+    async open(page) {
+      await openRestoreOfImport(page);
+      await confirmRestore(page);
+      await waitForText(page, /s left/);
+    },
+  },
+  {
+    name: 'restore-outdated',
+    async open(page) {
+      await openRestoreOfSavedChanges(page);
+      await pressDemoControl(page, 'switch', 'In Bluetooth range');
+      await pressDemoControl(page, 'switch', 'In Bluetooth range');
+      await waitForText(page, 'Read again');
+    },
+  },
   { name: 'restore-other-helicopter', open: openRestoreOfImport },
   {
     name: 'restore-no-differences',
@@ -171,7 +221,17 @@ export const scenes: Scene[] = [
       await startBackedUpDemo(page);
       await pressButton(page, 'Compare');
       await pressButton(page, 'Trainer 380');
-      await waitForText(page, 'Other differences');
+      await pressButton(page, /^Servos & Swash/);
+    },
+  },
+  {
+    name: 'compare-borrow',
+    async open(page) {
+      await startBackedUpDemo(page);
+      await pressButton(page, 'Compare');
+      await pressButton(page, 'Trainer 380');
+      await pressButton(page, 'Borrow this tune');
+      await waitForText(page, 'Not from this flight controller');
     },
   },
   {
@@ -184,9 +244,17 @@ export const scenes: Scene[] = [
   },
   { name: 'history', open: openHistory },
   {
+    name: 'history-armed',
+    async open(page) {
+      await openHistory(page);
+      await pressDemoControl(page, 'switch', 'Arm switch');
+      await waitForText(page, /Model armed/);
+    },
+  },
+  {
     name: 'history-command-line',
     isFullPage: true,
-    async open(page) {
+    async open(page, captureState) {
       await openBackups(page, 'Bench dongle');
       await importText(page, DIFF_TEXT.replace('profile 0', 'profile 0\nset gov_p_limit = 33'));
       await pressButton(page, 'Restore');
@@ -197,7 +265,11 @@ export const scenes: Scene[] = [
       await pressButton(page, 'Done');
       await pressButton(page, 'Back');
       await pressControl(page, 'tab', 'History');
-      await waitForText(page, /^Written through the command line/);
+      await waitForText(page, /^To take this back/);
+      await pressButton(page, 'Undo');
+      await waitForText(page, 'Undo this change?');
+      await captureState('history-undo-long');
+      await pressButton(page, 'Cancel');
     },
   },
   {

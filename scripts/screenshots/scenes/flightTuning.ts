@@ -1,40 +1,23 @@
 import type { Page } from 'playwright-core';
-import { createSyntheticLog } from '../../../dev/simulator/flightLogs/syntheticLog';
 import {
-  connectBoard,
   getControl,
   pressButton,
   pressControl,
   pressDemoControl,
   waitForText,
 } from '../../../e2e/support/actions';
-import { createDemoLogFile, importFile, openFlightList } from '../flightSteps';
+import {
+  createDemoLogFile,
+  createStillLogFile,
+  importFlights,
+  openFlightList,
+  openReviewWithFlights,
+} from '../flightSteps';
 import type { Scene } from '../scene';
-
-/** A log from firmware 2.2 in which the sticks never move. */
-function createStillLogFile(): Buffer {
-  const log = createSyntheticLog({
-    sampleRateHz: 500,
-    durationS: 16,
-    startTimeUs: 0,
-    headerLines: { 'Firmware revision': 'Rotorflight 4.5.1 (test)', rollPID: '45,90,0,100,0' },
-    events: [],
-    fieldNames: ['setpoint[0]', 'gyroADC[0]'],
-    getFrame: () => [0, 0],
-  });
-  return Buffer.from(log.readRange(0, log.usedBytes));
-}
 
 async function openFlightLink(page: Page, flightNumber: number, linkName: RegExp) {
   await pressButton(page, `Options for Flight ${flightNumber}`);
   await pressButton(page, linkName);
-}
-
-async function importFlights(page: Page, file: Buffer) {
-  await openFlightList(page);
-  await waitForText(page, 'Flight 1');
-  await importFile(page, file);
-  await waitForText(page, /^Imported /);
 }
 
 async function openTune(page: Page) {
@@ -50,13 +33,7 @@ async function typeNote(page: Page) {
 }
 
 async function openReviewList(page: Page) {
-  await connectBoard(page, 'Red-700');
-  await pressButton(page, 'Black box');
-  await waitForText(page, 'Flight 1');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Disconnect');
-  await pressButton(page, 'Options for Red 700');
-  await pressButton(page, 'Review');
+  await openReviewWithFlights(page);
   await pressButton(page, 'Black box');
 }
 
@@ -86,6 +63,14 @@ export const scenes: Scene[] = [
       await importFlights(page, createDemoLogFile());
       await pressButton(page, /^Compare flights/);
       await waitForText(page, 'Head speed hold');
+    },
+  },
+  {
+    name: 'flight-compare-picker',
+    async open(page) {
+      await openFlightList(page);
+      await pressButton(page, /^Compare flights/);
+      await pressButton(page, 'Compare from');
     },
   },
   {

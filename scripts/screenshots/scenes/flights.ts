@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 import {
   connectBoard,
@@ -9,13 +10,20 @@ import {
   waitForText,
 } from '../../../e2e/support/actions';
 import type { SettingValues } from '../../../src/domain/settings/settingValues';
-import { createDemoLogFile, importFile, openFlightList } from '../flightSteps';
+import {
+  createDemoLogFile,
+  createStillLogFile,
+  importFile,
+  importFlights,
+  openFlightList,
+  openReviewWithFlights,
+  waitForToastEnd,
+} from '../flightSteps';
 import type { Scene } from '../scene';
+import { VERDICT_LOGS } from '../vibrationLogs';
 
 async function openWholeFlight(page: Page, overrides?: SettingValues) {
-  await openFlightList(page);
-  await importFile(page, createDemoLogFile(overrides));
-  await waitForText(page, 'Imported 2 flights');
+  await importFlights(page, createDemoLogFile(overrides));
   await pressButton(page, 'Latest flight');
   await waitForText(page, 'Before filters');
 }
@@ -35,19 +43,46 @@ async function openBlackBoxWithFault(page: Page, faultName: string) {
 export const scenes: Scene[] = [
   { name: 'blackbox-list', open: openFlightList },
   {
+    name: 'blackbox-searching',
+    async open(page) {
+      await openBlackBoxWithFault(page, 'slowTelemetry');
+      await pressButton(page, 'Look for flights');
+      await waitForText(page, 'Looking for new flights…');
+    },
+  },
+  {
+    name: 'blackbox-many',
+    isFullPage: true,
+    open: (page) =>
+      importFlights(page, Buffer.concat(range(9).map((index) => createStillLogFile(index * 1e6)))),
+  },
+  {
+    name: 'blackbox-armed',
+    async open(page) {
+      await openFlightList(page);
+      await pressDemoControl(page, 'switch', 'Arm switch');
+      await waitForText(page, /Model armed/);
+    },
+  },
+  {
+    name: 'blackbox-empty',
+    async open(page, captureState) {
+      await openFlightList(page);
+      await pressButton(page, 'Erase log memory');
+      await captureState('blackbox-erase');
+      await pressButton(page, 'Erase');
+      await waitForText(page, 'Erasing the log memory');
+      await captureState('blackbox-erasing');
+      await waitForText(page, /^The flight controller records while/);
+      await waitForToastEnd(page);
+    },
+  },
+  {
     name: 'blackbox-options',
     async open(page) {
       await openFlightList(page);
       await pressButton(page, 'Options for Flight 2');
       await waitForText(page, 'Share log file');
-    },
-  },
-  {
-    name: 'blackbox-erase',
-    async open(page) {
-      await openFlightList(page);
-      await pressButton(page, 'Erase log memory');
-      await waitForText(page, 'Keep them');
     },
   },
   {
@@ -111,6 +146,36 @@ export const scenes: Scene[] = [
       await pressButton(page, /^\d+ peaks$/);
       await pressButton(page, 'Apply');
       await waitForText(page, 'Change applied');
+      await waitForToastEnd(page);
+    },
+  },
+  {
+    name: 'vibration-disconnected',
+    async open(page, captureState) {
+      await openWholeFlight(page);
+      await pressButton(page, 'Not now');
+      await captureState('vibration-rejected');
+      await pressButton(page, 'Reconsider');
+      await captureState('vibration-offered');
+      await pressDemoControl(page, 'switch', 'In Bluetooth range');
+      await waitForText(page, /^Reconnecting/);
+    },
+  },
+  ...Object.entries(VERDICT_LOGS).map(([verdictName, createFile]): Scene => ({
+    name: `vibration-verdict-${verdictName}`,
+    isFullPage: true,
+    async open(page) {
+      await importFlights(page, createFile());
+      await pressButton(page, 'Latest flight');
+      await waitForText(page, 'Before filters');
+    },
+  })),
+  {
+    name: 'vibration-verdict-insufficient-data',
+    async open(page) {
+      await importFlights(page, createStillLogFile());
+      await pressButton(page, 'Latest flight');
+      await waitForText(page, 'Not enough data for a verdict');
     },
   },
   {
@@ -123,9 +188,18 @@ export const scenes: Scene[] = [
   {
     name: 'traces-empty',
     async open(page) {
-      await startDemo(page);
+      await openReviewWithFlights(page);
       await pressButton(page, 'Traces');
       await waitForText(page, 'Open Black box');
+    },
+  },
+  {
+    name: 'traces-downloading',
+    async open(page) {
+      await startDemo(page);
+      await pressButton(page, 'Traces');
+      await waitForText(page, 'Downloading steady flight');
+      await waitForText(page, 'Head speed');
     },
   },
   {

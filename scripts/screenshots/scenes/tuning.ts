@@ -6,6 +6,7 @@ import {
   startDemo,
   waitForText,
 } from '../../../e2e/support/actions';
+import { waitForToastEnd } from '../flightSteps';
 import type { Scene } from '../scene';
 
 async function openSymptoms(page: Page): Promise<void> {
@@ -24,11 +25,27 @@ async function applyTailWagStep(page: Page): Promise<void> {
   await openTailWagProposal(page);
   await pressButton(page, 'Apply');
   await waitForText(page, 'Fly this change first');
+  await waitForToastEnd(page);
 }
 
 export const scenes: Scene[] = [
   { name: 'tuning-symptoms', isFullPage: true, open: openSymptoms },
   { name: 'tuning-proposal', open: openTailWagProposal },
+  {
+    name: 'tuning-unanswered',
+    async open(page) {
+      await openSymptoms(page);
+      await pressButton(page, /^Pirouette stops badly/);
+    },
+  },
+  {
+    name: 'tuning-armed',
+    async open(page) {
+      await openTailWagProposal(page);
+      await pressDemoControl(page, 'switch', 'Arm switch');
+      await waitForText(page, /Model armed/);
+    },
+  },
   { name: 'tuning-applied', open: applyTailWagStep },
   {
     name: 'tuning-advice',
