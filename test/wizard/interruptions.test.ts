@@ -6,7 +6,7 @@ import {
 } from '../../src/state/wizard/wizardActions';
 import { listBackups } from '../../src/storage/backupRepository';
 import { listHistoryEntries } from '../../src/storage/historyRepository';
-import { Builder } from './Builder';
+import { WizardDriver } from './WizardDriver';
 
 const MSP_REBOOT = 68;
 const MSP_EEPROM_WRITE = 250;
@@ -14,21 +14,24 @@ const MSP_EEPROM_WRITE = 250;
 const ANALOGUE_SERVOS = { swashServoType: 'analogue' };
 const FIRST_PAGE = { offset: 0, limit: 100 };
 
-async function startAt(questionId: string, ...parameters: Parameters<typeof Builder.start>) {
-  const builder = await Builder.start(...parameters);
-  await builder.workUntil(questionId);
-  builder.bench.simulator.clearLogs();
-  return { builder, ...builder.bench };
+async function openAtQuestion(
+  questionId: string,
+  ...parameters: Parameters<typeof WizardDriver.openWizard>
+) {
+  const driver = await WizardDriver.openWizard(...parameters);
+  await driver.advanceToQuestion(questionId);
+  driver.connection.simulator.clearLogs();
+  return { driver, ...driver.connection };
 }
 
-async function waitForReconnect({ bench: { clock, session } }: Builder) {
+async function waitForReconnect({ connection: { clock, session } }: WizardDriver) {
   await clock.advanceBy(1000);
   await clock.advanceUntil(() => session.store.getState().connectionState === 'connected');
 }
 
-async function goBackTo(builder: Builder, questionId: string) {
-  const { runUntilSettled, openModel } = builder.bench;
-  while (builder.progress.questionId !== questionId)
+async function goBackToQuestion(driver: WizardDriver, questionId: string) {
+  const { runUntilSettled, openModel } = driver.connection;
+  while (driver.progress.questionId !== questionId)
     await runUntilSettled(goToPreviousQuestion(openModel));
 }
 
@@ -36,65 +39,65 @@ test.each([
   ['store', MSP_EEPROM_WRITE],
   ['restart', MSP_REBOOT],
 ])('a drop before the %s of the servo type does not lead to plugging in', async (_, mspId) => {
-  const { builder, simulator } = await startAt('servoMotion', {}, ANALOGUE_SERVOS);
+  const { driver, simulator } = await openAtQuestion('servoMotion', {}, ANALOGUE_SERVOS);
   simulator.injectFault({ kind: 'dropBeforeRequest' }, mspId);
 
-  await builder.answerQuestion();
+  await driver.answerQuestion();
 
-  expect(builder.progress.questionId).toBe('servoMotion');
+  expect(driver.progress.questionId).toBe('servoMotion');
 });
 
 test.each([
   ['store', MSP_EEPROM_WRITE],
   ['restart', MSP_REBOOT],
 ])('repeats the %s that a drop skipped, although the values read back', async (_, mspId) => {
-  const { builder, simulator } = await startAt('servoMotion', {}, ANALOGUE_SERVOS);
+  const { driver, simulator } = await openAtQuestion('servoMotion', {}, ANALOGUE_SERVOS);
   simulator.injectFault({ kind: 'dropBeforeRequest' }, mspId);
-  await builder.answerQuestion();
-  await waitForReconnect(builder);
+  await driver.answerQuestion();
+  await waitForReconnect(driver);
   simulator.clearLogs();
 
-  await builder.answerQuestion();
+  await driver.answerQuestion();
 
-  expect(builder.progress.questionId).toBe('plugServos');
+  expect(driver.progress.questionId).toBe('plugServos');
   expect(simulator.getStoredValue('servo.4.mid')).toBe(760);
   expect(simulator.listRequests(MSP_REBOOT)).toHaveLength(1);
 });
 
 test('refuses to go on if the pulses no longer suit the declared servos', async () => {
-  const { builder, simulator, openModel } = await startAt('plugServos');
+  const { driver, simulator, openModel } = await openAtQuestion('plugServos');
   simulator.setValue('servo.4.mid', null, 1500);
   openModel.valuesStore.setState({ values: simulator.getValues() });
 
-  await builder.answerQuestion();
+  await driver.answerQuestion();
 
-  expect(builder.progress.questionId).toBe('plugServos');
+  expect(driver.progress.questionId).toBe('plugServos');
 });
 
 test('refuses a motor tail on a controller with one motor output', async () => {
-  const { builder, simulator } = await startAt('tailType', {}, { tailType: 'motorTail' });
+  const { driver, simulator } = await openAtQuestion('tailType', {}, { tailType: 'motorTail' });
 
-  await builder.answerQuestion();
+  await driver.answerQuestion();
 
-  expect(builder.progress.questionId).toBe('tailType');
+  expect(driver.progress.questionId).toBe('tailType');
   expect(simulator.listWrites()).toEqual([]);
 });
 
 test('writes nothing while the model is armed', async () => {
-  const { builder, simulator, clock } = await startAt('model', { isControllerEmpty: false });
+  const { driver, simulator, clock } = await openAtQuestion('model', { isControllerEmpty: false });
   simulator.arm();
   await clock.advanceBy(2000);
 
-  await expect(builder.answerQuestion()).rejects.toMatchObject({ code: 'armed' });
+  await expect(driver.answerQuestion()).rejects.toMatchObject({ code: 'armed' });
 
   expect(simulator.listWrites()).toEqual([]);
 });
 
 test('backs up a configured model before its first write', async () => {
-  const builder = await Builder.start({ isControllerEmpty: false });
-  const { simulator, openModel } = builder.bench;
+  const driver = await WizardDriver.openWizard({ isControllerEmpty: false });
+  const { simulator, openModel } = driver.connection;
 
-  await builder.answerQuestion();
+  await driver.answerQuestion();
 
   const backups = await listBackups(openModel.database, openModel.model.id, FIRST_PAGE);
   expect(backups.filter(({ kind }) => kind === 'manual')).toHaveLength(1);
@@ -102,16 +105,16 @@ test('backs up a configured model before its first write', async () => {
 });
 
 test('stays on the first question if the backup fails', async () => {
-  const builder = await Builder.start({ isControllerEmpty: false });
-  builder.bench.simulator.dropAfterRequestCount(3);
+  const driver = await WizardDriver.openWizard({ isControllerEmpty: false });
+  driver.connection.simulator.dropAfterRequestCount(3);
 
-  await expect(builder.answerQuestion()).rejects.toMatchObject({ code: 'disconnected' });
+  await expect(driver.answerQuestion()).rejects.toMatchObject({ code: 'disconnected' });
 
-  expect(builder.progress.questionId).toBe('start');
+  expect(driver.progress.questionId).toBe('start');
 });
 
 test('each save appears in the history', async () => {
-  const { openModel } = await startAt('tiltCheck');
+  const { openModel } = await openAtQuestion('tiltCheck');
 
   const entries = await listHistoryEntries(openModel.database, openModel.model.id, FIRST_PAGE);
 
@@ -124,41 +127,41 @@ test('each save appears in the history', async () => {
 });
 
 test('a cancelled confirmation writes nothing and stays', async () => {
-  const { builder, simulator, openModel } = await startAt('boardMounting');
+  const { driver, simulator, openModel } = await openAtQuestion('boardMounting');
   getSaveFlowStore(openModel).subscribe(({ prompt }) => prompt?.answer(false));
 
-  await builder.answerQuestion();
+  await driver.answerQuestion();
 
-  expect(builder.progress).toMatchObject({ questionId: 'boardMounting', unconfirmedChanges: [] });
+  expect(driver.progress).toMatchObject({ questionId: 'boardMounting', unconfirmedChanges: [] });
   expect(simulator.listWrites()).toEqual([]);
 });
 
 test('going back and answering the same keeps the trims and the passed checks', async () => {
-  const { builder, simulator } = await startAt('rollDirection');
-  await goBackTo(builder, 'servoMotion');
+  const { driver, simulator } = await openAtQuestion('rollDirection');
+  await goBackToQuestion(driver, 'servoMotion');
 
-  await builder.answerQuestion();
+  await driver.answerQuestion();
 
   expect(simulator.listWrites()).toEqual([]);
-  expect(builder.progress.passedIds).toContain('servoDirection.2');
+  expect(driver.progress.passedIds).toContain('servoDirection.2');
 });
 
 test('a changed answer means that every later check has to pass again', async () => {
-  const { builder, runUntilSettled, openModel } = await startAt('rollDirection');
-  await goBackTo(builder, 'boardMounting');
+  const { driver, runUntilSettled, openModel } = await openAtQuestion('rollDirection');
+  await goBackToQuestion(driver, 'boardMounting');
 
   await runUntilSettled(setAnswer(openModel, 'boardArrow', 'left'));
   await runUntilSettled(completeQuestion(openModel));
 
-  expect(builder.progress).toMatchObject({ questionId: 'tiltCheck', passedIds: [] });
+  expect(driver.progress).toMatchObject({ questionId: 'tiltCheck', passedIds: [] });
 });
 
 test('a "Stop" finding prevents "ready to fly"', async () => {
-  const { builder, simulator } = await startAt('finish');
+  const { driver, simulator } = await openAtQuestion('finish');
   simulator.setValue('rescue_mode', 2, 0);
 
-  const obstacles = await builder.workToEnd();
+  const obstacles = await driver.completeWizard();
 
   expect(obstacles.stops).toMatchObject([{ ruleId: 'rescueOff', banks: [2] }]);
-  expect(builder.progress.isComplete).toBe(false);
+  expect(driver.progress.isComplete).toBe(false);
 });

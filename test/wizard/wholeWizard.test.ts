@@ -1,12 +1,12 @@
 import { checkSetup, isStop } from '../../src/domain/setupCheck/checkSetup';
 import { getSetupInput } from '../../src/state/controller/setupCheck';
-import { Builder } from './Builder';
-import { getGyroResponse, getStickResponse, listInaccurateAngles } from './expectations';
-import { AIRFRAME } from './workshop';
+import { AIRFRAME } from './fixtures';
+import { getGyroResponse, getStickResponse, listInaccurateAngles } from './measurements';
+import { WizardDriver } from './WizardDriver';
 
 const NO_BANK_SWITCH = { bankSwitch: 'noSwitch' };
 
-const BUILDS = [
+const CONNECTIONS = [
   { title: '2.3 through a receiver', options: { apiVersion: '12.9' }, answers: {} },
   { title: '2.2 through a receiver', options: { apiVersion: '12.8' }, answers: NO_BANK_SWITCH },
   {
@@ -21,34 +21,34 @@ const BUILDS = [
   },
 ] as const;
 
-describe.each(BUILDS)('from the factory defaults of $title', ({ options, answers }) => {
-  let builder: Builder;
-  let simulator: Builder['bench']['simulator'];
+describe.each(CONNECTIONS)('from the factory defaults of $title', ({ options, answers }) => {
+  let driver: WizardDriver;
+  let simulator: WizardDriver['connection']['simulator'];
   let obstacles: unknown;
 
   beforeAll(async () => {
-    builder = await Builder.start(options, answers);
-    simulator = builder.bench.simulator;
+    driver = await WizardDriver.openWizard(options, answers);
+    simulator = driver.connection.simulator;
     simulator.updateTransmitter({ channelOrder: 'AECR1T23' });
-    obstacles = await builder.workToEnd();
+    obstacles = await driver.completeWizard();
   });
 
   test('ends ready to fly', () => {
     expect(obstacles).toBeNull();
-    expect(builder.progress.isComplete).toBe(true);
+    expect(driver.progress.isComplete).toBe(true);
   });
 
   test('leaves no "Stop" finding', () => {
-    const { findings } = checkSetup(getSetupInput(builder.bench.openModel));
+    const { findings } = checkSetup(getSetupInput(driver.connection.openModel));
     expect(findings.filter(isStop)).toEqual([]);
   });
 
   test('no save introduces a "Stop" finding', () => {
-    expect(builder.prompts.filter(({ kind }) => kind === 'findings')).toEqual([]);
+    expect(driver.prompts.filter(({ kind }) => kind === 'findings')).toEqual([]);
   });
 
   test('no save changes another setting, except the sensors that a receiver needs', () => {
-    const otherKeys = builder.prompts
+    const otherKeys = driver.prompts
       .flatMap((prompt) => (prompt.kind === 'result' ? prompt.result.otherChanges : []))
       .map(({ key }) => key);
 
@@ -103,14 +103,14 @@ describe.each(BUILDS)('from the factory defaults of $title', ({ options, answers
 
 test('sets up a motor tail without ever holding the tail', async () => {
   const answers = { tailType: 'motorTail', escSignal: 'DSHOT300', rpmSource: 'dshotRpm' };
-  const builder = await Builder.start({ motorCount: 2 }, answers);
-  const { simulator } = builder.bench;
+  const driver = await WizardDriver.openWizard({ motorCount: 2 }, answers);
+  const { simulator } = driver.connection;
   const tailOverrides = new Set<number | undefined>();
   simulator.events.on('exchange', () =>
     tailOverrides.add(simulator.controller.state.runtime.mixerOverrides[3]),
   );
 
-  expect(await builder.workToEnd()).toBeNull();
+  expect(await driver.completeWizard()).toBeNull();
 
   expect([...tailOverrides]).toEqual([2501]);
   expect(simulator.getStoredValues()).toMatchObject({
@@ -130,11 +130,11 @@ test('sets up a model with no rpm signal, no telemetry and no rescue', async () 
     escProtocol: 'OFF',
     usesRescue: 'no',
   };
-  const builder = await Builder.start({}, answers);
+  const driver = await WizardDriver.openWizard({}, answers);
 
-  expect(await builder.workToEnd()).toBeNull();
+  expect(await driver.completeWizard()).toBeNull();
 
-  expect(builder.bench.simulator.getStoredValues()).toMatchObject({
+  expect(driver.connection.simulator.getStoredValues()).toMatchObject({
     'feature.RPM_FILTER': 0,
     gov_mode: 2,
     gyro_lpf2_type: 2,
@@ -143,32 +143,32 @@ test('sets up a model with no rpm signal, no telemetry and no rescue', async () 
 });
 
 test('sets up a nitro model with measured servo throws', async () => {
-  const builder = await Builder.start({}, { power: 'nitro', measuresThrow: 'yes' });
+  const driver = await WizardDriver.openWizard({}, { power: 'nitro', measuresThrow: 'yes' });
 
-  expect(await builder.workToEnd()).toBeNull();
+  expect(await driver.completeWizard()).toBeNull();
 
-  expect(builder.bench.simulator.getStoredValue('gov_mode')).toBe(4);
+  expect(driver.connection.simulator.getStoredValue('gov_mode')).toBe(4);
 });
 
 test('reverses collective for a head that gains pitch as the swashplate falls', async () => {
   const linkageRatios = { collective: -1.25, roll: -2, pitch: 2, tail: 1.6 };
-  const builder = await Builder.start({ airframe: { ...AIRFRAME, linkageRatios } });
+  const driver = await WizardDriver.openWizard({ airframe: { ...AIRFRAME, linkageRatios } });
 
-  await builder.workToEnd();
+  await driver.completeWizard();
 
-  expect(listInaccurateAngles(builder.bench.simulator)).toEqual([]);
+  expect(listInaccurateAngles(driver.connection.simulator)).toEqual([]);
 });
 
-test('corrects a wrongly answered mounting from what the controller feels', async () => {
+test('corrects a wrongly answered mounting from what the controller senses', async () => {
   const boardRotation = { roll: 180, pitch: 0, yaw: 270 };
-  const builder = await Builder.start(
+  const driver = await WizardDriver.openWizard(
     { airframe: { ...AIRFRAME, boardRotation } },
     { boardArrow: 'forward' },
   );
 
-  await builder.workUntil('level');
+  await driver.advanceToQuestion('level');
 
-  expect(builder.bench.simulator.getStoredValues()).toMatchObject({
+  expect(driver.connection.simulator.getStoredValues()).toMatchObject({
     align_board_roll: 180,
     align_board_pitch: 0,
     align_board_yaw: 270,
@@ -176,9 +176,9 @@ test('corrects a wrongly answered mounting from what the controller feels', asyn
 });
 
 test('sets up a configured model again, keeping its switches', async () => {
-  const builder = await Builder.start({ isControllerEmpty: false });
+  const driver = await WizardDriver.openWizard({ isControllerEmpty: false });
 
-  expect(await builder.workToEnd()).toBeNull();
+  expect(await driver.completeWizard()).toBeNull();
 
-  expect(listInaccurateAngles(builder.bench.simulator)).toEqual([]);
+  expect(listInaccurateAngles(driver.connection.simulator)).toEqual([]);
 });

@@ -33,35 +33,36 @@ import {
   readController,
 } from '../../src/state/wizard/wizardStore';
 import { connectAppState } from '../support/connectAppState';
-import { AIRFRAME, chooseStepCount, KIT_ANSWERS, observeMovement } from './workshop';
+import { AIRFRAME, ANSWERS } from './fixtures';
+import { chooseStepCount, observeMovement } from './measurements';
 
 const MAX_ATTEMPT_COUNT = 20;
 const MAX_SAMPLE_COUNT = 200;
 const SAMPLE_INTERVAL_MS = 300;
 const GESTURE_END_MS = 3000;
 
-/** Works through the wizard's state as a person would: by the manual, the eye and a pitch gauge. */
-export class Builder {
-  /** Every prompt of the save flow. The builder accepts them all. */
+/** Runs the wizard's actions without screens, answering each question from the simulator. */
+export class WizardDriver {
+  /** Every prompt of the save flow. The driver accepts them all. */
   readonly prompts: SavePrompt[] = [];
 
-  static async start(options: SimulatorOptions = {}, answers: Record<string, string> = {}) {
-    const bench = await connectAppState({
+  static async openWizard(options: SimulatorOptions = {}, answers: Record<string, string> = {}) {
+    const connection = await connectAppState({
       isControllerEmpty: true,
       airframe: AIRFRAME,
       ...options,
     });
-    const builder = new Builder(bench, { ...KIT_ANSWERS, ...answers });
-    await bench.runUntilSettled(loadProgress(bench.openModel));
-    await bench.runUntilSettled(readController(bench.openModel));
-    return builder;
+    const driver = new WizardDriver(connection, { ...ANSWERS, ...answers });
+    await connection.runUntilSettled(loadProgress(connection.openModel));
+    await connection.runUntilSettled(readController(connection.openModel));
+    return driver;
   }
 
   private constructor(
-    readonly bench: Awaited<ReturnType<typeof connectAppState>>,
+    readonly connection: Awaited<ReturnType<typeof connectAppState>>,
     readonly answers: Record<string, string>,
   ) {
-    getSaveFlowStore(bench.openModel).subscribe(({ prompt }, previous) => {
+    getSaveFlowStore(connection.openModel).subscribe(({ prompt }, previous) => {
       if (!prompt || prompt === previous.prompt) return;
       this.prompts.push(prompt);
       queueMicrotask(() => prompt.answer(true));
@@ -69,51 +70,55 @@ export class Builder {
   }
 
   get progress() {
-    return getProgress(this.bench.openModel);
+    return getProgress(this.connection.openModel);
   }
 
   private get context() {
-    return getWizardContext(this.bench.openModel);
+    return getWizardContext(this.connection.openModel);
   }
 
   private get task() {
     return getQuestion(this.progress.questionId).getTask?.(this.context);
   }
 
-  async workUntil(questionId: string) {
+  async advanceToQuestion(questionId: string) {
     while (this.progress.questionId !== questionId) {
       const currentId = this.progress.questionId;
       await this.answerQuestion();
       if (this.progress.questionId === currentId) {
-        throw new Error(`Stuck at questionId=${currentId}: ${JSON.stringify(this.prompts.at(-1))}`);
+        throw new Error(
+          `No progress at questionId=${currentId}: ${JSON.stringify(this.prompts.at(-1))}`,
+        );
       }
     }
   }
 
   /** Resolves with the obstacles, or with null if the helicopter is ready to fly. */
-  async workToEnd() {
-    await this.workUntil('finish');
-    return this.bench.runUntilSettled(finishWizard(this.bench.openModel, () => undefined));
+  async completeWizard() {
+    await this.advanceToQuestion('finish');
+    return this.connection.runUntilSettled(
+      finishWizard(this.connection.openModel, () => undefined),
+    );
   }
 
   async answerQuestion() {
-    const { runUntilSettled, openModel } = this.bench;
+    const { runUntilSettled, openModel } = this.connection;
     await this.fillFields();
     const taskValues = await this.performTask();
     await runUntilSettled(completeQuestion(openModel, taskValues));
-    await this.release();
+    await this.releaseHold();
   }
 
-  async hold(target: HoldTarget) {
-    const benchHold = getBenchHold(this.bench.openModel);
+  private async startHold(target: HoldTarget) {
+    const benchHold = getBenchHold(this.connection.openModel);
     benchHold.confirmSafety();
-    await this.bench.runUntilSettled(benchHold.startHold(this.bench.app, target));
+    await this.connection.runUntilSettled(benchHold.startHold(this.connection.app, target));
   }
 
-  async release() {
-    const benchHold = getBenchHold(this.bench.openModel);
+  private async releaseHold() {
+    const benchHold = getBenchHold(this.connection.openModel);
     if (benchHold.store.getState().status !== 'idle')
-      await this.bench.runUntilSettled(benchHold.releaseHold());
+      await this.connection.runUntilSettled(benchHold.releaseHold());
   }
 
   /** An answer can add a field, so the list is read again after each one. */
@@ -125,39 +130,41 @@ export class Builder {
       const answerId = getAnswerId(field);
       const answer = field.kind === 'confirmation' ? CONFIRMED : this.answers[answerId];
       if (answer)
-        await this.bench.runUntilSettled(setAnswer(this.bench.openModel, answerId, answer));
+        await this.connection.runUntilSettled(
+          setAnswer(this.connection.openModel, answerId, answer),
+        );
     }
   }
 
   private async performTask() {
     const { task } = this;
     if (task?.kind === 'liveCheck') return this.runLiveCheck();
-    if (task?.kind === 'observation') await this.observe();
-    if (task?.kind === 'adjustment') await this.adjust();
-    if (task?.kind === 'calibration') await this.calibrate(task.calibrationKind);
+    if (task?.kind === 'observation') await this.answerObservation();
+    if (task?.kind === 'adjustment') await this.performAdjustments();
+    if (task?.kind === 'calibration') await this.calibrateAxis(task.calibrationKind);
     return {};
   }
 
-  private async observe(isRepeat = false) {
-    const { simulator, controls, clock, runUntilSettled, openModel } = this.bench;
+  private async answerObservation(isRepeat = false) {
+    const { simulator, controls, clock, runUntilSettled, openModel } = this.connection;
     const { cause, expected, remedy } = this.task;
-    if (cause.target) await this.hold(cause.target);
+    if (cause.target) await this.startHold(cause.target);
     else cause.gestures.forEach((gesture) => controls.performGesture(gesture));
     const answer = observeMovement(simulator, this.progress.questionId);
-    await this.release();
+    await this.releaseHold();
     await clock.advanceBy(GESTURE_END_MS);
     if (answer === expected) return;
 
     if (isRepeat || !remedy.values)
-      throw new Error(`Wrong at questionId=${this.progress.questionId}`);
+      throw new Error(`Unexpected movement at questionId=${this.progress.questionId}`);
     await runUntilSettled(saveReversal(openModel, remedy.values));
-    await this.observe(true);
+    await this.answerObservation(true);
   }
 
-  private async adjust() {
-    const { simulator, runUntilSettled, openModel } = this.bench;
+  private async performAdjustments() {
+    const { simulator, runUntilSettled, openModel } = this.connection;
     for (const adjustment of this.task.adjustments) {
-      await this.hold(adjustment.target);
+      await this.startHold(adjustment.target);
       for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
         const stepCount = chooseStepCount(simulator, adjustment);
         if (stepCount === 0) break;
@@ -168,28 +175,28 @@ export class Builder {
     }
   }
 
-  private async calibrate(kind: CalibrationKind) {
-    const { simulator, runUntilSettled, openModel } = this.bench;
+  private async calibrateAxis(kind: CalibrationKind) {
+    const { simulator, runUntilSettled, openModel } = this.connection;
     const axis = CALIBRATION_AXES[kind];
     for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
       const readings = [];
       for (const commandedDegrees of listCalibrationDegrees(kind, this.context.values)) {
-        await this.hold(createAxisTarget(axis, commandedDegrees));
+        await this.startHold(createAxisTarget(axis, commandedDegrees));
         readings.push({
           commandedDegrees,
           measuredDegrees: round(simulator.getBladeAngles()[axis], 1),
         });
       }
-      await this.release();
+      await this.releaseHold();
       const result = computeCalibration(kind, readings, this.context.values);
       if (result.status === 'calibrated') return;
       await runUntilSettled(saveChanges(openModel, { changes: result.changes, source: 'wizard' }));
     }
-    throw new Error(`No agreement for kind=${kind}`);
+    throw new Error(`Calibration did not converge for kind=${kind}`);
   }
 
   private async runLiveCheck() {
-    const { link, controls, clock, runUntilSettled, openModel, session } = this.bench;
+    const { link, controls, clock, runUntilSettled, openModel, session } = this.connection;
     if (this.progress.questionId === 'level') await runUntilSettled(calibrateLevel(openModel));
     const { check } = this.task;
     if (check.isOptional) return {};

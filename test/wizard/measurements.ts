@@ -1,7 +1,12 @@
+import { clamp } from 'es-toolkit';
 import type { Simulator } from '../../dev/simulator/simulator';
 import { MIXER_OVERRIDE_OFF } from '../../dev/simulator/controller/controllerState';
+import type { Adjustment } from '../../src/domain/wizard/adjustment';
+import type { ObservationId } from '../../src/domain/wizard/question';
 
 const TOLERANCE_DEGREES = 0.3;
+const SQUARE_TOLERANCE_DEGREES = 0.15;
+const DEGREES_PER_STEP = 0.2;
 /** The firmware's mixer inputs, and the blade angle of an override of 1000. */
 const MIXER_INPUTS = {
   roll: { index: 1, fullScaleDegrees: 12 },
@@ -54,4 +59,39 @@ export function getGyroResponse(simulator: Simulator) {
     simulator.airframe.rotationRates = { roll: 0, pitch: 0, yaw: 0 };
     return Math.sign(Math.round({ roll, pitch, yaw: -tail }[axis]));
   });
+}
+
+/** Returns the answer to an observation question that the simulated mechanics give. */
+export function observeMovement(simulator: Simulator, questionId: string): ObservationId {
+  const { collective, roll, pitch, tail } = simulator.getBladeAngles();
+  const [name, servoNumber] = questionId.split('.');
+  switch (name) {
+    case 'servoDirection':
+      return (simulator.getServoArmAngles()[Number(servoNumber) - 1] ?? 0) > 0 ? 'up' : 'down';
+    case 'collectiveDirection':
+      return collective > 0 ? 'up' : 'down';
+    case 'rollDirection':
+    case 'rollGyro':
+      return roll > 0 ? 'right' : 'left';
+    case 'pitchDirection':
+    case 'pitchGyro':
+      return pitch > 0 ? 'forward' : 'back';
+    case 'swashSticks':
+      return Math.min(collective, roll, pitch) > 0 ? 'follows' : 'differs';
+    default:
+      // The tail's leading edges point right when it turns the nose left.
+      return tail > 0 ? 'right' : 'left';
+  }
+}
+
+/** Returns the steps that bring a servo arm nearer to square: 0, a small step or a large one. */
+export function chooseStepCount(
+  simulator: Simulator,
+  { id, target }: Pick<Adjustment, 'id' | 'target'>,
+): number {
+  if (id !== 'centre' || target.kind !== 'servo') return 0;
+  const degrees = simulator.getServoArmAngles()[target.servoNumber - 1] ?? 0;
+  if (Math.abs(degrees) <= SQUARE_TOLERANCE_DEGREES) return 0;
+  const stepCount = clamp(Math.round(-degrees / DEGREES_PER_STEP), -5, 5);
+  return Math.abs(stepCount) === 5 ? stepCount : Math.sign(stepCount);
 }

@@ -1,0 +1,103 @@
+import { ARMING_FLAGS, createStatus, describeRules } from '../../../test/support/setupCheck';
+import { MECHANICS_RULES } from './mechanicsRules';
+
+describeRules(MECHANICS_RULES, [
+  {
+    ruleId: 'override',
+    level: 'stop',
+    settingKey: null,
+    failing: { hasOverride: true },
+    passing: { hasOverride: false },
+  },
+  {
+    ruleId: 'narrowBandTravel',
+    level: 'stop',
+    settingKey: 'servo.4.max',
+    failing: { values: { 'servo.4.max': 700 } },
+    passing: { values: { 'servo.4.max': 400 } },
+  },
+  {
+    ruleId: 'narrowBandTravel',
+    level: 'stop',
+    settingKey: 'servo.1.max',
+    failing: { values: { 'servo.1.mid': 760 } },
+    passing: { values: { 'servo.1.mid': 1500 } },
+  },
+  {
+    ruleId: 'servoType',
+    level: 'stop',
+    settingKey: 'servo.1.mid',
+    failing: { declaredServoTypes: { 1: 'analogue' } },
+    passing: { declaredServoTypes: { 1: 'standard' } },
+  },
+  {
+    ruleId: 'servoType',
+    level: 'stop',
+    settingKey: 'servo.4.mid',
+    failing: { declaredServoTypes: { 4: 'standard' } },
+    passing: { declaredServoTypes: { 4: 'narrowBand' } },
+  },
+  {
+    ruleId: 'swashCalibration',
+    level: 'stop',
+    settingKey: 'mixer_input.SP.rate',
+    failing: { values: { 'mixer_input.SP.rate': -250 } },
+    passing: { values: { 'mixer_input.SP.rate': -540 } },
+  },
+  {
+    ruleId: 'levelCalibration',
+    level: 'stop',
+    settingKey: 'acc_trim_roll',
+    failing: { status: createStatus(ARMING_FLAGS.accelerometer) },
+    passing: { status: createStatus(ARMING_FLAGS.noSignal) },
+  },
+  {
+    ruleId: 'servoRate',
+    level: 'warn',
+    settingKey: 'servo.1.rate',
+    failing: { values: { 'servo.2.rate': 200 } },
+    passing: { values: { 'servo.4.rate': 560 } },
+  },
+  {
+    ruleId: 'servoRate',
+    level: 'warn',
+    settingKey: 'servo.4.rate',
+    failing: { values: { 'servo.4.rate': 856 } },
+    passing: { values: { 'servo.4.rate': 855 } },
+  },
+  {
+    ruleId: 'geometryFlags',
+    level: 'warn',
+    settingKey: 'servo.2.flags',
+    failing: { values: { 'servo.2.flags': 1 } },
+    passing: { values: { 'servo.1.flags': 0, 'servo.2.flags': 1, 'servo.3.flags': 1 } },
+  },
+  {
+    ruleId: 'stickCollective',
+    level: 'warn',
+    settingKey: 'collective_srate',
+    failing: { values: { 'collective_srate@1': 64 } },
+    passing: { values: { 'collective_srate@1': 60 } },
+  },
+  {
+    ruleId: 'rescueCollective',
+    level: 'warn',
+    settingKey: 'rescue_pull_up_collective',
+    failing: { values: { 'mixer_input.SC.max': 600 } },
+    passing: { values: { 'mixer_input.SC.max': 650 } },
+  },
+  {
+    ruleId: 'totalLimitOff',
+    level: 'warn',
+    settingKey: 'swash_pitch_limit',
+    failing: { values: { swash_pitch_limit: 0 } },
+    passing: {},
+  },
+  {
+    ruleId: 'totalLimitLow',
+    level: 'warn',
+    settingKey: 'swash_pitch_limit',
+    failing: { values: { swash_pitch_limit: 1250 } },
+    passing: { values: { swash_pitch_limit: 1251 } },
+  },
+]);
