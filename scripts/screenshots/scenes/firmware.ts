@@ -83,7 +83,7 @@ export const scenes: Scene[] = [
     name: 'firmware-invalid-file',
     async open(page) {
       await pickFile(page, 'littlefs.bin', new Uint8Array(1_572_864));
-      await waitForText(page, 'This file cannot be used');
+      await waitForText(page, 'That file cannot be used');
     },
   },
   {

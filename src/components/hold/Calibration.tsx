@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  CALIBRATION_AXES,
   CALIBRATION_TOLERANCE_DEGREES,
   computeCalibration,
   listCalibrationDegrees,
@@ -9,34 +8,25 @@ import {
   type CalibrationResult,
   type GaugeReading,
 } from '../../domain/bench/calibration';
-import { createAxisTarget } from '../../domain/bench/holdTarget';
 import type { ChangeSource } from '../../domain/history';
 import { describeError } from '../../i18n/describeError';
-import { formatDegrees } from '../../i18n/formatDegrees';
 import { useSavedValues } from '../../state/edits/edits';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { Card } from '../Card';
-import { BladeDrawing } from '../illustrations/BladeDrawing';
-import { TailDrawing } from '../illustrations/TailDrawing';
-import { Row, Stack } from '../Stack';
+import { Stack } from '../Stack';
 import { ErrorState, LoadingState } from '../StateViews';
-import { Text } from '../Text';
+import { CalibrationMeasurement } from './CalibrationMeasurement';
 import { CalibrationProposal } from './CalibrationProposal';
-import { GaugeReadingForm } from './GaugeReadingForm';
-import { HoldButtons } from './HoldButtons';
 import { HoldSafetyGate } from './HoldSafetyGate';
-import { HoldStatus } from './HoldStatus';
+import { ReadingTable } from './ReadingTable';
 import { useBenchValues } from './useBenchValues';
-
-const DRAWING_HEIGHT = 150;
 
 interface CalibrationProps {
   readonly kind: CalibrationKind;
   /** The source of the history entries. */
   readonly source: ChangeSource;
-  /** Called when the gauge agrees with the commanded angles. */
-  readonly onCalibrated?: () => void;
+  /** Called with true when the gauge agrees, and with false when a new round starts. */
+  readonly onCalibratedChange: (isCalibrated: boolean) => void;
 }
 
 /** Holds, asks for the gauge's readings and saves a correction, until the angles agree. */
@@ -55,7 +45,7 @@ export function Calibration(props: CalibrationProps) {
   );
 }
 
-function CalibrationRounds({ kind, source, onCalibrated }: CalibrationProps) {
+function CalibrationRounds({ kind, source, onCalibratedChange }: CalibrationProps) {
   const { t } = useTranslation();
   const values = useSavedValues();
   const [readings, setReadings] = useState<readonly GaugeReading[]>([]);
@@ -69,25 +59,30 @@ function CalibrationRounds({ kind, source, onCalibrated }: CalibrationProps) {
     if (newReadings.length < anglesDegrees.length) return;
     const newResult = computeCalibration(kind, newReadings, values);
     setResult(newResult);
-    if (newResult.status === 'calibrated') onCalibrated?.();
+    onCalibratedChange(newResult.status === 'calibrated');
   }
 
   function startRound() {
     setReadings([]);
     setResult(null);
+    onCalibratedChange(false);
   }
 
   return (
     <Stack gap="md">
-      {readings.length > 0 && <ReadingTable readings={readings} />}
       {commandedDegrees !== undefined && (
-        <Measurement
+        <CalibrationMeasurement
           key={readings.length}
           kind={kind}
+          title={t('bench.calibration.readingNumber', {
+            number: readings.length + 1,
+            total: anglesDegrees.length,
+          })}
           commandedDegrees={commandedDegrees}
           onSubmit={(measuredDegrees) => addReading({ commandedDegrees, measuredDegrees })}
         />
       )}
+      {readings.length > 0 && <ReadingTable readings={readings} />}
       {result?.status === 'adjustable' && (
         <CalibrationProposal changes={result.changes} source={source} onSaved={startRound} />
       )}
@@ -104,51 +99,5 @@ function CalibrationRounds({ kind, source, onCalibrated }: CalibrationProps) {
         <Button variant="text" label={t('bench.calibration.measureAgain')} onPress={startRound} />
       )}
     </Stack>
-  );
-}
-
-interface MeasurementProps {
-  readonly kind: CalibrationKind;
-  readonly commandedDegrees: number;
-  readonly onSubmit: (measuredDegrees: number) => void;
-}
-
-/** Unmounting ends the hold, so a saved correction never moves the blades by itself. */
-function Measurement({ kind, commandedDegrees, onSubmit }: MeasurementProps) {
-  const { t } = useTranslation();
-  const target = createAxisTarget(CALIBRATION_AXES[kind], commandedDegrees);
-  const Drawing = kind === 'tail' ? TailDrawing : BladeDrawing;
-  const angle = formatDegrees(commandedDegrees, 0);
-
-  return (
-    <>
-      <Text color="textSecondary">{t(`bench.calibration.instructions.${kind}`)}</Text>
-      <Card>
-        <Drawing degrees={commandedDegrees} height={DRAWING_HEIGHT} />
-        <HoldStatus />
-        <Row isWrapping>
-          <HoldButtons target={target} holdLabel={t('bench.holdAt', { angle })} />
-        </Row>
-      </Card>
-      <GaugeReadingForm target={target} angleText={angle} onSubmit={onSubmit} />
-    </>
-  );
-}
-
-function ReadingTable({ readings }: { readonly readings: readonly GaugeReading[] }) {
-  const { t } = useTranslation();
-  return (
-    <Card>
-      {readings.map(({ commandedDegrees, measuredDegrees }) => (
-        <Row key={commandedDegrees} accessible justify="space-between" isWrapping>
-          <Text color="textSecondary">
-            {t('bench.calibration.commanded', { angle: formatDegrees(commandedDegrees) })}
-          </Text>
-          <Text variant="label">
-            {t('bench.calibration.measured', { angle: formatDegrees(measuredDegrees) })}
-          </Text>
-        </Row>
-      ))}
-    </Card>
   );
 }

@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HoldTarget } from '../../domain/bench/holdTarget';
@@ -7,7 +6,7 @@ import { Button } from '../Button';
 import { getKeyboardType } from '../settings/NumberDialog';
 import { Stack } from '../Stack';
 import { TextField } from '../TextField';
-import { useHoldState } from './useBenchHold';
+import { useIsHeld } from './useBenchHold';
 
 const READING_FIELD: NumberField = { min: -60, max: 60, decimalCount: 1, unit: '°' };
 
@@ -20,10 +19,9 @@ interface GaugeReadingFormProps {
 
 export function GaugeReadingForm({ target, angleText, onSubmit }: GaugeReadingFormProps) {
   const { t } = useTranslation();
-  const hold = useHoldState();
   const [text, setText] = useState('');
   const [errorText, setErrorText] = useState<string | null>(null);
-  const isHolding = hold.status === 'holding' && isEqual(hold.target, target);
+  const isHolding = useIsHeld(target);
 
   function changeText(newText: string) {
     setText(newText);
@@ -52,7 +50,7 @@ export function GaugeReadingForm({ target, angleText, onSubmit }: GaugeReadingFo
         onSubmitEditing={submitReading}
       />
       <Button
-        variant="secondary"
+        variant={text === '' ? 'secondary' : 'primary'}
         label={t('bench.calibration.useReading')}
         isDisabled={!isHolding}
         onPress={submitReading}

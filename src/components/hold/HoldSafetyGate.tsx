@@ -26,8 +26,8 @@ export function HoldSafetyGate({ children }: { readonly children: ReactNode }) {
         </Stack>
       </Row>
       <Button
-        variant="secondary"
-        label={t('bench.safety.confirm')}
+        label={t('bench.safety.statement')}
+        aria-label={t('bench.safety.confirm')}
         isDisabled={isLocked}
         onPress={() => benchHold.confirmSafety()}
       />

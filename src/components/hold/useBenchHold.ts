@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import type { HoldTarget } from '../../domain/bench/holdTarget';
@@ -10,6 +11,12 @@ import { showErrorToast } from '../toast';
 
 export function useHoldState(): HoldState {
   return useStore(getBenchHold(useOpenModel()).store);
+}
+
+/** True while the controller has confirmed a hold of exactly `target`. */
+export function useIsHeld(target: HoldTarget): boolean {
+  const hold = useHoldState();
+  return hold.status === 'holding' && isEqual(hold.target, target);
 }
 
 /** The hold ends when the calling component unmounts or its screen loses the focus. */

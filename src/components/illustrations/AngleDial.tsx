@@ -11,7 +11,8 @@ import { ChartLabel } from '../charts/ChartLabel';
 import { useLayoutWidth } from '../useLayoutWidth';
 
 const LABEL_WIDTH = 48;
-const VERTICAL_MARGIN = 14;
+const LABEL_GAP = 9;
+const VERTICAL_MARGIN = 16;
 const MAJOR_TICK_LENGTH = 14;
 const MINOR_TICK_LENGTH = 7;
 /** The parts are drawn for a dial of this radius, and scaled with it. */
@@ -51,7 +52,7 @@ function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
-function layOutDial(scale: DialScale, width: number, height: number) {
+function computeLayout(scale: DialScale, width: number, height: number) {
   const widthPerRadius = 1 + scale.overhang / NOMINAL_RADIUS;
   const radius = Math.min(
     (width - LABEL_WIDTH) / widthPerRadius,
@@ -67,7 +68,7 @@ function layOutDial(scale: DialScale, width: number, height: number) {
   return { radius, pivotX: margin + radius * (widthPerRadius - 1), toScreenDegrees, getPoint };
 }
 
-type DialLayout = ReturnType<typeof layOutDial>;
+type DialLayout = ReturnType<typeof computeLayout>;
 
 function createSectorPath({ radius, getPoint }: DialLayout, sector: AngleRange): string {
   const start = getPoint(sector.minDegrees);
@@ -81,7 +82,7 @@ export function AngleDial(props: AngleDialProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, onLayout } = useLayoutWidth();
-  const layout = layOutDial(scale, width, height);
+  const layout = computeLayout(scale, width, height);
   const color = isActive ? colors.accent : colors.outline;
   const pointer = layout.getPoint(degrees);
   const sector = travel ?? { minDegrees: Math.min(degrees, 0), maxDegrees: Math.max(degrees, 0) };
@@ -128,11 +129,12 @@ function DialTicks({ scale, layout }: { readonly scale: DialScale; readonly layo
     const isMajor = degrees % scale.labelDegrees === 0;
     const start = getPoint(degrees, radius - (isMajor ? MAJOR_TICK_LENGTH : MINOR_TICK_LENGTH));
     const end = getPoint(degrees);
+    const labelPoint = getPoint(degrees, radius + LABEL_GAP);
     return (
       <G key={degrees}>
         <Line x1={start.x} y1={start.y} x2={end.x} y2={end.y} stroke={colors.textSecondary} />
         {isMajor && (
-          <ChartLabel x={end.x + 8} y={end.y * 1.04 + 4} anchor="start">
+          <ChartLabel x={labelPoint.x} y={labelPoint.y + 4} anchor="start">
             {formatDegrees(degrees, 0)}
           </ChartLabel>
         )}

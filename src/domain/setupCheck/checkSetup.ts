@@ -61,13 +61,15 @@ function evaluateRule(rule: SetupRule<RuleId>, input: SetupInput) {
     bankKind ? selection.map(({ bank }) => bank) : [];
 
   const failures = outcomes.filter(({ problem }) => problem);
-  const gaps = outcomes.filter(({ missingData }) => missingData);
+  const uncheckedOutcomes = outcomes.filter(({ missingData }) => missingData);
   const problem = failures[0]?.problem;
-  const missingData = gaps[0]?.missingData;
+  const missingData = uncheckedOutcomes[0]?.missingData;
   return {
     ruleId,
     finding: problem ? { ...problem, ruleId, level, banks: listBanks(failures) } : null,
-    uncheckedRule: missingData ? { ruleId, missingData, banks: listBanks(gaps) } : null,
+    uncheckedRule: missingData
+      ? { ruleId, missingData, banks: listBanks(uncheckedOutcomes) }
+      : null,
   };
 }
 

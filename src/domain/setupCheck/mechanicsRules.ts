@@ -1,13 +1,19 @@
 import { range } from 'es-toolkit';
+import { FACTORY_MIXER_RATE } from '../bench/calibration';
 import { SWASH_DEGREES_PER_COUNT } from '../bench/holdTarget';
-import { MAX_CENTRE_TRIM_US, SERVO_FLAGS, SERVO_TYPES } from '../bench/servoTypes';
+import {
+  isPulseSuitable,
+  MAX_CENTRE_TRIM_US,
+  SERVO_FLAGS,
+  SERVO_TYPES,
+  SWASH_SERVO_NUMBERS,
+} from '../bench/servoTypes';
 import { computeAxisOutput } from '../rates/rateCurve';
 import { getRateProfile } from '../rates/rateProfile';
 import { MAX_PWM_SERVO_COUNT } from '../settings/identifiers/servos';
 import { requireData, type SetupReader } from './setupReader';
 import type { Problem, SetupRule } from './setupRule';
 
-const FACTORY_MIXER_RATE = 250;
 const SWASH_RATE_KEYS = ['mixer_input.SC.rate', 'mixer_input.SR.rate', 'mixer_input.SP.rate'];
 const RESCUE_COLLECTIVE_KEYS = [
   'rescue_pull_up_collective',
@@ -27,7 +33,7 @@ function listServoNumbers({ input }: SetupReader): number[] {
 
 /** Returns the servos that lift the swashplate together. */
 function listSwashServoNumbers(reader: SetupReader): number[] {
-  return reader.hasOption('swash_type', 'CP120', 'CP135', 'CP140') ? [1, 2, 3] : [];
+  return reader.hasOption('swash_type', 'CP120', 'CP135', 'CP140') ? SWASH_SERVO_NUMBERS : [];
 }
 
 function createServoProblem(servoNumber: number | undefined, column: string): Problem | null {
@@ -54,11 +60,8 @@ function findServoTypeMismatch(reader: SetupReader): Problem | null {
   const servoNumber = listServoNumbers(reader).find((candidate) => {
     const typeId = declaredTypes[candidate];
     if (!typeId) return false;
-    const { centreUs, maxRateHz } = SERVO_TYPES[typeId];
-    return (
-      Math.abs(reader.getNumber(`servo.${candidate}.mid`) - centreUs) > MAX_CENTRE_TRIM_US ||
-      reader.getNumber(`servo.${candidate}.rate`) > maxRateHz
-    );
+    const getValue = (column: string) => reader.getNumber(`servo.${candidate}.${column}`);
+    return !isPulseSuitable(typeId, getValue('mid'), getValue('rate'));
   });
   return createServoProblem(servoNumber, 'mid');
 }

@@ -1,13 +1,16 @@
 import { range } from 'es-toolkit';
-import { SERVO_TYPE_IDS, type ServoTypeId } from '../bench/servoTypes';
+import { FACTORY_MIXER_RATE } from '../bench/calibration';
+import {
+  SERVO_TYPE_IDS,
+  SWASH_SERVO_NUMBERS,
+  TAIL_SERVO_NUMBER,
+  type ServoTypeId,
+} from '../bench/servoTypes';
 import { getAnswer, getNumberAnswer } from './field';
 import { requireNumber, type WizardContext } from './wizardContext';
 
-export const SWASH_SERVO_NUMBERS = [1, 2, 3];
-export const TAIL_SERVO_NUMBER = 4;
 export const FACTORY_SERVO_CENTRE_US = 1500;
 
-const FACTORY_MIXER_RATE = 250;
 const MAX_SWITCH_BANK_COUNT = 3;
 
 /** Values that have flown on helicopters of the size. Angles are in degrees. */

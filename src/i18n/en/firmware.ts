@@ -15,7 +15,7 @@ export const firmware = {
     chosen: '{{size}} · tap to choose another',
     sample: 'Use the sample firmware',
     sampleHint: 'Made for the simulated board',
-    invalid: 'This file cannot be used',
+    invalid: 'That file cannot be used',
     alreadyInstalled: 'This version is already installed. Updating installs it again.',
     foreignTitle: 'This may not be receiver firmware',
     foreignMessage:
@@ -41,7 +41,7 @@ export const firmware = {
     offline: 'Unknown until the board reconnects',
   },
   steps: {
-    prepare: 'Check WiFi, transmitter and model',
+    prepare: 'Check that it is safe',
     send: 'Send the firmware',
     restart: 'Restart the board',
     confirm: 'Confirm the version',

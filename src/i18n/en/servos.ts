@@ -22,7 +22,6 @@ export const servos = {
   },
   trims: {
     open: 'Hold the swashplate level',
-    hold: 'Hold level',
     note: 'Holds collective and cyclic at 0°. The swashplate follows a trim once you save it.',
   },
   type: {
@@ -34,7 +33,7 @@ export const servos = {
   },
   types: {
     standard: { label: 'Standard digital', description: '1520 µs centre, 333 Hz' },
-    narrowBand: { label: 'Narrow band', description: '760 µs centre, 333 Hz; can take 560 Hz' },
+    narrowBand: { label: 'Narrow band', description: '760 µs centre, 333 to 560 Hz' },
     analogue: { label: 'Analogue', description: '1520 µs centre, 50 Hz' },
   },
   flags: { reversed: 'Move the opposite way', geometryCorrection: 'Even out the arm’s arc' },
@@ -44,7 +43,7 @@ export const servos = {
       'The swashplate and tail need none. Add one to drive a spare servo, such as retracts, from a channel.',
     add: 'Add a mix',
     remove: 'Remove mix {{number}}',
-    noOutput: 'No destination yet',
+    noOutput: 'No destination',
     title: '{{input}} → {{output}}',
     subtitle: 'Mix {{number}} · {{operation}} · {{weight}}',
     motorWarning: 'This mix drives a motor, also in throttle hold. Test it with the blades off.',
@@ -59,8 +58,8 @@ export const servos = {
 export const travel = {
   envelope: {
     label: 'The cyclic that the limits allow in each direction',
-    zeroCollective: 'At 0° collective',
-    fullCollective: 'At full collective',
+    zeroCollective: 'At 0° collective: up to {{degrees}}°',
+    fullCollective: 'At full collective: up to {{degrees}}°',
   },
   directions: {
     collective: { title: 'Reverse the collective', check: 'Stick up must add blade pitch' },

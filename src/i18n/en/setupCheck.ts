@@ -195,7 +195,7 @@ export const setupCheck = {
   rules,
   banks_one: 'bank {{numbers}}',
   banks_other: 'banks {{numbers}}',
-  levels: { stop: 'Stop', warn: 'Warn' },
+  levels: { stop: 'Stop', warn: 'Warning' },
   card: {
     findings_one: 'Setup check: {{count}} thing to look at',
     findings_other: 'Setup check: {{count}} things to look at',
@@ -212,6 +212,7 @@ export const setupCheck = {
     },
     unread: { title: 'Not fully checked', message: 'Some settings have not been read yet.' },
   },
+  wizard: { title: 'A new helicopter?', subtitle: 'The wizard sets it up step by step' },
   reading: 'Reading the helicopter…',
   checkAgain: 'Check again',
   unchecked: 'Not checked',

@@ -197,9 +197,6 @@ export const wizard = {
   },
   demo: {
     title: 'Demo helicopter',
-    arm: 'Arm of servo {{servoNumber}}: {{angle}}',
-    swash: 'Gauge: collective {{collective}}, right {{roll}}, forward {{pitch}}',
-    tail: 'Tail leading edges: {{angle}} (+ is right)',
     servos: 'Its servos centre at {{centres}} µs.',
     gestures: {
       noseDown: 'Tip the nose down',

@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -7,7 +6,7 @@ import { Chip } from '../../components/Chip';
 import { HoldButtons } from '../../components/hold/HoldButtons';
 import { HoldStatus } from '../../components/hold/HoldStatus';
 import { OverrideBanner } from '../../components/hold/OverrideBanner';
-import { useHoldState } from '../../components/hold/useBenchHold';
+import { useHoldState, useIsHeld } from '../../components/hold/useBenchHold';
 import { useBenchValues } from '../../components/hold/useBenchValues';
 import { BladeDrawing } from '../../components/illustrations/BladeDrawing';
 import { TailDrawing } from '../../components/illustrations/TailDrawing';
@@ -28,11 +27,13 @@ import {
 import { formatDegrees } from '../../i18n/formatDegrees';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWriteLock } from '../../state/useWorkspace';
+import { useIsCompact } from '../../theme/useIsCompact';
 import { AngleControl } from './AngleControl';
 import { AxisSelector } from './AxisSelector';
 import { BenchScreenGate } from './BenchScreenGate';
 
 const DRAWING_HEIGHT = 250;
+const COMPACT_DRAWING_HEIGHT = 170;
 const MAIN_PRESET_DEGREES = [-12, -8, 0, 8, 12];
 const TAIL_PRESET_DEGREES = [-22, -10, 0, 10, 22];
 
@@ -41,12 +42,14 @@ export function BenchHoldScreen({ navigation, route }: ScreenProps<'BenchHold'>)
   const { values } = useBenchValues();
   const hold = useHoldState();
   const isArmed = useWriteLock() === 'armed';
+  const isCompact = useIsCompact();
   const [axis, setAxis] = useState<BladeAxis>('collective');
   const [degrees, setDegrees] = useState(0);
 
   const limitedDegrees = limitHoldDegrees(values, axis, degrees);
   const isClipped = Math.abs(limitedDegrees - degrees) >= HOLD_STEP_DEGREES / 2;
   const target = createAxisTarget(axis, degrees);
+  const isHeld = useIsHeld(target);
   const Drawing = axis === 'tail' ? TailDrawing : BladeDrawing;
   const axes = BLADE_AXES.filter((candidate) => candidate !== 'tail' || hasTailServo(values));
 
@@ -79,8 +82,8 @@ export function BenchHoldScreen({ navigation, route }: ScreenProps<'BenchHold'>)
         <Card>
           <Drawing
             degrees={limitedDegrees}
-            isActive={hold.status === 'holding' && isEqual(hold.target, target)}
-            height={DRAWING_HEIGHT}
+            isActive={isHeld}
+            height={isCompact ? COMPACT_DRAWING_HEIGHT : DRAWING_HEIGHT}
           />
         </Card>
         <AngleControl

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWriteLock } from '../../state/useWorkspace';
 import { Card } from '../../components/Card';
-import { BladeDrawing } from '../../components/illustrations/BladeDrawing';
-import { EmptyState } from '../../components/StateViews';
-import { Text } from '../../components/Text';
 import { HoldSafetyGate } from '../../components/hold/HoldSafetyGate';
 import { HoldStatus } from '../../components/hold/HoldStatus';
 import { useHoldState } from '../../components/hold/useBenchHold';
+import { BladeDrawing } from '../../components/illustrations/BladeDrawing';
+import { EmptyState } from '../../components/StateViews';
+import { Text } from '../../components/Text';
+import { useWriteLock } from '../../state/useWorkspace';
 
 interface BenchScreenGateProps {
   readonly introduction: string;
@@ -20,13 +20,14 @@ export function BenchScreenGate({ introduction, children }: BenchScreenGateProps
   const writeLock = useWriteLock();
   const { isSafetyConfirmed, lastEnd } = useHoldState();
 
-  if (writeLock === 'armed' || writeLock === 'review') {
+  if (writeLock === 'armed' || writeLock === 'review' || writeLock === 'disconnected') {
+    const reason = writeLock === 'armed' ? 'armed' : 'disconnected';
     return (
       <EmptyState
-        icon={writeLock === 'armed' ? 'lock' : 'bluetooth-off'}
+        icon={reason === 'armed' ? 'lock' : 'bluetooth-off'}
         color="textSecondary"
-        title={t(`bench.locked.${writeLock}.title`)}
-        message={t(`bench.locked.${writeLock}.message`)}
+        title={t(`bench.locked.${reason}.title`)}
+        message={t(`bench.locked.${reason}.message`)}
       >
         {lastEnd && <HoldStatus />}
       </EmptyState>

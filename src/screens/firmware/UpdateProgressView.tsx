@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Checklist, type ChecklistStatus } from '../../components/Checklist';
 import { ModelScreen } from '../../components/ModelScreen';
-import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
 import type { FirmwareImage } from '../../domain/firmware/firmwareImage';
 import type { UpdateProgress } from '../../domain/firmware/updateProgress';
@@ -69,6 +69,9 @@ export function UpdateProgressView({ session, update, image, progress }: UpdateP
       }
     >
       <StageCard progress={progress} totalBytes={image.bytes.length} startTimeMs={startTimeMs} />
+      {activeStep !== 'prepare' && (
+        <Banner icon="power-plug-outline" message={t('firmware.keepOpen')} />
+      )}
       <Checklist
         items={STEPS.map((step, index) => ({
           label: t(`firmware.steps.${step}`),
@@ -76,11 +79,6 @@ export function UpdateProgressView({ session, update, image, progress }: UpdateP
         }))}
       />
       <BoardCard session={session} image={image} />
-      {activeStep !== 'prepare' && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('firmware.keepOpen')}
-        </Text>
-      )}
     </ModelScreen>
   );
 }

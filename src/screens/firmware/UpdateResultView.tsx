@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -21,9 +22,15 @@ export function UpdateResultView({ update, result }: UpdateResultViewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
+  // Otherwise the next visit would open on this result instead of the form.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => update.dismissResult()),
+    [navigation, update],
+  );
+
   function dismissResult() {
-    update.dismissResult();
     if (result.outcome === 'updated') navigation.goBack();
+    else update.dismissResult();
   }
 
   return (

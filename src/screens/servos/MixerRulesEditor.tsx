@@ -104,7 +104,6 @@ function MixerRule({ ruleIndex, isExpanded, onExpansionChange }: MixerRuleProps)
 
   return (
     <Accordion
-      icon="call-merge"
       title={
         output.value === UNUSED_RULE.output
           ? t('servos.rules.noOutput')

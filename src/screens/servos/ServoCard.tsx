@@ -1,11 +1,7 @@
 import { clamp, isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { HoldButtons } from '../../components/hold/HoldButtons';
-import { HoldSafetyGate } from '../../components/hold/HoldSafetyGate';
-import { HoldStatus } from '../../components/hold/HoldStatus';
 import { ServoArmDrawing } from '../../components/illustrations/ServoArmDrawing';
 import { Stepper } from '../../components/settings/Stepper';
 import { Row } from '../../components/Stack';
@@ -16,6 +12,8 @@ import { formatDegrees } from '../../i18n/formatDegrees';
 import { useSavedValues } from '../../state/edits/edits';
 import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
+import { sizes } from '../../theme/tokens';
+import { HoldPanel } from './HoldPanel';
 import { isBusServo } from './servoNumbers';
 import { getServoRole } from './servoRole';
 
@@ -25,15 +23,13 @@ const ARM_STEP_DEGREES = 5;
 export function ServoCard({ servoNumber }: { readonly servoNumber: number }) {
   const { t } = useTranslation();
   const { apiVersion } = useOpenModel().model;
-  const writeLock = useWriteLock();
-  const [isHoldShown, setIsHoldShown] = useState(false);
+  const isLocked = useWriteLock() !== null;
   const [degrees, setDegrees] = useState(0);
   const savedTravel = getServoArmRange(useSavedValues(), servoNumber);
   const { role, travel } = useEditedValues((values) => ({
     role: getServoRole(values, apiVersion, servoNumber),
     travel: getServoArmRange(values, servoNumber),
   }));
-  const target = { kind: 'servo', servoNumber, degrees } as const;
 
   return (
     <>
@@ -48,41 +44,29 @@ export function ServoCard({ servoNumber }: { readonly servoNumber: number }) {
           savedTravel={isEqual(travel, savedTravel) ? null : savedTravel}
           height={190}
         />
-        {!isHoldShown && writeLock !== 'review' && !isBusServo(servoNumber) && (
-          <Button
-            variant="secondary"
-            icon="hand-back-right-outline"
-            label={t('servos.hold.open')}
-            isDisabled={writeLock !== null}
-            onPress={() => setIsHoldShown(true)}
-          />
-        )}
       </Card>
-      {isHoldShown && (
-        <HoldSafetyGate>
-          <Card>
-            <Stepper
-              label={t('servos.hold.angle')}
-              value={degrees}
-              min={-MAX_HOLD_DEGREES.servo}
-              max={MAX_HOLD_DEGREES.servo}
-              step={ARM_STEP_DEGREES}
-              isDisabled={writeLock !== null}
-              onValueChange={setDegrees}
-            >
-              <Text variant="title" align="center">
+      {!isBusServo(servoNumber) && (
+        <HoldPanel
+          target={{ kind: 'servo', servoNumber, degrees }}
+          openLabel={t('servos.hold.open')}
+          note={t('servos.hold.note')}
+        >
+          <Stepper
+            label={t('servos.hold.angle')}
+            value={degrees}
+            min={-MAX_HOLD_DEGREES.servo}
+            max={MAX_HOLD_DEGREES.servo}
+            step={ARM_STEP_DEGREES}
+            isDisabled={isLocked}
+            onValueChange={setDegrees}
+          >
+            <Row justify="center" style={{ minHeight: sizes.touchTarget }}>
+              <Text aria-live="polite" variant="title">
                 {formatDegrees(degrees, 0)}
               </Text>
-              <HoldStatus shownTarget={target} />
-            </Stepper>
-            <Row isWrapping>
-              <HoldButtons target={target} />
             </Row>
-            <Text variant="caption" color="textSecondary" align="center">
-              {t('servos.hold.note')}
-            </Text>
-          </Card>
-        </HoldSafetyGate>
+          </Stepper>
+        </HoldPanel>
       )}
     </>
   );

@@ -7,6 +7,7 @@ import { Switch } from '../../components/Switch';
 import { Text } from '../../components/Text';
 import { SERVO_FLAGS } from '../../domain/bench/servoTypes';
 import { formatSettingValue } from '../../i18n/settingValueText';
+import { sizes, spacing } from '../../theme/tokens';
 
 const FLAG_NAMES = ['reversed', 'geometryCorrection'] as const;
 
@@ -28,7 +29,7 @@ export function ServoFlagsCard({ servoNumber }: { readonly servoNumber: number }
   return (
     <SettingCard setting={setting}>
       {FLAG_NAMES.map((name) => (
-        <Row key={name}>
+        <Row key={name} style={{ minHeight: sizes.touchTarget - spacing.sm }}>
           <Stack isFlexible>
             <Text>{t(`servos.flags.${name}`)}</Text>
           </Stack>

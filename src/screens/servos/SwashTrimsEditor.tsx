@@ -1,18 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { HoldButtons } from '../../components/hold/HoldButtons';
-import { HoldSafetyGate } from '../../components/hold/HoldSafetyGate';
-import { HoldStatus } from '../../components/hold/HoldStatus';
 import { SwashTiltDrawing } from '../../components/illustrations/SwashTiltDrawing';
 import { GroupRows, type GroupEditorProps } from '../../components/settings/SettingGroups';
 import { Row, Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { createAxisTarget, MIXER_INPUT_BY_AXIS } from '../../domain/bench/holdTarget';
 import { getNumber, type SettingValues } from '../../domain/settings/settingValues';
 import { useEditedValues } from '../../state/edits/useEditedValues';
-import { useWriteLock } from '../../state/useWorkspace';
+import { HoldPanel } from './HoldPanel';
 
 const TRIM_AXES = ['roll', 'pitch', 'collective'] as const;
 const LEVEL_TARGET = createAxisTarget('collective', 0);
@@ -36,8 +30,6 @@ function listDrawnTrims(values: SettingValues): number[] {
 
 export function SwashTrimsEditor({ group }: GroupEditorProps) {
   const { t } = useTranslation();
-  const writeLock = useWriteLock();
-  const [isHoldShown, setIsHoldShown] = useState(false);
   const [roll, pitch, lift] = useEditedValues(listDrawnTrims);
 
   return (
@@ -51,29 +43,12 @@ export function SwashTrimsEditor({ group }: GroupEditorProps) {
             <SwashTiltDrawing view="side" tilt={pitch} lift={lift} height={130} />
           </Stack>
         </Row>
-        {!isHoldShown && writeLock !== 'review' && (
-          <Button
-            variant="secondary"
-            icon="hand-back-right-outline"
-            label={t('servos.trims.open')}
-            isDisabled={writeLock !== null}
-            onPress={() => setIsHoldShown(true)}
-          />
-        )}
       </Card>
-      {isHoldShown && (
-        <HoldSafetyGate>
-          <Card>
-            <HoldStatus shownTarget={LEVEL_TARGET} />
-            <Row isWrapping>
-              <HoldButtons target={LEVEL_TARGET} holdLabel={t('servos.trims.hold')} />
-            </Row>
-            <Text variant="caption" color="textSecondary" align="center">
-              {t('servos.trims.note')}
-            </Text>
-          </Card>
-        </HoldSafetyGate>
-      )}
+      <HoldPanel
+        target={LEVEL_TARGET}
+        openLabel={t('servos.trims.open')}
+        note={t('servos.trims.note')}
+      />
       <GroupRows group={group} />
     </>
   );

@@ -1,5 +1,6 @@
 import type { ApiVersion } from '../../domain/apiVersion';
 import { hasTailServo } from '../../domain/bench/holdTarget';
+import { TAIL_SERVO_NUMBER } from '../../domain/bench/servoTypes';
 import { getSettingDef } from '../../domain/settings/catalog';
 import type { SettingValues } from '../../domain/settings/settingValues';
 import { getOptionName } from '../../domain/settings/valueConversion';
@@ -8,7 +9,6 @@ import { isBusServo } from './servoNumbers';
 
 type ServoRole = keyof typeof servos.roles;
 
-const TAIL_SERVO_NUMBER = 4;
 const THREE_POINT_ROLES: readonly ServoRole[] = ['centreline', 'left', 'right'];
 
 /** By `swash_type`: the roles of servo 1 and up. */

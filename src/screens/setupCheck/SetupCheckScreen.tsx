@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { FindingList } from '../../components/FindingList';
 import { OverrideBanner } from '../../components/hold/OverrideBanner';
 import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
 import { ModelScreen } from '../../components/ModelScreen';
 import { Section } from '../../components/Section';
 import { Row, Stack } from '../../components/Stack';
@@ -15,6 +16,7 @@ import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
 import { isStop, type SetupReport } from '../../domain/setupCheck/checkSetup';
 import { describeError } from '../../i18n/describeError';
+import type { ScreenProps } from '../../navigation/routes';
 import { getBackupStore } from '../../state/backup/backupStore';
 import {
   getSetupCheckStore,
@@ -26,7 +28,7 @@ import { sizes } from '../../theme/tokens';
 import { PassedRules, UncheckedRules } from './RuleLists';
 import { getSetupVerdict, VERDICT_SYMBOLS } from './setupVerdict';
 
-export function SetupCheckScreen() {
+export function SetupCheckScreen({ navigation }: ScreenProps<'SetupCheck'>) {
   const { t } = useTranslation();
   const openModel = useOpenModel();
   const writeLock = useWriteLock();
@@ -35,6 +37,7 @@ export function SetupCheckScreen() {
   const isBackupReading = useStore(getBackupStore(openModel), (state) => state.activity !== null);
   const [stops, warnings] = partition(report.findings, isStop);
   const { uncheckedRules, passedRuleIds } = report;
+  const isUncalibrated = stops.some(({ ruleId }) => ruleId === 'swashCalibration');
 
   const toolbar = writeLock !== 'review' && (
     <Toolbar>
@@ -56,6 +59,14 @@ export function SetupCheckScreen() {
       {readError !== null && <Banner tone="warning" message={describeError(readError)} />}
       {isBackupReading && <Banner isBusy message={t('setupCheck.reading')} />}
       <VerdictCard report={report} />
+      {isUncalibrated && writeLock !== 'review' && (
+        <ListRow
+          icon="auto-fix"
+          title={t('setupCheck.wizard.title')}
+          subtitle={t('setupCheck.wizard.subtitle')}
+          onPress={() => navigation.navigate('Wizard')}
+        />
+      )}
       {stops.length > 0 && (
         <Section title={t('setupCheck.levels.stop')}>
           <FindingList findings={stops} />

@@ -15,20 +15,25 @@ import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useTheme } from '../../theme/theme';
 import { opacities } from '../../theme/tokens';
 
-const SCALE_DEGREES = [5, 10, 15, 20];
+const MAX_SCALE_DEGREES = 20;
+const SCALE_DEGREES = [5, 10, 15, MAX_SCALE_DEGREES];
 const POINTS_PER_DEGREE = 4.5;
-const RADIUS = 20 * POINTS_PER_DEGREE;
-const BEARING_STEP_DEGREES = 3;
+const RADIUS = MAX_SCALE_DEGREES * POINTS_PER_DEGREE;
+const BEARINGS_RADIANS = range(0, 360, 3).map((degrees) => (degrees * Math.PI) / 180);
 
 function formatOutline(limits: CyclicLimits, collectiveDegrees: number): string {
-  return range(0, 360, BEARING_STEP_DEGREES)
-    .map((bearingDegrees) => {
-      const bearing = (bearingDegrees * Math.PI) / 180;
-      const tiltDegrees = getMaxCyclicDegrees(limits, bearing, collectiveDegrees);
-      const distance = Math.min(tiltDegrees * POINTS_PER_DEGREE, RADIUS);
-      return `${distance * Math.sin(bearing)},${-distance * Math.cos(bearing)}`;
-    })
-    .join(' ');
+  return BEARINGS_RADIANS.map((bearing) => {
+    const tiltDegrees = getMaxCyclicDegrees(limits, bearing, collectiveDegrees);
+    const distance = Math.min(tiltDegrees * POINTS_PER_DEGREE, RADIUS);
+    return `${distance * Math.sin(bearing)},${-distance * Math.cos(bearing)}`;
+  }).join(' ');
+}
+
+function formatLargestTilt(limits: CyclicLimits, collectiveDegrees: number): string {
+  const tiltsDegrees = BEARINGS_RADIANS.map((bearing) =>
+    getMaxCyclicDegrees(limits, bearing, collectiveDegrees),
+  );
+  return Math.max(...tiltsDegrees).toFixed(1);
 }
 
 /** The cyclic that the limits leave in each direction, seen from above. */
@@ -70,8 +75,16 @@ export function CyclicEnvelopeCard() {
       </View>
       <ChartLegend
         items={[
-          { label: t('travel.envelope.zeroCollective'), color: 'accent' },
-          { label: t('travel.envelope.fullCollective'), color: 'roll' },
+          {
+            label: t('travel.envelope.zeroCollective', { degrees: formatLargestTilt(limits, 0) }),
+            color: 'accent',
+          },
+          {
+            label: t('travel.envelope.fullCollective', {
+              degrees: formatLargestTilt(limits, limits.fullCollectiveDegrees),
+            }),
+            color: 'roll',
+          },
         ]}
       />
     </Card>
@@ -86,13 +99,11 @@ function EnvelopeScale() {
       <Line x1={-RADIUS} x2={RADIUS} stroke={colors.divider} />
       <Line y1={-RADIUS} y2={RADIUS} stroke={colors.divider} />
       {SCALE_DEGREES.map((degrees) => (
-        <G key={degrees}>
-          <Circle r={degrees * POINTS_PER_DEGREE} fill="none" stroke={colors.divider} />
-          <ChartLabel x={3} y={degrees * POINTS_PER_DEGREE - 3} anchor="start">
-            {`${degrees}°`}
-          </ChartLabel>
-        </G>
+        <Circle key={degrees} r={degrees * POINTS_PER_DEGREE} fill="none" stroke={colors.divider} />
       ))}
+      <ChartLabel x={RADIUS * Math.SQRT1_2 + 4} y={-RADIUS * Math.SQRT1_2 - 4} anchor="start">
+        {`${MAX_SCALE_DEGREES}°`}
+      </ChartLabel>
       <ChartLabel x={0} y={-RADIUS - 7}>
         {t('drawings.nose')}
       </ChartLabel>

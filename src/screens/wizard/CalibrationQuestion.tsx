@@ -1,13 +1,11 @@
 import { isEqual, pick } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { Calibration } from '../../components/hold/Calibration';
-import { useHoldState } from '../../components/hold/useBenchHold';
 import { showErrorToast } from '../../components/toast';
 import type { CalibrationKind } from '../../domain/bench/calibration';
 import { BENCH_KEYS } from '../../domain/bench/holdTarget';
 import { useOpenModel } from '../../state/useWorkspace';
 import { returnToQuestion } from '../../state/wizard/wizardActions';
-import { DemoGauge } from './DemoBench';
 import { QuestionFrame } from './QuestionFrame';
 import type { QuestionProps } from './useWizard';
 
@@ -16,7 +14,6 @@ export function CalibrationQuestion({
   ...props
 }: QuestionProps & { readonly kind: CalibrationKind }) {
   const [isCalibrated, setIsCalibrated] = useState(false);
-  const isHolding = useHoldState().status === 'holding';
   const openModel = useOpenModel();
   const questionId = props.question.id;
   const mixerValues = pick(props.context.values, BENCH_KEYS);
@@ -30,8 +27,7 @@ export function CalibrationQuestion({
 
   return (
     <QuestionFrame {...props} status={isCalibrated ? 'done' : 'open'}>
-      <Calibration kind={kind} source="wizard" onCalibrated={() => setIsCalibrated(true)} />
-      {isHolding && <DemoGauge part={kind === 'tail' ? 'tail' : 'swash'} />}
+      <Calibration kind={kind} source="wizard" onCalibratedChange={setIsCalibrated} />
     </QuestionFrame>
   );
 }

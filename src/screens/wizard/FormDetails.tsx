@@ -6,17 +6,14 @@ import { RescueTimeline } from '../../components/charts/RescueTimeline';
 import { ChangeList } from '../../components/settings/ChangeList';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { TAIL_SERVO_NUMBER } from '../../domain/bench/servoTypes';
 import { diffValues } from '../../domain/settings/settingValues';
 import { getAnswer } from '../../domain/wizard/field';
-import {
-  getDeclaredServoTypes,
-  isConfigured,
-  TAIL_SERVO_NUMBER,
-} from '../../domain/wizard/helicopter';
+import { getDeclaredServoTypes, isConfigured } from '../../domain/wizard/helicopter';
 import { createStyleProfile, listFlyableBanks } from '../../domain/wizard/questions/ratesQuestions';
 import { requireNumber } from '../../domain/wizard/wizardContext';
 import { useOpenModel } from '../../state/useWorkspace';
-import { DemoServoNote } from './DemoBench';
+import { DemoServoNote } from './DemoHelpers';
 import type { QuestionProps } from './useWizard';
 
 /** What a question shows between its explanation and its fields. */

@@ -1,8 +1,8 @@
+import { DemoGauge } from '../../components/hold/DemoGauge';
 import { HoldButtons } from '../../components/hold/HoldButtons';
 import { HoldStatus } from '../../components/hold/HoldStatus';
 import { Row, Stack } from '../../components/Stack';
 import type { HoldTarget } from '../../domain/bench/holdTarget';
-import { DemoGauge } from './DemoBench';
 import { useWizard } from './useWizard';
 
 /** A hold that started during a save would show the old setting and then jump to the new one. */

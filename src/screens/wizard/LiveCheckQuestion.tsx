@@ -8,7 +8,7 @@ import type { SettingValues } from '../../domain/settings/settingValues';
 import { getCurrentStage, type LiveCheck } from '../../domain/wizard/checks/liveCheck';
 import type { OpenModel } from '../../state/openModel';
 import { completeQuestion, saveCorrection } from '../../state/wizard/wizardActions';
-import { DemoGestureButton } from './DemoBench';
+import { DemoGestureButton } from './DemoHelpers';
 import { LiveReadings } from './LiveReadings';
 import { QuestionFrame } from './QuestionFrame';
 import { useLiveCheck } from './useLiveCheck';

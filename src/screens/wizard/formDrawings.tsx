@@ -4,8 +4,8 @@ import { Helicopter } from '../../components/illustrations/Helicopter';
 import { ServoArmDrawing } from '../../components/illustrations/ServoArmDrawing';
 import { SwashplateDrawing } from '../../components/illustrations/SwashplateDrawing';
 import { BoardDrawing } from '../../components/live/BoardDrawing';
+import { SWASH_SERVO_NUMBERS } from '../../domain/bench/servoTypes';
 import { getAnswer, type FieldId } from '../../domain/wizard/field';
-import { SWASH_SERVO_NUMBERS } from '../../domain/wizard/helicopter';
 import { findChosenAlignment, readAlignment } from '../../domain/wizard/questions/frameQuestions';
 import type { QuestionProps } from './useWizard';
 

@@ -1,3 +1,4 @@
+import { SWASH_SERVO_NUMBERS, TAIL_SERVO_NUMBER } from '../../bench/servoTypes';
 import {
   DIRECTIONS,
   findAlignment,
@@ -9,7 +10,7 @@ import { getSettingDef } from '../../settings/catalog';
 import { createLevelCheck } from '../checks/statusChecks';
 import { createTiltCheck } from '../checks/tiltCheck';
 import { createConfirmations, createIntegerField, getAnswer, type Field } from '../field';
-import { hasMotorTail, isConfigured, SWASH_SERVO_NUMBERS, TAIL_SERVO_NUMBER } from '../helicopter';
+import { hasMotorTail, isConfigured } from '../helicopter';
 import type { ProblemId, Question } from '../question';
 import { requireNumber, toOptionValues, type WizardContext } from '../wizardContext';
 
@@ -43,8 +44,8 @@ function listMountingFields(context: WizardContext): Field[] {
 function findMissingOutput(context: WizardContext): ProblemId | null {
   const { motorCount, servoCount } = context.status;
   if (hasMotorTail(context) && motorCount < TAIL_MOTOR_NUMBER) return 'noTailMotorOutput';
-  const neededServoCount = hasMotorTail(context) ? SWASH_SERVO_NUMBERS.length : TAIL_SERVO_NUMBER;
-  return servoCount < neededServoCount ? 'tooFewServoOutputs' : null;
+  const requiredServoCount = hasMotorTail(context) ? SWASH_SERVO_NUMBERS.length : TAIL_SERVO_NUMBER;
+  return servoCount < requiredServoCount ? 'tooFewServoOutputs' : null;
 }
 
 export const FRAME_QUESTIONS: readonly Question[] = [

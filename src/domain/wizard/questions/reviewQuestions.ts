@@ -20,7 +20,7 @@ function getRecordingValues(context: WizardContext): SettingValues {
 }
 
 /** A movement that the builder causes. No setting is changed here if it is wrong. */
-function createHandCheck(
+function createGestureQuestion(
   name: QuestionName,
   gestures: readonly Gesture[],
   [expected, opposite]: readonly [ObservationId, ObservationId],
@@ -40,20 +40,20 @@ function createHandCheck(
 
 export const REVIEW_QUESTIONS: readonly Question[] = [
   { name: 'recording', getValues: getRecordingValues },
-  createHandCheck(
+  createGestureQuestion(
     'swashSticks',
     ['rollStick', 'pitchStick', 'collectiveStick'],
     ['follows', 'differs'],
     'rollDirection',
   ),
   {
-    ...createHandCheck('tailStick', ['yawStick'], ['left', 'right'], 'tailDirection'),
+    ...createGestureQuestion('tailStick', ['yawStick'], ['left', 'right'], 'tailDirection'),
     isAsked: hasServoTail,
   },
-  createHandCheck('pitchGyro', ['noseDown'], ['back', 'forward'], 'boardMounting'),
-  createHandCheck('rollGyro', ['rollRight'], ['left', 'right'], 'boardMounting'),
+  createGestureQuestion('pitchGyro', ['noseDown'], ['back', 'forward'], 'boardMounting'),
+  createGestureQuestion('rollGyro', ['rollRight'], ['left', 'right'], 'boardMounting'),
   {
-    ...createHandCheck('yawGyro', ['noseRight'], ['right', 'left'], 'boardMounting'),
+    ...createGestureQuestion('yawGyro', ['noseRight'], ['right', 'left'], 'boardMounting'),
     isAsked: hasServoTail,
   },
   {

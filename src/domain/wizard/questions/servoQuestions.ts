@@ -2,22 +2,19 @@ import { round } from 'es-toolkit';
 import { MAX_HOLD_DEGREES, SERVO_FULL_SCALE_DEGREES } from '../../bench/holdTarget';
 import {
   getServoTypeValues,
+  isPulseSuitable,
   MAX_CENTRE_TRIM_US,
   SERVO_FLAGS,
   SERVO_TYPE_IDS,
   SERVO_TYPES,
+  SWASH_SERVO_NUMBERS,
+  TAIL_SERVO_NUMBER,
   type ServoTypeId,
 } from '../../bench/servoTypes';
 import type { SettingValues } from '../../settings/settingValues';
 import type { Adjustment } from '../adjustment';
 import { createConfirmations, createYesNoField, getAnswer } from '../field';
-import {
-  FACTORY_SERVO_CENTRE_US,
-  getDeclaredServoTypes,
-  hasServoTail,
-  SWASH_SERVO_NUMBERS,
-  TAIL_SERVO_NUMBER,
-} from '../helicopter';
+import { FACTORY_SERVO_CENTRE_US, getDeclaredServoTypes, hasServoTail } from '../helicopter';
 import type { Question, Task } from '../question';
 import { mergeValues, requireNumber, type WizardContext } from '../wizardContext';
 
@@ -48,12 +45,11 @@ function hasFlag(context: WizardContext, servoNumber: number, flag: number): boo
 
 /** True if the centre, rate, limits and scales are all safe for the type. */
 function suitsType(context: WizardContext, servoNumber: number, typeId: ServoTypeId): boolean {
-  const { centreUs, travelUs, scaleUs, maxRateHz } = SERVO_TYPES[typeId];
+  const { travelUs, scaleUs } = SERVO_TYPES[typeId];
   const getSize = (column: string) =>
     Math.abs(requireNumber(context, `servo.${servoNumber}.${column}`));
   return (
-    Math.abs(getSize('mid') - centreUs) <= MAX_CENTRE_TRIM_US &&
-    getSize('rate') <= maxRateHz &&
+    isPulseSuitable(typeId, getSize('mid'), getSize('rate')) &&
     Math.max(getSize('min'), getSize('max')) <= travelUs &&
     Math.max(getSize('rneg'), getSize('rpos')) <= MAX_SCALE_FACTOR * scaleUs
   );
