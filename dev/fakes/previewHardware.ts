@@ -5,6 +5,7 @@ import type { Hardware } from '../../src/services';
 import { createFakeLink, createSimulatedHardware } from '../fakeLink';
 import { createFlashContent } from '../simulator/controller/dataflash';
 
+const MSP_SET_NAME = 11;
 const MSP_PID_TUNING = 112;
 const MSP_SET_RC_TUNING = 204;
 
@@ -68,6 +69,19 @@ const FAULTY_HARDWARE: Partial<Record<string, (clock: Clock) => Hardware>> = {
   droppedRatesSave(clock) {
     const hardware = createFakeLink({ clock });
     hardware.simulator.injectFault({ kind: 'dropBeforeReply' }, MSP_SET_RC_TUNING);
+    return hardware;
+  },
+  emptyTwoMotorDongle: (clock) =>
+    createFakeLink({
+      clock,
+      apiVersion: '12.8',
+      linkType: 'uart',
+      isControllerEmpty: true,
+      motorCount: 2,
+    }),
+  refusedName(clock) {
+    const hardware = createFakeLink({ clock });
+    hardware.simulator.injectFault({ kind: 'refuseOutOfRange' }, MSP_SET_NAME);
     return hardware;
   },
   silentController(clock) {

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../theme/tokens';
@@ -23,6 +24,8 @@ interface SegmentedControlProps<Value> {
   readonly isDisabled?: boolean;
   /** Uses the page colour for unselected segments, to stand out from a card. */
   readonly isOnCard?: boolean;
+  /** More options than this are spread evenly over several rows. */
+  readonly maxColumnCount?: number;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -32,46 +35,56 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   isDisabled = false,
   isOnCard = false,
+  maxColumnCount = options.length,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const selectedStyle = isDisabled ? styles.selectedDisabled : styles.selected;
   const unselectedColor = isDisabled ? 'textSecondary' : 'text';
+  const rowCount = Math.ceil(options.length / maxColumnCount);
+  const rows = rowCount > 1 ? chunk(options, Math.ceil(options.length / rowCount)) : [options];
+
+  function renderSegment(option: Segment<Value>) {
+    const isSelected = option.value === value;
+    const color = isSelected ? 'onAccent' : unselectedColor;
+    return (
+      <Touchable
+        key={option.value}
+        role="radio"
+        aria-label={option.accessibilityLabel ?? option.label}
+        aria-checked={isSelected}
+        isDisabled={isDisabled}
+        onPress={() => onChange(option.value)}
+        style={[styles.segment, isOnCard && styles.onCard, isSelected && selectedStyle]}
+      >
+        {option.icon && <Icon name={option.icon} color={color} size={sizes.iconSmall} />}
+        <Text
+          variant={isSelected ? 'button' : 'label'}
+          color={color}
+          align="center"
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
+          {option.label}
+        </Text>
+        {option.trailingIcon && <Icon name={option.trailingIcon} color={color} size={14} />}
+      </Touchable>
+    );
+  }
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const color = isSelected ? 'onAccent' : unselectedColor;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-label={option.accessibilityLabel ?? option.label}
-            aria-checked={isSelected}
-            isDisabled={isDisabled}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isOnCard && styles.onCard, isSelected && selectedStyle]}
-          >
-            {option.icon && <Icon name={option.icon} color={color} size={sizes.iconSmall} />}
-            <Text
-              variant={isSelected ? 'button' : 'label'}
-              color={color}
-              align="center"
-              maxFontSizeMultiplier={1.5}
-              style={styles.label}
-            >
-              {option.label}
-            </Text>
-            {option.trailingIcon && <Icon name={option.trailingIcon} color={color} size={14} />}
-          </Touchable>
-        );
-      })}
+      {rows.map((row, index) => (
+        <View key={index} style={styles.row}>
+          {row.map(renderSegment)}
+        </View>
+      ))}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  group: { flexDirection: 'row', gap: spacing.xs + 2 },
+  group: { gap: spacing.xs + 2 },
+  row: { flexDirection: 'row', gap: spacing.xs + 2 },
   segment: {
     flex: 1,
     flexDirection: 'row',

@@ -13,7 +13,7 @@ async function connectAndWaitFor(text, simulatorOptions = {}) {
 }
 
 async function saveOvertravel() {
-  const app = await connectAndWaitFor('Setup check: nothing found');
+  const app = await connectAndWaitFor('Setup check: no findings');
   await openSettingsPage('Servos & Swash');
   await pressControl('Servo 4', 'radio');
   await typeValue('Servo 4 high end stop', '700');
@@ -27,9 +27,24 @@ test.each(['12.8', '12.9'])(
   async (apiVersion) => {
     await renderConnectedApp({ apiVersion });
 
-    expect(await waitForText('Setup check: nothing found', READ_TIMEOUT_MS)).toBeOnTheScreen();
+    expect(await waitForText('Setup check: no findings', READ_TIMEOUT_MS)).toBeOnTheScreen();
   },
 );
+
+test('the card says that the check is running until the settings have been read', async () => {
+  await renderConnectedApp();
+
+  expect(await waitForText('Setup check: running')).toBeOnTheScreen();
+});
+
+test('an empty controller is offered the wizard', async () => {
+  await renderConnectedApp({ isControllerEmpty: true });
+  await pressControl(/^Setup check: \d+ things/);
+
+  await pressControl(/A new helicopter\?/);
+
+  expect(await waitForText('Is the helicopter safe to work on?')).toBeOnTheScreen();
+});
 
 test('a finding opens the row that fixes it, in its bank', async () => {
   await connectAndWaitFor('Rescue does nothing in bank 3', { values: RESCUE_OFF_IN_BANK_3 });

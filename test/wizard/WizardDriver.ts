@@ -93,7 +93,7 @@ export class WizardDriver {
     }
   }
 
-  /** Resolves with the obstacles, or with null if the helicopter is ready to fly. */
+  /** Resolves with the blockers, or with null if the helicopter is ready to fly. */
   async completeWizard() {
     await this.advanceToQuestion('finish');
     return this.connection.runUntilSettled(

@@ -1,6 +1,7 @@
 import { getSaveFlowStore } from '../../src/state/edits/saveFlow';
 import {
   completeQuestion,
+  goBackToStep,
   goToPreviousQuestion,
   setAnswer,
 } from '../../src/state/wizard/wizardActions';
@@ -146,6 +147,22 @@ test('going back and answering the same keeps the trims and the passed checks', 
   expect(driver.progress.passedIds).toContain('servoDirection.2');
 });
 
+test('going back to a step keeps the passed checks', async () => {
+  const { driver, runUntilSettled, openModel } = await openAtQuestion('servoDirection.1');
+
+  await runUntilSettled(goBackToStep(openModel, 'frame'));
+
+  expect(driver.progress).toMatchObject({ questionId: 'start', passedIds: ['tiltCheck', 'level'] });
+});
+
+test('a later step cannot be opened', async () => {
+  const { driver, runUntilSettled, openModel } = await openAtQuestion('model');
+
+  await runUntilSettled(goBackToStep(openModel, 'review'));
+
+  expect(driver.progress.questionId).toBe('model');
+});
+
 test('a changed answer means that every later check has to pass again', async () => {
   const { driver, runUntilSettled, openModel } = await openAtQuestion('rollDirection');
   await goBackToQuestion(driver, 'boardMounting');
@@ -160,8 +177,8 @@ test('a "Stop" finding prevents "ready to fly"', async () => {
   const { driver, simulator } = await openAtQuestion('finish');
   simulator.setValue('rescue_mode', 2, 0);
 
-  const obstacles = await driver.completeWizard();
+  const blockers = await driver.completeWizard();
 
-  expect(obstacles.stops).toMatchObject([{ ruleId: 'rescueOff', banks: [2] }]);
+  expect(blockers.stops).toMatchObject([{ ruleId: 'rescueOff', banks: [2] }]);
   expect(driver.progress.isComplete).toBe(false);
 });

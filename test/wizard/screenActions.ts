@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createFakeLink } from '../../dev/fakeLink';
-import { systemClock } from '../../src/domain/clock';
-import { advanceTime, pressControl, renderApp, waitForText } from '../support/renderApp';
+import { INITIAL_PROGRESS } from '../../src/domain/wizard/progress';
+import { listModels } from '../../src/storage/modelRepository';
+import { saveWizardProgress } from '../../src/storage/wizardProgressRepository';
+import { renderConnectedApp } from '../support/openSettingsPage';
+import { advanceTime, pressControl, waitForText } from '../support/renderApp';
+import { ANSWERS } from './fixtures';
 
 export const GESTURE_END_MS = 3000;
 
@@ -11,11 +14,26 @@ export async function openWizard() {
 }
 
 export async function startWizard(options = {}) {
-  const hardware = createFakeLink({ clock: systemClock, ...options });
-  const app = await renderApp({ hardware });
-  await openWizard();
+  const app = await renderConnectedApp(options);
+  await pressControl('Wizard');
   await waitForText('Is the helicopter safe to work on?');
-  return { ...app, simulator: hardware.simulator };
+  return app;
+}
+
+/** Opens the wizard on stored progress, which skips the questions before `questionId`. */
+export async function resumeWizard(questionId: string, options = {}, progress = {}) {
+  const app = await renderConnectedApp(options);
+  const database = await app.services.openDatabase('disk');
+  const [model] = await listModels(database);
+  await saveWizardProgress(database, model.id, {
+    ...INITIAL_PROGRESS,
+    answers: ANSWERS,
+    questionId,
+    ...progress,
+  });
+  await app.restartApp();
+  await openWizard();
+  return app;
 }
 
 /** Presses Next, accepts the confirmations, and waits for the question whose title matches. */

@@ -24,17 +24,17 @@ const CONNECTIONS = [
 describe.each(CONNECTIONS)('from the factory defaults of $title', ({ options, answers }) => {
   let driver: WizardDriver;
   let simulator: WizardDriver['connection']['simulator'];
-  let obstacles: unknown;
+  let blockers: unknown;
 
   beforeAll(async () => {
     driver = await WizardDriver.openWizard(options, answers);
     simulator = driver.connection.simulator;
     simulator.updateTransmitter({ channelOrder: 'AECR1T23' });
-    obstacles = await driver.completeWizard();
+    blockers = await driver.completeWizard();
   });
 
   test('ends ready to fly', () => {
-    expect(obstacles).toBeNull();
+    expect(blockers).toBeNull();
     expect(driver.progress.isComplete).toBe(true);
   });
 

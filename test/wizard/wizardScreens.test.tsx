@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeLink } from '../../dev/fakeLink';
+import { createFlashContent } from '../../dev/simulator/controller/dataflash';
 import { systemClock } from '../../src/domain/clock';
+import { confirmBenchSafety, enterGaugeReading } from '../support/benchHold';
 import { pressControl, renderApp, waitForText } from '../support/renderApp';
 import {
   advanceToQuestion,
   checkEveryBox,
   openWizard,
+  resumeWizard,
   startWizard,
   typeAnswers,
 } from './screenActions';
@@ -57,4 +60,46 @@ test('arming locks the question', async () => {
   await waitForText('Model armed — disarm to edit');
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
   expect(screen.getByRole('checkbox', { name: 'The motor is unplugged' })).toBeDisabled();
+});
+
+test('the list of steps leads back to the first question of a step', async () => {
+  await resumeWizard('motorFailsafe');
+  await pressControl('Steps');
+
+  await pressControl(/5\. Receiver/);
+
+  expect(await waitForText('Does the controller hear your transmitter?')).toBeOnTheScreen();
+});
+
+test('the screen stays awake during a live check', async () => {
+  const { phone } = await resumeWizard('tiltCheck');
+
+  await waitForText('Does it feel each move correctly?');
+
+  expect(phone.awakeRequestCount).toBe(1);
+});
+
+test('a new calibration round takes back the pass of the round before', async () => {
+  await resumeWizard('cyclicCalibration');
+  await confirmBenchSafety();
+  await enterGaugeReading(() => 8);
+  await waitForText('Calibrated');
+
+  await pressControl('Start again');
+
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+test('the recording question shows the free log space', async () => {
+  await resumeWizard('recording', { createFlashContent: () => createFlashContent() });
+
+  expect(await waitForText(/^\d+(\.\d)? MB free$/)).toBeOnTheScreen();
+});
+
+test('starting over after the last step asks first', async () => {
+  await resumeWizard('finish', {}, { isComplete: true });
+
+  await pressControl('Start over');
+
+  expect(screen.getByText('Start the wizard again?')).toBeOnTheScreen();
 });

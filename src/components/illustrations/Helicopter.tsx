@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme/theme';
@@ -11,31 +12,34 @@ interface HelicopterProps {
   readonly height?: number;
   /** False draws the helicopter in grey with its rotors stopped. */
   readonly isActive?: boolean;
+  readonly hasBlades?: boolean;
 }
 
 /** A pod-and-boom helicopter from the left side. Decorative. */
-export function Helicopter({ height = 130, isActive = true }: HelicopterProps) {
+export function Helicopter({ height = 130, isActive = true, hasBlades = true }: HelicopterProps) {
   const { colors } = useTheme();
   const paintColor = isActive ? colors.accent : colors.outline;
+  const rotorProps = { paintColor, hasBlades, isSpinning: isActive && hasBlades };
   return (
     <View aria-hidden style={{ height }}>
       <Svg width="100%" height={height} viewBox="0 0 340 134">
         <Ellipse cx={150} cy={129} rx={104} ry={3.5} fill={colors.divider} opacity={0.6} />
-        <Tail paintColor={paintColor} isSpinning={isActive} />
+        <Tail {...rotorProps} />
         <Frame />
-        <MainRotor paintColor={paintColor} isSpinning={isActive} />
+        <MainRotor {...rotorProps} />
         <Canopy paintColor={paintColor} />
       </Svg>
     </View>
   );
 }
 
-interface PartProps {
+interface RotorProps {
   readonly paintColor: string;
-  readonly isSpinning?: boolean;
+  readonly hasBlades: boolean;
+  readonly isSpinning: boolean;
 }
 
-function MainRotor({ paintColor, isSpinning }: PartProps) {
+function MainRotor({ paintColor, hasBlades, isSpinning }: RotorProps) {
   const { colors } = useTheme();
   return (
     <G strokeLinecap="round" strokeLinejoin="round">
@@ -56,9 +60,16 @@ function MainRotor({ paintColor, isSpinning }: PartProps) {
         fill={colors.textSecondary}
       />
       <Rect transform="translate(125 38.5)" width={26} height={3.5} rx={1.75} fill={paintColor} />
-      <Path d="M120 17.5L8 16Q3 17 8 18.6L108 21.4L120 20.5Z" fill={colors.text} />
-      <Path d="M156 17.5L268 16Q273 17 268 18.6L168 21.4L156 20.5Z" fill={colors.text} />
-      <Path d="M16 16.1L26 16.2V19.1L16 18.8ZM260 16.1L250 16.2V19.1L260 18.8Z" fill={paintColor} />
+      {hasBlades && (
+        <>
+          <Path d="M120 17.5L8 16Q3 17 8 18.6L108 21.4L120 20.5Z" fill={colors.text} />
+          <Path d="M156 17.5L268 16Q273 17 268 18.6L168 21.4L156 20.5Z" fill={colors.text} />
+          <Path
+            d="M16 16.1L26 16.2V19.1L16 18.8ZM260 16.1L250 16.2V19.1L260 18.8Z"
+            fill={paintColor}
+          />
+        </>
+      )}
       <Rect
         transform="translate(117 15.8)"
         width={42}
@@ -72,7 +83,7 @@ function MainRotor({ paintColor, isSpinning }: PartProps) {
   );
 }
 
-function Tail({ paintColor, isSpinning }: PartProps) {
+function Tail({ paintColor, hasBlades, isSpinning }: RotorProps) {
   const { colors } = useTheme();
   return (
     <G strokeLinecap="round" strokeLinejoin="round">
@@ -85,7 +96,9 @@ function Tail({ paintColor, isSpinning }: PartProps) {
         fill={paintColor}
         stroke={paintColor}
       />
-      <Path d="M309 69L293 51Q293 48 296 48L311 67L327 85Q327 88 324 88Z" fill={colors.text} />
+      {hasBlades && (
+        <Path d="M309 69L293 51Q293 48 296 48L311 67L327 85Q327 88 324 88Z" fill={colors.text} />
+      )}
       <Circle cx={310} cy={68} r={3.6} fill={colors.text} />
       <Circle cx={310} cy={68} r={1.4} fill={paintColor} />
     </G>
@@ -110,19 +123,20 @@ function Frame() {
 }
 
 /** The canopy is painted, so its window and stripe keep their colours in both themes. */
-function Canopy({ paintColor }: PartProps) {
+function Canopy({ paintColor }: { readonly paintColor: string }) {
   const { colors, scheme } = useTheme();
+  const clipId = useId();
   const [darkColor, lightColor] =
     scheme === 'dark' ? [colors.page, colors.text] : [colors.text, colors.card];
   return (
     <G>
       <Defs>
-        <ClipPath id="canopy">
+        <ClipPath id={clipId}>
           <Path d={CANOPY_OUTLINE} />
         </ClipPath>
       </Defs>
       <Path d={CANOPY_OUTLINE} fill={paintColor} />
-      <G clipPath="url(#canopy)">
+      <G clipPath={`url(#${clipId})`}>
         <Path d="M30 100C80 104 130 98 175 80V110H30Z" fill={darkColor} opacity={0.2} />
         <Path d="M56 97C98 93 138 82 172 60V71C140 89 100 98 56 97Z" fill={lightColor} />
         <Path d="M104 99C128 96 148 89 168 78V82C148 93 128 98 104 99Z" fill={darkColor} />

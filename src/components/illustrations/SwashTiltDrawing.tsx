@@ -63,10 +63,10 @@ export function SwashTiltDrawing({
           <Circle cx={-HALF_WIDTH} r={6} fill={colors.accent} />
           <Circle cx={HALF_WIDTH} r={6} fill={colors.accent} />
         </G>
-        <ChartLabel x={-HALF_WIDTH} y={94} variant="caption">
+        <ChartLabel x={-HALF_WIDTH} y={94} variant="body">
           {t(view === 'rear' ? 'drawings.left' : 'drawings.tailEnd')}
         </ChartLabel>
-        <ChartLabel x={HALF_WIDTH} y={94} variant="caption">
+        <ChartLabel x={HALF_WIDTH} y={94} variant="body">
           {t(view === 'rear' ? 'drawings.right' : 'drawings.nose')}
         </ChartLabel>
       </Svg>

@@ -17,7 +17,7 @@ const SCALE: DialScale = {
 
 const AIRFOIL_PATH = 'M-50 0C0 -9 45 -17 74 -16C92 -15 102 -8 102 0S92 15 74 16C45 17 0 9 -50 0Z';
 
-/** A tail blade at the end of the boom. A positive angle turns the nose left. */
+/** A tail blade at the end of the boom, from above. A positive angle turns the nose left. */
 export function TailDrawing(props: AngleDrawingProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -39,10 +39,10 @@ export function TailDrawing(props: AngleDrawingProps) {
       />
       <Stack aria-hidden justify="space-between" style={StyleSheet.absoluteFill}>
         <Text variant="caption" color="textSecondary">
-          ↑ {t('drawings.noseLeft')}
+          {t('drawings.tailPositive')}
         </Text>
         <Text variant="caption" color="textSecondary">
-          ↓ {t('drawings.noseRight')}
+          {t('drawings.tailNegative')}
         </Text>
       </Stack>
     </View>

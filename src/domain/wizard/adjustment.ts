@@ -15,6 +15,8 @@ type AdjustmentScale = 'downUp' | 'leftRight' | 'backForward' | 'lessMore';
 export interface Adjustment {
   readonly id: AdjustmentId;
   readonly target: HoldTarget;
+  /** What kind of setting `key` is. */
+  readonly subject: 'centre' | 'trim' | 'throw' | 'limit';
   readonly scale: AdjustmentScale;
   readonly key: SettingKey;
   /** The change of `key` for one positive step, in wire units. */

@@ -199,7 +199,8 @@ export const setupCheck = {
   card: {
     findings_one: 'Setup check: {{count}} thing to look at',
     findings_other: 'Setup check: {{count}} things to look at',
-    clear: 'Setup check: nothing found',
+    clear: 'Setup check: no findings',
+    reading: 'Setup check: running',
     unread: 'Setup check: incomplete',
     counts: '{{passedCount}} passed · {{uncheckedCount}} not checked',
   },
@@ -210,6 +211,7 @@ export const setupCheck = {
       title: 'Nothing found',
       message: 'This checks the settings. Check the controls yourself before each flight.',
     },
+    reading: { title: 'Checking', message: 'The settings are being read from the helicopter.' },
     unread: { title: 'Not fully checked', message: 'Some settings have not been read yet.' },
   },
   wizard: { title: 'A new helicopter?', subtitle: 'The wizard sets it up step by step' },

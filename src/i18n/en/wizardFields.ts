@@ -2,14 +2,14 @@ import type { ChoiceId, FieldId, SegmentId } from '../../domain/wizard/field';
 
 export const wizardFields = {
   labels: {
-    bladesOff: 'The main and tail blades are off',
+    bladesOff: 'All blades are off',
     motorUnplugged: 'The motor is unplugged',
     servosUnplugged: 'The servos are unplugged',
     overwrite: 'Replace this model’s setup',
     servosPlugged: 'The servos are plugged in',
     gaugeMotorUnplugged: 'The motor is still unplugged',
-    bladesOn: 'The main and tail blades are on',
-    bladesOffAgain: 'The main and tail blades are off',
+    bladesOn: 'Main and tail blades are on',
+    bladesOffAgain: 'All blades are off',
     escTaught: 'The ESC is set to this range',
     rescueUnderstood: 'I will test it high up and upright first',
     runBladesOff: 'The blades were off',
@@ -37,7 +37,7 @@ export const wizardFields = {
     tailIdle: 'Lowest tail motor power',
     escSignal: 'ESC signal',
     rpmSource: 'Rpm source',
-    poleCount: 'Magnets in the motor (engine sensor: 2 per magnet)',
+    poleCount: 'Magnets in the motor (nitro: 2 per magnet)',
     tailPoleCount: 'Magnets in the tail motor',
     pinion: 'Teeth on the motor’s pinion',
     mainGear: 'Teeth on the main gear',

@@ -1,11 +1,9 @@
 import type { QuestionName } from '../../domain/wizard/question';
 
-const LEADING_EDGE = 'The leading edge is the thick, round one that meets the air first.';
-
 export const wizardQuestions = {
   start: {
     title: 'Is the helicopter safe to work on?',
-    body: 'Eight steps take it from an empty controller to its first hover. You need your transmitter, a pitch gauge and the kit’s manual. Swashlink backs up the controller first, and you can stop and carry on at any time.',
+    body: 'Eight steps lead to the first hover. Have your transmitter, a pitch gauge and the kit’s manual at hand. The controller is backed up first, and you can stop at any time.',
   },
   model: {
     title: 'What are you building?',
@@ -17,7 +15,7 @@ export const wizardQuestions = {
   },
   tiltCheck: {
     title: 'Does it feel each move correctly?',
-    body: 'Pick the helicopter up and follow the list. The drawing should copy you.',
+    body: 'Pick the helicopter up and follow the list.',
   },
   level: {
     title: 'Teach it what level is',
@@ -33,7 +31,7 @@ export const wizardQuestions = {
   },
   tailType: {
     title: 'What works the tail?',
-    body: 'Next saves the swashplate, rotor and tail together.',
+    body: 'The tail rotor stops the body from spinning, and turns the nose.',
   },
   swashServoType: {
     title: 'Which servos move the swashplate?',
@@ -85,11 +83,11 @@ export const wizardQuestions = {
   },
   collectiveDirection: {
     title: 'Which way did the leading edges go?',
-    body: `Press Hold and watch the blades, not the swashplate. ${LEADING_EDGE} It should rise.`,
+    body: 'Press Hold and watch the blades, not the swashplate. Their thick, round edge should rise.',
   },
   swashLevel: {
     title: 'Is the swashplate level, with the blades at 0°?',
-    body: 'Press Hold. Turn the links until the swashplate is level both ways and the gauge reads 0° on each blade. Step only what the links cannot reach.',
+    body: 'Press Hold. Turn the links until it is level both ways and each blade reads 0°. Trim only what the links cannot reach.',
   },
   collectiveCalibration: {
     title: 'What does the gauge read for collective?',
@@ -117,7 +115,7 @@ export const wizardQuestions = {
   },
   tailDirection: {
     title: 'Where do the tail’s leading edges point?',
-    body: `Press Hold and look from behind. ${LEADING_EDGE} They should turn to the right, which swings the nose left.`,
+    body: 'Press Hold and look from behind. The thick, round edges should turn to the right, which swings the nose left.',
   },
   tailCentre: {
     title: 'Are the tail blades at 0°?',
@@ -165,8 +163,8 @@ export const wizardQuestions = {
     body: 'Take the speeds from the kit’s manual, and never exceed its limit or that of the blades. Each applies with the transmitter’s throttle at 100%.',
   },
   motorSummary: {
-    title: 'Save the motor settings?',
-    body: 'The vibration filters are chosen to suit your rpm source.',
+    title: 'Check the motor settings',
+    body: 'Next saves them. The vibration filters are chosen to suit your rpm source.',
   },
   motorCheck: {
     title: 'Does the controller accept them?',
@@ -210,11 +208,11 @@ export const wizardQuestions = {
   },
   failsafe: {
     title: 'Does it notice a lost signal?',
-    body: 'If it does not within a few seconds, set the receiver’s failsafe to send no pulses. Until then, the motor would keep running after a signal loss.',
+    body: 'If it does not within a few seconds, set the receiver’s failsafe to send no pulses. Otherwise the motor would keep running.',
   },
   flyingStyle: {
     title: 'How do you want it to fly?',
-    body: 'This sets how fast it flips and turns at full stick. You can refine it later in Rates.',
+    body: 'This sets how fast it flips and turns. Move the sticks to follow the curves, and refine them later in Rates.',
   },
   bladePitch: {
     title: 'How much blade pitch at full stick?',
@@ -233,7 +231,7 @@ export const wizardQuestions = {
     body: 'It needs height and a turning rotor. If the helicopter sinks while it waits, raise the hover pitch in Rescue.',
   },
   recording: {
-    title: 'Record every flight?',
+    title: 'Every flight will be recorded',
     body: 'The black box records whenever the model is armed, so Swashlink can find vibrations and explain each flight.',
   },
   swashSticks: {
@@ -262,11 +260,11 @@ export const wizardQuestions = {
   },
   motorRun: {
     title: 'Run the motor, with the blades off',
-    body: 'Plug the motor in and hold the helicopter down. Arm, release throttle hold and watch it spool up. Then switch throttle hold on and disarm. Bluetooth is off while it is armed, so answer when the app has reconnected.',
+    body: 'Bluetooth is off while it is armed, so read this first and answer afterwards.',
   },
   motorFailsafe: {
     title: 'Does the motor stop without a signal?',
-    body: 'With the blades still off, spool up again and switch the transmitter off. The model stays armed, so set throttle hold and the arm switch to safe before you switch the transmitter back on. If the motor keeps running, unplug the battery and go back to the failsafe question.',
+    body: 'This proves that a lost signal cannot leave the motor running.',
   },
   finish: {
     title: 'Is it ready to fly?',

@@ -12,6 +12,8 @@ import { BladeDrawing } from '../../components/illustrations/BladeDrawing';
 import { TailDrawing } from '../../components/illustrations/TailDrawing';
 import { ListRow } from '../../components/ListRow';
 import { ModelScreen } from '../../components/ModelScreen';
+import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
 import {
@@ -29,7 +31,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useWriteLock } from '../../state/useWorkspace';
 import { useIsCompact } from '../../theme/useIsCompact';
 import { AngleControl } from './AngleControl';
-import { AxisSelector } from './AxisSelector';
 import { BenchScreenGate } from './BenchScreenGate';
 
 const DRAWING_HEIGHT = 250;
@@ -104,7 +105,15 @@ export function BenchHoldScreen({ navigation, route }: ScreenProps<'BenchHold'>)
         <Text variant="caption" color="textSecondary" align="center">
           {t('bench.endNote')}
         </Text>
-        <AxisSelector axes={axes} value={axis} onChange={selectAxis} />
+        <Section title={t('bench.axis')}>
+          <SegmentedControl
+            label={t('bench.axis')}
+            options={axes.map((value) => ({ value, label: t(`bench.axes.${value}`) }))}
+            maxColumnCount={isCompact ? 2 : axes.length}
+            value={axis}
+            onChange={selectAxis}
+          />
+        </Section>
         <ListRow
           icon="ruler-square-compass"
           title={t('bench.calibration.open')}

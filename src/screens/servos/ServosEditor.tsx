@@ -1,4 +1,4 @@
-import { chunk, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Accordion } from '../../components/Accordion';
@@ -12,7 +12,7 @@ import { ServoFlagsCard } from './ServoFlagsCard';
 import { getServoNumber, isBusServo } from './servoNumbers';
 import { ServoTypeCard } from './ServoTypeCard';
 
-const SERVOS_PER_LINE = 4;
+const SERVOS_PER_ROW = 4;
 const DETAIL_COLUMNS = ['rneg', 'rpos', 'rate', 'speed'];
 
 /** One servo at a time, starting at the one that Search asked for. */
@@ -40,15 +40,13 @@ export function ServosEditor({ group }: GroupEditorProps) {
 
   return (
     <>
-      {chunk(servoNumbers, SERVOS_PER_LINE).map((numbers) => (
-        <SegmentedControl
-          key={numbers[0]}
-          label={t('servos.picker')}
-          options={numbers.map(createOption)}
-          value={servoNumber}
-          onChange={setServoNumber}
-        />
-      ))}
+      <SegmentedControl
+        label={t('servos.picker')}
+        options={servoNumbers.map(createOption)}
+        maxColumnCount={SERVOS_PER_ROW}
+        value={servoNumber}
+        onChange={setServoNumber}
+      />
       <ServoSettings key={servoNumber} servoNumber={servoNumber} />
     </>
   );

@@ -14,10 +14,10 @@ import { Section } from '../../components/Section';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
-import { isStop, type SetupReport } from '../../domain/setupCheck/checkSetup';
+import { isStop } from '../../domain/setupCheck/checkSetup';
 import { describeError } from '../../i18n/describeError';
 import type { ScreenProps } from '../../navigation/routes';
-import { getBackupStore } from '../../state/backup/backupStore';
+import { useBackupState } from '../../state/backup/backupStore';
 import {
   getSetupCheckStore,
   refreshSetupCheck,
@@ -26,7 +26,7 @@ import {
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
 import { sizes } from '../../theme/tokens';
 import { PassedRules, UncheckedRules } from './RuleLists';
-import { getSetupVerdict, VERDICT_SYMBOLS } from './setupVerdict';
+import { useSetupVerdict, VERDICT_SYMBOLS, type SetupVerdict } from './setupVerdict';
 
 export function SetupCheckScreen({ navigation }: ScreenProps<'SetupCheck'>) {
   const { t } = useTranslation();
@@ -34,7 +34,9 @@ export function SetupCheckScreen({ navigation }: ScreenProps<'SetupCheck'>) {
   const writeLock = useWriteLock();
   const report = useSetupReport();
   const { isReading, readError } = useStore(getSetupCheckStore(openModel));
-  const isBackupReading = useStore(getBackupStore(openModel), (state) => state.activity !== null);
+  const isBackupReading = useBackupState((state) => state.activity !== null);
+  const isBusy = isReading || isBackupReading;
+  const verdict = useSetupVerdict(report);
   const [stops, warnings] = partition(report.findings, isStop);
   const { uncheckedRules, passedRuleIds } = report;
   const isUncalibrated = stops.some(({ ruleId }) => ruleId === 'swashCalibration');
@@ -45,8 +47,8 @@ export function SetupCheckScreen({ navigation }: ScreenProps<'SetupCheck'>) {
         isFlexible
         variant="secondary"
         icon="refresh"
-        label={t(isReading ? 'setupCheck.reading' : 'setupCheck.checkAgain')}
-        isBusy={isReading}
+        label={t(isBusy ? 'setupCheck.reading' : 'setupCheck.checkAgain')}
+        isBusy={isBusy}
         isDisabled={writeLock !== null}
         onPress={() => void refreshSetupCheck(openModel)}
       />
@@ -57,8 +59,7 @@ export function SetupCheckScreen({ navigation }: ScreenProps<'SetupCheck'>) {
     <ModelScreen title={t('setupCheck.title')} toolbar={toolbar}>
       <OverrideBanner />
       {readError !== null && <Banner tone="warning" message={describeError(readError)} />}
-      {isBackupReading && <Banner isBusy message={t('setupCheck.reading')} />}
-      <VerdictCard report={report} />
+      <VerdictCard verdict={verdict} />
       {isUncalibrated && writeLock !== 'review' && (
         <ListRow
           icon="auto-fix"
@@ -77,12 +78,14 @@ export function SetupCheckScreen({ navigation }: ScreenProps<'SetupCheck'>) {
           <FindingList findings={warnings} />
         </Section>
       )}
-      {uncheckedRules.length > 0 && (
+      {uncheckedRules.length > 0 && verdict !== 'reading' && (
         <Section title={t('setupCheck.unchecked')}>
           <UncheckedRules rules={uncheckedRules} />
         </Section>
       )}
-      {!report.isBankSwitchKnown && <Banner message={t('setupCheck.assumedBanks')} />}
+      {!report.isBankSwitchKnown && verdict !== 'reading' && (
+        <Banner message={t('setupCheck.assumedBanks')} />
+      )}
       {passedRuleIds.length > 0 && (
         <Accordion variant="card" title={t('setupCheck.passed')} value={`${passedRuleIds.length}`}>
           <PassedRules ruleIds={passedRuleIds} />
@@ -92,9 +95,8 @@ export function SetupCheckScreen({ navigation }: ScreenProps<'SetupCheck'>) {
   );
 }
 
-function VerdictCard({ report }: { readonly report: SetupReport }) {
+function VerdictCard({ verdict }: { readonly verdict: SetupVerdict }) {
   const { t } = useTranslation();
-  const verdict = getSetupVerdict(report);
   const { icon, color } = VERDICT_SYMBOLS[verdict];
   return (
     <Card>

@@ -2,12 +2,12 @@ import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HoldSafetyGate } from '../../components/hold/HoldSafetyGate';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import type { Adjustment, AdjustmentId } from '../../domain/wizard/adjustment';
 import { AdjustmentStepper } from './AdjustmentStepper';
 import { HoldControls } from './HoldControls';
 import { QuestionFrame } from './QuestionFrame';
-import { SegmentGrid } from './SegmentGrid';
 import { TargetDrawing } from './TargetDrawing';
 import { useHeldTargets } from './useHeldTargets';
 import { useWizard, type QuestionProps } from './useWizard';
@@ -26,7 +26,7 @@ export function AdjustmentQuestion({ adjustments, ...props }: AdjustmentQuestion
   const { t } = useTranslation();
   const { isDisabled } = useWizard();
   const { wasHeld } = useHeldTargets();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [selectedId, setSelectedId] = useState<AdjustmentId | null>(null);
   const adjustment = adjustments.find(({ id }) => id === selectedId) ?? adjustments[0];
   const isDone = adjustments.every(({ target }) => wasHeld(target));
   if (!adjustment) return null;
@@ -35,19 +35,28 @@ export function AdjustmentQuestion({ adjustments, ...props }: AdjustmentQuestion
   const options = adjustments.map(({ id, target }) => ({
     value: id,
     label: t(`wizard.adjustment.names.${id}`),
-    icon: hasSeveralTargets && wasHeld(target) ? ('check' as const) : undefined,
+    trailingIcon: hasSeveralTargets && wasHeld(target) ? ('check' as const) : undefined,
   }));
   return (
     <QuestionFrame
       {...props}
-      status={isDone ? 'done' : 'open'}
+      isDone={isDone}
+      footer={
+        !isDone &&
+        hasSeveralTargets && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('wizard.adjustment.holdEach')}
+          </Text>
+        )
+      }
       drawing={<TargetDrawing target={adjustment.target} levelView={LEVEL_VIEWS[adjustment.id]} />}
     >
       <HoldSafetyGate>
         {options.length > 1 && (
-          <SegmentGrid
+          <SegmentedControl
             label={t('wizard.adjustment.label')}
             options={options}
+            maxColumnCount={3}
             value={adjustment.id}
             isDisabled={isDisabled}
             onChange={setSelectedId}
@@ -55,11 +64,6 @@ export function AdjustmentQuestion({ adjustments, ...props }: AdjustmentQuestion
         )}
         <HoldControls target={adjustment.target} />
         <AdjustmentStepper adjustment={adjustment} context={props.context} />
-        {!isDone && hasSeveralTargets && (
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('wizard.adjustment.holdEach')}
-          </Text>
-        )}
       </HoldSafetyGate>
     </QuestionFrame>
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -24,13 +25,13 @@ interface AdjustmentStepperProps {
 export function AdjustmentStepper(props: AdjustmentStepperProps) {
   const { t } = useTranslation();
   const { adjustment, context } = props;
-  const { key, scale } = adjustment;
+  const { key, scale, subject } = adjustment;
   const valueText = formatSettingValue(
     getSettingDef(context.apiVersion, key),
     requireNumber(context, key),
   );
+  const label = t(`wizard.adjustment.subjects.${subject}`);
   const isAtLimit = [-1, 1].some((stepCount) => !getSteppedValues(context, adjustment, stepCount));
-  const isTrim = scale !== 'lessMore' || adjustment.id === 'centre';
 
   return (
     <Card>
@@ -38,21 +39,30 @@ export function AdjustmentStepper(props: AdjustmentStepperProps) {
         <StepButton {...props} icon="chevron-double-left" stepCount={-COARSE_STEP_COUNT} />
         <StepButton {...props} icon="chevron-left" stepCount={-1} />
         <Stack isFlexible>
-          <Text aria-live="polite" variant="label" align="center">
+          <Text
+            aria-live="polite"
+            aria-label={`${label}: ${valueText}`}
+            variant="button"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {valueText}
           </Text>
         </Stack>
         <StepButton {...props} icon="chevron-right" stepCount={1} />
         <StepButton {...props} icon="chevron-double-right" stepCount={COARSE_STEP_COUNT} />
       </Row>
-      <Row aria-hidden justify="space-between">
-        {(['negative', 'positive'] as const).map((side) => (
-          <Text key={side} variant="caption" color="textSecondary">
-            {t(`wizard.adjustment.scales.${scale}.${side}`)}
-          </Text>
-        ))}
+      <Row aria-hidden>
+        <Text variant="caption" color="textSecondary" style={styles.end}>
+          {t(`wizard.adjustment.scales.${scale}.negative`)}
+        </Text>
+        <Text variant="captionStrong">{label}</Text>
+        <Text variant="caption" color="textSecondary" align="right" style={styles.end}>
+          {t(`wizard.adjustment.scales.${scale}.positive`)}
+        </Text>
       </Row>
-      {isAtLimit && isTrim && (
+      {isAtLimit && subject !== 'limit' && (
         <Text role="alert" variant="caption" color="warning">
           {t('wizard.adjustment.atLimit')}
         </Text>
@@ -83,3 +93,5 @@ function StepButton({ adjustment, context, icon, stepCount }: StepButtonProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({ end: { flex: 1 } });

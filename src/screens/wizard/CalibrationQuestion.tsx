@@ -26,7 +26,7 @@ export function CalibrationQuestion({
   }, [hasMixerChanged, openModel, questionId]);
 
   return (
-    <QuestionFrame {...props} status={isCalibrated ? 'done' : 'open'}>
+    <QuestionFrame {...props} isDone={isCalibrated}>
       <Calibration kind={kind} source="wizard" onCalibratedChange={setIsCalibrated} />
     </QuestionFrame>
   );

@@ -1,27 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FindingList } from '../../components/FindingList';
 import { Helicopter } from '../../components/illustrations/Helicopter';
 import { ModelScreen } from '../../components/ModelScreen';
+import { PointList } from '../../components/PointList';
 import { Section } from '../../components/Section';
-import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
 import { isStop } from '../../domain/setupCheck/checkSetup';
 import { useSetupReport } from '../../state/controller/setupCheck';
-import { resetWizard } from '../../state/wizard/wizardActions';
+import { ResetDialog } from './ResetDialog';
 import { useWizard } from './useWizard';
 
-const TIP_IDS = ['blades', 'space', 'hover', 'log'] as const;
 const HELICOPTER_HEIGHT = 130;
 
 /** Follows the setup check, so it stops saying "Ready to fly" if a later change breaks the setup. */
 export function CompletedView() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { startAction, isDisabled } = useWizard();
+  const { isDisabled } = useWizard();
+  const [isResetting, setIsResetting] = useState(false);
   const { findings } = useSetupReport();
   const isReady = !findings.some(isStop);
 
@@ -32,7 +33,7 @@ export function CompletedView() {
         variant="secondary"
         label={t('wizard.reset.open')}
         isDisabled={isDisabled}
-        onPress={() => startAction(resetWizard)}
+        onPress={() => setIsResetting(true)}
       />
       <Button isFlexible label={t('wizard.complete.done')} onPress={() => navigation.goBack()} />
     </Toolbar>
@@ -57,19 +58,14 @@ export function CompletedView() {
       {isReady && (
         <Section title={t('wizard.complete.firstFlight')}>
           <Card>
-            {TIP_IDS.map((tipId, index) => (
-              <Row key={tipId} accessible gap="md" align="flex-start">
-                <Text variant="bodyStrong" color="accent">
-                  {index + 1}
-                </Text>
-                <Stack isFlexible>
-                  <Text>{t(`wizard.complete.tips.${tipId}`)}</Text>
-                </Stack>
-              </Row>
-            ))}
+            <PointList
+              isNumbered
+              points={Object.values(t('wizard.complete.tips', { returnObjects: true }))}
+            />
           </Card>
         </Section>
       )}
+      <ResetDialog isVisible={isResetting} onClose={() => setIsResetting(false)} />
     </ModelScreen>
   );
 }

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import { ChoiceList, type Choice } from '../../components/ChoiceList';
 import { ListRow } from '../../components/ListRow';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { getKeyboardType } from '../../components/settings/NumberDialog';
 import { PickerSheet } from '../../components/settings/PickerSheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -13,7 +15,6 @@ import { toOptionValue, type WizardContext } from '../../domain/wizard/wizardCon
 import { i18n } from '../../i18n/i18n';
 import { getPortName } from '../../i18n/rowNames';
 import { getOptionLabel } from '../../i18n/settingValueText';
-import { SegmentGrid } from './SegmentGrid';
 
 interface ControlProps {
   readonly label: string;
@@ -62,10 +63,10 @@ export function FieldControl({ field, context, ...props }: FieldControlProps) {
       });
       return (
         <Stack gap="xs">
-          <Text variant="captionStrong" color="textSecondary">
+          <Text aria-hidden variant="captionStrong" color="textSecondary">
             {label}
           </Text>
-          <SegmentGrid {...controlProps} options={options} />
+          <SegmentedControl<string> {...controlProps} options={options} maxColumnCount={3} />
         </Stack>
       );
     }
@@ -97,20 +98,20 @@ function describeRule(field: TypedField): string {
 function TypedControl({ field, ...props }: ControlProps & { readonly field: TypedField }) {
   const { t } = useTranslation();
   const { label, value, isDisabled, onChange } = props;
-  const isInvalid = value !== '' && parseAnswer(field, value) === null;
-  const numberProps = field.kind === 'number' && {
-    suffix: field.unit,
-    keyboardType: field.decimalCount > 0 ? ('decimal-pad' as const) : ('number-pad' as const),
-    hint: field.example
+  const rule = value !== '' && parseAnswer(field, value) === null ? describeRule(field) : null;
+  // The first digits of a valid number are below the minimum, which is no error yet.
+  const isIncomplete = field.kind === 'number' && /^\d+$/.test(value) && Number(value) < field.min;
+  const example =
+    field.kind === 'number' && field.example
       ? t('wizard.fields.example', { example: field.example, unit: field.unit })
-      : undefined,
-  };
+      : undefined;
 
   return (
     <TextField
-      {...numberProps}
+      {...(field.kind === 'number' && { suffix: field.unit, keyboardType: getKeyboardType(field) })}
       label={label}
-      error={isInvalid ? describeRule(field) : null}
+      hint={rule ?? example}
+      error={isIncomplete ? null : rule}
       autoCorrect={false}
       returnKeyType="done"
       editable={!isDisabled}

@@ -10,7 +10,7 @@ import {
   FINISH_STAGES,
   finishWizard,
   type FinishStage,
-  type Obstacles,
+  type FlightBlockers,
 } from '../../state/wizard/finishWizard';
 import { QuestionFrame } from './QuestionFrame';
 import { useWizard, type QuestionProps } from './useWizard';
@@ -19,7 +19,7 @@ export function FinishQuestion(props: QuestionProps) {
   const { t } = useTranslation();
   const { startAction, isBusy } = useWizard();
   const [stage, setStage] = useState<FinishStage | null>(null);
-  const [obstacles, setObstacles] = useState<Obstacles | null>(null);
+  const [blockers, setBlockers] = useState<FlightBlockers | null>(null);
   const stageIndex = stage ? FINISH_STAGES.indexOf(stage) : -1;
 
   function getStageStatus(index: number): ChecklistStatus {
@@ -28,37 +28,44 @@ export function FinishQuestion(props: QuestionProps) {
   }
 
   async function runFinalCheck(openModel: OpenModel) {
-    setObstacles(null);
-    setObstacles(await finishWizard(openModel, setStage));
+    setBlockers(null);
+    setBlockers(await finishWizard(openModel, setStage));
   }
 
   return (
     <QuestionFrame
       {...props}
-      status="done"
-      nextLabel={t('wizard.finish.run')}
+      isDone
+      footer={
+        blockers && (
+          <Banner
+            tone="danger"
+            title={t('wizard.finish.notReady')}
+            message={t('wizard.finish.notReadyHint')}
+          />
+        )
+      }
+      nextLabel={t(`wizard.finish.${blockers ? 'runAgain' : 'run'}`)}
       onNext={() => startAction(runFinalCheck)}
     >
-      <Checklist
-        items={FINISH_STAGES.map((id, index) => ({
-          label: t(`wizard.finish.stages.${id}`),
-          status: getStageStatus(index),
-        }))}
-      />
-      {obstacles && <ObstacleList {...obstacles} />}
+      {blockers ? (
+        <BlockerList {...blockers} />
+      ) : (
+        <Checklist
+          items={FINISH_STAGES.map((id, index) => ({
+            label: t(`wizard.finish.stages.${id}`),
+            status: getStageStatus(index),
+          }))}
+        />
+      )}
     </QuestionFrame>
   );
 }
 
-function ObstacleList({ stops, armingFlags }: Obstacles) {
+function BlockerList({ stops, armingFlags }: FlightBlockers) {
   const { t } = useTranslation();
   return (
     <>
-      <Banner
-        tone="danger"
-        title={t('wizard.finish.notReady')}
-        message={t('wizard.finish.notReadyHint')}
-      />
       {stops.length > 0 && <FindingList findings={stops} />}
       {armingFlags.length > 0 && (
         <Section title={t('wizard.finish.willNotArm')}>

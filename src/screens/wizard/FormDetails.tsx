@@ -1,19 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
-import { RatesChart } from '../../components/charts/RatesChart';
 import { RescueTimeline } from '../../components/charts/RescueTimeline';
+import { PointList } from '../../components/PointList';
 import { ChangeList } from '../../components/settings/ChangeList';
-import { Row } from '../../components/Stack';
+import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TAIL_SERVO_NUMBER } from '../../domain/bench/servoTypes';
 import { diffValues } from '../../domain/settings/settingValues';
 import { getAnswer } from '../../domain/wizard/field';
 import { getDeclaredServoTypes, isConfigured } from '../../domain/wizard/helicopter';
-import { createStyleProfile, listFlyableBanks } from '../../domain/wizard/questions/ratesQuestions';
+import { listGearPairs } from '../../domain/wizard/questions/motorQuestions';
 import { requireNumber } from '../../domain/wizard/wizardContext';
 import { useOpenModel } from '../../state/useWorkspace';
 import { DemoServoNote } from './DemoHelpers';
+import { LogMemoryCard } from './LogMemoryCard';
+import { StyleChart } from './StyleChart';
 import type { QuestionProps } from './useWizard';
 
 /** What a question shows between its explanation and its fields. */
@@ -26,9 +28,20 @@ export function FormDetails(props: QuestionProps) {
       return <DemoServoNote />;
     case 'plugServos':
       return <ServoPulses {...props} />;
+    case 'gearing':
+      return <GearRatios {...props} />;
     case 'motorSummary':
-    case 'recording':
       return <PendingChanges {...props} />;
+    case 'recording':
+      return (
+        <>
+          <LogMemoryCard {...props} />
+          <PendingChanges {...props} />
+        </>
+      );
+    case 'motorRun':
+    case 'motorFailsafe':
+      return <Procedure name={props.question.name} />;
     case 'flyingStyle':
       return <StyleChart {...props} />;
     case 'rescuePhases':
@@ -43,7 +56,7 @@ function ControllerFacts({ context }: QuestionProps) {
   const { firmwareVersion, controllerUid } = useOpenModel().model;
   return (
     <>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
         {t('wizard.controller', { version: firmwareVersion, uid: controllerUid })}
       </Text>
       {isConfigured(context) && (
@@ -89,19 +102,37 @@ function PendingChanges({ question, context }: QuestionProps) {
   return <ChangeList changes={changes} apiVersion={apiVersion} values={values} />;
 }
 
-/** The first bank's curves, and dashed those of the last bank with another style. */
-function StyleChart({ context }: QuestionProps) {
+/** Follows the typed tooth counts, so that a wrong digit shows as an implausible ratio. */
+function GearRatios({ context }: QuestionProps) {
   const { t } = useTranslation();
-  const [firstBank = 0, ...otherBanks] = listFlyableBanks(context, 'rate');
-  const getStyle = (bank: number) => getAnswer(context, 'flyingStyle', bank);
-  const otherBank = otherBanks.filter((bank) => getStyle(bank) !== getStyle(firstBank)).at(-1);
-  const referenceProps = otherBank !== undefined && {
-    referenceProfile: createStyleProfile(context, otherBank),
-    referenceLabel: t('wizard.fields.labels.flyingStyle', { bankNumber: otherBank + 1 }),
-  };
   return (
     <Card>
-      <RatesChart profile={createStyleProfile(context, firstBank)} {...referenceProps} />
+      <Row>
+        {listGearPairs(context).map(([smallId, largeId]) => {
+          const ratio = Number(getAnswer(context, largeId)) / Number(getAnswer(context, smallId));
+          return (
+            <Stack key={smallId} accessible isFlexible gap="xs" align="center">
+              <Text variant="caption" color="textSecondary">
+                {t(`wizard.gearRatios.${smallId === 'pinion' ? 'main' : 'tail'}`)}
+              </Text>
+              <Text variant="value">
+                {Number.isFinite(ratio) && ratio > 0
+                  ? t('wizard.gearRatios.value', { ratio: ratio.toFixed(2) })
+                  : '—'}
+              </Text>
+            </Stack>
+          );
+        })}
+      </Row>
+    </Card>
+  );
+}
+
+function Procedure({ name }: { readonly name: 'motorRun' | 'motorFailsafe' }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <PointList isNumbered points={t(`wizard.procedures.${name}`, { returnObjects: true })} />
     </Card>
   );
 }

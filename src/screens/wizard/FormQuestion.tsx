@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Stack } from '../../components/Stack';
 import { getAnswerId, getFieldText, resolveAnswers } from '../../domain/wizard/field';
+import { getPageTitle } from '../../i18n/settingText';
 import type { OpenModel } from '../../state/openModel';
 import { renameModel } from '../../state/phone/savedModels';
 import { useAppState } from '../../state/useAppState';
@@ -10,16 +12,23 @@ import { FieldControl } from './FieldControl';
 import { FormDetails } from './FormDetails';
 import { getFormDrawing } from './formDrawings';
 import { QuestionFrame } from './QuestionFrame';
+import { useDrawingHeight } from './useDrawingHeight';
 import { useWizard, type QuestionProps } from './useWizard';
 
 export function FormQuestion({ question, context }: QuestionProps) {
   const { t } = useTranslation();
   const app = useAppState();
   const { startAction, isDisabled } = useWizard();
+  const navigation = useNavigation();
+  const drawingHeight = useDrawingHeight();
   const fields = question.listFields?.(context) ?? [];
   const answers = resolveAnswers(fields, context.answers);
   const answeredContext = { ...context, answers: answers ?? context.answers };
   const problemId = answers && question.findProblem?.(answeredContext);
+  const portsAction = {
+    label: getPageTitle('ports'),
+    onPress: () => navigation.navigate('SettingsPage', { pageId: 'ports' }),
+  };
 
   async function submitAnswers(openModel: OpenModel) {
     await completeQuestion(openModel);
@@ -32,8 +41,17 @@ export function FormQuestion({ question, context }: QuestionProps) {
     <QuestionFrame
       question={question}
       context={context}
-      status={answers && !problemId ? 'done' : 'open'}
-      drawing={getFormDrawing({ question, context: answeredContext })}
+      isDone={answers !== null && !problemId}
+      drawing={getFormDrawing({ question, context: answeredContext }, drawingHeight)}
+      footer={
+        problemId && (
+          <Banner
+            tone="warning"
+            message={t(`wizard.problems.${problemId}`)}
+            action={problemId === 'noFreePort' ? portsAction : undefined}
+          />
+        )
+      }
       onNext={() => startAction(submitAnswers)}
     >
       <FormDetails question={question} context={answeredContext} />
@@ -49,7 +67,6 @@ export function FormQuestion({ question, context }: QuestionProps) {
           />
         ))}
       </Stack>
-      {problemId && <Banner tone="warning" message={t(`wizard.problems.${problemId}`)} />}
     </QuestionFrame>
   );
 }

@@ -13,8 +13,10 @@ export function HoldControls({ target }: { readonly target: HoldTarget }) {
       <Row isWrapping>
         <HoldButtons target={target} isHoldDisabled={isBusy} />
       </Row>
-      <HoldStatus shownTarget={target} />
-      <DemoGauge part={target.kind === 'servo' ? target.servoNumber : target.kind} />
+      <Row isWrapping justify="space-evenly">
+        <HoldStatus shownTarget={target} />
+        <DemoGauge part={target.kind === 'servo' ? target.servoNumber : target.kind} />
+      </Row>
     </Stack>
   );
 }

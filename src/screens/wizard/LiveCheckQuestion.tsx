@@ -1,11 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Checklist, type ChecklistStatus } from '../../components/Checklist';
+import { useSimulationControls } from '../../components/hold/useSimulationControls';
 import { LevelCalibrationButton } from '../../components/live/LevelCalibrationButton';
-import { showToast } from '../../components/toast';
 import type { SettingValues } from '../../domain/settings/settingValues';
-import { getCurrentStage, type LiveCheck } from '../../domain/wizard/checks/liveCheck';
+import {
+  getCurrentStage,
+  type Failure,
+  type LiveCheck,
+} from '../../domain/wizard/checks/liveCheck';
 import type { OpenModel } from '../../state/openModel';
 import { completeQuestion, saveCorrection } from '../../state/wizard/wizardActions';
 import { DemoGestureButton } from './DemoHelpers';
@@ -19,13 +24,14 @@ export function LiveCheckQuestion({
   ...props
 }: QuestionProps & { readonly check: LiveCheck }) {
   const { t } = useTranslation();
-  const { startAction, isBusy, isDisabled } = useWizard();
+  const { startAction, isDisabled } = useWizard();
+  const isSimulated = useSimulationControls() !== null;
   const { state, isLive, confirmPosition, resetCheck } = useLiveCheck(check);
+  const [isCorrected, setIsCorrected] = useState(false);
   const { passedRecordings, failure } = state;
   const stage = getCurrentStage(check, state);
-  const canKeepSwitch = check.isOptional === true && passedRecordings.length === 0;
-  const statusIfSound = !stage || canKeepSwitch ? 'done' : 'open';
-  const correction = failure?.correction;
+  const isAtFirstStage = passedRecordings.length === 0;
+  const isSkippable = check.isOptional === true && isAtFirstStage;
 
   function getStageStatus(index: number): ChecklistStatus {
     if (index === passedRecordings.length) return failure ? 'failed' : 'active';
@@ -37,55 +43,58 @@ export function LiveCheckQuestion({
   }
 
   async function correctMounting(openModel: OpenModel, values: SettingValues) {
-    const isSaved = await saveCorrection(openModel, values);
+    setIsCorrected(await saveCorrection(openModel, values));
     resetCheck();
-    if (isSaved) showToast(t('wizard.check.corrected'));
+  }
+
+  /** After a failure, its remedy replaces Next. */
+  function getFailureProps({ failureId, correction }: Failure) {
+    const retryAction = { label: t('wizard.check.retry'), onPress: resetCheck };
+    const message = t(`wizard.check.failures.${failureId}`);
+    return {
+      footer: <Banner tone="warning" message={message} action={correction && retryAction} />,
+      nextLabel: correction ? t('wizard.check.correct') : retryAction.label,
+      onNext: correction
+        ? () => startAction((openModel) => correctMounting(openModel, correction))
+        : resetCheck,
+    };
+  }
+
+  function renderStageButton() {
+    if (props.question.name === 'level')
+      return <LevelCalibrationButton onCalibrated={resetCheck} />;
+    if (!stage?.needsConfirmation)
+      return isSimulated && stage?.gesture && <DemoGestureButton gesture={stage.gesture} />;
+    return (
+      <Button
+        variant={isSkippable ? 'secondary' : 'primary'}
+        icon="check"
+        label={t('wizard.check.ready')}
+        isDisabled={isDisabled || !isLive}
+        onPress={confirmPosition}
+      />
+    );
   }
 
   return (
     <QuestionFrame
       {...props}
-      status={failure ? 'failed' : statusIfSound}
-      drawing={<LiveReadings {...props} />}
+      isDone={failure !== null || !stage || isSkippable}
+      footer={renderStageButton()}
       onNext={() => startAction(submitCheck)}
+      {...(failure && getFailureProps(failure))}
     >
-      {canKeepSwitch && <Banner message={t('wizard.check.optional')} />}
-      {failure && (
-        <Banner tone="warning" message={t(`wizard.check.failures.${failure.failureId}`)} />
+      {isSkippable && <Banner message={t('wizard.check.optional')} />}
+      {isCorrected && isAtFirstStage && !failure && (
+        <Banner tone="success" message={t('wizard.check.corrected')} />
       )}
-      {correction && (
-        <Button
-          label={t('wizard.check.correct')}
-          isBusy={isBusy}
-          isDisabled={isDisabled && !isBusy}
-          onPress={() => startAction((openModel) => correctMounting(openModel, correction))}
-        />
-      )}
-      {failure && (
-        <Button
-          variant="secondary"
-          label={t('wizard.check.retry')}
-          isDisabled={isDisabled}
-          onPress={resetCheck}
-        />
-      )}
-      {!failure && stage?.needsConfirmation && (
-        <Button
-          variant="secondary"
-          icon="check"
-          label={t('wizard.check.ready')}
-          isDisabled={isDisabled || !isLive}
-          onPress={confirmPosition}
-        />
-      )}
-      {props.question.name === 'level' && <LevelCalibrationButton onCalibrated={resetCheck} />}
-      {!failure && stage?.gesture && <DemoGestureButton gesture={stage.gesture} />}
       <Checklist
         items={check.stages.map(({ id }, index) => ({
           label: t(`wizard.check.stages.${id}`),
           status: getStageStatus(index),
         }))}
       />
+      <LiveReadings {...props} />
     </QuestionFrame>
   );
 }

@@ -1,8 +1,10 @@
 import { range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
 import { AttitudeDrawing } from '../../components/live/AttitudeDrawing';
 import { ChannelBar } from '../../components/live/ChannelBar';
 import { LiveNotice } from '../../components/live/LiveNotice';
+import { useLivePolling } from '../../components/live/useLivePolling';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import {
@@ -26,14 +28,15 @@ interface ReadingProps {
   readonly reading: LiveStatus | null;
 }
 
-/** The live data that a question is about. The screen must poll `liveStatusSource`. */
+/** The live data that a question is about. */
 export function LiveReadings(props: QuestionProps) {
   const { value } = useLiveData(liveStatusSource);
+  useLivePolling(liveStatusSource);
   return (
-    <>
+    <Card>
       <LiveNotice isOnCard source={liveStatusSource} />
       <Reading {...props} reading={value} />
-    </>
+    </Card>
   );
 }
 

@@ -6,9 +6,10 @@ import type { Gesture } from '../../domain/wizard/checks/liveCheck';
 import { getAnswer } from '../../domain/wizard/field';
 import type { ObservationTask } from '../../domain/wizard/question';
 import { TargetDrawing } from './TargetDrawing';
+import { useDrawingHeight } from './useDrawingHeight';
 import type { QuestionProps } from './useWizard';
 
-/** The right response of the mechanics to each gesture. */
+/** The expected response of the mechanics to each gesture. */
 const EXPECTED_RESPONSES: Partial<Record<Gesture, HoldTarget>> = {
   rollStick: createAxisTarget('roll', 10),
   yawStick: createAxisTarget('tail', -20),
@@ -27,11 +28,18 @@ export function ObservationDrawing({
   context,
 }: QuestionProps & { readonly task: ObservationTask }) {
   const { t } = useTranslation();
+  const height = useDrawingHeight();
   const target = getExpectedTarget(task);
   if (!target) return null;
   if (target.kind === 'servo') {
     const swashType = getAnswer(context, 'swashLayout') ?? 'CP120';
-    return <SwashplateDrawing swashType={swashType} highlightedServos={[target.servoNumber]} />;
+    return (
+      <SwashplateDrawing
+        swashType={swashType}
+        highlightedServos={[target.servoNumber]}
+        height={height}
+      />
+    );
   }
   return (
     <>

@@ -1,17 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { Card } from '../../components/Card';
 import { DemoGauge } from '../../components/hold/DemoGauge';
 import { HoldSafetyGate } from '../../components/hold/HoldSafetyGate';
 import type { IconName } from '../../components/Icon';
-import { useLivePolling } from '../../components/live/useLivePolling';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { showToast } from '../../components/toast';
 import type { SettingValues } from '../../domain/settings/settingValues';
 import type { ObservationId, ObservationTask } from '../../domain/wizard/question';
 import { getQuestion } from '../../domain/wizard/sequence';
-import { liveStatusSource } from '../../state/controller/liveData';
 import type { OpenModel } from '../../state/openModel';
 import { returnToQuestion, saveReversal } from '../../state/wizard/wizardActions';
 import { DemoGestureButton } from './DemoHelpers';
@@ -22,26 +18,17 @@ import { QuestionFrame } from './QuestionFrame';
 import { useHeldTargets } from './useHeldTargets';
 import { useWizard, type QuestionProps } from './useWizard';
 
-const ANSWER_ICONS: Record<ObservationId, IconName> = {
-  up: 'arrow-up',
-  down: 'arrow-down',
-  right: 'arrow-right',
-  left: 'arrow-left',
-  forward: 'arrow-up',
-  back: 'arrow-down',
-  follows: 'check',
-  differs: 'close',
-};
-const ANSWER_ORDER = [
-  'up',
-  'down',
-  'left',
-  'right',
-  'forward',
-  'back',
-  'follows',
-  'differs',
-] as const;
+/** In the order of the answers on screen. */
+const ANSWERS: readonly { readonly id: ObservationId; readonly icon: IconName }[] = [
+  { id: 'up', icon: 'arrow-up' },
+  { id: 'down', icon: 'arrow-down' },
+  { id: 'left', icon: 'arrow-left' },
+  { id: 'right', icon: 'arrow-right' },
+  { id: 'forward', icon: 'arrow-up' },
+  { id: 'back', icon: 'arrow-down' },
+  { id: 'follows', icon: 'check' },
+  { id: 'differs', icon: 'close' },
+];
 
 export function ObservationQuestion({
   task,
@@ -49,8 +36,9 @@ export function ObservationQuestion({
 }: QuestionProps & { readonly task: ObservationTask }) {
   const { t } = useTranslation();
   const { startAction, isDisabled } = useWizard();
-  const { wasHeld, forgetHolds } = useHeldTargets();
+  const { wasHeld, clearHeldTargets } = useHeldTargets();
   const [answer, setAnswer] = useState<ObservationId | null>(null);
+  const [isReversed, setIsReversed] = useState(false);
   const { cause, remedy, expected, opposite } = task;
   const isWrong = answer === opposite;
   const verdict = 'values' in remedy ? 'reversed' : 'unsafe';
@@ -58,11 +46,11 @@ export function ObservationQuestion({
   async function reverseMovement(openModel: OpenModel, values: SettingValues) {
     // Even a save that fails can have taken effect, so the movement must be observed again.
     setAnswer(null);
-    forgetHolds();
-    if (await saveReversal(openModel, values)) showToast(t('wizard.observation.reverseSaved'));
+    clearHeldTargets();
+    setIsReversed(await saveReversal(openModel, values));
   }
 
-  /** After a wrong movement, the remedy takes the place of Next. */
+  /** After a wrong movement, the remedy replaces Next. */
   const remedyProps =
     'values' in remedy
       ? {
@@ -79,11 +67,13 @@ export function ObservationQuestion({
   const answerControl = (
     <SegmentedControl
       label={t('wizard.observation.label')}
-      options={ANSWER_ORDER.filter((id) => id === expected || id === opposite).map((id) => ({
-        value: id,
-        label: t(`wizard.observation.answers.${id}`),
-        icon: ANSWER_ICONS[id],
-      }))}
+      options={ANSWERS.filter(({ id }) => id === expected || id === opposite).map(
+        ({ id, icon }) => ({
+          value: id,
+          label: t(`wizard.observation.answers.${id}`),
+          icon,
+        }),
+      )}
       value={answer}
       isDisabled={isDisabled || ('target' in cause && !wasHeld(cause.target))}
       onChange={setAnswer}
@@ -94,13 +84,26 @@ export function ObservationQuestion({
     <QuestionFrame
       {...props}
       {...(isWrong && remedyProps)}
-      status={answer ? 'done' : 'open'}
+      isDone={answer !== null}
+      footer={
+        isWrong && (
+          <Banner
+            tone={verdict === 'reversed' ? 'warning' : 'danger'}
+            title={t(`wizard.observation.${verdict}.title`)}
+            message={t(`wizard.observation.${verdict}.message`)}
+          />
+        )
+      }
       drawing={<ObservationDrawing {...props} task={task} />}
     >
       {'target' in cause ? (
         <HoldSafetyGate>
           <HoldControls target={cause.target} />
-          {answerControl}
+          {isReversed && !wasHeld(cause.target) ? (
+            <Banner tone="success" message={t('wizard.observation.reverseSaved')} />
+          ) : (
+            answerControl
+          )}
         </HoldSafetyGate>
       ) : (
         <>
@@ -111,24 +114,7 @@ export function ObservationQuestion({
           {answerControl}
         </>
       )}
-      {isWrong && (
-        <Banner
-          tone={verdict === 'reversed' ? 'warning' : 'danger'}
-          title={t(`wizard.observation.${verdict}.title`)}
-          message={t(`wizard.observation.${verdict}.message`)}
-        />
-      )}
-      {'gestures' in cause && <GestureReadings {...props} />}
+      {'gestures' in cause && <LiveReadings {...props} />}
     </QuestionFrame>
-  );
-}
-
-/** What the controller senses of the builder's gesture. */
-function GestureReadings(props: QuestionProps) {
-  useLivePolling(liveStatusSource);
-  return (
-    <Card>
-      <LiveReadings {...props} />
-    </Card>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { ActivityProgress } from '../../components/backup/ActivityProgress';
 import { Banner } from '../../components/Banner';
@@ -15,14 +16,16 @@ import { useBackupState } from '../../state/backup/backupStore';
 import { useOpenModel } from '../../state/useWorkspace';
 import { completeQuestion, goToPreviousQuestion } from '../../state/wizard/wizardActions';
 import { getWizardStore } from '../../state/wizard/wizardStore';
-import { ResetButton } from './ResetButton';
 import { StepBar } from './StepBar';
+import { StepsButton } from './StepsButton';
 import { useWizard, type QuestionProps } from './useWizard';
 
 interface QuestionFrameProps extends QuestionProps {
-  /** `failed` blocks Next even if the question's task has passed before. */
-  readonly status: 'open' | 'done' | 'failed';
+  /** Enables Next. A task that has passed before enables it too. */
+  readonly isDone: boolean;
   readonly drawing?: ReactNode;
+  /** Stays in view above Back and Next: why the question is blocked, or what to press first. */
+  readonly footer?: ReactNode;
   readonly nextLabel?: string;
   /** Replaces completing the question without values. */
   readonly onNext?: () => void;
@@ -31,13 +34,13 @@ interface QuestionFrameProps extends QuestionProps {
 
 /** The step bar, the question, its drawing and explanation, and Back and Next. */
 export function QuestionFrame(props: QuestionFrameProps) {
-  const { question, context, status, drawing, nextLabel, onNext, children } = props;
+  const { question, context, isDone, drawing, footer, nextLabel, onNext, children } = props;
   const { t } = useTranslation();
   const { startAction, isBusy, isDisabled } = useWizard();
   const { progress: saveProgress } = useSaveFlow();
   const hasPassedBefore = useStore(
     getWizardStore(useOpenModel()),
-    ({ progress }) => status === 'open' && progress?.passedIds.includes(question.id) === true,
+    ({ progress }) => !isDone && progress?.passedIds.includes(question.id) === true,
   );
   const { name, stepId, stepNumber, servoNumber = 0 } = question;
   const isFirst = findPreviousQuestion(context, question.id) === undefined;
@@ -45,6 +48,7 @@ export function QuestionFrame(props: QuestionFrameProps) {
 
   const toolbar = (
     <Toolbar>
+      {footer && <Stack style={styles.footer}>{footer}</Stack>}
       {!isFirst && (
         <Button
           isFlexible
@@ -60,7 +64,7 @@ export function QuestionFrame(props: QuestionFrameProps) {
         label={busyLabel ?? nextLabel ?? t('wizard.next')}
         trailingIcon={isBusy || nextLabel ? undefined : 'chevron-right'}
         isBusy={isBusy}
-        isDisabled={!isBusy && (isDisabled || (status !== 'done' && !hasPassedBefore))}
+        isDisabled={!isBusy && (isDisabled || (!isDone && !hasPassedBefore))}
         onPress={onNext ?? (() => startAction(completeQuestion))}
       />
     </Toolbar>
@@ -86,7 +90,7 @@ export function QuestionFrame(props: QuestionFrameProps) {
             {t(`wizard.questions.${name}.title`, { servoNumber })}
           </Text>
         </Stack>
-        {!isFirst && <ResetButton />}
+        {!isFirst && <StepsButton stepNumber={stepNumber} />}
       </Row>
       {hasPassedBefore && <Banner tone="success" message={t('wizard.alreadyPassed')} />}
       {drawing && <Card>{drawing}</Card>}
@@ -108,3 +112,5 @@ function BackupProgress() {
     />
   );
 }
+
+const styles = StyleSheet.create({ footer: { width: '100%' } });

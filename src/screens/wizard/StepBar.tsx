@@ -29,6 +29,10 @@ export function StepBar({ question, context }: QuestionProps) {
       aria-valuemin={1}
       aria-valuemax={STEP_IDS.length}
       aria-valuenow={question.stepNumber}
+      aria-valuetext={t('wizard.position', {
+        stepNumber: question.stepNumber,
+        step: t(`wizard.steps.${question.stepId}`),
+      })}
       gap="xs"
     >
       {STEP_IDS.map((stepId, index) => (

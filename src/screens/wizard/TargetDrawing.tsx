@@ -3,8 +3,7 @@ import { ServoArmDrawing } from '../../components/illustrations/ServoArmDrawing'
 import { SwashTiltDrawing } from '../../components/illustrations/SwashTiltDrawing';
 import { TailDrawing } from '../../components/illustrations/TailDrawing';
 import { MAX_HOLD_DEGREES, type HoldTarget } from '../../domain/bench/holdTarget';
-
-const TASK_DRAWING_HEIGHT = 150;
+import { useDrawingHeight } from './useDrawingHeight';
 
 interface TargetDrawingProps {
   readonly target: HoldTarget;
@@ -14,7 +13,7 @@ interface TargetDrawingProps {
 
 /** Where the mechanics should be while the target is held. */
 export function TargetDrawing({ target, levelView }: TargetDrawingProps) {
-  const height = TASK_DRAWING_HEIGHT;
+  const height = useDrawingHeight();
   if (target.kind === 'servo') return <ServoArmDrawing degrees={target.degrees} height={height} />;
   if (target.kind === 'tail') return <TailDrawing degrees={target.degrees} height={height} />;
 

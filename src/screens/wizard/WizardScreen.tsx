@@ -36,7 +36,13 @@ export function WizardScreen() {
   if (!progress || !controller || !role) {
     return (
       <ModelScreen title={t('wizard.title')}>
-        {isLocked && <EmptyState icon="auto-fix" title={t('wizard.waiting')} />}
+        {isLocked && (
+          <EmptyState
+            icon="auto-fix"
+            title={t('wizard.waiting.title')}
+            message={t('wizard.waiting.message')}
+          />
+        )}
         {!isLocked && !failure && <LoadingState message={t('wizard.loading')} />}
         {!isLocked && failure && (
           <ErrorState message={describeError(failure.error)} onRetry={retry} />
@@ -49,7 +55,7 @@ export function WizardScreen() {
   const { apiVersion } = openModel.model;
   const context = { ...controller, answers: progress.answers, values, apiVersion, role };
   const question = getQuestion(progress.questionId);
-  // The key ends a question's hold and forgets its readings when the next one opens.
+  // The key ends a question's hold and discards its readings when the next one opens.
   return <QuestionView key={question.id} question={question} context={context} />;
 }
 

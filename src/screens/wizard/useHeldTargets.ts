@@ -19,6 +19,6 @@ export function useHeldTargets() {
 
   return {
     wasHeld: (target: HoldTarget) => heldTargets.some((held) => isEqual(held, target)),
-    forgetHolds: () => setHeldTargets([]),
+    clearHeldTargets: () => setHeldTargets([]),
   };
 }

@@ -15,8 +15,8 @@ export const FINISH_STAGES = ['restart', 'setupCheck', 'backup'] as const;
 
 export type FinishStage = (typeof FINISH_STAGES)[number];
 
-/** What stands between the helicopter and its first flight. */
-export interface Obstacles {
+/** The reasons why the helicopter is not ready to fly. */
+export interface FlightBlockers {
   readonly stops: readonly Finding[];
   readonly armingFlags: readonly ArmingDisableFlag[];
 }
@@ -38,7 +38,7 @@ async function readSettledArmingFlags(openModel: OpenModel): Promise<ArmingDisab
   }
 }
 
-async function readObstacles(openModel: OpenModel): Promise<Obstacles> {
+async function readBlockers(openModel: OpenModel): Promise<FlightBlockers> {
   const armingFlags = await readSettledArmingFlags(openModel);
   await refreshSetupCheck(openModel);
   const { readError } = getSetupCheckStore(openModel).getState();
@@ -51,20 +51,20 @@ async function readObstacles(openModel: OpenModel): Promise<Obstacles> {
 
 /**
  * Restarts the controller, which ends every override and leaves only what is stored, then checks
- * and backs up that. Resolves with the obstacles if there are any, and otherwise with null.
+ * and backs up that. Resolves with the blockers if there are any, and otherwise with null.
  */
 export function finishWizard(
   openModel: OpenModel,
   onStage: (stage: FinishStage) => void,
-): Promise<Obstacles | null> {
+): Promise<FlightBlockers | null> {
   return runWizardAction(openModel, async () => {
     onStage('restart');
     const { error } = await restartAndVerify(getOperationContext(openModel), []);
     if (error) throw error;
 
     onStage('setupCheck');
-    const obstacles = await readObstacles(openModel);
-    if (obstacles.stops.length + obstacles.armingFlags.length > 0) return obstacles;
+    const blockers = await readBlockers(openModel);
+    if (blockers.stops.length + blockers.armingFlags.length > 0) return blockers;
 
     onStage('backup');
     if (await takeBackup(openModel)) await updateProgress(openModel, { isComplete: true });

@@ -2,7 +2,15 @@ import { omit, union } from 'es-toolkit';
 import type { SettingValues } from '../../domain/settings/settingValues';
 import { getAnswerId, resolveAnswers } from '../../domain/wizard/field';
 import { INITIAL_PROGRESS, listPassesBefore } from '../../domain/wizard/progress';
-import { findNextQuestion, findPreviousQuestion, getQuestion } from '../../domain/wizard/sequence';
+import type { StepId } from '../../domain/wizard/question';
+import {
+  findNextQuestion,
+  findPreviousQuestion,
+  getQuestion,
+  isBefore,
+  listAskedQuestions,
+  type SequencedQuestion,
+} from '../../domain/wizard/sequence';
 import type { Answers } from '../../domain/wizard/wizardContext';
 import { backUpNow } from '../backup/backupActions';
 import { getBackupStore } from '../backup/backupStore';
@@ -89,12 +97,25 @@ export async function saveReversal(openModel: OpenModel, values: SettingValues) 
   return isSaved === true;
 }
 
-export async function goToPreviousQuestion(openModel: OpenModel): Promise<void> {
-  const { questionId } = getProgress(openModel);
-  const previousQuestion = findPreviousQuestion(getWizardContext(openModel), questionId);
-  if (!previousQuestion) return;
+/** Keeps the passed tasks, unlike `returnToQuestion`. Does nothing if `question` is undefined. */
+async function openQuestion(openModel: OpenModel, question: SequencedQuestion | undefined) {
+  if (!question) return;
   const answers = omitTransientAnswers(openModel);
-  await updateProgress(openModel, { questionId: previousQuestion.id, answers });
+  await updateProgress(openModel, { questionId: question.id, answers });
+}
+
+export function goToPreviousQuestion(openModel: OpenModel): Promise<void> {
+  const { questionId } = getProgress(openModel);
+  return openQuestion(openModel, findPreviousQuestion(getWizardContext(openModel), questionId));
+}
+
+/** Opens the first question of the step, unless that would skip a question. */
+export function goBackToStep(openModel: OpenModel, stepId: StepId): Promise<void> {
+  const { questionId } = getProgress(openModel);
+  const question = listAskedQuestions(getWizardContext(openModel)).find(
+    (candidate) => candidate.stepId === stepId && isBefore(candidate.id, questionId),
+  );
+  return openQuestion(openModel, question);
 }
 
 /** After a failed check: every task from `questionId` on has to pass again. */
@@ -103,7 +124,7 @@ export function returnToQuestion(openModel: OpenModel, questionId: string): Prom
   return updateProgress(openModel, { questionId, passedIds });
 }
 
-/** Forgets the answers, and changes nothing on the controller. */
+/** Clears the answers, and changes nothing on the controller. */
 export function resetWizard(openModel: OpenModel): Promise<void> {
   const { unconfirmedChanges } = getProgress(openModel);
   return updateProgress(openModel, { ...INITIAL_PROGRESS, unconfirmedChanges });

@@ -30,7 +30,7 @@ export interface LiveSample {
 /** The samples of one stage, oldest first. */
 export type Recording = readonly LiveSample[];
 
-interface Failure {
+export interface Failure {
   readonly failureId: FailureId;
   /** Values that remove the cause, where the samples show it. */
   readonly correction?: SettingValues;
@@ -48,7 +48,7 @@ export interface StageInput {
 export interface Stage {
   readonly id: StageId;
   readonly gesture?: Gesture;
-  /** True for a starting position, which only the builder can vouch for. */
+  /** True for a starting position, which live data cannot confirm. */
   readonly needsConfirmation?: boolean;
   readonly evaluate: (input: StageInput) => Verdict;
 }

@@ -44,7 +44,14 @@ export function createTrim(
 ): Adjustment {
   const sign = requireNumber(context, `${MIXER_INPUT_BY_AXIS[axis]}.rate`) < 0 ? -1 : 1;
   const target = createAxisTarget(axis, 0);
-  return { ...trim, target, stepSize: sign * TRIM_STEP, min: -MAX_TRIM, max: MAX_TRIM };
+  return {
+    ...trim,
+    target,
+    subject: 'trim',
+    stepSize: sign * TRIM_STEP,
+    min: -MAX_TRIM,
+    max: MAX_TRIM,
+  };
 }
 
 /** Returns the signed angle of a travel limit, as far as a hold can reach it. */
@@ -75,6 +82,7 @@ export function createSwashLimit(
   return {
     id,
     target: createAxisTarget(axis, getLimitDegrees(context, axis, sign)),
+    subject: 'limit',
     scale: 'lessMore',
     key: `${MIXER_INPUT_BY_AXIS[axis]}.max`,
     stepSize: LIMIT_STEP,
@@ -98,6 +106,7 @@ export function createCorner(
       rollDegrees: getLimitDegrees(context, 'roll', signs.cyclic),
       pitchDegrees: getLimitDegrees(context, 'pitch', signs.cyclic),
     },
+    subject: 'limit',
     scale: 'lessMore',
     key: 'swash_pitch_limit',
     stepSize: LIMIT_STEP,
@@ -112,6 +121,7 @@ export function createTailLimit(context: WizardContext, sign: number): Adjustmen
   return {
     id: sign > 0 ? 'noseLeft' : 'noseRight',
     target: createAxisTarget('tail', getLimitDegrees(context, 'tail', sign)),
+    subject: 'limit',
     scale: 'lessMore',
     key: `mixer_input.SY.${sign > 0 ? 'max' : 'min'}`,
     stepSize: sign * LIMIT_STEP,

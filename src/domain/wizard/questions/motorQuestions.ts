@@ -24,7 +24,7 @@ function listPoleFieldIds(context: WizardContext): FieldId[] {
 }
 
 /** Each pair is the small gear, then the large one. */
-function listGearPairs(context: WizardContext): [FieldId, FieldId][] {
+export function listGearPairs(context: WizardContext): [FieldId, FieldId][] {
   const mainPair: [FieldId, FieldId] = ['pinion', 'mainGear'];
   return hasMotorTail(context) ? [mainPair] : [mainPair, ['tailPulley', 'drivingPulley']];
 }

@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit';
 import { SWASH_DEGREES_PER_COUNT } from '../../bench/holdTarget';
 import { FLYING_STYLES, getEasyTuning, moveEasySlider } from '../../rates/easyTuning';
 import { getProfileValues, getRateProfile, type RateProfile } from '../../rates/rateProfile';
@@ -35,7 +36,11 @@ export function createStyleProfile(
 }
 
 function createBladePitchField(context: WizardContext): Field {
-  const limitDegrees = requireNumber(context, 'mixer_input.SC.max') * SWASH_DEGREES_PER_COUNT;
+  // A limit of 10° is stored as 9.996°.
+  const limitDegrees = round(
+    requireNumber(context, 'mixer_input.SC.max') * SWASH_DEGREES_PER_COUNT,
+    1,
+  );
   const max = Math.floor(limitDegrees / BLADE_PITCH_STEP_DEGREES) * BLADE_PITCH_STEP_DEGREES;
   return {
     kind: 'number',

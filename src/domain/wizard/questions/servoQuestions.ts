@@ -93,6 +93,7 @@ function getCentreTask(context: WizardContext, servoNumber: number): Task {
   const adjustment: Adjustment = {
     id: 'centre',
     target: { kind: 'servo', servoNumber, degrees: 0 },
+    subject: 'centre',
     scale: servoNumber === TAIL_SERVO_NUMBER ? 'lessMore' : 'downUp',
     key: `servo.${servoNumber}.mid`,
     stepSize: (sign * scaleUs) / STEPS_PER_FULL_SCALE,
@@ -122,6 +123,7 @@ function listThrowAdjustments(context: WizardContext, servoNumber: number, armSi
   const scale: Adjustment = {
     id: armSign > 0 ? 'up30' : 'down30',
     target: createTarget(getThrowTestDegrees(context, servoNumber)),
+    subject: 'throw',
     scale: 'lessMore',
     key: `servo.${servoNumber}.${pulseSign > 0 ? 'rpos' : 'rneg'}`,
     stepSize: stepUs,
@@ -131,6 +133,7 @@ function listThrowAdjustments(context: WizardContext, servoNumber: number, armSi
   const limit: Adjustment = {
     id: armSign > 0 ? 'top' : 'bottom',
     target: createTarget(MAX_HOLD_DEGREES.servo),
+    subject: 'limit',
     scale: 'lessMore',
     key: `servo.${servoNumber}.${pulseSign > 0 ? 'max' : 'min'}`,
     stepSize: pulseSign * STEPS_PER_LIMIT_STEP * stepUs,
