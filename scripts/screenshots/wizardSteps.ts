@@ -3,6 +3,8 @@ import { getControl, pressButton, pressControl, waitForText } from '../../e2e/su
 
 const GESTURE_END_MS = 2700;
 const SETTLE_MS = 400;
+const MAX_ATTEMPT_COUNT = 150;
+const SAVE_PROMPT_BUTTONS = /^(Save and restart|The (servos are|motor is) unplugged|Done)$/;
 const DEMO_GAUGE = /^Demo: \w+ (\S+)° (\w+)$/;
 
 /** By the direction that the demo gauge names. */
@@ -174,6 +176,16 @@ function readTitle(page: Page): Promise<string> {
     .innerText();
 }
 
+async function goToNextQuestion(page: Page, title: string) {
+  await pressButton(page, 'Next');
+  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
+    if ((await readTitle(page)) !== title) return;
+    await pressIfShown(page, SAVE_PROMPT_BUTTONS);
+    await page.clock.runFor(SETTLE_MS);
+  }
+  throw new Error(`No next question after title=${title}`);
+}
+
 /** Answers every question up to the final check. The page's clock must be installed. */
 export async function answerQuestions(
   page: Page,
@@ -185,11 +197,6 @@ export async function answerQuestions(
     const input = Object.entries(inputs).find(([start]) => title.startsWith(start))?.[1] ?? {};
     await answerQuestion(page, title, input, capture);
     if (await getControl(page, 'button', 'Check and finish').isVisible()) return;
-
-    await pressButton(page, 'Next');
-    while ((await readTitle(page)) === title) {
-      await pressIfShown(page, /^(Save and restart|The servos are unplugged|Done)$/);
-      await page.clock.runFor(SETTLE_MS);
-    }
+    await goToNextQuestion(page, title);
   }
 }

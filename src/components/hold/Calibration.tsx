@@ -76,7 +76,7 @@ function CalibrationRounds({ kind, source, onCalibratedChange }: CalibrationProp
           kind={kind}
           title={t('bench.calibration.readingNumber', {
             number: readings.length + 1,
-            total: anglesDegrees.length,
+            count: anglesDegrees.length,
           })}
           commandedDegrees={commandedDegrees}
           onSubmit={(measuredDegrees) => addReading({ commandedDegrees, measuredDegrees })}

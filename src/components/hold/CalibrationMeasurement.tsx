@@ -5,6 +5,7 @@ import { formatDegrees } from '../../i18n/formatDegrees';
 import { Card } from '../Card';
 import { BladeDrawing } from '../illustrations/BladeDrawing';
 import { TailDrawing } from '../illustrations/TailDrawing';
+import { useDrawingHeight } from '../illustrations/useDrawingHeight';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { DemoGauge } from './DemoGauge';
@@ -12,8 +13,6 @@ import { GaugeReadingForm } from './GaugeReadingForm';
 import { HoldButtons } from './HoldButtons';
 import { HoldStatus } from './HoldStatus';
 import { useIsHeld } from './useBenchHold';
-
-const DRAWING_HEIGHT = 150;
 
 interface CalibrationMeasurementProps {
   readonly kind: CalibrationKind;
@@ -28,6 +27,7 @@ export function CalibrationMeasurement(props: CalibrationMeasurementProps) {
   const { t } = useTranslation();
   const target = createAxisTarget(CALIBRATION_AXES[kind], commandedDegrees);
   const isHeld = useIsHeld(target);
+  const drawingHeight = useDrawingHeight();
   const Drawing = kind === 'tail' ? TailDrawing : BladeDrawing;
   const angle = formatDegrees(commandedDegrees, 0);
 
@@ -39,7 +39,7 @@ export function CalibrationMeasurement(props: CalibrationMeasurementProps) {
           <Text variant="label">{title}</Text>
           <HoldStatus />
         </Row>
-        <Drawing degrees={commandedDegrees} isActive={isHeld} height={DRAWING_HEIGHT} />
+        <Drawing degrees={commandedDegrees} isActive={isHeld} height={drawingHeight} />
       </Card>
       <Row isWrapping>
         <HoldButtons target={target} holdLabel={t('bench.holdAt', { angle })} />

@@ -7,6 +7,12 @@ import { Text } from '../Text';
 
 const COLUMNS = ['commanded', 'measured'] as const;
 
+/** Many gauges show no sign, so a reading typed without one gets no plus sign. */
+function formatCell(reading: GaugeReading, column: (typeof COLUMNS)[number]): string {
+  if (column === 'commanded') return formatDegrees(reading.commandedDegrees);
+  return formatDegrees(reading.measuredDegrees).replace('+', '');
+}
+
 export function ReadingTable({ readings }: { readonly readings: readonly GaugeReading[] }) {
   const { t } = useTranslation();
   return (
@@ -19,7 +25,7 @@ export function ReadingTable({ readings }: { readonly readings: readonly GaugeRe
             </Text>
             {readings.map((reading) => (
               <Text key={reading.commandedDegrees} variant="value">
-                {formatDegrees(reading[`${column}Degrees`])}
+                {formatCell(reading, column)}
               </Text>
             ))}
           </Stack>

@@ -25,7 +25,7 @@ interface SwashplateDrawingProps {
   /** Seen from above. */
   readonly rotorDirection?: string;
   readonly highlightedServos?: readonly number[];
-  readonly height?: number;
+  readonly height: number;
 }
 
 /** The swashplate from above, with the output number of each servo. */
@@ -33,16 +33,16 @@ export function SwashplateDrawing({
   swashType,
   rotorDirection,
   highlightedServos = [],
-  height = 220,
+  height,
 }: SwashplateDrawingProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
     <View accessible role="img" aria-label={t('drawings.swashplate')}>
-      <Svg width="100%" height={height} viewBox="-120 -112 240 218">
-        <Path d="M-24 -96l5 -9l5 9Z" fill={colors.textSecondary} />
-        <ChartLabel x={-9} y={-96} anchor="start" variant="caption">
+      <Svg width="100%" height={height} viewBox="-110 -90 220 194">
+        <Path d="M-27 -72l5 -10l5 10Z" fill={colors.textSecondary} />
+        <ChartLabel x={-12} y={-72} anchor="start" variant="body">
           {t('drawings.nose')}
         </ChartLabel>
         {SERVO_BEARINGS[swashType]?.map((bearing, index) => (
@@ -94,7 +94,7 @@ function ServoMarker({ bearing, servoNumber, isHighlighted }: ServoMarkerProps) 
         stroke={isHighlighted ? colors.accent : colors.outline}
         strokeWidth={1.5}
       />
-      <ChartLabel x={x} y={y + 6} variant="button" color={isHighlighted ? 'onAccent' : 'text'}>
+      <ChartLabel x={x} y={y + 7} variant="section" color={isHighlighted ? 'onAccent' : 'text'}>
         {String(servoNumber)}
       </ChartLabel>
     </G>

@@ -91,11 +91,11 @@ export const wizardQuestions = {
   },
   collectiveCalibration: {
     title: 'What does the gauge read for collective?',
-    body: 'A new controller moves far too little, so expect two rounds.',
+    body: 'A new controller needs two rounds.',
   },
   cyclicCalibration: {
     title: 'What does the gauge read for cyclic?',
-    body: 'One measurement sets both roll and elevator.',
+    body: 'This sets both roll and elevator.',
   },
   limits: {
     title: 'How much blade pitch may it use?',
@@ -123,7 +123,7 @@ export const wizardQuestions = {
   },
   tailCalibration: {
     title: 'What angle do the tail blades reach?',
-    body: 'Measure with a protractor against the tail boom.',
+    body: 'Use a protractor against the boom.',
   },
   tailLimit: {
     title: 'Where does the tail slider stop?',
@@ -147,7 +147,7 @@ export const wizardQuestions = {
   },
   gearing: {
     title: 'How is it geared?',
-    body: 'The kit’s and the motor’s manuals have these numbers. For two stages, multiply the small gears together and the large gears together. For direct drive, type 1 and 1.',
+    body: 'See the kit’s and the motor’s manuals. For two stages, multiply the small gears, and the large ones. Direct drive is 1 and 1.',
   },
   escTelemetry: {
     title: 'Does the ESC send telemetry?',
@@ -180,7 +180,7 @@ export const wizardQuestions = {
   },
   sticks: {
     title: 'Move each control in turn',
-    body: 'Keep the motor unplugged and the arm switch off. Hold each end for a second. The swashplate may move oddly until this is saved.',
+    body: 'Keep the motor unplugged and the arm switch off. Push each stick all the way, for a second. The swashplate may move oddly for now.',
   },
   throttleHold: {
     title: 'Does throttle hold stop the motor?',

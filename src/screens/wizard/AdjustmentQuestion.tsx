@@ -41,14 +41,6 @@ export function AdjustmentQuestion({ adjustments, ...props }: AdjustmentQuestion
     <QuestionFrame
       {...props}
       isDone={isDone}
-      footer={
-        !isDone &&
-        hasSeveralTargets && (
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('wizard.adjustment.holdEach')}
-          </Text>
-        )
-      }
       drawing={<TargetDrawing target={adjustment.target} levelView={LEVEL_VIEWS[adjustment.id]} />}
     >
       <HoldSafetyGate>
@@ -64,6 +56,11 @@ export function AdjustmentQuestion({ adjustments, ...props }: AdjustmentQuestion
         )}
         <HoldControls target={adjustment.target} />
         <AdjustmentStepper adjustment={adjustment} context={props.context} />
+        {!isDone && hasSeveralTargets && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('wizard.adjustment.holdEach')}
+          </Text>
+        )}
       </HoldSafetyGate>
     </QuestionFrame>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { useDrawingHeight } from '../../components/illustrations/useDrawingHeight';
 import { Stack } from '../../components/Stack';
 import { getAnswerId, getFieldText, resolveAnswers } from '../../domain/wizard/field';
 import { getPageTitle } from '../../i18n/settingText';
@@ -12,7 +13,6 @@ import { FieldControl } from './FieldControl';
 import { FormDetails } from './FormDetails';
 import { getFormDrawing } from './formDrawings';
 import { QuestionFrame } from './QuestionFrame';
-import { useDrawingHeight } from './useDrawingHeight';
 import { useWizard, type QuestionProps } from './useWizard';
 
 export function FormQuestion({ question, context }: QuestionProps) {

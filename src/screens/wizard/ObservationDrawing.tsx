@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { SwashplateDrawing } from '../../components/illustrations/SwashplateDrawing';
+import { useDrawingHeight } from '../../components/illustrations/useDrawingHeight';
 import { Text } from '../../components/Text';
 import { createAxisTarget, type HoldTarget } from '../../domain/bench/holdTarget';
 import type { Gesture } from '../../domain/wizard/checks/liveCheck';
 import { getAnswer } from '../../domain/wizard/field';
 import type { ObservationTask } from '../../domain/wizard/question';
 import { TargetDrawing } from './TargetDrawing';
-import { useDrawingHeight } from './useDrawingHeight';
 import type { QuestionProps } from './useWizard';
 
 /** The expected response of the mechanics to each gesture. */

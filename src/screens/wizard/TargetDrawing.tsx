@@ -2,8 +2,8 @@ import { BladeDrawing } from '../../components/illustrations/BladeDrawing';
 import { ServoArmDrawing } from '../../components/illustrations/ServoArmDrawing';
 import { SwashTiltDrawing } from '../../components/illustrations/SwashTiltDrawing';
 import { TailDrawing } from '../../components/illustrations/TailDrawing';
+import { useDrawingHeight } from '../../components/illustrations/useDrawingHeight';
 import { MAX_HOLD_DEGREES, type HoldTarget } from '../../domain/bench/holdTarget';
-import { useDrawingHeight } from './useDrawingHeight';
 
 interface TargetDrawingProps {
   readonly target: HoldTarget;
