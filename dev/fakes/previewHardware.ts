@@ -6,12 +6,23 @@ import { createFakeLink, createSimulatedHardware } from '../fakeLink';
 import { createFlashContent } from '../simulator/controller/dataflash';
 
 const MSP_SET_NAME = 11;
+const MSP_MIXER_CONFIG = 42;
 const MSP_PID_TUNING = 112;
 const MSP_SET_RC_TUNING = 204;
 
 function createHardwareInState(clock: Clock, bluetoothState: BluetoothState): Hardware {
   const hardware = createFakeLink({ clock });
   hardware.transport.setState(bluetoothState);
+  return hardware;
+}
+
+function createHardwareWithReadTimeout(clock: Clock, readId: number): Hardware {
+  const hardware = createFakeLink({ clock });
+  hardware.simulator.onRequest(({ msp }) =>
+    msp?.id === MSP.MULTIPLE_MSP && msp.payload.includes(readId)
+      ? { kind: 'controllerTimeout' }
+      : undefined,
+  );
   return hardware;
 }
 
@@ -57,15 +68,8 @@ const FAULTY_HARDWARE: Partial<Record<string, (clock: Clock) => Hardware>> = {
     hardware.simulator.receiver.updater.hasUploadRoute = false;
     return hardware;
   },
-  unreadablePids(clock) {
-    const hardware = createFakeLink({ clock });
-    hardware.simulator.onRequest(({ msp }) =>
-      msp?.id === MSP.MULTIPLE_MSP && msp.payload.includes(MSP_PID_TUNING)
-        ? { kind: 'controllerTimeout' }
-        : undefined,
-    );
-    return hardware;
-  },
+  unreadablePids: (clock) => createHardwareWithReadTimeout(clock, MSP_PID_TUNING),
+  unreadableMixer: (clock) => createHardwareWithReadTimeout(clock, MSP_MIXER_CONFIG),
   droppedRatesSave(clock) {
     const hardware = createFakeLink({ clock });
     hardware.simulator.injectFault({ kind: 'dropBeforeReply' }, MSP_SET_RC_TUNING);

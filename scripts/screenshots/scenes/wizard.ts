@@ -177,6 +177,13 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'wizard-error',
+    async open(page) {
+      await openWizardWithFault(page, 'unreadableMixer');
+      await getControl(page, 'button', 'Retry').waitFor();
+    },
+  },
+  {
     name: 'wizard-invalid-input',
     async open(page) {
       await openDemoWizard(page);

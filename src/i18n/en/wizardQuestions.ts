@@ -67,7 +67,7 @@ export const wizardQuestions = {
   },
   servoThrow: {
     title: 'How far does servo {{servoNumber}} turn?',
-    body: 'Take its link off the arm. Step each 30° position until the protractor agrees. At the top and bottom, step back until the arm touches nothing. Then refit the link.',
+    body: 'With its link off, step each 30° until the protractor agrees, and each end until the arm is free. Then refit the link.',
   },
   rollDirection: {
     title: 'Which way did the swashplate lean?',
@@ -131,7 +131,7 @@ export const wizardQuestions = {
   },
   tailIdle: {
     title: 'How slowly can the tail motor run?',
-    body: 'It must never stall in flight. You test it in the last step, and can come back to raise this.',
+    body: 'It must never stall in flight. You test it in the last step, and can raise it later in Travel extents.',
   },
   bladesOff: {
     title: 'Take the blades off again',
@@ -196,7 +196,7 @@ export const wizardQuestions = {
   },
   existingBankSwitch: {
     title: 'Is a bank switch already set up?',
-    body: 'On Rotorflight 2.2 the switch settings are too large for the radio link, so the wizard can only test a switch. To add one, update to 2.3 or use the Rotorflight Configurator.',
+    body: 'On Rotorflight 2.2 the wizard can only test a switch. To add one, update to 2.3 or use the Rotorflight Configurator.',
   },
   bankChannel: {
     title: 'Which switch changes the bank?',

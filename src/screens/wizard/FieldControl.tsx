@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import { ChoiceList, type Choice } from '../../components/ChoiceList';
-import { ListRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { getKeyboardType } from '../../components/settings/NumberDialog';
-import { PickerSheet } from '../../components/settings/PickerSheet';
+import { SelectField } from '../../components/settings/SelectField';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -123,24 +122,9 @@ function TypedControl({ field, ...props }: ControlProps & { readonly field: Type
 
 function PickerControl(props: ControlProps & { readonly options: readonly Choice<string>[] }) {
   const { t } = useTranslation();
-  const { label, options, value, isDisabled, onChange } = props;
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <ListRow
-        title={label}
-        value={options.find((option) => option.value === value)?.label ?? t('wizard.fields.choose')}
-        isDisabled={isDisabled}
-        onPress={() => setIsOpen(true)}
-      />
-      <PickerSheet
-        isVisible={isOpen}
-        title={label}
-        options={options}
-        value={value}
-        onChange={onChange}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <Card>
+      <SelectField {...props} placeholder={t('wizard.fields.choose')} />
+    </Card>
   );
 }
