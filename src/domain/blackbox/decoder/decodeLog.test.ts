@@ -20,8 +20,8 @@ const [I, P, G, H] = utf8ToBytes('IPGH');
 /** Iteration 0, time 100, and three fields at 0. */
 const INTRA_FRAME = [I, 0, 100, 0, 0, 0];
 
-/** Decodes frames of three fields, whose inter frames hold plain values in `encoding`. */
-async function decodeBytes(encoding: number, frameBytes: number[], extraLines: string[] = []) {
+/** A log of three fields, whose inter frames hold plain values in `encoding`. */
+function openTestLog(encoding: number, frameBytes: number[], extraLines: string[] = []) {
   const lines = [
     'Data version:2',
     'Field I name:loopIteration,time,a,b,c',
@@ -32,7 +32,7 @@ async function decodeBytes(encoding: number, frameBytes: number[], extraLines: s
     ...extraLines,
   ];
   const header = utf8ToBytes(START_LINE + lines.map((line) => `H ${line}\n`).join(''));
-  return listFrames(await openLog(concatBytes(header, Uint8Array.from(frameBytes))));
+  return openLog(concatBytes(header, Uint8Array.from(frameBytes)));
 }
 
 test('decodes every field of a firmware log as the official decoder does', async () => {
@@ -61,7 +61,7 @@ test.each([
   ],
   ['masked group', 6, [0b101, 3, 0xd8, 0x04], '-2,0,300'],
 ])('decodes a %s', async (_name, encoding, bytes, expectedValues) => {
-  const frames = await decodeBytes(encoding, [...INTRA_FRAME, P, ...bytes]);
+  const frames = await listFrames(await openTestLog(encoding, [...INTRA_FRAME, P, ...bytes]));
 
   expect(frames[1]).toBe(`1,100,${expectedValues}`);
 });
@@ -70,9 +70,9 @@ test('keeps its history across GPS frames', async () => {
   const gpsLines = ['Field H encoding:0,0', 'Field G encoding:1,0,0'];
   const gpsFrames = [H, 0x81, 0x01, 0x49, G, 5, 0x50, 0x50];
 
-  const frames = await decodeBytes(0, [...INTRA_FRAME, ...gpsFrames, P, 2, 4, 6], gpsLines);
+  const log = await openTestLog(0, [...INTRA_FRAME, ...gpsFrames, P, 2, 4, 6], gpsLines);
 
-  expect(frames).toEqual(['0,100,0,0,0', '1,100,1,2,3']);
+  expect(await listFrames(log)).toEqual(['0,100,0,0,0', '1,100,1,2,3']);
 });
 
 test('measures the duration across a wrap of the 32-bit clock', async () => {
@@ -146,6 +146,14 @@ test('stops early in megabytes of false markers', async () => {
 
   expect(flight.isComplete).toBe(false);
   expect(flight.corruptFrameCount).toBeLessThan(50_000);
+});
+
+test('holds every frame of a log whose frames have the smallest possible size', async () => {
+  const interFrames = Array(500).fill([P, 0]).flat();
+
+  const log = await openTestLog(7, [...INTRA_FRAME, ...interFrames]);
+
+  expect((await decodeFlight(log, skipYield)).timesUs).toHaveLength(501);
 });
 
 test('treats a sensor that reads 0 throughout as absent', async () => {

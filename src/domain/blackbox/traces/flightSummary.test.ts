@@ -39,6 +39,11 @@ test('attributes a droop at full motor output to a lack of power', async () => {
   const { extremes } = await summarizeSignals({ ...DROOP, 'motor[0]': createPulse(650, 1000) });
 
   expect(extremes.worstDroop.cause).toBe('power');
+});
+
+test('measures the time at full motor output', async () => {
+  const { extremes } = await summarizeSignals({ ...DROOP, 'motor[0]': createPulse(650, 1000) });
+
   expect(extremes.throttle).toEqual({ reservePercent: 0, timeAtLimitMs: 500 });
 });
 
