@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { openSettingsPage, renderConnectedApp } from './openSettingsPage';
 import { advanceTime, pressControl, waitForText } from './renderApp';
 
@@ -26,4 +28,10 @@ export async function renderSettingsPage(title: string, simulatorOptions = {}) {
 export async function savePage() {
   await pressControl('Save');
   await waitForText('Saved and verified');
+}
+
+export async function dragSliderToEnd(label: string) {
+  const events = [{ translationX: 0 }, { translationX: 0 }, { translationX: 1000 }];
+  act(() => fireGestureHandler(getByGestureTestId(label), events));
+  await advanceTime(0);
 }

@@ -5,9 +5,10 @@ export const governor = {
     bar: 'Bank {{number}}: {{value}}',
     lastReadBar: 'Bank {{number}}: {{value}}, as last read',
     unread: 'not read',
-    lastRead: 'Grey banks are as last read, {{moment}}.',
+    lastRead: 'Grey banks were read {{moment}}.',
     neverRead: 'Banks without a value have not been read yet.',
-    readAll: 'Read all banks',
+    readAll: 'Read all',
+    readAllLabel: 'Read all banks',
     readAllHint: 'With the transmitter on, reading blocks arming for a moment.',
   },
   notGoverned: {

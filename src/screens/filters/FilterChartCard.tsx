@@ -1,11 +1,13 @@
-import { isEqual } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { isEqual, pick } from 'es-toolkit';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 import { Card } from '../../components/Card';
 import { ChartFrame, type ChartScales } from '../../components/charts/ChartFrame';
 import { ChartLegend, type LegendItem } from '../../components/charts/ChartLegend';
 import { ChartLine } from '../../components/charts/ChartLine';
+import { AxisSelector } from '../../components/flights/AxisSelector';
+import { useSettingsPage } from '../../components/settings/settingsPageContext';
 import { Text } from '../../components/Text';
 import {
   computeFilterResponse,
@@ -20,7 +22,6 @@ import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
 import { useTheme } from '../../theme/theme';
 import { opacities } from '../../theme/tokens';
-import { AxisSelector } from './AxisSelector';
 import { useDrivetrain } from './useDrivetrain';
 
 const LINE_WIDTH = 2;
@@ -47,7 +48,13 @@ function useResponses(axis: NotchAxis) {
     () => computeFilterResponse(savedValues, options),
     [savedValues, options],
   );
-  const response = useEditedValues((values) => computeFilterResponse(values, options));
+  // During a drag the slider's row renders first, and the chart follows as the phone has time.
+  const keys = useSettingsPage().groups.flatMap(({ rows }) => rows.map(({ key }) => key));
+  const editedValues = useDeferredValue(useEditedValues((values) => pick(values, keys)));
+  const response = useMemo(
+    () => computeFilterResponse(editedValues, options),
+    [editedValues, options],
+  );
   return { response, savedResponse: isEqual(response, savedResponse) ? null : savedResponse };
 }
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { AxisSelector } from '../../components/flights/AxisSelector';
 import type { GroupEditorProps } from '../../components/settings/SettingGroups';
 import { useSettingsPage } from '../../components/settings/settingsPageContext';
 import { usePageEdits } from '../../components/settings/usePageEdits';
@@ -21,7 +22,6 @@ import {
 import type { SettingKey } from '../../domain/settings/settingValues';
 import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
-import { AxisSelector } from './AxisSelector';
 import { CustomNotchRow, PresetNotchRow } from './NotchRows';
 
 /** A narrow notch on the main rotor's first harmonic. */

@@ -1,7 +1,6 @@
 import { pick } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { SettingCard } from '../../components/settings/SettingCard';
+import { DescribedSelectCard } from '../../components/settings/DescribedSelectCard';
 import type { GroupEditorProps } from '../../components/settings/SettingGroups';
 import { SettingRow } from '../../components/settings/SettingRow';
 import { useSetting } from '../../components/settings/useSetting';
@@ -14,8 +13,7 @@ import {
   NOTCH_INDEXES,
   PRESET_KEY,
 } from '../../domain/filters/rpmNotches';
-import { getOptionName } from '../../domain/settings/valueConversion';
-import { getOptionLabel } from '../../i18n/settingValueText';
+import type { SettingValue } from '../../domain/settings/settingValues';
 import { useSavedValues } from '../../state/edits/edits';
 
 const NOTCH_KEYS = NOTCH_AXES.flatMap((axis) =>
@@ -32,53 +30,26 @@ function PresetCard() {
   const { t } = useTranslation();
   const setting = useSetting(PRESET_KEY);
   const savedValues = useSavedValues();
-  const { editValues, isReadOnly } = useSettingsEditor();
+  const { editValues } = useSettingsEditor();
   if (!setting) return null;
+  const overwritesNotches = setting.savedValue === CUSTOM_PRESET && setting.value !== CUSTOM_PRESET;
 
-  const { def, value, savedValue } = setting;
-  const descriptions: Partial<Record<string, string>> = t('filters.presets', {
-    returnObjects: true,
-  });
-  const overwritesNotches = savedValue === CUSTOM_PRESET && value !== CUSTOM_PRESET;
-
-  function selectPreset(preset: number) {
+  function selectPreset(preset: SettingValue) {
     // Under a preset the firmware discards written notches, so their edits could never verify.
     const revertedNotches = preset === CUSTOM_PRESET ? {} : pick(savedValues, NOTCH_KEYS);
     editValues({ ...revertedNotches, [PRESET_KEY]: preset });
   }
 
   return (
-    <SettingCard setting={setting}>
-      {isReadOnly ? (
-        <Text variant="button">{setting.valueText}</Text>
-      ) : (
-        <SegmentedControl
-          isOnCard
-          label={setting.text.label}
-          options={def.options.map((option) => ({
-            value: option.value,
-            label: getOptionLabel(def, option.value),
-          }))}
-          value={Number(value)}
-          isDisabled={setting.isLocked}
-          onChange={selectPreset}
-        />
-      )}
-      {setting.edit && (
-        <Text color="textSecondary">
-          {getOptionLabel(def, Number(savedValue))} →{' '}
-          <Text variant="button">{setting.valueText}</Text>
-        </Text>
-      )}
-      <Text variant="caption" color="textSecondary">
-        {descriptions[getOptionName(def, value) ?? '']}
-        {!isReadOnly && !overwritesNotches && ` ${t('filters.overwriteNote')}`}
-      </Text>
+    <DescribedSelectCard
+      setting={{ ...setting, setValue: selectPreset }}
+      descriptions={t('filters.presets', { returnObjects: true })}
+    >
       {overwritesNotches && (
         <Text role="alert" variant="captionStrong" color="warning">
           {t('filters.overwriteWarning')}
         </Text>
       )}
-    </SettingCard>
+    </DescribedSelectCard>
   );
 }

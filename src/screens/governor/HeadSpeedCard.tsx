@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { useIsTransmitterOff } from '../../components/live/useIsTransmitterOff';
 import { useSettingsPage } from '../../components/settings/settingsPageContext';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -19,8 +20,8 @@ import { applyOpacity } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { opacities, radii, spacing } from '../../theme/tokens';
 
-const HEAD_SPEED_KEY = 'gov_headspeed';
-const MAX_BAR_HEIGHT = 72;
+export const HEAD_SPEED_KEY = 'gov_headspeed';
+const MAX_BAR_HEIGHT = 56;
 
 /** Reading another bank selects it on the controller, so it happens only when the pilot asks. */
 function useReadAllBanks(addresses: readonly SettingAddress[]) {
@@ -45,9 +46,11 @@ function useReadAllBanks(addresses: readonly SettingAddress[]) {
 
 export function HeadSpeedCard() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { model, session, clock } = useOpenModel();
   const { bank: selectedBank } = useSettingsPage();
   const isLocked = useWriteLock() !== null;
+  const isTransmitterOff = useIsTransmitterOff();
   const addresses = range(model.bankCounts.pid).map((bank) => ({ key: HEAD_SPEED_KEY, bank }));
   const headSpeeds = useEditedValues((values) =>
     addresses.map(({ key, bank }) => getNumber(values, key, bank)),
@@ -63,12 +66,22 @@ export function HeadSpeedCard() {
 
   return (
     <Card>
-      <Text role="heading" variant="label">
-        {t('governor.headSpeeds.title')}{' '}
-        <Text variant="caption" color="textSecondary">
-          ({t('governor.headSpeeds.unit')})
+      <Row justify="space-between">
+        <Text role="heading" variant="label" style={styles.title}>
+          {t('governor.headSpeeds.title')}
         </Text>
-      </Text>
+        {hasOutdatedBanks && (
+          <Button
+            variant="text"
+            label={t('governor.headSpeeds.readAll')}
+            aria-label={t('governor.headSpeeds.readAllLabel')}
+            isBusy={isReading}
+            isDisabled={isLocked}
+            onPress={() => void readAllBanks()}
+            style={styles.readButton}
+          />
+        )}
+      </Row>
       <Row align="flex-end" gap="xs">
         {headSpeeds.map((rpm, bank) => (
           <HeadSpeedBar
@@ -82,19 +95,9 @@ export function HeadSpeedCard() {
         ))}
       </Row>
       {hasOutdatedBanks && (
-        <>
-          <Button
-            variant="secondary"
-            icon="refresh"
-            label={t('governor.headSpeeds.readAll')}
-            isBusy={isReading}
-            isDisabled={isLocked}
-            onPress={() => void readAllBanks()}
-          />
-          <Text variant="caption" color="textSecondary">
-            {ageText} {t('governor.headSpeeds.readAllHint')}
-          </Text>
-        </>
+        <Text variant="caption" color="textSecondary">
+          {isTransmitterOff ? ageText : `${ageText} ${t('governor.headSpeeds.readAllHint')}`}
+        </Text>
       )}
     </Card>
   );
@@ -145,6 +148,13 @@ function HeadSpeedBar({ bank, rpm, maxRpm, isSelected, isOutdated }: HeadSpeedBa
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  title: { flexShrink: 1 },
+  // The touch target extends into the card's padding.
+  readButton: {
+    marginVertical: -spacing.lg,
+    marginRight: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
   bar: {
     alignSelf: 'stretch',
     minHeight: spacing.xs,

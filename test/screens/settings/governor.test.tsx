@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { typeValue } from '../../support/openSettingsPage';
+import { getSlider, typeValue } from '../../support/openSettingsPage';
 import { pressControl, waitUntil } from '../../support/renderApp';
-import { renderSettingsPage, savePage } from '../../support/settingsPageSteps';
+import { dragSliderToEnd, renderSettingsPage, savePage } from '../../support/settingsPageSteps';
 
+const HEAD_SPEED = 'Rotor speed at full throttle';
 const MSP_SELECT_SETTING = 210;
 
 test('selects no other bank when it opens', async () => {
@@ -44,4 +45,12 @@ test('saves a mirrored bypass curve', async () => {
   await savePage();
 
   expect(simulator.getStoredValue('gov_bypass_throttle[7]')).toBe(160);
+});
+
+test('a full drag raises the head speed by at most a quarter', async () => {
+  await renderSettingsPage('Governor', { values: { 'gov_headspeed@0': 1600 } });
+
+  await dragSliderToEnd(HEAD_SPEED);
+
+  expect(getSlider(HEAD_SPEED)).toHaveAccessibilityValue({ text: '2,000 rpm' });
 });

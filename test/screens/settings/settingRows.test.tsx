@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { screen } from '@testing-library/react-native';
 import {
   getSlider,
   moveSlider,
@@ -8,7 +7,7 @@ import {
   typeValue,
 } from '../../support/openSettingsPage';
 import { pressControl } from '../../support/renderApp';
-import { savePage } from '../../support/settingsPageSteps';
+import { dragSliderToEnd, savePage } from '../../support/settingsPageSteps';
 
 const ROLL_SPEED = 'Roll speed at full stick';
 const ROLL_P_GAIN = 'Roll firmness';
@@ -18,13 +17,7 @@ test('a horizontal drag changes the value', async () => {
   await renderConnectedApp();
   await openSettingsPage('PIDs');
 
-  act(() => {
-    fireGestureHandler(getByGestureTestId(ROLL_P_GAIN), [
-      { translationX: 0 },
-      { translationX: 0 },
-      { translationX: 1000 },
-    ]);
-  });
+  await dragSliderToEnd(ROLL_P_GAIN);
 
   expect(getSlider(ROLL_P_GAIN)).toHaveAccessibilityValue({ text: '200' });
 });

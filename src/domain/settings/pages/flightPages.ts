@@ -10,15 +10,6 @@ export const GOVERNOR_GROUPS = [
     ],
   },
   {
-    id: 'governorMode',
-    rows: [
-      { key: 'feature.GOVERNOR' },
-      { key: 'gov_mode' },
-      { key: 'gov_throttle_type' },
-      { key: 'gov_handover_throttle', sliderRange: [10, 60] },
-    ],
-  },
-  {
     id: 'governorGains',
     rows: [
       { key: 'gov_gain', sliderRange: [0, 120] },
@@ -26,6 +17,15 @@ export const GOVERNOR_GROUPS = [
       { key: 'gov_i_gain', sliderRange: [0, 150] },
       { key: 'gov_d_gain', sliderRange: [0, 60] },
       { key: 'gov_f_gain', sliderRange: [0, 100] },
+    ],
+  },
+  {
+    id: 'governorMode',
+    rows: [
+      { key: 'feature.GOVERNOR' },
+      { key: 'gov_mode' },
+      { key: 'gov_throttle_type' },
+      { key: 'gov_handover_throttle', sliderRange: [10, 60] },
     ],
   },
   {
