@@ -41,6 +41,10 @@ export function getModeName(modeId: number, apiVersion: ApiVersion): string {
   return getOptionLabel(getSettingDef(apiVersion, 'aux.0.mode_id'), modeId);
 }
 
+export function getAdjustmentName(functionId: number, apiVersion: ApiVersion): string {
+  return getOptionLabel(getSettingDef(apiVersion, 'adjfunc.0.function'), functionId);
+}
+
 export function getSensorName(sensorId: number, apiVersion: ApiVersion): string {
   return getOptionLabel(getSettingDef(apiVersion, 'telemetry_sensors[0]'), sensorId);
 }

@@ -49,7 +49,7 @@ export function RangeBar({ label, isLabelShown, bands, savedRange, pulseUs }: Ra
   return (
     <View accessible role="progressbar" aria-label={label} aria-valuetext={valueText}>
       {isLabelShown && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" style={styles.label}>
           {label}
         </Text>
       )}
@@ -95,6 +95,7 @@ function Band({ band }: { readonly band: RangeBand }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  label: { marginBottom: spacing.xs },
   track: {
     height: spacing.xl + spacing.sm,
     marginVertical: spacing.xs,

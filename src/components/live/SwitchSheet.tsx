@@ -5,42 +5,33 @@ import { Button } from '../Button';
 import { useSettingsEditor } from '../settings/useSettingsEditor';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
+import { ChannelUseWarning } from './ChannelUseWarning';
 import type { RangeBand } from './RangeBar';
 import { SwitchFinder } from './SwitchFinder';
 
-interface SwitchFormProps {
+interface SwitchSheetProps {
+  readonly title: string;
   readonly prompt: string;
   readonly initialValue?: SwitchChoice;
   /** Replaces the choice of a position, where the whole channel is used. */
   readonly bands?: readonly RangeBand[];
-  /** Shown above the confirm button. */
+  /** Shown below the finder. */
   readonly children?: ReactNode;
   readonly onConfirm: (choice: SwitchChoice) => void;
   /** Also called after a confirmation. */
   readonly onClose: () => void;
 }
 
-interface SwitchSheetProps extends SwitchFormProps {
-  readonly isVisible: boolean;
-  readonly title: string;
-}
-
-export function SwitchSheet({ isVisible, title, ...formProps }: SwitchSheetProps) {
-  return (
-    <Sheet isVisible={isVisible} title={title} onClose={formProps.onClose}>
-      <SwitchForm {...formProps} />
-    </Sheet>
-  );
-}
-
-function SwitchForm({
+/** Open while it is mounted, so that each opening starts from `initialValue`. */
+export function SwitchSheet({
+  title,
   prompt,
   initialValue,
   bands,
   children,
   onConfirm,
   onClose,
-}: SwitchFormProps) {
+}: SwitchSheetProps) {
   const { t } = useTranslation();
   const { isLocked } = useSettingsEditor();
   const [choice, setChoice] = useState(initialValue ?? null);
@@ -51,16 +42,26 @@ function SwitchForm({
   }
 
   return (
-    <>
+    <Sheet
+      isVisible
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          isFlexible
+          label={t('radio.finder.confirm')}
+          trailingIcon={isLocked ? 'lock' : 'check'}
+          isDisabled={!choice || isLocked}
+          onPress={confirmChoice}
+        />
+      }
+    >
       <Text>{prompt}</Text>
       <SwitchFinder value={choice} bands={bands} onChange={setChoice} />
+      {choice && choice.auxChannel !== initialValue?.auxChannel && (
+        <ChannelUseWarning auxChannel={choice.auxChannel} />
+      )}
       {children}
-      <Button
-        label={t('radio.finder.confirm')}
-        trailingIcon={isLocked ? 'lock' : 'check'}
-        isDisabled={!choice || isLocked}
-        onPress={confirmChoice}
-      />
-    </>
+    </Sheet>
   );
 }

@@ -19,6 +19,7 @@ export const radio = {
     range: 'Chosen range',
     position: 'Switch position',
     caution: 'Keep throttle hold on: a switch that is already set up still does its job.',
+    inUse: '{{channel}} already controls: {{names}}',
     confirm: 'Use this switch',
   },
   row: {

@@ -3,8 +3,10 @@ export const switches = {
   addArm: 'Add the arm switch',
   full: 'All 20 switches are in use',
   pickMode: 'What should it do?',
-  prompt: 'Move the switch to its “on” position.',
+  prompt: 'Move the switch to “on”, and leave it there.',
   follows: 'On whenever {{name}} is on',
+  positions: { low: 'low position', middle: 'middle position', high: 'high position' },
+  bankSwitchHint: 'Set it up in Adjustments',
   on: 'On',
   off: 'Off',
   noArm: {

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -12,18 +13,26 @@ import { getOptionText } from '../../i18n/optionText';
 import { getSettingText } from '../../i18n/settingText';
 import { prepareAdjustment } from '../../state/edits/adjustmentEdits';
 import { useOpenModel } from '../../state/useWorkspace';
-import { usePreparedEdit } from './usePreparedEdit';
+import { useSlotEdit } from './useSlotEdit';
 
 const KNOB_BANDS = [{ start: KNOB_CELLS.range1_start, end: KNOB_CELLS.range1_end }];
 
+/** The settings that pilots tune in flight most often, which the list starts with. */
+const COMMON_KEYS = ['yaw_p_gain', 'roll_p_gain', 'pitch_p_gain', 'gov_headspeed', 'gov_gain'];
+
 /** A function needs a known setting to start from safe limits, unless it only selects a profile. */
 function listFunctionOptions(apiVersion: ApiVersion) {
-  return listAdjustmentFunctions(apiVersion).flatMap(({ value, name }) => {
+  const options = listAdjustmentFunctions(apiVersion).flatMap(({ value, name }) => {
     const def = findAdjustedSetting(name, apiVersion);
     if (!def && !name.endsWith('_PROFILE')) return [];
-    const description = def && getSettingText(def.key).term;
-    return [{ value, label: getOptionText('adjustmentFunction', name), description }];
+    const label = getOptionText('adjustmentFunction', name);
+    return [{ value, label, description: def && getSettingText(def.key).term, key: def?.key }];
   });
+  const getRank = (key = '') => {
+    const index = COMMON_KEYS.indexOf(key);
+    return index < 0 ? COMMON_KEYS.length : index;
+  };
+  return sortBy(options, [({ key }) => getRank(key)]);
 }
 
 export function AddAdjustmentButton() {
@@ -31,12 +40,10 @@ export function AddAdjustmentButton() {
   const openModel = useOpenModel();
   const { apiVersion } = openModel.model;
   const { isLocked } = useSettingsEditor();
-  const { isReading, canRead, applyPreparedEdit } = usePreparedEdit();
+  const { isReading, canRead, applySlotEdit } = useSlotEdit();
   const [isPickingFunction, setIsPickingFunction] = useState(false);
   const [functionId, setFunctionId] = useState<number | null>(null);
   const newFunction = listAdjustmentFunctions(apiVersion).find(({ value }) => value === functionId);
-  // A free slot must be read from the controller first.
-  if (!openModel.session) return null;
 
   return (
     <>
@@ -58,12 +65,11 @@ export function AddAdjustmentButton() {
       />
       {newFunction && (
         <SwitchSheet
-          isVisible
           title={getOptionText('adjustmentFunction', newFunction.name)}
           prompt={t('adjustments.prompt')}
           bands={KNOB_BANDS}
           onConfirm={({ auxChannel }) =>
-            void applyPreparedEdit(prepareAdjustment(openModel, newFunction, auxChannel))
+            void applySlotEdit(prepareAdjustment(openModel, newFunction, auxChannel))
           }
           onClose={() => setFunctionId(null)}
         />

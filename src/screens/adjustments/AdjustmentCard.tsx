@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
@@ -9,6 +10,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { TableRowCard } from '../../components/settings/TableRowCard';
 import { useSetting } from '../../components/settings/useSetting';
 import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import {
   adjustmentTable,
@@ -26,10 +28,14 @@ import { ALWAYS_ENABLED_CHANNEL } from '../../domain/settings/identifiers/adjust
 import type { SettingDef } from '../../domain/settings/settingDef';
 import { getAuxChannelName } from '../../i18n/radioText';
 import { formatSettingNumber, formatSettingValue } from '../../i18n/settingValueText';
+import { useSavedValues } from '../../state/edits/edits';
 import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useAuxPulse } from '../../state/controller/useLiveData';
 
 type Column = keyof AdjustmentRow;
+
+/** The columns that differ between a mapped and a stepped adjustment. */
+const KIND_COLUMNS = ['step', 'range1_start', 'range1_end', 'range2_start', 'range2_end'] as const;
 
 function listDetailColumns(row: AdjustmentRow): Column[] {
   const stepColumns: Column[] = row.step === 0 ? [] : ['range2_start', 'range2_end', 'step'];
@@ -59,6 +65,7 @@ export function AdjustmentCard({ slot }: { readonly slot: number }) {
   const { t } = useTranslation();
   const { editValues, isLocked } = useSettingsEditor();
   const row = useEditedValues((values) => adjustmentTable.getRow(values, slot));
+  const savedRow = adjustmentTable.getRow(useSavedValues(), slot);
   const functionSetting = useSetting(adjustmentTable.getKey(slot, 'function'));
   const valueDef = useSetting(adjustmentTable.getKey(slot, 'max'))?.def;
   const [isSelectingSwitch, setIsSelectingSwitch] = useState(false);
@@ -76,6 +83,14 @@ export function AdjustmentCard({ slot }: { readonly slot: number }) {
   const editCells = (cells: Partial<AdjustmentRow>) =>
     editValues(adjustmentTable.createValues(slot, cells));
 
+  const selectKind = (isStepped: boolean) => {
+    if (isStepped === (row.step !== 0)) return;
+    // Returning to the saved kind restores the saved ranges, which the pilot may have fine-tuned.
+    const isSavedKind = savedRow?.function === row.function && isStepped === (savedRow.step !== 0);
+    if (isSavedKind) editCells(pick(savedRow, KIND_COLUMNS));
+    else editCells(isStepped ? STEPPED_CELLS : KNOB_CELLS);
+  };
+
   return (
     <TableRowCard
       title={name}
@@ -84,7 +99,6 @@ export function AdjustmentCard({ slot }: { readonly slot: number }) {
         min: formatSettingNumber(valueDef, row.min),
         max: formatSettingValue(valueDef, row.max),
       })}
-      status={<LiveValue row={row} valueDef={valueDef} />}
       warning={problem && t(`adjustments.problems.${problem}`)}
       settingKeys={adjustmentTable.listKeys(slot)}
       detailKeys={listDetailColumns(row).map((column) => adjustmentTable.getKey(slot, column))}
@@ -92,6 +106,7 @@ export function AdjustmentCard({ slot }: { readonly slot: number }) {
       removalValues={adjustmentTable.createValues(slot, { function: UNUSED_FUNCTION_ID })}
       onSelectSwitch={() => setIsSelectingSwitch(true)}
     >
+      <LiveValue row={row} valueDef={valueDef} />
       <AuxRangeBar label={name} auxChannel={row.adjust_channel} bands={bands} />
       {row.enable_channel !== ALWAYS_ENABLED_CHANNEL && (
         <AuxRangeBar
@@ -110,24 +125,23 @@ export function AdjustmentCard({ slot }: { readonly slot: number }) {
         ]}
         value={row.step === 0 ? 'mapped' : 'stepped'}
         isDisabled={isLocked}
-        onChange={(kind) => {
-          const isChanged = (kind === 'mapped') !== (row.step === 0);
-          if (isChanged) editCells(kind === 'mapped' ? KNOB_CELLS : STEPPED_CELLS);
-        }}
+        onChange={(kind) => selectKind(kind === 'stepped')}
       />
       {row.step === 0 && !isBankFunction(row.function) && (
         <Text variant="caption" color="textSecondary">
           {t('adjustments.overridesSaved')}
         </Text>
       )}
-      <SwitchSheet
-        isVisible={isSelectingSwitch}
-        title={name}
-        prompt={t('adjustments.prompt')}
-        bands={bands}
-        onConfirm={({ auxChannel }) => editCells({ adjust_channel: auxChannel })}
-        onClose={() => setIsSelectingSwitch(false)}
-      />
+      {isSelectingSwitch && (
+        <SwitchSheet
+          title={name}
+          prompt={t('adjustments.prompt')}
+          initialValue={{ auxChannel: row.adjust_channel, position: 'high' }}
+          bands={bands}
+          onConfirm={({ auxChannel }) => editCells({ adjust_channel: auxChannel })}
+          onClose={() => setIsSelectingSwitch(false)}
+        />
+      )}
     </TableRowCard>
   );
 }
@@ -146,5 +160,9 @@ function LiveValue({ row, valueDef }: LiveValueProps) {
     (enablePulseUs !== null && isPulseInRange(enablePulseUs, getEnableRange(row)));
   const value = pulseUs !== null && isEnabled ? computeMappedValue(row, pulseUs) : null;
   if (value === null) return null;
-  return <Chip isOnCard icon="access-point" label={formatSettingValue(valueDef, value)} />;
+  return (
+    <Row>
+      <Chip isOnCard icon="access-point" label={formatSettingValue(valueDef, value)} />
+    </Row>
+  );
 }

@@ -1,4 +1,5 @@
 import { partition, union } from 'es-toolkit';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Accordion } from '../../components/Accordion';
 import { RadioSignalNotice } from '../../components/live/LiveNotice';
@@ -8,9 +9,11 @@ import { adjustmentTable, listUsedSlots } from '../../domain/radio/adjustments';
 import { listBankSlots } from '../../domain/radio/bankSwitch';
 import { useSavedValues } from '../../state/edits/edits';
 import { useEditedValues } from '../../state/edits/useEditedValues';
+import { useOpenModel } from '../../state/useWorkspace';
 import { AddAdjustmentButton } from './AddAdjustmentButton';
 import { AdjustmentCard } from './AdjustmentCard';
 import { BankSwitchCard } from './BankSwitchCard';
+import { getBankSwitchKind } from './getBankSwitchKind';
 
 export function AdjustmentsEditor() {
   const { t } = useTranslation();
@@ -23,6 +26,10 @@ export function AdjustmentsEditor() {
     (slot) => allBankSlots.includes(slot),
   );
   const bankKeys = bankSlots.flatMap(adjustmentTable.listKeys);
+  const isBankSwitchCustom = useEditedValues(getBankSwitchKind) === 'custom';
+  /** Null until the pilot opens or closes the bank rows. */
+  const [areBankRowsExpanded, setAreBankRowsExpanded] = useState<boolean | null>(null);
+  const isConnected = useOpenModel().session !== null;
   const renderCard = (slot: number) => <AdjustmentCard key={slot} slot={slot} />;
 
   return (
@@ -32,14 +39,24 @@ export function AdjustmentsEditor() {
       {bankSlots.length > 0 && (
         <Accordion
           title={t('adjustments.bankRows')}
-          isInitiallyExpanded={bankKeys.some((key) => key === targetKey)}
+          isExpanded={
+            areBankRowsExpanded ?? (isBankSwitchCustom || bankKeys.some((key) => key === targetKey))
+          }
+          onChange={setAreBankRowsExpanded}
         >
           {bankSlots.map(renderCard)}
         </Accordion>
       )}
       {tuningSlots.map(renderCard)}
-      {tuningSlots.length === 0 && <Text color="textSecondary">{t('adjustments.empty')}</Text>}
-      <AddAdjustmentButton />
+      {isConnected && tuningSlots.length === 0 && (
+        <Text color="textSecondary">{t('adjustments.empty')}</Text>
+      )}
+      {/* A free slot must be read from the controller first. */}
+      {isConnected ? (
+        <AddAdjustmentButton />
+      ) : (
+        <Text color="textSecondary">{t('adjustments.needsConnection')}</Text>
+      )}
     </>
   );
 }

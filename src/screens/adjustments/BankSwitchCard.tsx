@@ -11,13 +11,14 @@ import { usePageEdits } from '../../components/settings/usePageEdits';
 import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
 import { Text } from '../../components/Text';
 import { MAPPED_CELLS } from '../../domain/radio/adjustments';
-import { findBankSwitchRow, listBankBands, listBankSlots } from '../../domain/radio/bankSwitch';
+import { findBankSwitchRow, listBankBands } from '../../domain/radio/bankSwitch';
 import type { SettingKey } from '../../domain/settings/settingValues';
 import { getAuxChannelName } from '../../i18n/radioText';
 import { prepareBankSwitch } from '../../state/edits/adjustmentEdits';
 import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useOpenModel } from '../../state/useWorkspace';
-import { usePreparedEdit } from './usePreparedEdit';
+import { getBankSwitchKind } from './getBankSwitchKind';
+import { useSlotEdit } from './useSlotEdit';
 
 const MIN_BANK_COUNT = 2;
 const USUAL_BANK_COUNT = 3;
@@ -26,9 +27,9 @@ export function BankSwitchCard({ settingKeys }: { readonly settingKeys: readonly
   const { t } = useTranslation();
   const openModel = useOpenModel();
   const { isLocked } = useSettingsEditor();
-  const { isReading, canRead, applyPreparedEdit } = usePreparedEdit();
+  const { isReading, canRead, applySlotEdit } = useSlotEdit();
   const row = useEditedValues(findBankSwitchRow);
-  const hasBankRows = useEditedValues((values) => listBankSlots(values).length > 0);
+  const kind = useEditedValues(getBankSwitchKind);
   const isModified = usePageEdits(settingKeys, (edits) => edits.length > 0);
   /** The bank count being chosen; null while the sheet is closed. */
   const [bankCount, setBankCount] = useState<number | null>(null);
@@ -44,12 +45,10 @@ export function BankSwitchCard({ settingKeys }: { readonly settingKeys: readonly
         isModified={isModified}
       />
       <Text color="textSecondary">
-        {row
-          ? t('adjustments.bankSwitch.summary', {
-              channel: getAuxChannelName(row.adjust_channel),
-              lastBank: row.max,
-            })
-          : t(`adjustments.bankSwitch.${hasBankRows ? 'custom' : 'none'}`)}
+        {t(`adjustments.bankSwitch.summaries.${kind}`, {
+          channel: row ? getAuxChannelName(row.adjust_channel) : '',
+          lastBank: row?.max ?? '',
+        })}
       </Text>
       {row && (
         <AuxRangeBar label={title} auxChannel={row.adjust_channel} bands={listBankBands(row)} />
@@ -58,7 +57,7 @@ export function BankSwitchCard({ settingKeys }: { readonly settingKeys: readonly
         <Button
           variant="secondary"
           icon="gesture-tap"
-          label={t(`adjustments.bankSwitch.${hasBankRows ? 'change' : 'setUp'}`)}
+          label={t(`adjustments.bankSwitch.${kind === 'none' ? 'setUp' : 'change'}`)}
           isBusy={isReading}
           isDisabled={isLocked || !canRead}
           onPress={() => setBankCount(Math.min(row?.max ?? USUAL_BANK_COUNT, maxBankCount))}
@@ -66,13 +65,12 @@ export function BankSwitchCard({ settingKeys }: { readonly settingKeys: readonly
       )}
       {bankCount !== null && (
         <SwitchSheet
-          isVisible
           title={title}
           prompt={t('adjustments.bankSwitch.prompt')}
           initialValue={row ? { auxChannel: row.adjust_channel, position: 'low' } : undefined}
           bands={listBankBands({ ...MAPPED_CELLS, max: bankCount })}
           onConfirm={({ auxChannel }) =>
-            void applyPreparedEdit(prepareBankSwitch(openModel, { auxChannel, bankCount }))
+            void applySlotEdit(prepareBankSwitch(openModel, { auxChannel, bankCount }))
           }
           onClose={() => setBankCount(null)}
         >

@@ -6,7 +6,7 @@ import { AuxRangeBar } from '../../components/live/AuxRangeBar';
 import { SwitchSheet } from '../../components/live/SwitchSheet';
 import { TableRowCard } from '../../components/settings/TableRowCard';
 import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
-import { isPulseInRange } from '../../domain/radio/channelRange';
+import { isPulseInRange, listCoveredPositions } from '../../domain/radio/channelRange';
 import {
   ARM_MODE_ID,
   findModeProblem,
@@ -43,9 +43,12 @@ export function ModeCard({ index, row }: { readonly index: number; readonly row:
   const isLinked = row.linked_mode_id !== 0;
   const range = getModeRange(row);
   const savedRange = getModeRange(savedRow);
+  const positions = listCoveredPositions(range);
+  const position = positions.length === 1 ? positions[0] : undefined;
+  const rangeText = position ? t(`switches.positions.${position}`) : formatChannelRange(range);
   const subtitle = isLinked
     ? t('switches.follows', { name: getModeName(row.linked_mode_id, apiVersion) })
-    : `${getAuxChannelName(row.aux_channel)} · ${formatChannelRange(range)}`;
+    : `${getAuxChannelName(row.aux_channel)} · ${rangeText}`;
 
   return (
     <TableRowCard
@@ -63,17 +66,21 @@ export function ModeCard({ index, row }: { readonly index: number; readonly row:
         <AuxRangeBar
           label={name}
           auxChannel={row.aux_channel}
-          bands={[range]}
+          bands={[{ ...range, label: t('switches.on') }]}
           savedRange={isEqual(range, savedRange) ? undefined : savedRange}
         />
       )}
-      <SwitchSheet
-        isVisible={isSelectingSwitch}
-        title={name}
-        prompt={t('switches.prompt')}
-        onConfirm={(choice) => editValues(modeTable.createValues(index, getSwitchCells(choice)))}
-        onClose={() => setIsSelectingSwitch(false)}
-      />
+      {isSelectingSwitch && (
+        <SwitchSheet
+          title={name}
+          prompt={t('switches.prompt')}
+          initialValue={
+            isLinked ? undefined : { auxChannel: row.aux_channel, position: position ?? 'high' }
+          }
+          onConfirm={(choice) => editValues(modeTable.createValues(index, getSwitchCells(choice)))}
+          onClose={() => setIsSelectingSwitch(false)}
+        />
+      )}
     </TableRowCard>
   );
 }

@@ -11,6 +11,7 @@ import type { ApiVersion } from '../../domain/apiVersion';
 import {
   ARM_MODE_ID,
   createModeValues,
+  hasArmSwitch,
   isModeRowUsed,
   listModeRows,
   modeTable,
@@ -45,13 +46,13 @@ export function ModesEditor() {
     rows,
     ({ index, row }) => isModeRowUsed(row) || !isEqual(row, modeTable.getRow(savedValues, index)),
   );
-  const hasArmSwitch = rows.some(({ row }) => row.mode_id === ARM_MODE_ID && isModeRowUsed(row));
+  const isArmSwitchMissing = !useEditedValues(hasArmSwitch);
   const addArmAction = { label: t('switches.addArm'), onPress: () => setNewModeId(ARM_MODE_ID) };
 
   return (
     <>
       <RadioSignalNotice />
-      {!hasArmSwitch && (
+      {isArmSwitchMissing && (
         <Banner
           tone="warning"
           title={t('switches.noArm.title')}
@@ -81,7 +82,6 @@ export function ModesEditor() {
       />
       {newModeId !== null && freeRow && (
         <SwitchSheet
-          isVisible
           title={getModeName(newModeId, apiVersion)}
           prompt={t('switches.prompt')}
           onConfirm={(choice) => editValues(createModeValues(freeRow.index, newModeId, choice))}

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { openSettingsPage, renderConnectedApp } from '../../support/openSettingsPage';
 import { pressControl, waitForText } from '../../support/renderApp';
 import { isRequestFor, renderSettingsPage, savePage } from '../../support/settingsPageSteps';
@@ -33,4 +33,24 @@ test('scenario 13: editing over the receiver never reads the whole table, and ke
     'telemetry_sensors[13]': 99,
     crsf_telemetry_link_rate: 1000,
   });
+});
+
+test('choosing the channel of the arm switch shows a warning', async () => {
+  await renderSettingsPage('Adjustments');
+  await pressControl('Add an adjustment');
+  await pressControl('Tail firmness', 'radio');
+
+  await pressControl('Increase Channel');
+
+  expect(screen.getByText('AUX 1 already controls: Arm')).toBeOnTheScreen();
+});
+
+test('returning to the saved kind of adjustment leaves no edit', async () => {
+  await renderSettingsPage('Adjustments');
+  await pressControl('The bank switch in detail');
+
+  await pressControl('In steps', 'radio');
+  await pressControl('By knob', 'radio');
+
+  expect(screen.getByText('No changes')).toBeOnTheScreen();
 });

@@ -57,3 +57,13 @@ test('the channels are not read while another screen covers the page', async () 
 
   expect(simulator.listRequests(isRequestFor(MSP_RC))).toEqual([]);
 });
+
+test('choosing a switch again starts from the present one', async () => {
+  await renderSettingsPage('Switches');
+  await pressControl('Choose switch for Rescue');
+
+  await pressControl('Middle', 'radio');
+  await pressControl('Use this switch');
+
+  expect(screen.getByText('AUX 3 · middle position')).toBeOnTheScreen();
+});

@@ -75,14 +75,14 @@ export const switches = {
     help: 'The channel of the knob, switch or trim that changes the value.',
   },
   adjfunc_row_range1_start: {
-    label: 'Adjustment {{row}} first range from',
+    label: 'Adjustment {{row}} range start',
     term: 'adjustment range 1 start',
     help: 'For a knob, the channel value that gives the lowest setting. For steps, the start of the position that steps down.',
     lowEnd: 'Low',
     highEnd: 'High',
   },
   adjfunc_row_range1_end: {
-    label: 'Adjustment {{row}} first range to',
+    label: 'Adjustment {{row}} range end',
     term: 'adjustment range 1 end',
     help: 'For a knob, the channel value that gives the highest setting. For steps, the end of the position that steps down.',
     lowEnd: 'Low',

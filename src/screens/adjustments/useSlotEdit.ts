@@ -5,17 +5,17 @@ import { showErrorToast, showToast } from '../../components/toast';
 import type { SettingValues } from '../../domain/settings/settingValues';
 import { useWriteLock } from '../../state/useWorkspace';
 
-/** Makes edits that need a read from the controller first. */
-export function usePreparedEdit() {
+/** Edits adjustment slots, which must be read from the controller first. */
+export function useSlotEdit() {
   const { t } = useTranslation();
   const { editValues } = useSettingsEditor();
   const canRead = useWriteLock() === null;
   const [isReading, setIsReading] = useState(false);
 
-  async function applyPreparedEdit(preparation: Promise<SettingValues | null>): Promise<void> {
+  async function applySlotEdit(plannedValues: Promise<SettingValues | null>): Promise<void> {
     setIsReading(true);
     try {
-      const newValues = await preparation;
+      const newValues = await plannedValues;
       if (newValues) editValues(newValues);
       else showToast(t('adjustments.noSlot'), 'warning');
     } catch (error) {
@@ -25,5 +25,5 @@ export function usePreparedEdit() {
     }
   }
 
-  return { isReading, canRead, applyPreparedEdit };
+  return { isReading, canRead, applySlotEdit };
 }
