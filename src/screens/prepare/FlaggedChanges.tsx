@@ -1,4 +1,5 @@
-import { groupBy } from 'es-toolkit';
+import { useNavigation } from '@react-navigation/native';
+import { groupBy, uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -11,9 +12,10 @@ import type {
   PreparedChange,
   WritableChange,
 } from '../../domain/prepare/preparedChange';
+import { findSettingLocation } from '../../domain/settings/pages/settingLocation';
 import { formatAddressId, invertChange, mergeChanges } from '../../domain/settings/settingValues';
 import { describeChange, type ChangeContext } from '../../i18n/describeChange';
-import { getSettingText } from '../../i18n/settingText';
+import { getPageTitle, getSettingText } from '../../i18n/settingText';
 import { useSavedValues } from '../../state/edits/edits';
 import { discardPreparedChanges } from '../../state/edits/prepareChanges';
 import { useOpenModel } from '../../state/useWorkspace';
@@ -97,6 +99,26 @@ export function BlockedCards({ blockedChanges, allChanges }: BlockedCardsProps) 
           initialCount={1}
         />
       ))}
+      <PageLinks changes={changes.map(({ prepared }) => prepared)} />
     </Card>
+  ));
+}
+
+/** Opens each page at its first change, where the pilot can enter the values again. */
+function PageLinks({ changes }: { readonly changes: readonly PreparedChange[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const targets = changes.flatMap(({ key, bank }) => {
+    const pageId = findSettingLocation(key)?.pageId;
+    return pageId ? [{ pageId, settingKey: key, bank: bank ?? undefined }] : [];
+  });
+
+  return uniqBy(targets, ({ pageId }) => pageId).map((target) => (
+    <Button
+      key={target.pageId}
+      variant="secondary"
+      label={t('prepare.blocked.open', { page: getPageTitle(target.pageId) })}
+      onPress={() => navigation.navigate('SettingsPage', target)}
+    />
   ));
 }

@@ -8,8 +8,11 @@ import { ModelScreen } from '../../components/ModelScreen';
 import { useSaveFlow } from '../../components/settings/useSaveFlow';
 import { EmptyState } from '../../components/StateViews';
 import { Toolbar } from '../../components/Toolbar';
-import { listRequiredAddresses, planPreparedChanges } from '../../domain/prepare/preparedChange';
-import type { PreparedChange } from '../../domain/prepare/preparedChange';
+import {
+  listRequiredAddresses,
+  planPreparedChanges,
+  type PreparedChange,
+} from '../../domain/prepare/preparedChange';
 import { describeError } from '../../i18n/describeError';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSavedValues } from '../../state/edits/edits';
@@ -46,7 +49,7 @@ export function PreparedScreen({ navigation }: ScreenProps<'Prepared'>) {
         source: 'prepared',
         shouldRestart: true,
       },
-      t('prepare.written'),
+      t('prepare.saved'),
     );
     if (result) discardVerifiedChanges(openModel, result);
     closeIfEmpty();
@@ -82,8 +85,8 @@ export function PreparedScreen({ navigation }: ScreenProps<'Prepared'>) {
       {writeLock !== 'review' && (
         <Button
           isFlexible
-          label={hasConflicts ? t('prepare.writeAnyway') : t('prepare.write')}
-          trailingIcon={writeLock === null ? 'check' : 'lock'}
+          label={hasConflicts ? t('prepare.saveAnyway') : t('prepare.save')}
+          trailingIcon={writeLock === null ? undefined : 'lock'}
           isBusy={progress !== null}
           isDisabled={!canWrite}
           onPress={() => void writeChanges()}

@@ -48,7 +48,7 @@ test('confirming writes the change and ends the offer', async () => {
   const { simulator } = await prepareHeadSpeed();
   await openOffer();
 
-  await pressControl('Write');
+  await pressControl('Save');
   await waitForText('Prepared changes saved and verified');
   await advanceTime(1000);
 
@@ -97,7 +97,7 @@ test('does not write a rate value under another rates type', async () => {
   await openOffer();
 
   expect(screen.getByLabelText(/from 220 °\/s to 300 °\/s$/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Write' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
 test('keeps the change, unwritable, after a firmware version change', async () => {
@@ -107,7 +107,7 @@ test('keeps the change, unwritable, after a firmware version change', async () =
   await openOffer();
 
   expect(screen.getByText(/^Prepared for another firmware version/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Write' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
 test('keeps the change when the controller fails to store it', async () => {
@@ -115,11 +115,11 @@ test('keeps the change when the controller fails to store it', async () => {
   await openOffer();
   simulator.controller.isStoreFailing = true;
 
-  await pressControl('Write');
+  await pressControl('Save');
   await advanceTime(20_000);
 
   expect(simulator.listRequests(STORE_COMMAND)).not.toEqual([]);
-  expect(screen.getByText('Ready to write')).toBeOnTheScreen();
+  expect(screen.getByText('Ready to save')).toBeOnTheScreen();
 });
 
 test('cannot write while armed', async () => {
@@ -129,5 +129,21 @@ test('cannot write while armed', async () => {
   simulator.arm();
   await waitForText('Model armed — disarm to edit');
 
-  expect(screen.getByRole('button', { name: 'Write' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('discarding the changes of one page keeps the others', async () => {
+  await prepareHeadSpeed();
+  await openReview();
+  await pressControl('Rates');
+  await pressControl('Prepare changes');
+  await typeValue('Roll speed at full stick', '300');
+  await pressControl('Back');
+  await pressControl(/2 prepared changes/);
+
+  await pressControl('Discard Governor changes');
+  await pressControl('Discard');
+
+  expect(screen.queryByLabelText(/to 1,600 rpm$/)).not.toBeOnTheScreen();
+  expect(screen.getByLabelText(/to 300 °\/s$/)).toBeOnTheScreen();
 });
