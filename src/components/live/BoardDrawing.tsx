@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import {
@@ -5,7 +6,6 @@ import {
   type BoardAlignment,
   type Vector,
 } from '../../domain/radio/boardMounting';
-import { i18n } from '../../i18n/i18n';
 import { describeAlignment } from '../../i18n/radioText';
 import { useTheme } from '../../theme/theme';
 import { ChartLabel } from '../charts/ChartLabel';
@@ -34,6 +34,7 @@ function projectPlane(xAxis: Vector, yAxis: Vector) {
 
 /** The flight controller as it sits in the frame. Its underside is grey, with the arrow dashed. */
 export function BoardDrawing({ alignment }: { readonly alignment: BoardAlignment }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { arrow, left } = computeBoardAxes(alignment);
   const frame = projectPlane([1, 0, 0], [0, 1, 0]);
@@ -66,8 +67,8 @@ export function BoardDrawing({ alignment }: { readonly alignment: BoardAlignment
             />
           )}
         </G>
-        <ChartLabel x={122} y={-50} anchor="middle">
-          {i18n.t('radio.mounting.nose')}
+        <ChartLabel x={122} y={-50} variant="bodyStrong">
+          {t('radio.mounting.nose')}
         </ChartLabel>
       </Svg>
     </View>

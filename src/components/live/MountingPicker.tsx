@@ -7,6 +7,7 @@ import {
   type BoardAlignment,
   type Direction,
 } from '../../domain/radio/boardMounting';
+import { useIsCompact } from '../../theme/useIsCompact';
 import { SelectField } from '../settings/SelectField';
 import { Row, Stack } from '../Stack';
 
@@ -19,6 +20,8 @@ interface MountingPickerProps {
 /** Sets the three alignment angles from where the board's arrow and top point. */
 export function MountingPicker({ alignment, isDisabled, onChange }: MountingPickerProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const Layout = isCompact ? Stack : Row;
   const mounting = findMounting(alignment);
   const arrow = mounting?.arrow ?? 'forward';
   const createOption = (direction: Direction) => ({
@@ -34,8 +37,8 @@ export function MountingPicker({ alignment, isDisabled, onChange }: MountingPick
   }
 
   return (
-    <Row align="flex-end">
-      <Stack isFlexible>
+    <Layout>
+      <Stack isFlexible={!isCompact}>
         <SelectField
           label={t('radio.mounting.arrow')}
           options={DIRECTIONS.map(createOption)}
@@ -45,7 +48,7 @@ export function MountingPicker({ alignment, isDisabled, onChange }: MountingPick
           onChange={(newArrow) => selectMounting(newArrow, mounting?.top)}
         />
       </Stack>
-      <Stack isFlexible>
+      <Stack isFlexible={!isCompact}>
         <SelectField
           label={t('radio.mounting.top')}
           options={listTopDirections(arrow).map(createOption)}
@@ -55,6 +58,6 @@ export function MountingPicker({ alignment, isDisabled, onChange }: MountingPick
           onChange={(top) => selectMounting(arrow, top)}
         />
       </Stack>
-    </Row>
+    </Layout>
   );
 }

@@ -1,7 +1,8 @@
 export const liveStatus = {
   title: 'Live status',
   tile: 'Why won’t it arm?',
-  arming: 'Why won’t it arm?',
+  arming: 'Arming',
+  sensors: 'Sensors',
   armed: 'The model is armed',
   armingUnknown: 'Waiting for the flight controller',
   channels: 'Channels',

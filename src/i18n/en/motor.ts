@@ -11,16 +11,15 @@ export const motor = {
   },
   swapped: 'The first gear is larger than the second. Check that the counts are not swapped.',
   twoStage: {
-    open: 'Two stages',
+    open: 'Enter two stages',
     openLabel: '{{rotor}}: enter two stages',
     title: 'Two-stage gearing',
-    description:
-      'Count the teeth of both pairs. The two small gears multiply, and so do the two large ones.',
+    description: 'Count the teeth of each gear.',
     fields: {
-      firstSmall: 'First stage, small gear',
-      firstLarge: 'First stage, large gear',
-      secondSmall: 'Second stage, small gear',
-      secondLarge: 'Second stage, large gear',
+      firstSmall: 'Small gear, stage 1',
+      firstLarge: 'Large gear, stage 1',
+      secondSmall: 'Small gear, stage 2',
+      secondLarge: 'Large gear, stage 2',
     },
     invalid: 'Enter a whole number from 1 to {{max}}.',
     submit: 'Use these gears',

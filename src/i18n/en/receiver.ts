@@ -15,15 +15,18 @@ export const receiver = {
     },
   },
   throttle: {
-    check: 'With throttle hold on, the marker must be left of the band.',
-    band: '0 → 100%',
-    automatic: 'Follow the stick travel (automatic)',
-    ends: 'No throttle at {{minUs}} µs, full throttle at {{maxUs}} µs',
+    check: 'Throttle hold must be left of the band.',
+    band: '{{minUs}} → {{maxUs}} µs',
+    automatic: {
+      label: 'Automatic throttle range',
+      term: 'RC min and max throttle',
+      help: 'Works out the channel values for no throttle and for full throttle from the stick travel. Switch it off to enter them yourself.',
+    },
   },
   failsafe: {
     description:
       'Where each channel goes 0.3 s after the signal is lost. The model stays armed. To check, save and switch the transmitter off: the bars show the result.',
-    aux: 'Switch channels',
+    aux: 'Switches on signal loss',
     modes: {
       automatic: { label: 'Automatic', description: 'Centres a stick and cuts the throttle' },
       hold: { label: 'Hold last', description: 'Stays where it was when the signal went' },

@@ -37,7 +37,7 @@ export function PackCard() {
 
   const { cellCount, capacityMah, cellVoltages } = pack;
   const summaries = [
-    cellCount > 0 ? t('battery.cellCount', { count: cellCount }) : t('battery.detectedCells'),
+    cellCount > 0 && t('battery.cellCount', { count: cellCount }),
     capacityMah > 0 && t('battery.capacity', { capacity: formatQuantity(capacityMah) }),
   ];
 

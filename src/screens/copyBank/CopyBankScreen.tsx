@@ -1,5 +1,3 @@
-import { xor } from 'es-toolkit';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -11,50 +9,13 @@ import { ChangeList } from '../../components/settings/ChangeList';
 import { MissingValues } from '../../components/settings/PageNotices';
 import { usePageEdits } from '../../components/settings/usePageEdits';
 import { useSaveFlow } from '../../components/settings/useSaveFlow';
-import { EmptyState } from '../../components/StateViews';
 import { Toolbar } from '../../components/Toolbar';
-import { listBankDefs, listPageIds, planBankCopy } from '../../domain/settings/copyBank';
-import type { PageId } from '../../domain/settings/settingDef';
 import { getPageTitle } from '../../i18n/settingText';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSavedValues } from '../../state/edits/edits';
 import { isFullyVerified } from '../../state/edits/saveFlow';
-import { useValuesRefresh } from '../../state/controller/useValuesRefresh';
 import { useActiveBank, useOpenModel, useWriteLock } from '../../state/useWorkspace';
-
-/** Holds the pilot's choices, reads both banks and plans the copy. */
-function useBankCopy({ pageId, bank }: ScreenProps<'CopyBank'>['route']['params']) {
-  const { model } = useOpenModel();
-  const values = useSavedValues();
-  const [sourceBank, setSourceBank] = useState(bank);
-  const [targetBank, setTargetBank] = useState<number | null>(null);
-  const [includedPageIds, setIncludedPageIds] = useState([pageId]);
-
-  const defs = listBankDefs(model.apiVersion, pageId);
-  const includedDefs = defs.filter((def) => includedPageIds.includes(def.page));
-  const banks = targetBank === null ? [] : [sourceBank, targetBank];
-  const refresh = useValuesRefresh(
-    banks.flatMap((readBank) => defs.map(({ key }) => ({ key, bank: readBank }))),
-  );
-  const isReady = targetBank !== null && refresh.status === 'confirmed';
-
-  return {
-    bankKind: defs[0]?.bankKind ?? 'pid',
-    pageIds: listPageIds(defs),
-    includedPageIds,
-    includedKeys: includedDefs.map(({ key }) => key),
-    sourceBank,
-    targetBank,
-    refresh,
-    changes: isReady ? planBankCopy(values, includedDefs, { sourceBank, targetBank }) : [],
-    setSourceBank,
-    setTargetBank,
-    togglePage: (toggledPageId: PageId) =>
-      setIncludedPageIds(xor(includedPageIds, [toggledPageId])),
-  };
-}
-
-type BankCopy = ReturnType<typeof useBankCopy>;
+import { useBankCopy, type BankCopy } from './useBankCopy';
 
 export function CopyBankScreen({ navigation, route }: ScreenProps<'CopyBank'>) {
   const { t } = useTranslation();
@@ -95,13 +56,12 @@ export function CopyBankScreen({ navigation, route }: ScreenProps<'CopyBank'>) {
   );
 }
 
-function CopyChoices({
-  copy,
-  isDisabled,
-}: {
+interface CopyChoicesProps {
   readonly copy: BankCopy;
   readonly isDisabled: boolean;
-}) {
+}
+
+function CopyChoices({ copy, isDisabled }: CopyChoicesProps) {
   const { t } = useTranslation();
   const bankCount = useOpenModel().model.bankCounts[copy.bankKind];
   const selectorProps = { bankCount, activeBank: useActiveBank(copy.bankKind), isDisabled };
@@ -152,7 +112,7 @@ function CopyPreview({ copy }: { readonly copy: BankCopy }) {
 
   if (targetBank === null || targetBank === sourceBank) {
     return (
-      <EmptyState
+      <Banner
         icon="content-copy"
         title={t('copyBank.chooseTarget')}
         message={t('copyBank.chooseTargetMessage')}
@@ -166,15 +126,15 @@ function CopyPreview({ copy }: { readonly copy: BankCopy }) {
     <>
       {hasSourceEdits && <Banner message={t('copyBank.unsavedEdits', bankNumbers)} />}
       {changes.length === 0 ? (
-        <EmptyState
+        <Banner
           icon="equal"
-          color="success"
+          tone="success"
           title={t('copyBank.noDifferences')}
           message={t('copyBank.noDifferencesMessage', bankNumbers)}
         />
       ) : (
         <Section title={t('copyBank.preview', bankNumbers)}>
-          <ChangeList changes={changes} apiVersion={apiVersion} values={values} />
+          <ChangeList isBankHidden changes={changes} apiVersion={apiVersion} values={values} />
         </Section>
       )}
     </>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { ArmingBlockers } from '../../components/live/ArmingBlockers';
 import { Section } from '../../components/Section';
-import { ARM_MODE_ID, isModeRowUsed, listModeRows, modeTable } from '../../domain/radio/modeRanges';
+import { hasArmSwitch, modeTable } from '../../domain/radio/modeRanges';
 import type { ArmingDisableFlag } from '../../domain/settings/identifiers/armingDisableFlags';
 import type { PageId } from '../../domain/settings/settingDef';
 import { useSavedValues } from '../../state/edits/edits';
@@ -34,10 +34,8 @@ const MODE_ADDRESSES = [{ key: modeTable.getKey(0, 'mode_id'), bank: null }];
 /** The controller has no flag for this. */
 function useIsArmSwitchMissing(): boolean {
   const { status } = useValuesRefresh(MODE_ADDRESSES);
-  const hasArmSwitch = listModeRows(useSavedValues()).some(
-    ({ row }) => row.mode_id === ARM_MODE_ID && isModeRowUsed(row),
-  );
-  return status === 'confirmed' && !hasArmSwitch;
+  const values = useSavedValues();
+  return status === 'confirmed' && !hasArmSwitch(values);
 }
 
 export function ArmingSection() {

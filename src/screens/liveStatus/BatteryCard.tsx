@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { liveStatusSource } from '../../state/controller/liveData';
 import { useLiveData } from '../../state/controller/useLiveData';
+import { useIsCompact } from '../../theme/useIsCompact';
 
 const APPEARANCES = {
   ok: { icon: 'battery-high', color: 'success' },
@@ -18,6 +19,7 @@ const APPEARANCES = {
 
 export function BatteryCard() {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const battery = useLiveData(liveStatusSource).value?.battery;
   const pack = battery?.state === 'absent' ? undefined : battery;
   const cellVolts = pack && pack.cellCount > 0 ? pack.voltageVolts / pack.cellCount : undefined;
@@ -46,7 +48,7 @@ export function BatteryCard() {
       </Row>
       <Row justify="space-between" isWrapping>
         {readings.map(({ id, value, unit }) => (
-          <View key={id} accessible>
+          <View key={id} accessible style={isCompact && styles.halfWidth}>
             <Text variant="value">{value ? `${value} ${unit}` : t('radio.noValue')}</Text>
             <Text variant="caption" color="textSecondary">
               {t(`liveStatus.battery.readings.${id}`)}
@@ -57,3 +59,5 @@ export function BatteryCard() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ halfWidth: { width: '48%' } });

@@ -24,9 +24,11 @@ export function LiveStatusScreen() {
     <ModelScreen title={t('liveStatus.title')}>
       {session ? (
         <>
-          <AttitudeCard />
-          <BatteryCard />
           <ArmingSection />
+          <Section title={t('liveStatus.sensors')}>
+            <BatteryCard />
+            <AttitudeCard />
+          </Section>
           <ChannelsSection />
         </>
       ) : (

@@ -1,15 +1,16 @@
+import { useIsTransmitterOff } from '../../components/live/useIsTransmitterOff';
 import {
   listArmingDisableFlags,
   type ArmingDisableFlag,
 } from '../../domain/settings/identifiers/armingDisableFlags';
 import { liveStatusSource } from '../../state/controller/liveData';
 import { useLiveSelection } from '../../state/controller/useLiveData';
-import { useOpenModel, useSessionState } from '../../state/useWorkspace';
+import { useOpenModel } from '../../state/useWorkspace';
 
 /** Returns what blocks arming now, or null without a live reading. */
 export function useArmingFlags(): ArmingDisableFlag[] | null {
   const { apiVersion } = useOpenModel().model;
-  const isTransmitterOff = useSessionState((state) => state?.device.transmitter === 'off');
+  const isTransmitterOff = useIsTransmitterOff();
   const mask = useLiveSelection(
     liveStatusSource,
     ({ value }) => value?.status.armingDisableFlags ?? null,

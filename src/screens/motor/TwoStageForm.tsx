@@ -1,14 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 
-const GEARS = ['firstSmall', 'firstLarge', 'secondSmall', 'secondLarge'] as const;
+const STAGES = [
+  ['firstSmall', 'firstLarge'],
+  ['secondSmall', 'secondLarge'],
+] as const;
 /** The product of two tooth counts must fit the firmware's 16 bits. */
 const MAX_TOOTH_COUNT = 255;
 
-type Gear = (typeof GEARS)[number];
+type Gear = (typeof STAGES)[number][number];
 
 function parseToothCount(text = ''): number | null {
   const toothCount = /^\d+$/.test(text.trim()) ? Number(text) : 0;
@@ -32,15 +36,20 @@ export function TwoStageForm({ onSubmit }: TwoStageFormProps) {
   return (
     <>
       <Text color="textSecondary">{t('motor.twoStage.description')}</Text>
-      {GEARS.map((gear) => (
-        <TextField
-          key={gear}
-          label={t(`motor.twoStage.fields.${gear}`)}
-          keyboardType="number-pad"
-          value={texts[gear] ?? ''}
-          error={texts[gear] && getToothCount(gear) === 0 ? invalidText : undefined}
-          onChangeText={(text) => setTexts({ ...texts, [gear]: text })}
-        />
+      {STAGES.map((gears) => (
+        <Row key={gears[0]} align="flex-start">
+          {gears.map((gear) => (
+            <Stack key={gear} isFlexible>
+              <TextField
+                label={t(`motor.twoStage.fields.${gear}`)}
+                keyboardType="number-pad"
+                value={texts[gear] ?? ''}
+                error={texts[gear] && getToothCount(gear) === 0 ? invalidText : undefined}
+                onChangeText={(text) => setTexts({ ...texts, [gear]: text })}
+              />
+            </Stack>
+          ))}
+        </Row>
       ))}
       {isComplete && (
         <Text aria-live="polite" variant="bodyStrong" align="center">

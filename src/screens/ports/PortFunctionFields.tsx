@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Choice } from '../../components/ChoiceList';
 import { SelectField } from '../../components/settings/SelectField';
 import type { Setting } from '../../components/settings/useSetting';
+import { Text } from '../../components/Text';
 import { splitFunctionMask } from '../../domain/radio/portEdits';
 import { listSerialFunctions } from '../../domain/settings/identifiers/serialPorts';
 import { PORT_PROBLEM_KEYS } from '../../domain/settings/portRules';
@@ -51,23 +52,33 @@ export function PortFunctionFields({ portId, setting }: PortFunctionFieldsProps)
   // The refusals depend on the edits of the other ports, so those must cause a render.
   useEditedValues((values) => pick(values, PORT_PROBLEM_KEYS));
   const firstOptions = listOptions(NO_FUNCTION);
-  const secondOptions = listOptions(firstFunction);
+  const secondOptions = listOptions(firstFunction).filter(
+    ({ value, description }) => description === undefined || value === secondFunction,
+  );
   const canShare =
-    firstFunction !== NO_FUNCTION &&
-    secondOptions.some(({ value, description }) => value !== NO_FUNCTION && !description);
+    firstFunction !== NO_FUNCTION && secondOptions.some(({ value }) => value !== NO_FUNCTION);
+  const isFixed = firstOptions.every(
+    ({ value, description }) => value === firstFunction || description !== undefined,
+  );
 
   return (
     <>
-      <SelectField
-        isLabelHidden
-        label={t('ports.function', { port: getPortName(portId) })}
-        options={firstOptions}
-        value={firstFunction}
-        oldValueText={setting.edit && formatSettingValue(setting.def, setting.savedValue)}
-        placeholder={setting.valueText}
-        isDisabled={setting.isLocked}
-        onChange={(value) => value !== firstFunction && setting.setValue(value)}
-      />
+      {isFixed ? (
+        <Text variant="button">
+          {functions.find(({ value }) => value === firstFunction)?.label}
+        </Text>
+      ) : (
+        <SelectField
+          isLabelHidden
+          label={t('ports.function', { port: getPortName(portId) })}
+          options={firstOptions}
+          value={firstFunction}
+          oldValueText={setting.edit && formatSettingValue(setting.def, setting.savedValue)}
+          placeholder={setting.valueText}
+          isDisabled={setting.isLocked}
+          onChange={(value) => value !== firstFunction && setting.setValue(value)}
+        />
+      )}
       {(canShare || secondFunction !== NO_FUNCTION) && (
         <SelectField
           label={t('ports.sharedWith', { port: getPortName(portId) })}

@@ -56,6 +56,17 @@ export function ConversionSheet({ profiles, targetType, onClose }: ConversionShe
       title={t('ratesPage.conversion.title', { type: getOptionText('ratesType', targetType) })}
       subtitle={t('ratesPage.conversion.subtitle')}
       onClose={onClose}
+      footer={
+        <>
+          <Button isFlexible variant="secondary" label={t('common.cancel')} onPress={onClose} />
+          <Button
+            isFlexible
+            label={t('ratesPage.conversion.confirm')}
+            isDisabled={isLocked}
+            onPress={confirmConversion}
+          />
+        </>
+      }
     >
       {isPoorMatch && <Banner tone="warning" message={t('ratesPage.conversion.poorMatch')} />}
       <Card>
@@ -77,15 +88,6 @@ export function ConversionSheet({ profiles, targetType, onClose }: ConversionShe
           <AxisDifference key={axis} axis={axis} source={edited} converted={converted} />
         ))}
       </Card>
-      <Row isWrapping>
-        <Button isFlexible variant="secondary" label={t('common.cancel')} onPress={onClose} />
-        <Button
-          isFlexible
-          label={t('ratesPage.conversion.confirm')}
-          isDisabled={isLocked}
-          onPress={confirmConversion}
-        />
-      </Row>
     </Sheet>
   );
 }

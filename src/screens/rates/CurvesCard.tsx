@@ -7,6 +7,7 @@ import { RatesChart } from '../../components/charts/RatesChart';
 import { Dot } from '../../components/Dot';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { useIsTransmitterOff } from '../../components/live/useIsTransmitterOff';
 import { useLivePolling } from '../../components/live/useLivePolling';
 import { PickerSheet } from '../../components/settings/PickerSheet';
 import { SettingAnchor } from '../../components/settings/SettingAnchor';
@@ -20,7 +21,6 @@ import { mapAxes, RATES_TYPE_KEY, type RatesType } from '../../domain/rates/rate
 import { getOptionText } from '../../i18n/optionText';
 import { formatAxisOutput } from '../../i18n/rateText';
 import { radioInputSource } from '../../state/controller/liveData';
-import { useSessionState } from '../../state/useWorkspace';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { ConversionSheet } from './ConversionSheet';
 import { RatesHelpSheet } from './RatesHelpSheet';
@@ -71,7 +71,7 @@ export function CurvesCard() {
 function LiveChart({ profiles: { saved, edited } }: ProfilesProps) {
   // The page's own read goes first, and a transmitter that is off has no sticks to show.
   const isUnconfirmed = use(UnconfirmedValuesContext);
-  const isTransmitterOff = useSessionState((state) => state?.device.transmitter === 'off');
+  const isTransmitterOff = useIsTransmitterOff();
   useLivePolling(radioInputSource, !isUnconfirmed && !isTransmitterOff);
 
   return (

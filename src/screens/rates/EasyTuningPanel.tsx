@@ -1,11 +1,11 @@
 import { isEqual } from 'es-toolkit';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useSettingsPage } from '../../components/settings/settingsPageContext';
 import { Stack } from '../../components/Stack';
-import { EmptyState } from '../../components/StateViews';
 import { useLatestCallback } from '../../components/useLatestCallback';
 import { convertRates } from '../../domain/rates/convertRates';
 import {
@@ -131,9 +131,11 @@ function ConversionOffer({ profiles }: ProfilesProps) {
 
   return (
     <>
-      <EmptyState
+      <Banner
         icon="tune-variant"
-        title={t('ratesPage.easy.unsupported')}
+        title={t('ratesPage.easy.unsupported', {
+          type: getOptionText('ratesType', profiles.edited.type),
+        })}
         message={t('ratesPage.easy.unsupportedMessage')}
         action={profiles.isLocked ? undefined : convertAction}
       />

@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { RangeBar } from '../../components/live/RangeBar';
 import { GroupRows, type GroupEditorProps } from '../../components/settings/SettingGroups';
+import { SettingHeading } from '../../components/settings/SettingHeading';
 import { useSettingsEditor } from '../../components/settings/useSettingsEditor';
-import { SwitchRow } from '../../components/SwitchRow';
+import { Switch } from '../../components/Switch';
 import { isApiVersionAtLeast } from '../../domain/apiVersion';
 import { convertPulseToStep } from '../../domain/radio/channelRange';
 import { AUTOMATIC_THROTTLE_END, getThrottleRange } from '../../domain/radio/throttleRange';
 import { THROTTLE_CHANNEL } from '../../domain/settings/identifiers/channels';
+import { useSavedValues } from '../../state/edits/edits';
 import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useChannelPulse } from '../../state/controller/useLiveData';
 import { useOpenModel } from '../../state/useWorkspace';
@@ -17,28 +19,39 @@ export function ThrottleRangeEditor({ group }: GroupEditorProps) {
   const { apiVersion } = useOpenModel().model;
   const { editValues, isLocked } = useSettingsEditor();
   const throttleRange = useEditedValues(getThrottleRange);
+  const savedRange = getThrottleRange(useSavedValues());
   if (!throttleRange) return <GroupRows group={group} />;
   const { minUs, maxUs, isAutomatic } = throttleRange;
 
+  const text = t('receiver.throttle.automatic', { returnObjects: true });
+
   function setAutomatic(isOn: boolean) {
+    const manualRange = savedRange?.isAutomatic === false ? savedRange : { minUs, maxUs };
     editValues({
-      rc_min_throttle: isOn ? AUTOMATIC_THROTTLE_END : minUs,
-      rc_max_throttle: isOn ? AUTOMATIC_THROTTLE_END : maxUs,
+      rc_min_throttle: isOn ? AUTOMATIC_THROTTLE_END : manualRange.minUs,
+      rc_max_throttle: isOn ? AUTOMATIC_THROTTLE_END : manualRange.maxUs,
     });
   }
 
   return (
     <>
-      <ThrottleBar minUs={minUs} maxUs={maxUs} />
-      {isApiVersionAtLeast(apiVersion, '12.9') && (
-        <SwitchRow
-          title={t('receiver.throttle.automatic')}
-          subtitle={t('receiver.throttle.ends', { minUs, maxUs })}
-          isOn={isAutomatic}
-          isDisabled={isLocked}
-          onChange={setAutomatic}
-        />
-      )}
+      <Card>
+        {isApiVersionAtLeast(apiVersion, '12.9') && (
+          <SettingHeading
+            {...text}
+            isModified={isAutomatic !== savedRange?.isAutomatic}
+            accessory={
+              <Switch
+                label={text.label}
+                isOn={isAutomatic}
+                isDisabled={isLocked}
+                onChange={setAutomatic}
+              />
+            }
+          />
+        )}
+        <ThrottleBar minUs={minUs} maxUs={maxUs} />
+      </Card>
       {!isAutomatic && <GroupRows group={group} />}
     </>
   );
@@ -48,13 +61,11 @@ function ThrottleBar({ minUs, maxUs }: { readonly minUs: number; readonly maxUs:
   const { t } = useTranslation();
   const range = { start: convertPulseToStep(minUs), end: convertPulseToStep(maxUs) };
   return (
-    <Card>
-      <RangeBar
-        isLabelShown
-        label={t('receiver.throttle.check')}
-        bands={[{ ...range, label: t('receiver.throttle.band') }]}
-        pulseUs={useChannelPulse(THROTTLE_CHANNEL)}
-      />
-    </Card>
+    <RangeBar
+      isLabelShown
+      label={t('receiver.throttle.check')}
+      bands={[{ ...range, label: t('receiver.throttle.band', { minUs, maxUs }) }]}
+      pulseUs={useChannelPulse(THROTTLE_CHANNEL)}
+    />
   );
 }

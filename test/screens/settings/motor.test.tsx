@@ -7,10 +7,10 @@ test.each(['12.8', '12.9'])(
   async (apiVersion) => {
     const { simulator } = await renderSettingsPage('Motor & gearing', { apiVersion });
     await pressControl('Main rotor: enter two stages');
-    fireEvent.changeText(screen.getByLabelText('First stage, small gear'), '21');
-    fireEvent.changeText(screen.getByLabelText('First stage, large gear'), '56');
-    fireEvent.changeText(screen.getByLabelText('Second stage, small gear'), '18');
-    fireEvent.changeText(screen.getByLabelText('Second stage, large gear'), '68');
+    fireEvent.changeText(screen.getByLabelText('Small gear, stage 1'), '21');
+    fireEvent.changeText(screen.getByLabelText('Large gear, stage 1'), '56');
+    fireEvent.changeText(screen.getByLabelText('Small gear, stage 2'), '18');
+    fireEvent.changeText(screen.getByLabelText('Large gear, stage 2'), '68');
     await pressControl('Use these gears');
 
     await savePage();

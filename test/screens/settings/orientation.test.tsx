@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { pressControl } from '../../support/renderApp';
 import { renderSettingsPage } from '../../support/settingsPageSteps';
 
-test('Board orientation turns a direction into the angles', async () => {
+test('the picker turns a direction into the angles', async () => {
   await renderSettingsPage('Orientation');
 
   await pressControl('Arrow points');

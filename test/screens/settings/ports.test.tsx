@@ -18,3 +18,10 @@ test('a second receiver port is refused with the reason when it is chosen', asyn
   expect(screen.getByText(/^A second receiver port could take over/)).toBeOnTheScreen();
   expect(screen.getByText('No changes')).toBeOnTheScreen();
 });
+
+test('USB offers no choice of its function', async () => {
+  await renderSettingsPage('Ports');
+
+  expect(screen.getByText('Configurator link (MSP)')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'USB function' })).toBeNull();
+});

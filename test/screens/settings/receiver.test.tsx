@@ -20,3 +20,13 @@ test('holding the throttle on signal loss shows a warning', async () => {
 
   expect(screen.getByText(/^The motor would keep running/)).toBeOnTheScreen();
 });
+
+test('switching the automatic throttle range on and off again leaves no edit', async () => {
+  const values = { rc_min_throttle: 1100, rc_max_throttle: 1900 };
+  await renderSettingsPage('Receiver', { values });
+
+  await pressControl('Automatic throttle range', 'switch');
+  await pressControl('Automatic throttle range', 'switch');
+
+  expect(screen.getByText('No changes')).toBeOnTheScreen();
+});

@@ -68,26 +68,26 @@ export const TRAVEL_GROUPS = [
   {
     id: 'collectiveTravel',
     rows: [
-      { key: 'mixer_input.SC.max', sliderRange: [500, 1500] },
-      { key: 'mixer_input.SC.min', sliderRange: [-1500, -500] },
-      { key: 'swash_pitch_limit', sliderRange: [0, 2500] },
+      { key: 'mixer_input.SC.max', sliderRange: [500, 1500], stepperStep: 8 },
+      { key: 'mixer_input.SC.min', sliderRange: [-1500, -500], stepperStep: 8 },
+      { key: 'swash_pitch_limit', sliderRange: [0, 2500], stepperStep: 8 },
     ],
   },
   {
     id: 'cyclicTravel',
     rows: [
-      { key: 'mixer_input.SR.max', sliderRange: [500, 1500] },
-      { key: 'mixer_input.SR.min', sliderRange: [-1500, -500] },
-      { key: 'mixer_input.SP.max', sliderRange: [500, 1500] },
-      { key: 'mixer_input.SP.min', sliderRange: [-1500, -500] },
+      { key: 'mixer_input.SR.max', sliderRange: [500, 1500], stepperStep: 8 },
+      { key: 'mixer_input.SR.min', sliderRange: [-1500, -500], stepperStep: 8 },
+      { key: 'mixer_input.SP.max', sliderRange: [500, 1500], stepperStep: 8 },
+      { key: 'mixer_input.SP.min', sliderRange: [-1500, -500], stepperStep: 8 },
       { key: 'swash_ring', sliderRange: [0, 100] },
     ],
   },
   {
     id: 'tailTravel',
     rows: [
-      { key: 'mixer_input.SY.max', sliderRange: [0, 2000] },
-      { key: 'mixer_input.SY.min', sliderRange: [-2000, 0] },
+      { key: 'mixer_input.SY.max', sliderRange: [0, 2000], stepperStep: 8 },
+      { key: 'mixer_input.SY.min', sliderRange: [-2000, 0], stepperStep: 8 },
       { key: 'tail_motor_idle', sliderRange: [0, 150] },
     ],
   },

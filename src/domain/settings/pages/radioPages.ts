@@ -62,10 +62,6 @@ export const PORTS_GROUPS = [
 
 export const RECEIVER_GROUPS = [
   {
-    id: 'receiverProtocol',
-    rows: [{ key: 'feature.RX_SERIAL' }, { key: 'serialrx_provider' }],
-  },
-  {
     id: 'channelMap',
     rows: [
       { key: 'map.A' },
@@ -79,13 +75,9 @@ export const RECEIVER_GROUPS = [
     ],
   },
   {
-    id: 'stickRange',
-    rows: [
-      { key: 'rc_center', sliderRange: [1450, 1550] },
-      { key: 'rc_deflection', sliderRange: [350, 600] },
-      { key: 'deadband', sliderRange: [0, 30] },
-      { key: 'yaw_deadband', sliderRange: [0, 30] },
-    ],
+    id: 'channelFailsafe',
+    isTable: true,
+    rows: [{ key: 'rxfail.*.mode' }, { key: 'rxfail.*.value', sliderRange: [875, 2125] }],
   },
   {
     id: 'throttleRange',
@@ -96,9 +88,13 @@ export const RECEIVER_GROUPS = [
     ],
   },
   {
-    id: 'channelFailsafe',
-    isTable: true,
-    rows: [{ key: 'rxfail.*.mode' }, { key: 'rxfail.*.value', sliderRange: [875, 2125] }],
+    id: 'stickRange',
+    rows: [
+      { key: 'rc_center', sliderRange: [1450, 1550] },
+      { key: 'rc_deflection', sliderRange: [350, 600] },
+      { key: 'deadband', sliderRange: [0, 30] },
+      { key: 'yaw_deadband', sliderRange: [0, 30] },
+    ],
   },
   {
     id: 'validChannelRange',
@@ -107,6 +103,11 @@ export const RECEIVER_GROUPS = [
       { key: 'rx_pulse_min', sliderRange: [750, 1000] },
       { key: 'rx_pulse_max', sliderRange: [2000, 2250] },
     ],
+  },
+  {
+    id: 'receiverProtocol',
+    isCollapsed: true,
+    rows: [{ key: 'feature.RX_SERIAL' }, { key: 'serialrx_provider' }],
   },
   {
     id: 'receiverWiring',

@@ -2,6 +2,13 @@ import type { GroupLayout } from './groupLayout';
 
 export const BATTERY_GROUPS = [
   {
+    id: 'batteryPack',
+    rows: [
+      { key: 'bat_capacity', sliderRange: [0, 8000], stepperStep: 50 },
+      { key: 'battery_cell_count' },
+    ],
+  },
+  {
     id: 'batteryProfiles',
     isTable: true,
     rows: [
@@ -12,13 +19,6 @@ export const BATTERY_GROUPS = [
       { key: 'vbat_min_cell_voltage[*]', sliderRange: [280, 370] },
       { key: 'vbat_full_cell_voltage[*]', sliderRange: [380, 440] },
       { key: 'vbat_max_cell_voltage[*]', sliderRange: [400, 450] },
-    ],
-  },
-  {
-    id: 'batteryPack',
-    rows: [
-      { key: 'bat_capacity', sliderRange: [0, 8000], stepperStep: 50 },
-      { key: 'battery_cell_count' },
     ],
   },
   {

@@ -56,10 +56,11 @@ export const failsafe = {
   rxfail_row_mode: {
     label: '{{row}} on signal loss',
     term: 'channel fallback mode',
+    alias: 'failsafe',
     help: 'What this channel does 0.3 s after the signal goes. Automatic centres a stick and cuts the throttle. Never hold the throttle, as the motor would keep running.',
   },
   rxfail_row_value: {
-    label: '{{row}} signal-loss position',
+    label: '{{row}} failsafe position',
     term: 'channel fallback value',
     help: 'Where this channel goes when it is set to a fixed position. A rescue channel can be sent to its on position; a throttle value must stop the motor.',
     lowEnd: 'Low',

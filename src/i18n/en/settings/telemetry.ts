@@ -2,7 +2,7 @@ import type { SettingTexts } from './settingTexts';
 
 export const telemetry = {
   feature_TELEMETRY: {
-    label: 'Send readings to the radio',
+    label: 'Send readings to the transmitter',
     term: 'telemetry',
     help: 'Sends voltage, head speed and other readings back through the receiver. The radio’s setup scripts use the same path, and so does Swashlink when it connects through the receiver.',
   },
