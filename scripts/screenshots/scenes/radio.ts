@@ -42,17 +42,23 @@ export const scenes: Scene[] = [
     async (page) => {
       await openLivePage(page, 'Switches');
       await pressButton(page, 'Choose switch for Rescue');
-      await pressButton(page, 'Increase Channel');
+      await pressButton(page, 'Decrease Channel');
+      await pressButton(page, 'Decrease Channel');
     },
     false,
   ),
-  defineScene('adjustments', async (page) => {
+  defineScene('adjustments', async (page, captureState) => {
     await openLivePage(page, 'Adjustments');
+    await captureState('radio-adjustments-empty');
     await pressButton(page, 'Add an adjustment');
+    await captureState('radio-adjustments-functions');
     await pressControl(page, 'radio', 'Rotor speed at full throttle');
     await pressButton(page, 'Increase Channel');
     await pressButton(page, 'Use this switch');
-    await waitForText(page, 'Follows a knob');
+    await waitForText(page, 'By knob');
+    await captureState('radio-adjustments-knob');
+    await pressControl(page, 'radio', 'In steps');
+    await pressButton(page, /^Fine-tune Rotor speed/);
   }),
   defineScene(
     'adjustments-bank-switch',
@@ -66,6 +72,8 @@ export const scenes: Scene[] = [
     await openLivePage(page, 'Receiver');
     await pressButton(page, 'Throttle on signal loss');
     await pressControl(page, 'radio', 'Hold last');
+    await pressButton(page, 'Collective on signal loss');
+    await pressControl(page, 'radio', 'Set position');
   }),
   defineScene('telemetry', async (page) => {
     await openWithTransmitter(page, 'Telemetry');
@@ -91,7 +99,8 @@ export const scenes: Scene[] = [
     'ports-refusal',
     async (page) => {
       await openWithTransmitter(page, 'Ports');
-      await pressButton(page, 'USB function');
+      await pressButton(page, 'UART 3 function');
+      await page.getByText('A second receiver port').scrollIntoViewIfNeeded();
     },
     false,
   ),
@@ -120,7 +129,10 @@ export const scenes: Scene[] = [
     await pressButton(page, 'Top faces');
     await pressControl(page, 'radio', 'Down');
   }),
-  defineScene('live-status', (page) => openLivePage(page, 'Live status')),
+  defineScene('live-status', async (page) => {
+    await openLivePage(page, 'Live status');
+    await waitForText(page, 'Nothing is blocking arming');
+  }),
   defineScene('live-status-blocked', async (page) => {
     await startDemo(page);
     await pressDemoControl(page, 'switch', 'Empty controller');

@@ -9,19 +9,11 @@ import {
   waitForText,
 } from '../../../e2e/support/actions';
 import type { Scene } from '../scene';
-
-async function openPage(page: Page, title: string) {
-  await startDemo(page);
-  await waitForText(page, 'Backed up today');
-  await pressButton(page, title);
-  await waitForText(page, 'No changes');
-}
+import { openPage, typeValue } from '../settingsSteps';
 
 async function raiseRollSpeed(page: Page) {
   await openPage(page, 'Rates');
-  await pressButton(page, 'Edit Roll speed at full stick');
-  await getControl(page, 'textbox', 'New value').fill('320');
-  await pressButton(page, 'Set');
+  await typeValue(page, 'Roll speed at full stick', '320');
 }
 
 async function previewConversion(page: Page, typeName: string) {
@@ -52,6 +44,7 @@ export const scenes: Scene[] = [
       await raiseRollSpeed(page);
       await pressDemoControl(page, 'radio', 'Bank switch position 3');
       await waitForText(page, 'save or discard to follow');
+      await page.getByTestId('roll-stick').waitFor();
     },
   },
   {
@@ -93,6 +86,24 @@ export const scenes: Scene[] = [
     async open(page) {
       await openPage(page, 'Rates');
       await pressButton(page, 'About rates types');
+    },
+  },
+  {
+    name: 'rates-polar',
+    async open(page) {
+      await openPage(page, 'Rates');
+      await pressButton(page, 'Stick corners');
+      await pressControl(page, 'switch', 'Same feel in every direction');
+      await page.getByText('Roll follows the pitch curve').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'pids-stabiliser-version',
+    async open(page) {
+      await openPage(page, 'PIDs');
+      await pressButton(page, 'Stabiliser version');
+      await pressButton(page, 'Decrease Stabiliser version');
+      await getControl(page, 'button', 'Copy this bank to another').scrollIntoViewIfNeeded();
     },
   },
   { name: 'pids', isFullPage: true, open: (page) => openPage(page, 'PIDs') },
@@ -146,9 +157,7 @@ export const scenes: Scene[] = [
     name: 'setting-entry-error',
     async open(page) {
       await openPage(page, 'Rates');
-      await pressButton(page, 'Edit Roll speed at full stick');
-      await getControl(page, 'textbox', 'New value').fill('9000');
-      await pressButton(page, 'Set');
+      await typeValue(page, 'Roll speed at full stick', '9000');
     },
   },
   {
@@ -191,9 +200,7 @@ export const scenes: Scene[] = [
     async open(page) {
       await startDemo(page);
       await searchSetting(page, 'swash_pitch_limit', /total pitch limit/);
-      await pressButton(page, /^Edit Most pitch and tilt/);
-      await getControl(page, 'textbox', 'New value').fill('10');
-      await pressButton(page, 'Set');
+      await typeValue(page, 'Most pitch and tilt together', '10');
       await pressButton(page, 'Save');
       await waitForText(page, 'The read-back differs');
     },
@@ -201,12 +208,22 @@ export const scenes: Scene[] = [
   {
     name: 'copy-bank',
     isFullPage: true,
-    async open(page) {
+    async open(page, captureState) {
       await openPage(page, 'PIDs');
       await pressButton(page, 'Copy this bank to another');
+      await captureState('copy-bank-no-target');
       await pressControl(page, 'checkbox', 'Governor');
       await pressControl(page, 'radio', 'Bank 3');
       await waitForText(page, 'What changes in bank 3');
+    },
+  },
+  {
+    name: 'copy-bank-identical',
+    async open(page) {
+      await openPage(page, 'Rescue');
+      await pressButton(page, 'Copy this bank to another');
+      await pressControl(page, 'radio', 'Bank 2');
+      await waitForText(page, 'Nothing to copy');
     },
   },
 ];
