@@ -12,7 +12,10 @@ export function useModelSummary(model: Model, isNearby: boolean): string {
   const { t } = useTranslation();
   const { database, clock } = useAppState().storage;
   const { id, firmwareVersion: version } = model;
-  const loadBackup = useCallback(() => findLatestWholeBackup(database, id), [database, id]);
+  const loadBackup = useCallback(
+    async () => (isNearby ? findLatestWholeBackup(database, id) : undefined),
+    [database, id, isNearby],
+  );
   // The front screen stays mounted during a session, so it loads again each time it is shown.
   const { data: backup } = useStoredData(loadBackup, String(useIsFocused()));
   const getDay = (timeMs: number) => formatDay(timeMs, clock.getTimeMs());
