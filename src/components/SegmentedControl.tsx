@@ -61,7 +61,7 @@ export function SegmentedControl<Value extends string | number>({
           variant={isSelected ? 'button' : 'label'}
           color={color}
           align="center"
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.3}
           style={styles.label}
         >
           {option.label}

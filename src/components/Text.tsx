@@ -8,6 +8,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   tabTitle: 1.2,
   title: 1.4,
+  section: 1.7,
 };
 
 interface TextProps extends NativeTextProps {

@@ -1,18 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { formatAddressId, type SettingKey } from '../../domain/settings/settingValues';
 import { listEdits, useSavedValues } from '../../state/edits/edits';
 import { removeEdits } from '../../state/edits/editsStore';
 import type { ValuesRefresh } from '../../state/controller/useValuesRefresh';
 import { useOpenModel, useWriteLock } from '../../state/useWorkspace';
-import { radii, sizes } from '../../theme/tokens';
 import { useIsCompact } from '../../theme/useIsCompact';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
-import { Text } from '../Text';
 import { Toolbar } from '../Toolbar';
-import { Touchable } from '../Touchable';
 import { ChangeList } from './ChangeList';
 import { usePageEdits } from './usePageEdits';
 import { useSaveFlow } from './useSaveFlow';
@@ -44,19 +40,19 @@ export function SaveToolbar({ settingKeys, refreshStatus }: SaveToolbarProps) {
   const saveIcon = writeLock === null ? 'check' : 'lock';
   const status = progress?.stage ?? (editCount === 0 ? IDLE_STATUSES[refreshStatus] : undefined);
 
+  function getStatusProps() {
+    if (status) return { status: t(`settingsPage.toolbar.${status}`) };
+    return {
+      status: t('settingsPage.toolbar.changeCount', { count: editCount }),
+      statusAction: {
+        hint: t('settingsPage.toolbar.showChanges'),
+        onPress: () => setIsListVisible(true),
+      },
+    };
+  }
+
   return (
-    <Toolbar status={status && t(`settingsPage.toolbar.${status}`)}>
-      {!status && (
-        <Touchable
-          accessibilityHint={t('settingsPage.toolbar.showChanges')}
-          onPress={() => setIsListVisible(true)}
-          style={styles.changeCount}
-        >
-          <Text variant="bodyStrong" color="accent">
-            {t('settingsPage.toolbar.changeCount', { count: editCount })}
-          </Text>
-        </Touchable>
-      )}
+    <Toolbar {...getStatusProps()}>
       {!progress && (
         <Button
           variant="secondary"
@@ -88,12 +84,3 @@ function EditList({ settingKeys }: Pick<SaveToolbarProps, 'settingKeys'>) {
   const edits = usePageEdits(settingKeys, (pageEdits) => pageEdits);
   return <ChangeList changes={edits} apiVersion={apiVersion} values={useSavedValues()} />;
 }
-
-const styles = StyleSheet.create({
-  changeCount: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    minHeight: sizes.touchTarget,
-    borderRadius: radii.card,
-  },
-});

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { chunk, partition } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Section } from '../../components/Section';
 import { Row, Stack } from '../../components/Stack';
 import { Tile } from '../../components/Tile';
@@ -12,9 +11,8 @@ import { listEdits } from '../../state/edits/edits';
 import { isEditable } from '../../state/openModel';
 import { useOptionalStore } from '../../state/useOptionalStore';
 import { useWorkspace } from '../../state/useWorkspace';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { HOME_SECTIONS, type HomeTile } from './homeTiles';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 function arrangeRows(tiles: readonly HomeTile[], columnCount: number): HomeTile[][] {
   const [featuredTiles, otherTiles] = partition(tiles, ({ isFeatured = false }) => isFeatured);
@@ -24,7 +22,7 @@ function arrangeRows(tiles: readonly HomeTile[], columnCount: number): HomeTile[
 export function TileSections() {
   const { t } = useTranslation();
   const { session, openModel } = useWorkspace();
-  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = useHasLargeText() ? 1 : 2;
   const isApplicable = ({ requirement }: HomeTile) =>
     (requirement === 'board' ? session : openModel) !== null;
 
