@@ -13,7 +13,10 @@ const INNER_PAGE_PATHS = [
   ['Tune by symptom', /^Tail wags/],
   ['Compare', /^Trainer 380/],
   ['Black box', /^Flight 2/, /^Stick response/],
+  ['Black box', /^Flight 2/, /^Note and tune/],
   ['Black box', /^Compare flights/],
+  ['Backups', 'Automatic backup', 'Restore'],
+  ['Bench hold', 'Confirm: blades off / motor unplugged', /^Calibrate/],
 ];
 
 /** Stands in for every route to the network, as in airplane mode. */
@@ -63,7 +66,7 @@ async function visitPages(path: readonly (string | RegExp)[]) {
     await pressControl(name);
     await expectWorkingPage(name);
   }
-  for (let depth = path.length; depth > 0; depth--) await pressControl('Back');
+  while (!screen.queryByRole('tab', { name: 'Home' })) await pressControl('Back');
 }
 
 describe.each([
@@ -89,6 +92,8 @@ describe.each([
       await pressControl(name, 'tab');
       await expectWorkingPage(name);
     }
+    await pressControl('Licences');
+    await expectWorkingPage('Licences');
 
     expect(attemptRequest).not.toHaveBeenCalled();
   }, 300_000);
