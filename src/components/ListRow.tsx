@@ -38,12 +38,13 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const hasChevron = onPress !== undefined && trailing === undefined && !accessory;
-  const contentStyle = [styles.content, isDisabled && styles.disabled];
+  const trailingContent = hasChevron ? <Icon name="chevron-right" /> : trailing;
+  // The texts of a disabled row keep their contrast, because the subtitle gives the reason.
   const content = (
     <>
-      {icon && <Icon name={icon} color={iconColor} />}
+      {icon && <Icon name={icon} color={isDisabled ? 'outline' : iconColor} />}
       <View style={styles.texts}>
-        <Text variant="label" color={titleColor}>
+        <Text variant="label" color={isDisabled ? 'textSecondary' : titleColor}>
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -57,7 +58,7 @@ export function ListRow({
           {value}
         </Text>
       )}
-      {hasChevron ? <Icon name="chevron-right" /> : trailing}
+      {trailingContent && <View style={isDisabled && styles.disabled}>{trailingContent}</View>}
     </>
   );
 
@@ -67,13 +68,13 @@ export function ListRow({
         <Touchable
           onPress={onPress}
           isDisabled={isDisabled}
-          style={contentStyle}
+          style={styles.content}
           {...accessibilityProps}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={contentStyle} {...accessibilityProps}>
+        <View style={styles.content} {...accessibilityProps}>
           {content}
         </View>
       )}

@@ -28,7 +28,7 @@ export function SessionBanners() {
     <ScrollView
       style={[styles.container, { maxHeight }, isOverflowing && edgeStyle]}
       contentContainerStyle={styles.content}
-      onContentSizeChange={(_width, height) => setIsOverflowing(height - spacing.md > maxHeight)}
+      onContentSizeChange={(_width, height) => setIsOverflowing(height > maxHeight)}
     >
       {session && <ConnectionBanner session={session} />}
       {!session && openModel && !openModel.isPreparing && <ReviewBanner openModel={openModel} />}

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatAddressId, type SettingChange } from '../../domain/settings/settingValues';
 import { describeChange, type ChangeContext } from '../../i18n/describeChange';
-import { createThemedStyles } from '../../theme/createThemedStyles';
-import { spacing } from '../../theme/tokens';
 import { Button } from '../Button';
+import { DividedRow } from '../lists/DividedRow';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { SettingLabel } from './SettingLabel';
@@ -59,16 +58,11 @@ interface ChangeRowProps {
 
 function ChangeRow({ change, context, isBankHidden }: ChangeRowProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { label, term, bankLabel, oldText, newText } = describeChange(change, context);
   const name = bankLabel ? `${label}, ${bankLabel}` : label;
 
   return (
-    <View
-      accessible
-      aria-label={t('settingsPage.changeList.change', { name, oldText, newText })}
-      style={styles.row}
-    >
+    <DividedRow aria-label={t('settingsPage.changeList.change', { name, oldText, newText })}>
       <SettingLabel label={label} term={term} />
       <Row align="baseline">
         <Text color="textSecondary" style={styles.values}>
@@ -80,11 +74,8 @@ function ChangeRow({ change, context, isBankHidden }: ChangeRowProps) {
           </Text>
         )}
       </Row>
-    </View>
+    </DividedRow>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  row: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
-  values: { flex: 1 },
-}));
+const styles = StyleSheet.create({ values: { flex: 1 } });
