@@ -7,6 +7,7 @@ import { pressControl, renderApp, waitForText } from '../support/renderApp';
 import {
   advanceToQuestion,
   checkEveryBox,
+  chooseAnswer,
   openWizard,
   resumeWizard,
   startWizard,
@@ -79,7 +80,7 @@ test('the screen stays awake during a live check', async () => {
   expect(phone.awakeRequestCount).toBe(1);
 });
 
-test('a new calibration round takes back the pass of the round before', async () => {
+test('a new calibration round revokes the pass of the round before', async () => {
   await resumeWizard('cyclicCalibration');
   await confirmBenchSafety();
   await enterGaugeReading(() => 8);
@@ -88,6 +89,25 @@ test('a new calibration round takes back the pass of the round before', async ()
   await pressControl('Start again');
 
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+test('a wrong gyro response revokes an earlier pass of the question', async () => {
+  await resumeWizard('rollGyro', {}, { passedIds: ['pitchGyro', 'rollGyro'] });
+  await chooseAnswer('To the right');
+
+  await pressControl('Previous question');
+  await advanceToQuestion(/^Roll it right/);
+
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+test('the first digits of a valid number show no error', async () => {
+  await resumeWizard('headSpeeds');
+  await waitForText('How fast should the rotor turn?');
+
+  await typeAnswers({ 'Head speed in bank 1': '18' });
+
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 test('the recording question shows the free log space', async () => {

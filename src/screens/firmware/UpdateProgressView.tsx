@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Checklist, type ChecklistStatus } from '../../components/Checklist';
+import { Checklist } from '../../components/Checklist';
+import { getStepStatus } from '../../components/checklistStatus';
 import { ModelScreen } from '../../components/ModelScreen';
 import { Toolbar } from '../../components/Toolbar';
 import type { FirmwareImage } from '../../domain/firmware/firmwareImage';
@@ -34,11 +35,6 @@ const CANCELLABLE_STAGES: readonly UpdateProgress['stage'][] = [
   'pushing',
   'resuming',
 ];
-
-function getStepStatus(stepIndex: number, activeIndex: number): ChecklistStatus {
-  if (stepIndex === activeIndex) return 'active';
-  return stepIndex < activeIndex ? 'done' : 'pending';
-}
 
 interface UpdateProgressViewProps {
   readonly session: Session;

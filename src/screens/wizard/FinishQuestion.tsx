@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { Checklist, type ChecklistStatus } from '../../components/Checklist';
+import { Checklist } from '../../components/Checklist';
+import { getStepStatus } from '../../components/checklistStatus';
 import { FindingList } from '../../components/FindingList';
 import { ArmingBlockers } from '../../components/live/ArmingBlockers';
 import { Section } from '../../components/Section';
@@ -21,11 +22,6 @@ export function FinishQuestion(props: QuestionProps) {
   const [stage, setStage] = useState<FinishStage | null>(null);
   const [blockers, setBlockers] = useState<FlightBlockers | null>(null);
   const stageIndex = stage ? FINISH_STAGES.indexOf(stage) : -1;
-
-  function getStageStatus(index: number): ChecklistStatus {
-    if (index === stageIndex) return isBusy ? 'active' : 'failed';
-    return index < stageIndex ? 'done' : 'pending';
-  }
 
   async function runFinalCheck(openModel: OpenModel) {
     setBlockers(null);
@@ -54,7 +50,7 @@ export function FinishQuestion(props: QuestionProps) {
         <Checklist
           items={FINISH_STAGES.map((id, index) => ({
             label: t(`wizard.finish.stages.${id}`),
-            status: getStageStatus(index),
+            status: getStepStatus(index, stageIndex, !isBusy),
           }))}
         />
       )}

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Checklist, type ChecklistStatus } from '../../components/Checklist';
+import { Checklist } from '../../components/Checklist';
+import { getStepStatus } from '../../components/checklistStatus';
 import { useSimulationControls } from '../../components/hold/useSimulationControls';
 import { LevelCalibrationButton } from '../../components/live/LevelCalibrationButton';
 import type { SettingValues } from '../../domain/settings/settingValues';
@@ -33,11 +34,6 @@ export function LiveCheckQuestion({
   const isAtFirstStage = passedRecordings.length === 0;
   const isSkippable = check.isOptional === true && isAtFirstStage;
 
-  function getStageStatus(index: number): ChecklistStatus {
-    if (index === passedRecordings.length) return failure ? 'failed' : 'active';
-    return index < passedRecordings.length ? 'done' : 'pending';
-  }
-
   async function submitCheck(openModel: OpenModel) {
     await completeQuestion(openModel, stage ? {} : check.getValues?.(passedRecordings));
   }
@@ -61,10 +57,11 @@ export function LiveCheckQuestion({
   }
 
   function renderStageButton() {
-    if (props.question.name === 'level')
+    if (props.question.name === 'level') {
       return <LevelCalibrationButton onCalibrated={resetCheck} />;
-    if (!stage?.needsConfirmation)
-      return isSimulated && stage?.gesture && <DemoGestureButton gesture={stage.gesture} />;
+    }
+    if (isSimulated && stage?.gesture) return <DemoGestureButton gesture={stage.gesture} />;
+    if (!stage?.needsConfirmation) return null;
     return (
       <Button
         variant={isSkippable ? 'secondary' : 'primary'}
@@ -80,6 +77,7 @@ export function LiveCheckQuestion({
     <QuestionFrame
       {...props}
       isDone={failure !== null || !stage || isSkippable}
+      hasFailed={failure !== null}
       footer={renderStageButton()}
       onNext={() => startAction(submitCheck)}
       {...(failure && getFailureProps(failure))}
@@ -91,7 +89,7 @@ export function LiveCheckQuestion({
       <Checklist
         items={check.stages.map(({ id }, index) => ({
           label: t(`wizard.check.stages.${id}`),
-          status: getStageStatus(index),
+          status: getStepStatus(index, passedRecordings.length, failure !== null),
         }))}
       />
       <LiveReadings {...props} />

@@ -85,6 +85,7 @@ export function ObservationQuestion({
       {...props}
       {...(isWrong && remedyProps)}
       isDone={answer !== null}
+      hasFailed={isWrong}
       footer={
         isWrong && (
           <Banner

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,11 +10,16 @@ import { ModelScreen } from '../../components/ModelScreen';
 import { useSaveFlow } from '../../components/settings/useSaveFlow';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { showErrorToast } from '../../components/toast';
 import { Toolbar } from '../../components/Toolbar';
 import { findPreviousQuestion } from '../../domain/wizard/sequence';
 import { useBackupState } from '../../state/backup/backupStore';
 import { useOpenModel } from '../../state/useWorkspace';
-import { completeQuestion, goToPreviousQuestion } from '../../state/wizard/wizardActions';
+import {
+  completeQuestion,
+  goToPreviousQuestion,
+  revokePass,
+} from '../../state/wizard/wizardActions';
 import { getWizardStore } from '../../state/wizard/wizardStore';
 import { StepBar } from './StepBar';
 import { StepsButton } from './StepsButton';
@@ -23,6 +28,8 @@ import { useWizard, type QuestionProps } from './useWizard';
 interface QuestionFrameProps extends QuestionProps {
   /** Enables Next. A task that has passed before enables it too. */
   readonly isDone: boolean;
+  /** Revokes an earlier pass of the task. */
+  readonly hasFailed?: boolean;
   readonly drawing?: ReactNode;
   /** Stays in view above Back and Next: why the question is blocked, or what to press first. */
   readonly footer?: ReactNode;
@@ -34,17 +41,23 @@ interface QuestionFrameProps extends QuestionProps {
 
 /** The step bar, the question, its drawing and explanation, and Back and Next. */
 export function QuestionFrame(props: QuestionFrameProps) {
-  const { question, context, isDone, drawing, footer, nextLabel, onNext, children } = props;
+  const { question, context, isDone, hasFailed, drawing, footer, nextLabel, onNext, children } =
+    props;
   const { t } = useTranslation();
   const { startAction, isBusy, isDisabled } = useWizard();
   const { progress: saveProgress } = useSaveFlow();
+  const openModel = useOpenModel();
   const hasPassedBefore = useStore(
-    getWizardStore(useOpenModel()),
+    getWizardStore(openModel),
     ({ progress }) => !isDone && progress?.passedIds.includes(question.id) === true,
   );
   const { name, stepId, stepNumber, servoNumber = 0 } = question;
   const isFirst = findPreviousQuestion(context, question.id) === undefined;
   const busyLabel = saveProgress && t(`wizard.busy.${saveProgress.stage}`);
+
+  useEffect(() => {
+    if (hasFailed) revokePass(openModel).catch(showErrorToast);
+  }, [hasFailed, openModel]);
 
   const toolbar = (
     <Toolbar>

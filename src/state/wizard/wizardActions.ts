@@ -1,4 +1,4 @@
-import { omit, union } from 'es-toolkit';
+import { omit, union, without } from 'es-toolkit';
 import type { SettingValues } from '../../domain/settings/settingValues';
 import { getAnswerId, resolveAnswers } from '../../domain/wizard/field';
 import { INITIAL_PROGRESS, listPassesBefore } from '../../domain/wizard/progress';
@@ -116,6 +116,12 @@ export function goBackToStep(openModel: OpenModel, stepId: StepId): Promise<void
     (candidate) => candidate.stepId === stepId && isBefore(candidate.id, questionId),
   );
   return openQuestion(openModel, question);
+}
+
+/** After a failed attempt, an earlier pass of the current question no longer counts. */
+export function revokePass(openModel: OpenModel): Promise<void> {
+  const { passedIds, questionId } = getProgress(openModel);
+  return updateProgress(openModel, { passedIds: without(passedIds, questionId) });
 }
 
 /** After a failed check: every task from `questionId` on has to pass again. */
