@@ -64,21 +64,21 @@ export const wizard = {
   procedures: {
     motorRun: [
       {
-        lead: 'Plug the motor in',
-        text: 'Check that the blades are off, and hold the helicopter down.',
+        lead: 'Check that the blades are off',
+        text: 'Then plug the motor in, and hold the helicopter down.',
       },
       { lead: 'Arm, then release throttle hold', text: 'Watch it spool up.' },
-      { lead: 'Switch throttle hold on, then disarm', text: 'The app reconnects by itself.' },
+      { lead: 'Switch throttle hold on, then disarm', text: 'Wait for the app to reconnect.' },
     ],
     motorFailsafe: [
       { lead: 'Spool up again', text: 'The blades stay off.' },
       {
         lead: 'Switch the transmitter off',
-        text: 'If the motor keeps running, unplug the battery and go back to step 5.',
+        text: 'If the motor keeps running, unplug the battery and go back to the Receiver step.',
       },
       {
         lead: 'Set throttle hold and the arm switch to safe',
-        text: 'The model is still armed. Only then switch the transmitter on.',
+        text: 'It is still armed, so do this before you switch the transmitter on.',
       },
     ],
   },
