@@ -10,7 +10,7 @@ const logicProject = {
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
   transform: { '\\.(ts|m?js)$': 'babel-jest' },
-  transformIgnorePatterns: ['/node_modules/(?!(d3-|internmap|react-native-base64))'],
+  transformIgnorePatterns: ['/node_modules/(?!(@noble|d3-|internmap|react-native-base64))'],
 };
 
 const createScreenProject = (platform) => ({
@@ -25,7 +25,7 @@ const createScreenProject = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|d3-|internmap|react-error-boundary))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@noble|d3-|internmap|react-error-boundary))',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
 });
