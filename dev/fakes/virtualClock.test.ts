@@ -14,9 +14,9 @@ test('runs timers in the order of their due times', async () => {
 test('does not run a cancelled timer', async () => {
   const clock = new VirtualClock(0);
   const callback = jest.fn();
-  const cancel = clock.setTimer(callback, 10);
+  const cancelTimer = clock.setTimer(callback, 10);
 
-  cancel();
+  cancelTimer();
   await clock.advanceBy(20);
 
   expect(callback).not.toHaveBeenCalled();

@@ -35,6 +35,10 @@ export class BoardClient {
     return response;
   }
 
+  async sendPost(path: string, expectedDurationMs: number): Promise<void> {
+    await this.sendRequest({ method: 'POST', path, expectedDurationMs });
+  }
+
   async readJson<Schema extends z.ZodType>(
     path: string,
     schema: Schema,

@@ -1,40 +1,20 @@
-import { concatBytes } from '@noble/hashes/utils.js';
-import { range } from 'es-toolkit';
 import { z } from 'zod';
 import { waitForDuration } from '../domain/clock';
-import { encodeInteger } from '../msp/integers';
 import type { BoardClient } from './boardClient';
 import { waitForRestart } from './controllerControl';
 import type { OperationRunner } from './controllerSession';
 import { assertSafeToStore, verifyDisarmed } from './controllerSession';
-import type { BoardCalls, FirmwareCalls } from './hardwareCalls';
-import { isLinkError } from './linkError';
-import { createRefusalError } from './refusals';
+import type { BoardCalls } from './hardwareCalls';
 
-/** These routes exchange several messages with the controller, or erase the board's flash. */
-const SLOW_ROUTE_DURATION_MS = 25_000;
-const FAST_ROUTE_DURATION_MS = 500;
+/** These routes exchange several messages with the controller. */
+const ROUTE_DURATION_MS = 25_000;
 const CONTROLLER_BOOT_MS = 12_000;
 
-export const UPLOAD_PATH = '/api/firmware/upload';
-const CHUNK_MARKER = Uint8Array.of(0xa5);
-const CHUNK_HEADER_BYTES = 5;
-const MAX_CHUNK_BYTES = 240;
-
 const channelsSchema = z.object({ ch: z.array(z.number()), age_ms: z.number() });
-const pushStatusSchema = z.object({
-  active: z.boolean(),
-  got: z.number(),
-  size: z.number(),
-});
-
-async function sendPost(board: BoardClient, path: string, expectedDurationMs: number) {
-  await board.sendRequest({ method: 'POST', path, expectedDurationMs });
-}
 
 /** The receiver itself refuses this if the controller answers, is armed, or the transmitter is on. */
 export async function sendControllerWake(board: BoardClient): Promise<void> {
-  await sendPost(board, '/api/fc/wake', SLOW_ROUTE_DURATION_MS);
+  await board.sendPost('/api/fc/wake', ROUTE_DURATION_MS);
   await waitForDuration(board.clock, CONTROLLER_BOOT_MS);
 }
 
@@ -49,65 +29,10 @@ export function createBoardCalls(runner: OperationRunner, getBoard: () => BoardC
         assertSafeToStore(session);
         await verifyDisarmed(session);
         const path = `/api/fc/telemetry/speed?mode=${speed}`;
-        await sendPost(session.board, path, SLOW_ROUTE_DURATION_MS);
+        await session.board.sendPost(path, ROUTE_DURATION_MS);
         await waitForRestart(session);
         // The timeouts follow the new speed.
         await session.board.readDeviceStatus();
       }),
-  };
-}
-
-function encodePushChunks(offset: number, bytes: Uint8Array, maxWriteBytes: number): Uint8Array[] {
-  const dataBytes = Math.min(maxWriteBytes, MAX_CHUNK_BYTES) - CHUNK_HEADER_BYTES;
-  return range(0, bytes.length, dataBytes).map((start) =>
-    concatBytes(
-      CHUNK_MARKER,
-      encodeInteger(offset + start, 'uint32'),
-      bytes.subarray(start, start + dataBytes),
-    ),
-  );
-}
-
-export function createFirmwareCalls(getBoard: () => BoardClient): FirmwareCalls {
-  return {
-    async probeUploadRoute() {
-      const response = await getBoard().channel.sendRequest({
-        method: 'GET',
-        path: UPLOAD_PATH,
-        expectedDurationMs: FAST_ROUTE_DURATION_MS,
-      });
-      if (response.status === 200 || response.status === 404) return response.status === 200;
-      throw createRefusalError(UPLOAD_PATH, response);
-    },
-    async beginPush(sizeBytes) {
-      const path = `/api/bleota/begin?type=fw&size=${sizeBytes}`;
-      await sendPost(getBoard(), path, SLOW_ROUTE_DURATION_MS);
-    },
-    async sendPushData(offset, bytes) {
-      await getBoard().channel.sendRawFrames((maxWriteBytes) =>
-        encodePushChunks(offset, bytes, maxWriteBytes),
-      );
-    },
-    async readPushStatus() {
-      const path = '/api/bleota/status';
-      const status = await getBoard().readJson(path, pushStatusSchema, SLOW_ROUTE_DURATION_MS);
-      return {
-        isActive: status.active,
-        receivedBytes: status.got,
-        sizeBytes: status.size,
-      };
-    },
-    async endPush() {
-      await sendPost(getBoard(), '/api/bleota/end', SLOW_ROUTE_DURATION_MS);
-    },
-    async restartBoard() {
-      const board = getBoard();
-      await sendPost(board, '/api/bleota/reboot', FAST_ROUTE_DURATION_MS).catch(
-        (error: unknown) => {
-          // The board can restart before its response has left.
-          if (!isLinkError(error, 'timeout', 'disconnected')) throw error;
-        },
-      );
-    },
   };
 }

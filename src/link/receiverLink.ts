@@ -12,12 +12,13 @@ import type {
 import { formatAddressId } from '../domain/settings/settingValues';
 import type { MspContext } from '../msp/requests';
 import type { Advertisement, BleTransport, BluetoothState } from './bleTransport';
-import { createBoardCalls, createFirmwareCalls, sendControllerWake } from './boardRoutes';
+import { createBoardCalls, sendControllerWake } from './boardRoutes';
 import { createControllerCalls } from './controllerControl';
 import type { OperationRunner } from './controllerSession';
 import { DiagnosticLog } from './diagnosticLog';
 import { getPilotStatus } from './eventPublisher';
 import type { Connection, ConnectStep, DiagnosticEntry, FcLink, FcLinkEvents } from './fcLink';
+import { createFirmwareCalls } from './firmwareRoutes';
 import { createFlashCalls } from './flashAccess';
 import type { CliCalls, SafetyCalls } from './hardwareCalls';
 import { LinkConnection } from './linkConnection';

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { PageRange } from '../storage/backupRepository';
+import type { PageRange } from '../storage/database';
 
 const PAGE_SIZE = 30;
 

@@ -1,13 +1,8 @@
 import type { Backup, BackupContent, BackupGap, BackupSummary } from '../domain/backup/backup';
 import { BackupError } from '../domain/backup/backupError';
-import type { Database, SqlExecutor } from './database';
+import type { Database, PageRange, SqlExecutor } from './database';
 
 type SummaryRow = Omit<BackupSummary, 'gaps'> & { gapsJson: string };
-
-export interface PageRange {
-  readonly offset: number;
-  readonly limit: number;
-}
 
 const SUMMARY_COLUMNS = `
   id, model_id AS modelId, kind, name, created_at_ms AS createdAtMs,

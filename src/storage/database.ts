@@ -1,5 +1,10 @@
 export type SqlValue = string | number | Uint8Array | null;
 
+export interface PageRange {
+  readonly offset: number;
+  readonly limit: number;
+}
+
 export interface SqlExecutor {
   executeScript(sql: string): Promise<void>;
   executeStatement(sql: string, parameters?: readonly SqlValue[]): Promise<void>;

@@ -1,6 +1,6 @@
 import type { HistoryEntry } from '../domain/history';
 import type { SettingChange } from '../domain/settings/settingValues';
-import type { SqlExecutor } from './database';
+import type { PageRange, SqlExecutor } from './database';
 
 type HistoryRow = Omit<HistoryEntry, 'changes' | 'cli'> & {
   changesJson: string;
@@ -41,7 +41,7 @@ export function saveHistoryEntry(database: SqlExecutor, entry: HistoryEntry): Pr
 export async function listHistoryEntries(
   database: SqlExecutor,
   modelId: string,
-  page: { readonly offset: number; readonly limit: number },
+  page: PageRange,
 ): Promise<HistoryEntry[]> {
   const rows = await database.queryRows<HistoryRow>(
     `${SELECT_ENTRIES} WHERE model_id = ? ORDER BY created_at_ms DESC, rowid DESC LIMIT ? OFFSET ?`,

@@ -16,7 +16,7 @@ import { getLogStore } from '../../src/state/logs/logStore';
 import { getLogTransfers } from '../../src/state/logs/logTransfers';
 import { getOperationContext } from '../../src/state/openModel';
 import { getSaveFlowStore, runSaveFlow, type SaveRequest } from '../../src/state/edits/saveFlow';
-import { refreshValues } from '../../src/state/controller/useValuesRefresh';
+import { refreshValues } from '../../src/state/controller/refreshValues';
 import { listBackups } from '../../src/storage/backupRepository';
 import { listHistoryEntries } from '../../src/storage/historyRepository';
 import { getMonitors, isWritable, type PilotContext } from './pilotContext';

@@ -4,7 +4,7 @@ import {
   planPreparedChanges,
 } from '../../src/domain/prepare/preparedChange';
 import { formatAddressId } from '../../src/domain/settings/settingValues';
-import { refreshValues } from '../../src/state/controller/useValuesRefresh';
+import { refreshValues } from '../../src/state/controller/refreshValues';
 import { setEdits } from '../../src/state/edits/edits';
 import { discardVerifiedChanges, startPreparing } from '../../src/state/edits/prepareChanges';
 import { runSaveFlow } from '../../src/state/edits/saveFlow';

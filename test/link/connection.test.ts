@@ -10,7 +10,7 @@ function createUnconnectedLink(options = {}) {
     ...fakeLink,
     clock,
     runUntilSettled,
-    connect: () => runUntilSettled(fakeLink.link.connect(fakeLink.deviceId)),
+    connectLink: () => runUntilSettled(fakeLink.link.connect(fakeLink.deviceId)),
   };
 }
 
@@ -18,9 +18,9 @@ describe('connect', () => {
   test.each(HARDWARE_SETUPS)(
     'identifies $apiVersion on $linkType in at most 3 requests',
     async (setup) => {
-      const { connect, simulator } = createUnconnectedLink(setup);
+      const { connectLink, simulator } = createUnconnectedLink(setup);
 
-      const { device, controller } = await connect();
+      const { device, controller } = await connectLink();
 
       expect(device.linkType).toBe(setup.linkType);
       expect(controller.identity).toMatchObject({
@@ -35,21 +35,28 @@ describe('connect', () => {
     [{ apiVersion: '12.7' }, 'firmwareTooOld'],
     [{ variant: 'BTFL' }, 'notRotorflight'],
   ])('refuses %j with %s', async (options, code) => {
-    await expect(createUnconnectedLink(options).connect()).rejects.toMatchObject({ code });
+    await expect(createUnconnectedLink(options).connectLink()).rejects.toMatchObject({ code });
+  });
+
+  test('refuses a board that echoes no request id as too old', async () => {
+    const { connectLink, simulator } = createUnconnectedLink();
+    simulator.receiver.board.firmwareVersion = 'RXV2-0.9.745';
+
+    await expect(connectLink()).rejects.toMatchObject({ code: 'boardTooOld' });
   });
 
   test('reports a board that is out of range as unreachable', async () => {
-    const { connect, simulator } = createUnconnectedLink();
+    const { connectLink, simulator } = createUnconnectedLink();
     simulator.setInRange(false);
 
-    await expect(connect()).rejects.toMatchObject({ code: 'unreachable' });
+    await expect(connectLink()).rejects.toMatchObject({ code: 'unreachable' });
   });
 
   test.each(HARDWARE_SETUPS)('reports a silent $apiVersion on $linkType', async (setup) => {
-    const { connect, simulator } = createUnconnectedLink(setup);
+    const { connectLink, simulator } = createUnconnectedLink(setup);
     simulator.controller.isSilent = true;
 
-    await expect(connect()).rejects.toMatchObject({ code: 'controllerSilent' });
+    await expect(connectLink()).rejects.toMatchObject({ code: 'controllerSilent' });
   });
 
   test('reaches the board alone when the controller is silent', async () => {
@@ -60,20 +67,20 @@ describe('connect', () => {
   });
 
   test('succeeds after waking a controller whose telemetry feature is off', async () => {
-    const { link, deviceId, runUntilSettled, connect } = createUnconnectedLink({
+    const { link, deviceId, runUntilSettled, connectLink } = createUnconnectedLink({
       values: { 'feature.TELEMETRY': 0 },
     });
-    await expect(connect()).rejects.toMatchObject({ code: 'controllerSilent' });
+    await expect(connectLink()).rejects.toMatchObject({ code: 'controllerSilent' });
 
     await runUntilSettled(link.wakeController(deviceId));
 
-    expect((await connect()).controller).not.toBeNull();
+    expect((await connectLink()).controller).not.toBeNull();
   });
 
   test('sends no MSP to the simulator interface', async () => {
-    const { connect, clock, simulator } = createUnconnectedLink({ role: 'simInterface' });
+    const { connectLink, clock, simulator } = createUnconnectedLink({ role: 'simInterface' });
 
-    const { controller } = await connect();
+    const { controller } = await connectLink();
     await clock.advanceBy(5000);
 
     expect(controller).toBeNull();
@@ -81,10 +88,10 @@ describe('connect', () => {
   });
 
   test('reports an override that another tool left', async () => {
-    const { connect, simulator } = createUnconnectedLink();
+    const { connectLink, simulator } = createUnconnectedLink();
     simulator.controller.state.runtime.mixerOverrides[4] = 417;
 
-    const { controller } = await connect();
+    const { controller } = await connectLink();
 
     expect(controller.overrides).toEqual({
       mixer: { collective: 417 },

@@ -23,6 +23,7 @@ export const MSP_IDS = {
   calibrateAccelerometer: 205,
   selectBank: 210,
   batch: 230,
+  setAccelerometerTrim: 239,
   store: 250,
 };
 
@@ -66,7 +67,7 @@ export const listStates = (result) => result.changeResults.map(({ state }) => st
 
 export async function connectForSaving(options = {}) {
   const fixture = await connectTestModel(options);
-  const save = (changes, request = {}) =>
+  const runSave = (changes, request = {}) =>
     fixture.runUntilSettled(applyChanges(fixture.context, { changes, source: 'save', ...request }));
-  return { ...fixture, save };
+  return { ...fixture, runSave };
 }

@@ -27,7 +27,7 @@ function listChanges({ createChange }) {
 
 async function countSaveRequests(setup) {
   const fixture = await connectForSaving(setup);
-  await fixture.save(listChanges(fixture));
+  await fixture.runSave(listChanges(fixture));
   return fixture.simulator.requests.length;
 }
 
@@ -53,7 +53,7 @@ async function findViolations(setup, disturb, requestIndex) {
     () => disturb(simulator),
   );
 
-  const { changeResults } = await fixture.save(listChanges(fixture));
+  const { changeResults } = await fixture.runSave(listChanges(fixture));
   checkBanks('after the save');
   for (const { change, state } of changeResults) {
     const isStored = simulator.getStoredValue(change.key, change.bank) === change.newValue;

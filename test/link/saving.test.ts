@@ -5,9 +5,9 @@ import { connectForSaving, HARDWARE_SETUPS, listStates, MSP_IDS } from './linkFi
 
 describe.each(HARDWARE_SETUPS)('$apiVersion on $linkType', (setup) => {
   test('saves and verifies a rate in the active bank in 6 requests', async () => {
-    const { save, createChange, simulator } = await connectForSaving(setup);
+    const { runSave, createChange, simulator } = await connectForSaving(setup);
 
-    const result = await save([createChange('roll_srate', 0, 33)]);
+    const result = await runSave([createChange('roll_srate', 0, 33)]);
 
     expect(listStates(result)).toEqual(['verified']);
     expect(simulator.getStoredValue('roll_srate', 0)).toBe(33);
@@ -17,7 +17,7 @@ describe.each(HARDWARE_SETUPS)('$apiVersion on $linkType', (setup) => {
   test.each([true, false])(
     'changes only the requested global, table and bank values, with isTransmitterOn=%s',
     async (isTransmitterOn) => {
-      const { save, createChange, simulator, clock, getWarnings } = await connectForSaving({
+      const { runSave, createChange, simulator, clock, getWarnings } = await connectForSaving({
         ...setup,
         isTransmitterOn,
         bankSwitchPosition: 1,
@@ -31,7 +31,7 @@ describe.each(HARDWARE_SETUPS)('$apiVersion on $linkType', (setup) => {
         'servo.2.speed': 80,
       };
 
-      const result = await save([
+      const result = await runSave([
         createChange('roll_p_gain', 1, 71),
         createChange('roll_p_gain', 4, 74),
         createChange('roll_srate', 2, 32),
@@ -50,37 +50,37 @@ describe.each(HARDWARE_SETUPS)('$apiVersion on $linkType', (setup) => {
   );
 
   test('saves on a controller with factory defaults', async () => {
-    const { save, createChange } = await connectForSaving({ ...setup, isControllerEmpty: true });
+    const { runSave, createChange } = await connectForSaving({ ...setup, isControllerEmpty: true });
 
-    const result = await save([createChange('roll_p_gain', 0, 61)]);
+    const result = await runSave([createChange('roll_p_gain', 0, 61)]);
 
     expect(listStates(result)).toEqual(['verified']);
   });
 });
 
 test('scenario 9: a double tap runs one write sequence', async () => {
-  const { save, createChange, simulator } = await connectForSaving();
+  const { runSave, createChange, simulator } = await connectForSaving();
   const changes = [createChange('roll_srate', 0, 33)];
 
-  const results = await Promise.all([save(changes), save(changes)]);
+  const results = await Promise.all([runSave(changes), runSave(changes)]);
 
   expect(results.map(listStates)).toEqual([['verified'], ['verified']]);
   expect(simulator.listRequests(MSP_IDS.store)).toHaveLength(1);
 });
 
 test('scenario 9: a save without edits sends nothing and reports no error', async () => {
-  const { save, simulator } = await connectForSaving();
+  const { runSave, simulator } = await connectForSaving();
 
-  expect((await save([])).error).toBeNull();
+  expect((await runSave([])).error).toBeNull();
   expect(simulator.requests).toEqual([]);
 });
 
 test('scenario 12: unknown trailing bytes of a newer firmware survive', async () => {
-  const { save, createChange, simulator } = await connectForSaving({ apiVersion: '12.11' });
+  const { runSave, createChange, simulator } = await connectForSaving({ apiVersion: '12.11' });
   const getTrailingBytes = () => [...simulator.controller.state.flash.getPayload(111, 0).slice(-3)];
   const expectedBytes = getTrailingBytes();
 
-  await save([createChange('roll_srate', 0, 33)]);
+  await runSave([createChange('roll_srate', 0, 33)]);
 
   expect([...simulator.listRequests(MSP_IDS.setRates)[0].msp.payload.slice(-3)]).toEqual(
     expectedBytes,
@@ -88,9 +88,9 @@ test('scenario 12: unknown trailing bytes of a newer firmware survive', async ()
 });
 
 test('clamps a value to the limit of the catalog', async () => {
-  const { save, createChange, simulator } = await connectForSaving();
+  const { runSave, createChange, simulator } = await connectForSaving();
 
-  await save([createChange('roll_p_gain', 0, 5000)]);
+  await runSave([createChange('roll_p_gain', 0, 5000)]);
 
   expect(simulator.getStoredValue('roll_p_gain', 0)).toBe(1000);
 });
@@ -101,27 +101,27 @@ test.each([
   ['rates_type', 0, 99],
   ['no_such_setting', null, 1],
 ])('sends nothing for %s in bank %s with the value %j', async (key, bank, newValue) => {
-  const { save, simulator } = await connectForSaving();
+  const { runSave, simulator } = await connectForSaving();
 
-  const result = await save([{ key, bank, oldValue: 0, newValue }]);
+  const result = await runSave([{ key, bank, oldValue: 0, newValue }]);
 
   expect(result.error.code).toBe('invalidValue');
   expect(simulator.requests).toEqual([]);
 });
 
 test.each([6, -1, null])('writes nothing to bank %s', async (bank) => {
-  const { save, simulator } = await connectForSaving();
+  const { runSave, simulator } = await connectForSaving();
 
-  const result = await save([{ key: 'roll_p_gain', bank, oldValue: 0, newValue: 61 }]);
+  const result = await runSave([{ key: 'roll_p_gain', bank, oldValue: 0, newValue: 61 }]);
 
   expect(result.error.code).toBe('settingUnavailable');
   expect(simulator.listWrites()).toEqual([]);
 });
 
 test('reports both values when the firmware corrects a value on storing', async () => {
-  const { save, createChange, simulator } = await connectForSaving();
+  const { runSave, createChange, simulator } = await connectForSaving();
 
-  const result = await save([createChange('swash_pitch_limit', null, 1000)]);
+  const result = await runSave([createChange('swash_pitch_limit', null, 1000)]);
 
   const expectedValue = simulator.getValue('mixer_input.SC.max') + 500;
   expect(result.changeResults).toMatchObject([
@@ -130,11 +130,11 @@ test('reports both values when the firmware corrects a value on storing', async 
 });
 
 test('reports a linked value that the firmware changed, and records it for undo', async () => {
-  const { save, createChange, context } = await connectForSaving({
+  const { runSave, createChange, context } = await connectForSaving({
     values: { swash_pitch_limit: 1750 },
   });
 
-  const result = await save([createChange('mixer_input.SC.max', null, 1400)]);
+  const result = await runSave([createChange('mixer_input.SC.max', null, 1400)]);
 
   const linkedChange = { key: 'swash_pitch_limit', bank: null, oldValue: 1750, newValue: 1900 };
   expect(result.otherChanges).toEqual([linkedChange]);
@@ -143,9 +143,9 @@ test('reports a linked value that the firmware changed, and records it for undo'
 });
 
 test('records the old value of the controller in the history, not a stale one', async () => {
-  const { save, context } = await connectForSaving({ values: { 'roll_p_gain@0': 48 } });
+  const { runSave, context } = await connectForSaving({ values: { 'roll_p_gain@0': 48 } });
 
-  const result = await save([{ key: 'roll_p_gain', bank: 0, oldValue: 10, newValue: 61 }]);
+  const result = await runSave([{ key: 'roll_p_gain', bank: 0, oldValue: 10, newValue: 61 }]);
 
   const { changes } = await findHistoryEntry(context.database, result.historyEntryId);
   expect(changes).toEqual([{ key: 'roll_p_gain', bank: 0, oldValue: 48, newValue: 61 }]);
@@ -153,20 +153,22 @@ test('records the old value of the controller in the history, not a stale one', 
 });
 
 test('verifies the edited bank when the store makes the switch select another', async () => {
-  const { save, createChange, simulator, link, runUntilSettled } = await connectForSaving();
+  const { runSave, createChange, simulator, link, runUntilSettled } = await connectForSaving();
   simulator.controller.state.ram.activeBanks = { pid: 3, rate: 3 };
   await runUntilSettled(link.readStatus());
 
-  const result = await save([createChange('roll_p_gain', 3, 61)]);
+  const result = await runSave([createChange('roll_p_gain', 3, 61)]);
 
   expect(listStates(result)).toEqual(['verified']);
   expect(simulator.getActiveBanks()).toEqual({ pid: 0, rate: 0 });
 });
 
 test('writes the preset before the notches, whatever the order of the changes', async () => {
-  const { save, createChange } = await connectForSaving({ values: { gyro_rpm_notch_preset: 2 } });
+  const { runSave, createChange } = await connectForSaving({
+    values: { gyro_rpm_notch_preset: 2 },
+  });
 
-  const result = await save([
+  const result = await runSave([
     createChange('gyro_rpm_notch_q_roll[0]', null, 77),
     createChange('gyro_rpm_notch_preset', null, 0),
   ]);
@@ -175,42 +177,42 @@ test('writes the preset before the notches, whatever the order of the changes', 
 });
 
 test('an undo returns to a value beyond the limit of the editor', async () => {
-  const { save, createChange, simulator } = await connectForSaving();
+  const { runSave, createChange, simulator } = await connectForSaving();
 
-  await save([createChange('collective_srate', 0, 150)], { source: 'undo' });
+  await runSave([createChange('collective_srate', 0, 150)], { source: 'undo' });
 
   expect(simulator.getStoredValue('collective_srate', 0)).toBe(150);
 });
 
 test('clears the name', async () => {
-  const { save, createChange } = await connectForSaving();
+  const { runSave, createChange } = await connectForSaving();
 
-  expect(listStates(await save([createChange('name', null, '')]))).toEqual(['verified']);
+  expect(listStates(await runSave([createChange('name', null, '')]))).toEqual(['verified']);
+});
+
+test('refuses a channel map that puts two controls on one channel', async () => {
+  const { runSave, createChange, simulator } = await connectForSaving();
+
+  const result = await runSave([createChange('map.A', null, 1)]);
+
+  expect(result.error.code).toBe('invalidChannelMap');
+  expect(simulator.listWrites()).toEqual([]);
 });
 
 describe('ports', () => {
   test('refuses a change that would cut the link', async () => {
-    const { save, createChange, simulator } = await connectForSaving();
+    const { runSave, createChange, simulator } = await connectForSaving();
 
-    const result = await save([createChange('feature.TELEMETRY', null, 0)]);
+    const result = await runSave([createChange('feature.TELEMETRY', null, 0)]);
 
     expect(result.error.code).toBe('cutsLink');
     expect(simulator.listWrites()).toEqual([]);
   });
 
-  test('refuses a channel map that puts two controls on one channel', async () => {
-    const { save, createChange, simulator } = await connectForSaving();
-
-    const result = await save([createChange('map.A', null, 1)]);
-
-    expect(result.error.code).toBe('invalidChannelMap');
-    expect(simulator.listWrites()).toEqual([]);
-  });
-
   test('refuses a combination that would reset every port', async () => {
-    const { save, createChange, simulator } = await connectForSaving();
+    const { runSave, createChange, simulator } = await connectForSaving();
 
-    const result = await save([createChange('serial.20.function_mask', null, 0)]);
+    const result = await runSave([createChange('serial.20.function_mask', null, 0)]);
 
     expect(result.error.code).toBe('invalidPorts');
     expect(simulator.listWrites()).toEqual([]);
@@ -219,18 +221,18 @@ describe('ports', () => {
 
 describe('restart', () => {
   test('is offered, not made, by default', async () => {
-    const { save, createChange, simulator } = await connectForSaving();
+    const { runSave, createChange, simulator } = await connectForSaving();
 
-    const result = await save([createChange('gov_spoolup_time', null, 123)]);
+    const result = await runSave([createChange('gov_spoolup_time', null, 123)]);
 
     expect(result.needsRestart).toBe(true);
     expect(simulator.listRequests(MSP_IDS.reboot)).toEqual([]);
   });
 
   test('verifies the change again', async () => {
-    const { save, createChange, runUntilSettled, context } = await connectForSaving();
+    const { runSave, createChange, runUntilSettled, context } = await connectForSaving();
     const changes = [createChange('gov_spoolup_time', null, 123)];
-    await save(changes);
+    await runSave(changes);
 
     const result = await runUntilSettled(restartAndVerify(context, changes));
 
@@ -238,13 +240,13 @@ describe('restart', () => {
   });
 
   test('comes between the governor configuration and the governor profile', async () => {
-    const { save, createChange, simulator } = await connectForSaving();
+    const { runSave, createChange, simulator } = await connectForSaving();
     const changes = [
       createChange('gov_headspeed', 0, 1600),
       createChange('gov_spoolup_time', null, 123),
     ];
 
-    const result = await save(changes, { shouldRestart: true });
+    const result = await runSave(changes, { shouldRestart: true });
 
     const ids = simulator.requests.map(({ msp }) => msp?.id);
     expect(ids.filter((id) => [143, 149, 68, 250].includes(id))).toEqual([143, 250, 68, 149, 250]);

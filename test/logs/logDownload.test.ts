@@ -1,7 +1,7 @@
 import { countBytes } from '../../src/domain/blackbox/byteRanges';
 import { getFlightData } from '../../src/state/logs/flightData';
 import { getLogTransfers } from '../../src/state/logs/logTransfers';
-import { refreshValues } from '../../src/state/controller/useValuesRefresh';
+import { refreshValues } from '../../src/state/controller/refreshValues';
 import { connectWorkspace } from '../../src/state/session/workspace';
 import { connectWithFlash, createShortLog, FLASH_READ_ID, joinLogs } from './logFixtures';
 

@@ -20,7 +20,7 @@ function createSimulator(options?: SimulatorOptions) {
     const reply = simulator.controller.handleRequest(id, hexToBytes(payloadHex), port);
     return typeof reply === 'string' ? reply : bytesToHex(reply);
   };
-  return { clock, simulator, sendRequest: sendRequest };
+  return { clock, simulator, sendRequest };
 }
 
 describe.each(['12.8', '12.9'] as const)('transcripts of firmware with API %s', (apiVersion) => {

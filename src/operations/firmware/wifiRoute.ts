@@ -1,8 +1,8 @@
 import { assertNotCancelled, FirmwareError } from '../../domain/firmware/firmwareError';
 import { isPrivateAddress } from '../../domain/firmware/isPrivateAddress';
 import type { DeviceStatus } from '../../domain/hardware';
-import { UPLOAD_PATH } from '../../link/boardRoutes';
 import { boardStateSchema } from '../../link/boardState';
+import { UPLOAD_PATH } from '../../link/firmwareRoutes';
 import { createRefusalError } from '../../link/refusals';
 import type { Delivery, UpdateContext } from './updateContext';
 

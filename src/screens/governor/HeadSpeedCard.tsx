@@ -14,7 +14,7 @@ import { formatMoment } from '../../i18n/formatMoment';
 import { formatQuantity } from '../../i18n/formatQuantity';
 import { useEditedValues } from '../../state/edits/useEditedValues';
 import { useOldestReadTime } from '../../state/controller/useOldestReadTime';
-import { refreshValues } from '../../state/controller/useValuesRefresh';
+import { refreshValues } from '../../state/controller/refreshValues';
 import { useOpenModel, useSessionState, useWriteLock } from '../../state/useWorkspace';
 import { applyOpacity } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';

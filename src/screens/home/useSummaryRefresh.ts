@@ -6,7 +6,7 @@ import {
   type SettingAddress,
 } from '../../domain/settings/settingValues';
 import type { OpenModel } from '../../state/openModel';
-import { refreshValues } from '../../state/controller/useValuesRefresh';
+import { refreshValues } from '../../state/controller/refreshValues';
 import { useSessionState, useWorkspace, useWriteLock } from '../../state/useWorkspace';
 import { PAGE_SUMMARIES } from './pageSummaries';
 import { resolveAddresses } from './summaryReader';

@@ -4,8 +4,8 @@ import {
   listBackups,
   listForeignBackups,
   loadBackup,
-  type PageRange,
 } from '../../storage/backupRepository';
+import type { PageRange } from '../../storage/database';
 import { listHistoryEntries } from '../../storage/historyRepository';
 import { findUnfinishedRestore } from '../../storage/unfinishedRestoreRepository';
 import { useOpenModel } from '../useWorkspace';

@@ -1,5 +1,5 @@
 import { getOperationContext, type OpenModel } from '../openModel';
-import { refreshValues } from './useValuesRefresh';
+import { refreshValues } from './refreshValues';
 
 const LINK_SPEED_ADDRESSES = ['crsf_telemetry_link_rate', 'crsf_telemetry_link_ratio'].map(
   (key) => ({ key, bank: null }),

@@ -2,7 +2,7 @@ import { ALIGNMENT_KEYS } from '../../domain/radio/boardMounting';
 import { listEdits } from '../edits/edits';
 import { getOperationContext, type OpenModel, getModelWriteLock } from '../openModel';
 import { getSaveFlowStore, listChangesAwaitingRestart } from '../edits/saveFlow';
-import { refreshValues } from './useValuesRefresh';
+import { refreshValues } from './refreshValues';
 
 const TRIM_ADDRESSES = ['acc_trim_roll', 'acc_trim_pitch'].map((key) => ({ key, bank: null }));
 

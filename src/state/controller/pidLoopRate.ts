@@ -1,6 +1,6 @@
 import { getNumber } from '../../domain/settings/settingValues';
 import { getOperationContext, type OpenModel } from '../openModel';
-import { refreshValues } from './useValuesRefresh';
+import { refreshValues } from './refreshValues';
 
 const DIVIDER_KEY = 'pid_process_denom';
 

@@ -1,15 +1,12 @@
-import { groupBy } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
-import { getCatalog } from '../../domain/settings/catalog';
 import {
   formatAddressId,
   parseAddressId,
   type SettingAddress,
 } from '../../domain/settings/settingValues';
-import type { ReadOptions } from '../../link/settingCalls';
-import { getOperationContext, type OpenModel } from '../openModel';
 import { canReadController } from '../session/sessionState';
 import { useOpenModel, useSessionState } from '../useWorkspace';
+import { refreshValues } from './refreshValues';
 
 export interface ValuesRefresh {
   /** `cached`: the values on screen, if any, are from an earlier connection or an earlier read. */
@@ -22,26 +19,6 @@ interface ReadOutcome {
   readonly readId: string;
   readonly status: ValuesRefresh['status'];
   readonly error: unknown;
-}
-
-/** Returns false if the link skipped one of the addresses' banks. */
-export async function refreshValues(
-  openModel: OpenModel,
-  addresses: readonly SettingAddress[],
-  options?: ReadOptions,
-): Promise<boolean> {
-  const context = getOperationContext(openModel);
-  const values = await context.link.readSettings(addresses, options);
-  await context.recordValues(values);
-  const bankedAddresses = addresses.filter((address) => address.bank !== null);
-  const catalog = getCatalog(openModel.model.apiVersion);
-  const addressesByBank = groupBy(
-    bankedAddresses.filter(({ key }) => catalog.has(key)),
-    ({ key, bank }) => [catalog.get(key)?.bankKind, bank].join(),
-  );
-  return Object.values(addressesByBank).every((bankAddresses) =>
-    bankAddresses.some((address) => formatAddressId(address) in values),
-  );
 }
 
 /** Reads the addresses from the controller when they change and after each reconnect. */

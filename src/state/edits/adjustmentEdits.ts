@@ -19,7 +19,7 @@ import {
 } from '../../domain/settings/settingValues';
 import { getEditedValues } from './edits';
 import type { OpenModel } from '../openModel';
-import { refreshValues } from '../controller/useValuesRefresh';
+import { refreshValues } from '../controller/refreshValues';
 
 function listSlotAddresses(slots: readonly number[]): SettingAddress[] {
   return slots.flatMap(adjustmentTable.listKeys).map((key) => ({ key, bank: null }));

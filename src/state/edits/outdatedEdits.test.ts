@@ -2,7 +2,7 @@ import { connectAppState } from '../../../test/support/connectAppState';
 import { listBackups, loadBackup } from '../../storage/backupRepository';
 import { listEdits, setEdits } from './edits';
 import { saveChanges } from './saveChanges';
-import { refreshValues } from '../controller/useValuesRefresh';
+import { refreshValues } from '../controller/refreshValues';
 
 const ROLL_RATE = { key: 'roll_srate', bank: 0 };
 const RATES_TYPES = { betaflight: 1, actual: 4 };

@@ -2,7 +2,7 @@ import { connectAppState } from '../../../test/support/connectAppState';
 import { loadPendingEdits } from '../../storage/pendingEditRepository';
 import { listEdits, setEdits } from './edits';
 import { saveChanges } from './saveChanges';
-import { refreshValues } from '../controller/useValuesRefresh';
+import { refreshValues } from '../controller/refreshValues';
 
 const ROLL_P = { key: 'roll_p_gain', bank: 0 };
 const WRITE_PID_TUNING = 202;

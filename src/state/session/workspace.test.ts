@@ -1,7 +1,7 @@
 import { TRAINER_380 } from '../../../dev/simulator/helicopter/trainer380';
 import { connectAppState } from '../../../test/support/connectAppState';
 import { getWriteLock } from './sessionState';
-import { refreshValues } from '../controller/useValuesRefresh';
+import { refreshValues } from '../controller/refreshValues';
 import { closeWorkspace, connectWorkspace } from './workspace';
 
 const getSession = (app) => app.workspaceStore.getState().session;
@@ -111,4 +111,15 @@ test('a closed session leaves no listener on the link, which would retain its mo
   await runUntilSettled(closeWorkspace(app));
 
   expect(listeners.size).toBe(0);
+});
+
+test('the saved models reload once closing has released a hold', async () => {
+  const { app, link, simulator, runUntilSettled } = await connectAppState();
+  await runUntilSettled(link.hold(5));
+  const overrideStates = [];
+  app.savedModelsStore.subscribe(() => overrideStates.push(simulator.hasOverride()));
+
+  await runUntilSettled(closeWorkspace(app));
+
+  expect(overrideStates).toEqual([false]);
 });

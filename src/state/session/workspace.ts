@@ -143,5 +143,8 @@ export async function closeWorkspace(app: AppState): Promise<void> {
   connectAttempts.get(app)?.abort();
   const { session } = app.workspaceStore.getState();
   app.workspaceStore.setState(EMPTY_WORKSPACE);
-  await session?.closeSession();
+  if (!session) return;
+  await session.closeSession();
+  // The front screen has already read the models' warnings, which closing can have resolved.
+  await reloadSavedModels(app);
 }

@@ -11,7 +11,7 @@ import { listPassesBefore } from '../../domain/wizard/progress';
 import { WizardError, type WizardContext } from '../../domain/wizard/wizardContext';
 import type { OpenModel } from '../openModel';
 import { isFullyVerified, runSaveFlow } from '../edits/saveFlow';
-import { refreshValues } from '../controller/useValuesRefresh';
+import { refreshValues } from '../controller/refreshValues';
 import { getProgress, getWizardContext, readController, updateProgress } from './wizardStore';
 
 type ValueSource = (context: WizardContext) => SettingValues;

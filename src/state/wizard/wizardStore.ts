@@ -8,7 +8,7 @@ import type { WizardContext } from '../../domain/wizard/wizardContext';
 import { findWizardProgress, saveWizardProgress } from '../../storage/wizardProgressRepository';
 import { defineModelState, getOperationContext, type OpenModel } from '../openModel';
 import { readPidLoopRateHz } from '../controller/pidLoopRate';
-import { refreshValues } from '../controller/useValuesRefresh';
+import { refreshValues } from '../controller/refreshValues';
 
 interface WizardState {
   /** Null until it has been loaded. */
