@@ -3,6 +3,7 @@ import { CodedError } from '../domain/codedError';
 import type { AddressId, SettingValues } from '../domain/settings/settingValues';
 import { formatAddressId } from '../domain/settings/settingValues';
 import { planReadsForWrite } from '../msp/settingsCodec';
+import { blockArming } from './armingBlock';
 import { isGroupActive, listGroupKeys } from './bankGroups';
 import type { BankTransaction } from './bankTransaction';
 import { runBankTransaction } from './bankTransaction';
@@ -27,6 +28,11 @@ const WRITE_START_FRACTION = 0.2;
 const STORE_START_FRACTION = 0.8;
 
 const VALUE_REFUSAL_CODES: readonly LinkErrorCode[] = ['outOfRange', 'rejected', 'telemetryEmpty'];
+/**
+ * Switch ranges and the channel map take effect at once, and can put the arm switch in its range,
+ * even with a receiver's resting channels. After a block the switch must go off before it can arm.
+ */
+const ARMING_KEY_PATTERN = /^(aux|map)\./;
 
 type ReportDraft = { -readonly [Field in keyof WriteReport]: WriteReport[Field] };
 
@@ -72,6 +78,7 @@ class WriteSequence {
   async writeAndVerify(targets: readonly SettingTarget[]): Promise<void> {
     const { session, transaction, report, options } = this;
     assertSafeToStore(session);
+    if (targets.some(({ key }) => ARMING_KEY_PATTERN.test(key))) await blockArming(session);
     const expectedUid = options.expectedUid ?? session.identity.uid;
     const plan = await prepareWritePlan(session, transaction, targets, expectedUid);
     report.oldValues = plan.oldValues;
