@@ -12,8 +12,11 @@ test('scenario 10: a two-stage gear ratio is stored unchanged', () => {
   expect(clampValue(getDef('main_rotor_gear_ratio[1]'), 3808)).toBe(3808);
 });
 
-test('scenario 16: filter type 1 is first order and notch Q 25 shows as 2.5', () => {
+test('scenario 16: filter type 1 is first order', () => {
   expect(getOptionName(getDef('gyro_lpf1_type'), 1)).toBe('FIRST_ORDER');
+});
+
+test('scenario 16: notch Q 25 shows as 2.5', () => {
   expect(toDisplayValue(getDef('dyn_notch_q'), 25)).toBe(2.5);
 });
 

@@ -129,7 +129,12 @@ function HeadSpeedBar({ bank, rpm, maxRpm, isSelected, isOutdated }: HeadSpeedBa
       gap="xs"
       align="center"
     >
-      <Text variant="captionStrong" color={isOutdated ? 'textSecondary' : 'text'}>
+      <Text
+        adjustsFontSizeToFit
+        numberOfLines={1}
+        variant="captionStrong"
+        color={isOutdated ? 'textSecondary' : 'text'}
+      >
         {rpm === undefined ? '—' : formatQuantity(rpm)}
       </Text>
       <View
