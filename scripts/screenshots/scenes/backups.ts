@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from 'playwright-core';
 import {
+  connectBoard,
   getControl,
   pressButton,
   pressControl,
   pressDemoControl,
+  reloadWithFault,
   startDemo,
   waitForText,
 } from '../../../e2e/support/actions';
@@ -109,6 +111,7 @@ export const scenes: Scene[] = [
       await pressButton(page, 'Automatic backup');
       await pressButton(page, 'Delete');
       await pressButton(page, 'Delete');
+      await waitForToastEnd(page);
       await importText(page, DIFF_TEXT.slice(0, 1500));
       await waitForText(page, 'Nothing was imported');
     },
@@ -154,6 +157,20 @@ export const scenes: Scene[] = [
       await openRestoreOfImport(page);
       await confirmRestore(page);
       await waitForText(page, /s left/);
+    },
+  },
+  {
+    name: 'restore-failed',
+    async open(page, captureState) {
+      await reloadWithFault(page, 'slowBoard');
+      await connectBoard(page, 'Red-700');
+      await pressButton(page, 'Backups');
+      await importText(page, DIFF_TEXT);
+      await pressButton(page, 'Restore');
+      await waitForText(page, 'Nothing is changed yet');
+      await captureState('restore-reading');
+      await pressDemoControl(page, 'switch', 'In Bluetooth range');
+      await waitForText(page, 'Nothing was restored');
     },
   },
   {

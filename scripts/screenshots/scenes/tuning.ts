@@ -1,8 +1,10 @@
 import type { Page } from 'playwright-core';
 import {
+  connectBoard,
   pressButton,
   pressControl,
   pressDemoControl,
+  reloadWithFault,
   startDemo,
   waitForText,
 } from '../../../e2e/support/actions';
@@ -44,6 +46,18 @@ export const scenes: Scene[] = [
       await openTailWagProposal(page);
       await pressDemoControl(page, 'switch', 'Arm switch');
       await waitForText(page, /Model armed/);
+    },
+  },
+  {
+    name: 'tuning-read-failed',
+    isFullPage: true,
+    async open(page) {
+      await reloadWithFault(page, 'unreadablePids');
+      await connectBoard(page, 'Red-700');
+      await pressButton(page, 'Tune by symptom');
+      await pressButton(page, /^Tail wags/);
+      await pressControl(page, 'radio', 'Fast');
+      await waitForText(page, 'Retry');
     },
   },
   { name: 'tuning-applied', open: applyTailWagStep },

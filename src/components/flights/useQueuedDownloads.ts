@@ -4,7 +4,7 @@ import { isOnController, type StoredLog } from '../../domain/blackbox/storedLog'
 import { useLogState } from '../../state/logs/logStore';
 import { useOverviewDownload } from '../../state/logs/useOverviewDownload';
 
-function needsOverview(log: StoredLog): boolean {
+export function needsOverview(log: StoredLog): boolean {
   return isOnController(log) && getNextDownload(log)?.goal === 'overview';
 }
 

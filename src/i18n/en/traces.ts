@@ -3,8 +3,8 @@ export const traces = {
   tile: { none: 'Flight charts', latest: 'Last: {{duration}}' },
   keywords: 'head speed droop governor throttle battery sag attitude chart graph flight summary',
   empty: {
-    title: 'No flights yet',
-    message: 'Fly, or import a log, to see head speed, throttle, battery and attitude.',
+    title: 'No flight on your phone',
+    message: 'Download or import one to see its head speed, throttle, battery and attitude.',
     action: 'Open Black box',
   },
   noFrames: 'This log holds no flight data.',

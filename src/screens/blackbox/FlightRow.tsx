@@ -53,9 +53,12 @@ export function FlightRow({ log, onPress, onPressOptions }: FlightRowProps) {
   const statusColor = status === 'whole' ? 'success' : 'accent';
   const title = getFlightTitle(log);
   const percent = Math.floor(100 * (download?.progress?.fraction ?? 0));
+  const moment = formatFlightMoment(log, clock.getTimeMs());
+  const duration = formatFlightDuration(log.durationMs);
+  // Without a date, the duration takes its position on the first line.
   const subtitleLines = [
-    [formatFlightMoment(log, clock.getTimeMs()), formatByteCount(log.sizeBytes)],
-    [formatFlightDuration(log.durationMs), t(`blackBox.row.${status}`, { percent })],
+    [moment ?? duration, formatByteCount(log.sizeBytes)],
+    [moment && duration, t(`blackBox.row.${status}`, { percent })],
     [describeFlightNote(note)],
   ].map((parts) => compact(parts).join(' · '));
 

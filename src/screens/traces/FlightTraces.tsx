@@ -1,8 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DownloadCard } from '../../components/flights/DownloadCard';
 import { SymptomLink } from '../../components/flights/SymptomLink';
+import { needsOverview } from '../../components/flights/useQueuedDownloads';
 import { ModelScreen } from '../../components/ModelScreen';
 import { EmptyState, ErrorState, LoadingState } from '../../components/StateViews';
 import { Text } from '../../components/Text';
@@ -11,7 +12,6 @@ import type { FlightSummary } from '../../domain/blackbox/traces/flightSummary';
 import { describeError } from '../../i18n/describeError';
 import { describeFlight } from '../../i18n/flightSummaryText';
 import { type FlightData, useFlightData } from '../../state/logs/flightData';
-import { useLogState } from '../../state/logs/logStore';
 import { createTimeline, type Timeline } from './timeline';
 import { TimelineBar } from './TimelineBar';
 import { TraceCharts } from './TraceCharts';
@@ -38,7 +38,7 @@ export function FlightTraces({ log, heading, backLabel }: FlightTracesProps) {
   const { t } = useTranslation();
   const { data, failure, retry } = useFlightData(log, loadTraceData);
   const [movedTimeline, setMovedTimeline] = useState<Timeline | null>(null);
-  const isDownloading = useLogState((state) => state.download?.logId === log.id);
+  const isOverviewDue = useMemo(() => needsOverview(log), [log]);
   const minDurationMs = isWhollyDownloaded(log) ? 0 : MIN_CHARTED_FRACTION * log.durationMs;
   const hasFrames = data !== undefined && data.traces.durationMs > minDurationMs;
   const durationMs = Math.max(log.durationMs, data?.traces.durationMs ?? 0);
@@ -54,7 +54,7 @@ export function FlightTraces({ log, heading, backLabel }: FlightTracesProps) {
       toolbar={hasFrames && <TimelineBar timeline={timeline} onUpdate={updateTimeline} />}
     >
       {heading}
-      {isDownloading && <DownloadCard log={log} />}
+      {isOverviewDue && <DownloadCard log={log} />}
       {failure && <ErrorState message={describeError(failure.error)} onRetry={retry} />}
       {!data && !failure && <LoadingState message={t('flights.loading')} />}
       {data && !hasFrames && isWhollyDownloaded(log) && (
@@ -62,14 +62,14 @@ export function FlightTraces({ log, heading, backLabel }: FlightTracesProps) {
       )}
       {hasFrames && (
         <>
-          {!isDownloading && <SummaryCard summary={data.summary} durationMs={durationMs} />}
+          {!isOverviewDue && <SummaryCard summary={data.summary} durationMs={durationMs} />}
           <TraceCharts {...data} timeline={timeline} onUpdate={updateTimeline} />
           {data.summary.extremes?.worstDroop?.cause === 'tuning' && (
             <SymptomLink report={DROOP_REPORT} />
           )}
         </>
       )}
-      {!isDownloading && <DownloadCard log={log} />}
+      {!isOverviewDue && <DownloadCard log={log} />}
     </ModelScreen>
   );
 }
