@@ -59,7 +59,7 @@ export const vibration = {
     headSpeed:
       'This log has no head speed, so its peaks can’t be named. Set up an RPM source, record it, and hover for a minute.',
     steadyFlight:
-      'This log holds less than about 11 seconds at one steady head speed. Hover for a minute and look again.',
+      'A verdict needs about 11 seconds at one steady head speed, and none were found. Hover for a minute and look again.',
     logRate:
       'This log was recorded too slowly to show the rotor’s vibration. Record at 1 kHz and hover for a minute.',
   },
