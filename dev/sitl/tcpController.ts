@@ -49,7 +49,11 @@ export class TcpController implements MspEndpoint {
   async handleRequest(id: number, payload: Uint8Array): Promise<MspReply> {
     // A board sends no MSP while the CLI is open: the frame would become part of the next command.
     if (this.isCliOpen) return 'silence';
-    const frame = await this.exchange(encodeFrame(id, payload), isFrameComplete, REPLY_TIMEOUT_MS);
+    const frame = await this.exchangeBytes(
+      encodeFrame(id, payload),
+      isFrameComplete,
+      REPLY_TIMEOUT_MS,
+    );
     if (!frame) return 'silence';
     if (frame[2] === ERROR_DIRECTION) return 'error';
     return Uint8Array.from(frame.subarray(HEADER_SIZE, HEADER_SIZE + frame.readUInt16LE(6)));
@@ -58,7 +62,7 @@ export class TcpController implements MspEndpoint {
   openCli(): CliSession {
     const runLine = async (line: string) => {
       const hasPrompt = (received: Buffer) => received.toString().endsWith(CLI_PROMPT);
-      const output = await this.exchange(
+      const output = await this.exchangeBytes(
         Buffer.from(line),
         hasPrompt,
         CLI_TIMEOUT_MS,
@@ -97,7 +101,7 @@ export class TcpController implements MspEndpoint {
   }
 
   /** Returns null if the firmware is not listening, restarts or does not answer in time. */
-  private exchange(
+  private exchangeBytes(
     request: Uint8Array,
     isComplete: (received: Buffer) => boolean,
     timeoutMs: number,

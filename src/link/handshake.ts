@@ -1,4 +1,5 @@
 import { resolveApiVersion } from '../domain/apiVersion';
+import { formatRelease } from '../domain/firmwareRelease';
 import type { ControllerIdentity } from '../domain/hardware';
 import {
   decodeApiVersion,
@@ -6,7 +7,6 @@ import {
   decodeName,
   decodeUid,
   decodeVariant,
-  formatRelease,
   ROTORFLIGHT_VARIANT,
 } from '../msp/identity';
 import type { ReadResult } from '../msp/requests';

@@ -1,13 +1,8 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
+import { formatRelease } from '../domain/firmwareRelease';
 import { decodeBatchReply } from './batch';
-import {
-  decodeApiVersion,
-  decodeGyroRateHz,
-  decodeFirmwareVersion,
-  decodeUid,
-  formatRelease,
-} from './identity';
+import { decodeApiVersion, decodeGyroRateHz, decodeFirmwareVersion, decodeUid } from './identity';
 import {
   decodeAttitude,
   decodeBatteryState,

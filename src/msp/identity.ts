@@ -28,11 +28,6 @@ export function decodeFirmwareVersion(reply: Uint8Array): FirmwareVersion {
   };
 }
 
-/** Firmware 4.3 is Rotorflight 2.0, 4.5 is 2.2, and 4.6 is 2.3. */
-export function formatRelease({ major, minor }: FirmwareVersion): string {
-  return major === 4 && minor >= 3 ? `2.${minor - 3}` : `${major}.${minor}`;
-}
-
 export function decodeGyroRateHz(boardInfoReply: Uint8Array): number {
   const reader = new ReplyReader(MSP.BOARD_INFO, boardInfoReply);
   reader.skipBytes(8); // Board identifier, revision, type and capabilities

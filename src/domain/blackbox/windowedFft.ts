@@ -26,7 +26,7 @@ export class WindowedFft {
   }
 
   /** Writes interleaved real and imaginary parts, after subtracting `offset` from each sample. */
-  transform(output: Float64Array, column: Int16Array, start: number, offset: number): void {
+  transformWindow(output: Float64Array, column: Int16Array, start: number, offset: number): void {
     const { input, window, size } = this;
     for (let index = 0; index < size; index++) {
       input[index] = ((column[start + index] ?? 0) - offset) * (window[index] ?? 0);
@@ -35,7 +35,7 @@ export class WindowedFft {
   }
 
   /** Returns the real signal of a spectrum whose first `binCount` bins are filled. */
-  invert(spectrum: Float64Array): Float64Array {
+  invertSpectrum(spectrum: Float64Array): Float64Array {
     const output = this.createOutput();
     this.fft.completeSpectrum(spectrum);
     this.fft.inverseTransform(output, spectrum);

@@ -16,8 +16,8 @@ export const home = {
       'This board is a USB simulator interface. It passes your sticks to a PC flight simulator, and has no helicopter to set up.',
     boardOnly: 'Connected to the board only. The helicopter’s pages need its flight controller.',
   },
-  /** Where a page's own title is too long for a tile, or is another tile's title. */
-  tileTitles: { receiver: 'Receiver', orientation: 'Orientation' },
+  /** Where a page's own title is too long for a tile. */
+  tileTitles: { orientation: 'Orientation' },
   sections: {
     tune: 'Tune',
     flights: 'Flights',

@@ -18,7 +18,7 @@ import {
   type SettingValues,
 } from '../../domain/settings/settingValues';
 import { clampValue } from '../../domain/settings/valueConversion';
-import { formatRelease } from '../../msp/identity';
+import { formatRelease } from '../../domain/firmwareRelease';
 
 type TuneModel = Pick<Model, 'apiVersion' | 'firmwareVersion' | 'bankCounts'>;
 
@@ -32,8 +32,8 @@ export type TuneRefusal = 'unknownFirmware' | 'otherFirmware' | 'noSettings';
 /** Returns a release such as `2.3`; null unless the header states a Rotorflight version. */
 export function getLogRelease({ lines, firmwareVersion }: LogHeader): string | null {
   if (!firmwareVersion || !lines['Firmware revision']?.startsWith('Rotorflight')) return null;
-  const [major = 0, minor = 0, patch = 0] = firmwareVersion.split('.').map(Number);
-  return formatRelease({ major, minor, patch });
+  const [major = 0, minor = 0] = firmwareVersion.split('.').map(Number);
+  return formatRelease({ major, minor });
 }
 
 /** `values` in the result give the changes their units. Their banks are guesses. */

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Checklist, type ChecklistStatus } from '../../components/Checklist';
+import { Checklist } from '../../components/Checklist';
+import { getStepStatus } from '../../components/checklistStatus';
 import { Helicopter } from '../../components/illustrations/Helicopter';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
@@ -15,15 +16,6 @@ import { RecoveryOptions } from './RecoveryOptions';
 import { useConnectAttempt } from './useConnectAttempt';
 
 const STEPS: readonly ConnectStep[] = ['bluetooth', 'device', 'controller'];
-
-function getStepStatus(
-  step: ConnectStep,
-  currentStep: ConnectStep,
-  hasFailed: boolean,
-): ChecklistStatus {
-  if (step === currentStep) return hasFailed ? 'failed' : 'active';
-  return STEPS.indexOf(step) < STEPS.indexOf(currentStep) ? 'done' : 'pending';
-}
 
 export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>) {
   const { t } = useTranslation();
@@ -79,9 +71,9 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>) {
       </Stack>
       {failure && <FailureBanner error={failure.error} />}
       <Checklist
-        items={STEPS.map((step) => ({
+        items={STEPS.map((step, index) => ({
           label: t(`connect.steps.${step}`),
-          status: getStepStatus(step, currentStep, hasFailed),
+          status: getStepStatus(index, STEPS.indexOf(currentStep), hasFailed),
         }))}
       />
       {isBoardReachable && target.kind === 'device' && (

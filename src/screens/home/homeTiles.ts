@@ -141,10 +141,7 @@ export const HOME_SECTIONS: readonly HomeSection[] = [
   {
     id: 'radio',
     tiles: [
-      {
-        ...definePageTile('receiver', 'antenna'),
-        getTitle: () => i18n.t('home.tileTitles.receiver'),
-      },
+      definePageTile('receiver', 'antenna'),
       definePageTile('switches', 'toggle-switch-outline'),
       definePageTile('telemetry', 'broadcast'),
       definePageTile('ports', 'serial-port'),

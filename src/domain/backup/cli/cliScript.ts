@@ -1,4 +1,5 @@
 import { resolveApiVersion, type ApiVersion } from '../../apiVersion';
+import { formatRelease, getFirmwareMinor } from '../../firmwareRelease';
 import { BackupError } from '../backupError';
 
 export interface CliLine {
@@ -29,13 +30,8 @@ const SET_COMMAND = /^set\s+\w+\s*=/i;
 const SAVE_COMMAND = /^save\b/i;
 const LAST_COMMAND = /^(save|batch\s+end)\s*(#.*)?$/i;
 
-/** Firmware 4.5 is release 2.2, with API 12.8. The three numbers rise together. */
-const RELEASE_MINOR_OFFSET = -3;
+/** Firmware 4.5 has API 12.8. The two numbers rise together. */
 const API_MINOR_OFFSET = 3;
-
-function formatRelease(firmwareMinor: number): string {
-  return `2.${Math.max(0, firmwareMinor + RELEASE_MINOR_OFFSET)}`;
-}
 
 export function createLineError({ lineNumber, text }: CliLine): BackupError {
   return new BackupError('backupLineInvalid', `Cannot parse lineNumber=${lineNumber}: ${text}`, {
@@ -67,7 +63,7 @@ function readPreset(lines: readonly CliLine[], firmwareMinor: number): CliScript
   if (includeLine) throw createLineError(includeLine);
   return {
     apiVersion: resolveApiVersion(12, firmwareMinor + API_MINOR_OFFSET),
-    firmwareVersion: formatRelease(firmwareMinor),
+    firmwareVersion: formatRelease({ major: 4, minor: firmwareMinor }),
     kind: 'preset',
     lines: checkedLines,
   };
@@ -75,7 +71,7 @@ function readPreset(lines: readonly CliLine[], firmwareMinor: number): CliScript
 
 /** `lines` starts at the header. */
 function readCliOutput(lines: readonly CliLine[]): CliScript {
-  const [, firmwareName = '', , firmwareMinor, apiMajor, apiMinor] =
+  const [, firmwareName = '', firmwareMajor, firmwareMinor, apiMajor, apiMinor] =
     HEADER.exec(lines[0]?.text ?? '') ?? [];
   if (firmwareName.toLowerCase() !== 'rotorflight') {
     throw new BackupError('backupFileOtherFirmware', `Header has firmwareName=${firmwareName}`, {
@@ -87,7 +83,7 @@ function readCliOutput(lines: readonly CliLine[]): CliScript {
 
   return {
     apiVersion: resolveApiVersion(Number(apiMajor), Number(apiMinor)),
-    firmwareVersion: formatRelease(Number(firmwareMinor)),
+    firmwareVersion: formatRelease({ major: Number(firmwareMajor), minor: Number(firmwareMinor) }),
     kind: SAVE_COMMAND.test(lastLine.text) ? 'all' : 'partial',
     lines: lines.slice(0, lines.indexOf(lastLine)),
   };
@@ -121,6 +117,6 @@ export function readCliScript(text: string): CliScript {
 
 /** `firmwareVersion` is a release, such as `2.3`. */
 export function formatCliHeader(firmwareVersion: string): string {
-  const firmwareMinor = Number(firmwareVersion.split('.')[1]) - RELEASE_MINOR_OFFSET;
+  const firmwareMinor = getFirmwareMinor(firmwareVersion);
   return `# Rotorflight / Swashlink 4.${firmwareMinor}.0 MSP API: 12.${firmwareMinor + API_MINOR_OFFSET}`;
 }

@@ -76,12 +76,12 @@ export class FrameBlock {
       timeUs: this.getPosition(lastRow).timeUs,
     };
     this.runStartRow = this.rowCount;
-    if (this.rowCount >= FLUSH_ROW_COUNT) this.flush();
+    if (this.rowCount >= FLUSH_ROW_COUNT) this.flushRows();
     return lastPosition;
   }
 
   /** Call only between runs. */
-  flush(): void {
+  flushRows(): void {
     const { values, rowCount } = this;
     this.onBlock((fieldIndex) =>
       values.subarray(fieldIndex * ROW_CAPACITY, fieldIndex * ROW_CAPACITY + rowCount),

@@ -89,7 +89,7 @@ export class FrameDecoder {
 
   finishLog(): void {
     this.endRun();
-    this.block.flush();
+    this.block.flushRows();
   }
 
   private decodeInterFrame(offset: number): number {

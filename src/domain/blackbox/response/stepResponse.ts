@@ -50,8 +50,8 @@ async function estimateImpulseResponse(
   const crossPower = fft.createOutput();
   const inputPower = new Float64Array(fft.binCount);
   for (const start of starts) {
-    fft.transform(input, setpoint, start, 0);
-    fft.transform(output, gyro, start + lag, 0);
+    fft.transformWindow(input, setpoint, start, 0);
+    fft.transformWindow(output, gyro, start + lag, 0);
     for (let bin = 0; bin < fft.binCount; bin++) {
       const real = 2 * bin;
       const imaginary = real + 1;
@@ -68,7 +68,7 @@ async function estimateImpulseResponse(
     await yieldIfDue();
   }
   const noisePower = REGULARIZATION * mean([...inputPower]);
-  const impulse = fft.invert(
+  const impulse = fft.invertSpectrum(
     crossPower.map((value, index) => value / ((inputPower[index >> 1] ?? 0) + noisePower)),
   );
   return impulse.map((_, index) => impulse[(index - lag + fft.size) % fft.size] ?? 0);

@@ -82,7 +82,7 @@ async function computePowerSpectrum(
   const sums = new Float64Array(binCount);
   const output = fft.createOutput();
   for (const start of starts) {
-    fft.transform(output, column, start, computeMean(column, start, start + size));
+    fft.transformWindow(output, column, start, computeMean(column, start, start + size));
     for (let bin = 0; bin < binCount; bin++) {
       const real = output[2 * bin] ?? 0;
       const imaginary = output[2 * bin + 1] ?? 0;
