@@ -8,6 +8,7 @@ import { createFlashContent } from '../simulator/controller/dataflash';
 const MSP_SET_NAME = 11;
 const MSP_MIXER_CONFIG = 42;
 const MSP_PID_TUNING = 112;
+const MSP_SET_PID_TUNING = 202;
 const MSP_SET_RC_TUNING = 204;
 
 function createHardwareInState(clock: Clock, bluetoothState: BluetoothState): Hardware {
@@ -70,6 +71,16 @@ const FAULTY_HARDWARE: Partial<Record<string, (clock: Clock) => Hardware>> = {
   },
   unreadablePids: (clock) => createHardwareWithReadTimeout(clock, MSP_PID_TUNING),
   unreadableMixer: (clock) => createHardwareWithReadTimeout(clock, MSP_MIXER_CONFIG),
+  refusedSecondPidsSave(clock) {
+    const hardware = createFakeLink({ clock });
+    let writeCount = 0;
+    hardware.simulator.onRequest(({ msp }) => {
+      if (msp?.id !== MSP_SET_PID_TUNING) return undefined;
+      writeCount += 1;
+      return writeCount === 2 ? { kind: 'refuseOutOfRange' } : undefined;
+    });
+    return hardware;
+  },
   droppedRatesSave(clock) {
     const hardware = createFakeLink({ clock });
     hardware.simulator.injectFault({ kind: 'dropBeforeReply' }, MSP_SET_RC_TUNING);

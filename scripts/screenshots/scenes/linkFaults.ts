@@ -38,6 +38,22 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'fault-restore-mismatch',
+    async open(page) {
+      await openPageWithFault(page, 'refusedSecondPidsSave', 'Backups');
+      await waitForText(page, 'Automatic backup');
+      for (const name of ['Back', 'PIDs', 'Increase Roll firmness', 'Save'])
+        await pressButton(page, name);
+      await waitForText(page, 'Saved and verified');
+      for (const name of ['Back', 'Backups', 'Automatic backup', 'Restore'])
+        await pressButton(page, name);
+      await waitForText(page, 'Roll firmness');
+      await pressButton(page, 'Restore');
+      await pressButton(page, 'Restore now');
+      await waitForText(page, 'Not accepted');
+    },
+  },
+  {
     name: 'fault-slow-save',
     async open(page) {
       await openPageWithFault(page, 'slowBoard', 'Rates');

@@ -196,13 +196,17 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'save-mismatch',
-    async open(page) {
+    name: 'save-mismatch-list',
+    async open(page, captureState) {
       await startDemo(page);
       await searchSetting(page, 'swash_pitch_limit', /total pitch limit/);
       await typeValue(page, 'Most pitch and tilt together', '10');
       await pressButton(page, 'Save');
       await waitForText(page, 'The read-back differs');
+      await captureState('save-mismatch');
+      await pressButton(page, 'Done');
+      await captureState('save-mismatch-row');
+      await pressButton(page, '1 not accepted');
     },
   },
   {

@@ -1,5 +1,7 @@
+import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PendingEdit } from '../../domain/settings/pendingEdit';
 import { formatAddressId, type SettingKey } from '../../domain/settings/settingValues';
 import { listEdits, useSavedValues } from '../../state/edits/edits';
 import { removeEdits } from '../../state/edits/editsStore';
@@ -10,6 +12,7 @@ import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { Toolbar } from '../Toolbar';
 import { ChangeList } from './ChangeList';
+import { UnverifiedChanges } from './UnverifiedChanges';
 import { usePageEdits } from './usePageEdits';
 import { useSaveFlow } from './useSaveFlow';
 
@@ -19,6 +22,8 @@ const IDLE_STATUSES = {
   cached: 'notConfirmed',
   failed: 'notConfirmed',
 } as const;
+
+const isMismatch = ({ state }: PendingEdit) => state === 'mismatch';
 
 interface SaveToolbarProps {
   /** The settings whose edits, in any bank, are counted, saved and discarded. */
@@ -33,6 +38,7 @@ export function SaveToolbar({ settingKeys, refreshStatus }: SaveToolbarProps) {
   const isCompact = useIsCompact();
   const { saveWithPrompts, isSaving, progress } = useSaveFlow();
   const editCount = usePageEdits(settingKeys, (edits) => edits.length);
+  const mismatchCount = usePageEdits(settingKeys, (edits) => edits.filter(isMismatch).length);
   const [isListVisible, setIsListVisible] = useState(false);
 
   const listPageEdits = () =>
@@ -43,7 +49,10 @@ export function SaveToolbar({ settingKeys, refreshStatus }: SaveToolbarProps) {
   function getStatusProps() {
     if (status) return { status: t(`settingsPage.toolbar.${status}`) };
     return {
-      status: t('settingsPage.toolbar.changeCount', { count: editCount }),
+      status:
+        mismatchCount > 0
+          ? t('settingsPage.toolbar.mismatchCount', { count: mismatchCount })
+          : t('settingsPage.toolbar.changeCount', { count: editCount }),
       statusAction: {
         hint: t('settingsPage.toolbar.showChanges'),
         onPress: () => setIsListVisible(true),
@@ -82,5 +91,16 @@ export function SaveToolbar({ settingKeys, refreshStatus }: SaveToolbarProps) {
 function EditList({ settingKeys }: Pick<SaveToolbarProps, 'settingKeys'>) {
   const { apiVersion } = useOpenModel().model;
   const edits = usePageEdits(settingKeys, (pageEdits) => pageEdits);
-  return <ChangeList changes={edits} apiVersion={apiVersion} values={useSavedValues()} />;
+  const [mismatches, otherEdits] = partition(edits, isMismatch);
+  const changeResults = mismatches.map((edit) => ({
+    change: edit,
+    state: 'mismatch' as const,
+    actualValue: edit.actualValue,
+  }));
+  return (
+    <>
+      <ChangeList changes={otherEdits} apiVersion={apiVersion} values={useSavedValues()} />
+      <UnverifiedChanges changeResults={changeResults} otherChanges={[]} />
+    </>
+  );
 }

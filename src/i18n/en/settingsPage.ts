@@ -10,6 +10,7 @@ export const settingsPage = {
     noChanges: 'No changes',
     changeCount_one: '{{count}} change',
     changeCount_other: '{{count}} changes',
+    mismatchCount: '{{count}} not accepted',
     showChanges: 'Lists the unsaved changes',
     unsavedChanges: 'Unsaved changes',
     reading: 'Checking values…',

@@ -84,3 +84,17 @@ test('a refused value stays on its row with both values', async () => {
 
   expect(screen.getByText(/^Not accepted: you asked for 420 °\/s, .* 220 °\/s$/)).toBeOnTheScreen();
 });
+
+test('the toolbar counts a refused value and lists it with both values', async () => {
+  const { simulator } = await renderConnectedApp();
+  await openSettingsPage('Rates');
+  await moveSlider(ROLL_SPEED, 42);
+  simulator.injectFault({ kind: 'refuseOutOfRange' }, MSP_SET_RC_TUNING);
+  await pressControl('Save');
+  await pressControl('Done');
+
+  await pressControl('1 not accepted');
+
+  expect(screen.getByText('You asked for 420 °/s')).toBeOnTheScreen();
+  expect(screen.getByText('It holds 220 °/s')).toBeOnTheScreen();
+});
