@@ -129,3 +129,11 @@ test('the bench dongle demo has the settings pages', async () => {
 
   expect(screen.getByRole('button', { name: 'Rates' })).toBeEnabled();
 });
+
+test('a drop with the transmitter on says that arming switches Bluetooth off', async () => {
+  const { simulator } = await openModelHome({ isTransmitterOn: true });
+
+  act(() => simulator.setInRange(false));
+
+  expect(await waitForText(/^If you armed, Bluetooth is off/)).toBeOnTheScreen();
+});

@@ -42,7 +42,7 @@ export function SessionBanners() {
 
 function useConnectionBanner(session: Session): BannerProps | null {
   const { t } = useTranslation();
-  const { armedState, connectionState, connectionError, isUpdatingFirmware } = useStore(
+  const { armedState, connectionState, connectionError, device, isUpdatingFirmware } = useStore(
     session.store,
   );
   const retryAction = { label: t('common.retry'), onPress: () => session.reconnect() };
@@ -62,7 +62,8 @@ function useConnectionBanner(session: Session): BannerProps | null {
       tone: 'warning',
       isBusy: true,
       title: t('session.reconnecting'),
-      message: t('session.reconnectingMessage'),
+      // The drop can arrive before the armed status.
+      message: t(device.transmitter === 'off' ? 'session.editsKept' : 'session.mayBeArmed'),
     };
   }
   if (connectionState === 'disconnected') {

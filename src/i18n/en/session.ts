@@ -9,7 +9,7 @@ export const session = {
   },
   armedOffline: 'Bluetooth is off in flight, until you disarm.',
   reconnecting: 'Reconnecting…',
-  reconnectingMessage: 'Arming switches Bluetooth off until you disarm. Unsaved changes are kept.',
+  mayBeArmed: 'If you armed, Bluetooth is off until you disarm. Unsaved changes are kept.',
   editsKept: 'Your unsaved changes are kept.',
   checkingArmed: 'Checking that the model is disarmed…',
   review: 'Review — read-only',

@@ -32,9 +32,12 @@ export function CopyBankScreen({ navigation, route }: ScreenProps<'CopyBank'>) {
 
   const toolbar = (
     <Toolbar
-      status={changes.length > 0 ? t('copyBank.differenceCount', { count: changes.length }) : ''}
+      status={
+        changes.length > 0 ? t('copyBank.differenceCount', { count: changes.length }) : undefined
+      }
     >
       <Button
+        isFlexible={changes.length === 0}
         label={t('copyBank.copy')}
         trailingIcon={isLocked ? 'lock' : 'content-copy'}
         isBusy={progress !== null}
