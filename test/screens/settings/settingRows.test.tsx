@@ -73,25 +73,23 @@ test('scenario 10: rescue collective stops at a raw 1000', async () => {
   expect(simulator.getStoredValue('rescue_pull_up_collective', 0)).toBe(1000);
 });
 
-test('a refused value stays on its row with both values', async () => {
+async function saveRefusedRollSpeed() {
   const { simulator } = await renderConnectedApp();
   await openSettingsPage('Rates');
   await moveSlider(ROLL_SPEED, 42);
   simulator.injectFault({ kind: 'refuseOutOfRange' }, MSP_SET_RC_TUNING);
-
   await pressControl('Save');
   await pressControl('Done');
+}
+
+test('a refused value stays on its row with both values', async () => {
+  await saveRefusedRollSpeed();
 
   expect(screen.getByText(/^Not accepted: you asked for 420 °\/s, .* 220 °\/s$/)).toBeOnTheScreen();
 });
 
 test('the toolbar counts a refused value and lists it with both values', async () => {
-  const { simulator } = await renderConnectedApp();
-  await openSettingsPage('Rates');
-  await moveSlider(ROLL_SPEED, 42);
-  simulator.injectFault({ kind: 'refuseOutOfRange' }, MSP_SET_RC_TUNING);
-  await pressControl('Save');
-  await pressControl('Done');
+  await saveRefusedRollSpeed();
 
   await pressControl('1 not accepted');
 
