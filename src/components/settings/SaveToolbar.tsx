@@ -91,6 +91,7 @@ export function SaveToolbar({ settingKeys, refreshStatus }: SaveToolbarProps) {
 function EditList({ settingKeys }: Pick<SaveToolbarProps, 'settingKeys'>) {
   const { apiVersion } = useOpenModel().model;
   const edits = usePageEdits(settingKeys, (pageEdits) => pageEdits);
+  const values = useSavedValues();
   const [mismatches, otherEdits] = partition(edits, isMismatch);
   const changeResults = mismatches.map((edit) => ({
     change: edit,
@@ -99,7 +100,9 @@ function EditList({ settingKeys }: Pick<SaveToolbarProps, 'settingKeys'>) {
   }));
   return (
     <>
-      <ChangeList changes={otherEdits} apiVersion={apiVersion} values={useSavedValues()} />
+      {otherEdits.length > 0 && (
+        <ChangeList changes={otherEdits} apiVersion={apiVersion} values={values} />
+      )}
       <UnverifiedChanges changeResults={changeResults} otherChanges={[]} />
     </>
   );
