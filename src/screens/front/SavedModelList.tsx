@@ -13,7 +13,7 @@ import { SavedModelRow } from './SavedModelRow';
 
 /** About one screenful. */
 const INITIAL_ROW_COUNT = 6;
-const WINDOW_SCREEN_COUNT = 3;
+const WINDOW_SCREEN_COUNT = 2;
 
 interface SavedModelListProps {
   readonly header: ReactNode;

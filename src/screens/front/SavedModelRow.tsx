@@ -2,19 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeleteRow, RenameRow } from '../../components/ActionRows';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { RenameModelDialog } from '../../components/RenameModelDialog';
-import { Sheet } from '../../components/Sheet';
-import { Stack } from '../../components/Stack';
-import { showErrorToast, showToast } from '../../components/toast';
+import { showErrorToast } from '../../components/toast';
 import type { Model } from '../../domain/model';
-import { deleteSavedModel } from '../../state/phone/savedModels';
 import { useAppState } from '../../state/useAppState';
 import type { NearbyDevice } from '../../state/session/useNearbyDevices';
 import { openReview } from '../../state/session/workspace';
+import { SavedModelOptions } from './SavedModelOptions';
 import { SavedModelWarning } from './SavedModelWarning';
 import { useModelSummary } from './useModelSummary';
 
@@ -34,23 +29,13 @@ export const SavedModelRow = memo(function SavedModelRow({
   const { t } = useTranslation();
   const app = useAppState();
   const navigation = useNavigation();
-  const [overlay, setOverlay] = useState<'options' | 'rename' | 'delete' | null>(null);
+  const [areOptionsVisible, setAreOptionsVisible] = useState(false);
   const subtitle = useModelSummary(model, nearbyDevice !== undefined);
   const { name } = model;
 
-  const closeOverlay = () => setOverlay(null);
-
   function reviewModel() {
-    closeOverlay();
+    setAreOptionsVisible(false);
     openReview(app, model).then(() => navigation.navigate('Model'), showErrorToast);
-  }
-
-  function deleteModel() {
-    closeOverlay();
-    deleteSavedModel(app, model.id).then(
-      () => showToast(t('front.models.deleted', { name })),
-      showErrorToast,
-    );
   }
 
   return (
@@ -65,47 +50,21 @@ export const SavedModelRow = memo(function SavedModelRow({
           <IconButton
             icon="dots-vertical"
             label={t('front.models.options', { name })}
-            onPress={() => setOverlay('options')}
+            onPress={() => setAreOptionsVisible(true)}
           />
         }
         onPress={nearbyDevice ? () => onConnect(nearbyDevice) : reviewModel}
       />
       {/* A disconnect can still be clearing the record until the board advertises again. */}
       <SavedModelWarning key={nearbyDevice?.deviceId} model={model} />
-      <Sheet
-        isVisible={overlay === 'options'}
-        title={name}
-        subtitle={subtitle}
-        onClose={closeOverlay}
-      >
-        <Stack>
-          <ListRow
-            aria-label={t('front.models.review')}
-            icon="eye-outline"
-            title={t('front.models.review')}
-            subtitle={t('front.models.reviewHint')}
-            onPress={reviewModel}
-          />
-          <RenameRow onPress={() => setOverlay('rename')} />
-          <DeleteRow onPress={() => setOverlay('delete')} />
-        </Stack>
-      </Sheet>
-      <RenameModelDialog
-        isVisible={overlay === 'rename'}
-        modelId={model.id}
-        name={name}
-        onClose={closeOverlay}
-      />
-      <ConfirmDialog
-        isVisible={overlay === 'delete'}
-        isDestructive
-        title={t('front.models.deleteTitle', { name })}
-        message={t('front.models.deleteMessage')}
-        confirmLabel={t('common.delete')}
-        cancelLabel={t('front.models.keep')}
-        onConfirm={deleteModel}
-        onCancel={closeOverlay}
-      />
+      {areOptionsVisible && (
+        <SavedModelOptions
+          model={model}
+          summary={subtitle}
+          onReview={reviewModel}
+          onClose={() => setAreOptionsVisible(false)}
+        />
+      )}
     </>
   );
 }, isEqual);
