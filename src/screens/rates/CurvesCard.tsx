@@ -58,11 +58,9 @@ export function CurvesCard() {
         <LiveChart profiles={profiles} />
         {edited.type !== saved.type && <ConversionNote profiles={profiles} />}
       </Card>
-      <RatesHelpSheet
-        isVisible={isHelpVisible}
-        currentType={edited.type}
-        onClose={() => setIsHelpVisible(false)}
-      />
+      {isHelpVisible && (
+        <RatesHelpSheet currentType={edited.type} onClose={() => setIsHelpVisible(false)} />
+      )}
     </SettingAnchor>
   );
 }

@@ -9,16 +9,15 @@ import { getOptionText } from '../../i18n/optionText';
 import { useRatesTypes } from './useRatesTypes';
 
 interface RatesHelpSheetProps {
-  readonly isVisible: boolean;
   readonly currentType: RatesType;
   readonly onClose: () => void;
 }
 
-export function RatesHelpSheet({ isVisible, currentType, onClose }: RatesHelpSheetProps) {
+export function RatesHelpSheet({ currentType, onClose }: RatesHelpSheetProps) {
   const { t } = useTranslation();
   const types = useRatesTypes();
   return (
-    <Sheet isVisible={isVisible} title={t('ratesPage.type.help')} onClose={onClose}>
+    <Sheet isVisible title={t('ratesPage.type.help')} onClose={onClose}>
       <Text>{t('ratesPage.type.helpIntroduction')}</Text>
       {types.map((type) => (
         <Card key={type}>
