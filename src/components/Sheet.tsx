@@ -80,11 +80,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Omit<SheetPro
             handleComponent={Handle}
             onClose={onClose}
           >
-            <BottomSheetScrollView
-              stickyHeaderIndices={[0]}
-
-              keyboardShouldPersistTaps="handled"
-            >
+            <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
               <View style={styles.header}>
                 <Row>
                   <View style={styles.container}>

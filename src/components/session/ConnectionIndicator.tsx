@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSessionState, useWorkspace } from '../../state/useWorkspace';
+import { useSessionState } from '../../state/useWorkspace';
 import type { ColorName } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/tokens';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { DemoControlsSheet } from './DemoControlsSheet';
+import { useSimulationControls } from './useSimulationControls';
 
 const STATE_ICONS = {
   connected: { name: 'bluetooth-connect', color: 'success' },
@@ -18,10 +19,9 @@ const STATE_ICONS = {
 /** The connection icon of a header. For simulated hardware it opens the demo controls. */
 export function ConnectionIndicator() {
   const { t } = useTranslation();
-  const { session } = useWorkspace();
   const state = useSessionState((sessionState) => sessionState?.connectionState ?? 'review');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const controls = session?.hardware.getSimulationControls(session.deviceId);
+  const controls = useSimulationControls();
 
   if (!controls) {
     return (

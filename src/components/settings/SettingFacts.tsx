@@ -9,7 +9,7 @@ import { Text } from '../Text';
 /** The limits, the default and the firmware's name of a setting, for its help sheet. */
 export function SettingFacts({ def }: { readonly def: SettingDef }) {
   const { t } = useTranslation();
-  // Such a default has a meaning only with the default of the setting that gives it its unit.
+  // If another setting decides the unit, `defaultValue` holds only for that setting's default.
   const hasFixedDefault = getUnitKey(def.key) === undefined;
   return (
     <Card>

@@ -4,7 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Checklist } from '../../components/Checklist';
 import { getStepStatus } from '../../components/checklistStatus';
-import { useSimulationControls } from '../../components/hold/useSimulationControls';
+import { useSimulationControls } from '../../components/session/useSimulationControls';
 import { LevelCalibrationButton } from '../../components/live/LevelCalibrationButton';
 import type { SettingValues } from '../../domain/settings/settingValues';
 import {
